@@ -1,0 +1,24 @@
+import type { BytePatch, PickedMedia } from "../../Models/MediaItem";
+
+/** The app's media folder. A file appears in it whole or not at all. */
+export interface MediaFilesPort {
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  /** Gives null if there is no such file. */
+  uriOf(name: string): Promise<string | null>;
+  list(): Promise<string[]>;
+  remove(name: string): Promise<void>;
+
+  readPicked(
+    picked: PickedMedia,
+    start: number,
+    end: number,
+  ): Promise<Uint8Array>;
+  /** Copies a picked file in without holding all of it in memory. The patches are in order and do not overlap. */
+  copyPicked(
+    picked: PickedMedia,
+    name: string,
+    patches: readonly BytePatch[],
+  ): Promise<void>;
+  discardPicked(picked: PickedMedia): Promise<void>;
+}
