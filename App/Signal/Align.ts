@@ -1,0 +1,71 @@
+import type { ColumnData } from './ColumnData';
+import { Derived, following, type Recipe } from './Derived';
+import type { Samples } from './Samples';
+import { lowerBound } from './Search';
+
+type Timed = Pick<ColumnData, 'time' | 'clock'>;
+
+/** Two times this close are one instant, told apart only by rounding. */
+const SAME_SECONDS = 1e-9;
+
+export function recipeOf(values: Samples): Recipe {
+  return {
+    rows: () => values.length,
+    settled: () => values.length,
+    edition: () => values.revision,
+    read: (from, to) => values.read(from, to),
+  };
+}
+
+function interpolate(wanted: Float64Array, times: Float64Array, values: Float64Array): Float64Array {
+  let next = 0;
+  return wanted.map(time => {
+    while (next < times.length && times[next] < time - SAME_SECONDS) next++;
+    if (next === times.length) return NaN;
+    if (times[next] <= time + SAME_SECONDS) return values[next];
+    if (next === 0) return NaN;
+    const share = (time - times[next - 1]) / (times[next] - times[next - 1]);
+    return values[next - 1] + share * (values[next] - values[next - 1]);
+  });
+}
+
+/** A column's rows at the times of `base`, on straight lines between its own. A gap stays a gap. */
+export function onClockOf(base: Timed, column: Timed, recipe: Recipe): Recipe {
+  if (column.clock === base.clock) return recipe;
+  function covered(rows: number): number {
+    return rows > 0 ? lowerBound(base.time, column.time.at(rows - 1) + SAME_SECONDS) : 0;
+  }
+  return {
+    rows: () => covered(recipe.rows()),
+    settled: () => covered(recipe.settled()),
+    edition: () => recipe.edition() + column.time.revision + base.time.revision,
+    read(from, to): Float64Array {
+      const wanted = base.time.read(from, to);
+      const first = Math.max(0, lowerBound(column.time, wanted[0]) - 1);
+      const end = Math.min(recipe.rows(), lowerBound(column.time, wanted[wanted.length - 1]) + 1);
+      return interpolate(wanted, column.time.read(first, end), recipe.read(first, end));
+    },
+  };
+}
+
+/** How many of a column's samples are overloaded during the rows [from, to) of `base`. */
+export function overloadsDuring(base: Timed, column: ColumnData, from: number, to: number): number {
+  if (column.clock === base.clock) return column.values.overloadCount(from, to);
+  const { min, max } = base.time.extent(from, to, { min: 0, max: 0 });
+  return column.values.overloadCount(
+    lowerBound(column.time, min - SAME_SECONDS),
+    lowerBound(column.time, max + SAME_SECONDS),
+  );
+}
+
+/** A column's values row by row with those of `base`, another column of its run. */
+export function alignedTo(column: ColumnData, base: ColumnData): Samples {
+  if (column.clock === base.clock) return column.values;
+  const aligned = new Derived(onClockOf(base, column, recipeOf(column.values)));
+  aligned.fillTo(Infinity);
+  return following(
+    aligned.series,
+    () => aligned.fillTo(Infinity),
+    (from, to) => overloadsDuring(base, column, from, to),
+  );
+}

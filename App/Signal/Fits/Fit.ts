@@ -1,0 +1,63 @@
+import { Fault } from '../../Models/Fault';
+import { FIT_PARAMETERS, type FittedCurve, type FitType } from '../../Models/FitResult';
+import { type BoundedPoints, distinctCount, pointsIn, type Range } from '../Points';
+import type { Samples } from '../Samples';
+import { stage } from '../Stages';
+import type { Work } from '../Work';
+import { bestDescent } from './Descent';
+import { FORMS, LEVEL } from './Forms';
+import { obstacleTo, originFor } from './Rules';
+import { searchFor } from './Starts';
+import { sensitivities, sumOfSquares, type Trial, trialsOn } from './Trial';
+
+/** Past this, other parameters stand in for one so well that rounding errors decide its value. */
+const MAX_ENTANGLEMENT = 1e9;
+
+function isSettled({ gradients }: Trial): boolean {
+  return sensitivities(gradients).every(
+    (sensitivity, index) => sensitivity * Math.sqrt(sumOfSquares(gradients[index])) < MAX_ENTANGLEMENT,
+  );
+}
+
+function* bestTrial(type: FitType, points: BoundedPoints, origin: number, roundingError: number): Work<Trial | null> {
+  const trials = trialsOn(points, FORMS[type], origin);
+  const searching = searchFor(type, points, origin);
+  if (!searching) return yield* trials([]);
+  if (points.yExtent.min === points.yExtent.max) throw new Fault('fit.constant');
+  const search = yield* stage(searching, 0, 0.2);
+  const descent = yield* stage(bestDescent(trials, search, roundingError), 0.2, 1);
+  return descent?.converged && isSettled(descent.trial) ? descent.trial : null;
+}
+
+/** The least-squares curve through a range. It throws a Fault that says why when there is none. */
+export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range): Work<FittedCurve> {
+  const points = yield* stage(pointsIn(xs, ys, range), 0, 0.1);
+  const { xExtent, yExtent } = points;
+  const size = FIT_PARAMETERS[type].length;
+  const distinct = yield* stage(distinctCount(points.x, size), 0.1, 0.1);
+  const obstacle = obstacleTo(type, { count: distinct, xMin: xExtent.min, yMin: yExtent.min });
+  if (obstacle) throw new Fault(obstacle.key, obstacle.values);
+
+  const count = points.x.length;
+  const origin = originFor(type, xExtent);
+  const roundingError = count * (2 * Number.EPSILON * Math.max(yExtent.max, -yExtent.min)) ** 2;
+  const trial = yield* stage(bestTrial(type, points, origin, roundingError), 0.1, 0.95);
+  const spreads = trial ? sensitivities(trial.gradients) : [];
+  if (!trial || ![trial.squaredError, ...spreads].every(Number.isFinite)) throw new Fault('fit.notConverged');
+
+  const level = yield* stage(trialsOn(points, LEVEL, 0)([]), 0.95, 1);
+  // Through exact points, an intercept of 1e-16 ± 2e-16 is rounding and not a finding.
+  const exactness = 100 * roundingError;
+  const isExact = trial.squaredError <= exactness;
+  const squaredError = isExact ? 0 : trial.squaredError;
+  return {
+    type,
+    origin,
+    count,
+    params: trial.params.map((value, index) =>
+      isExact && Math.abs(value) <= spreads[index] * Math.sqrt(exactness) ? 0 : value,
+    ),
+    errors: spreads.map(spread => (count > size ? spread * Math.sqrt(squaredError / (count - size)) : null)),
+    r2: yExtent.min < yExtent.max ? 1 - squaredError / level.squaredError : null,
+  };
+}

@@ -1,0 +1,109 @@
+import type { FitType } from '../../Models/FitResult';
+import type { BoundedPoints, Points } from '../Points';
+import { peaksOf, periodogramOf } from '../Spectrum';
+import { inSteps, stage } from '../Stages';
+import { finishNow, type Work } from '../Work';
+import type { Search } from './Descent';
+import { FORMS } from './Forms';
+import { type Trials, trialsOn } from './Trial';
+
+const OUTLINE_POINTS = 64;
+/** So few points leave rival valleys, and cost little to search from several starts. */
+const FEW_POINTS = 200;
+/** A rival start is tried unless its squared error is this many times the best start's. */
+const RIVALRY = 1.5;
+
+/** The mean point of each of a few even stretches of x: the course of the data, with most of its noise gone. */
+function* outlineOf({ x, y, xExtent }: BoundedPoints): Work<Points> {
+  if (x.length <= OUTLINE_POINTS) return { x, y };
+  const perUnit = (OUTLINE_POINTS - 1) / (xExtent.max - xExtent.min);
+  const [counts, xSums, ySums] = [0, 1, 2].map(() => new Float64Array(OUTLINE_POINTS));
+  yield* inSteps(0, x.length, (start, end) => {
+    for (let row = start; row < end; row++) {
+      const stretch = Math.round((x[row] - xExtent.min) * perUnit);
+      counts[stretch]++;
+      xSums[stretch] += x[row];
+      ySums[stretch] += y[row];
+    }
+  });
+  function means(sums: Float64Array): Float64Array {
+    return sums.map((sum, stretch) => sum / counts[stretch]).filter((_, stretch) => counts[stretch] > 0);
+  }
+  return { x: means(xSums), y: means(ySums) };
+}
+
+/** The best shape of each family that stands a chance, best first. */
+function shortlist(families: number[][][], trials: Trials, points: Points): number[][] {
+  const winners = families
+    .map(shapes => shapes.map(shape => finishNow(trials(shape))))
+    .map(tried => tried.reduce((best, trial) => (trial.squaredError < best.squaredError ? trial : best)))
+    .filter(winner => winner.squaredError < Infinity)
+    .sort((a, b) => a.squaredError - b.squaredError);
+  return winners
+    .filter(winner => points.x.length <= FEW_POINTS || winner.squaredError <= RIVALRY * winners[0].squaredError)
+    .map(winner => [...winner.shape]);
+}
+
+/** A power is an exponential of ln x, so both are searched for in e-folds over a `width`. */
+function* growthSearch(type: FitType, points: BoundedPoints, origin: number, width: number): Work<Search> {
+  const outline = yield* outlineOf(points);
+  const families = [-1, 1].map(sign => [0.4, 1.5, 4, 12, 40].map(folds => [(sign * folds) / width]));
+  return {
+    starts: shortlist(families, trialsOn(outline, FORMS[type], origin), points),
+    lowest: [-Infinity],
+    highest: [Infinity],
+    reach: ([rate]) => [Math.max(2 / width, 0.75 * Math.abs(rate))],
+  };
+}
+
+function* sineSearch(points: BoundedPoints): Work<Search> {
+  const periodogram = yield* stage(periodogramOf(points), 0, 0.95);
+  const isFew = points.x.length <= FEW_POINTS;
+  const peaks = yield* stage(peaksOf(periodogram, isFew ? 7 : 4), 0.95, 1);
+  const oneCycle = (2 * Math.PI) / (points.xExtent.max - points.xExtent.min);
+  const nyquist = 2 * Math.PI * periodogram.frequencyStep * (periodogram.amplitudes.length - 1);
+  const rates = peaks
+    .filter(peak => peak.amplitude >= (isFew ? 0.5 : 0.75) * peaks[0].amplitude)
+    .map(peak => Math.min(2 * Math.PI * peak.frequency, nyquist - oneCycle / 4));
+  return {
+    starts: (isFew ? [oneCycle / 2, ...rates] : rates).map(rate => [rate]),
+    lowest: [oneCycle / 100],
+    highest: [nyquist],
+    reach: () => [oneCycle / 2],
+  };
+}
+
+function* gaussianSearch(points: BoundedPoints): Work<Search> {
+  const outline = yield* outlineOf(points);
+  const { min, max } = points.xExtent;
+  const span = max - min;
+  const centres = [Math.max(...outline.y), Math.min(...outline.y)].map(top => outline.x[outline.y.indexOf(top)]);
+  const families = centres.map(centre => [100, 30, 12, 5, 2].map(share => [centre, span / share]));
+  if (points.x.length <= FEW_POINTS) {
+    const tenths = Array.from({ length: 11 }, (_, tenth) => min + (span * tenth) / 10);
+    families.push(...[20, 8, 3].map(share => tenths.map(centre => [centre, span / share])));
+  }
+  return {
+    starts: shortlist(families, trialsOn(outline, FORMS.gaussian, 0), points),
+    lowest: [min - 20 * span, span * 1e-9],
+    highest: [max + 20 * span, 20 * span],
+    reach: ([, width]) => [width, width / 2],
+  };
+}
+
+/** Where to look for a fit's shape, taken from the data. Null for the fits that are solved directly. */
+export function searchFor(type: FitType, points: BoundedPoints, origin: number): Work<Search> | null {
+  const { min, max } = points.xExtent;
+  switch (type) {
+    case 'exponential':
+      return growthSearch(type, points, origin, max - min);
+    case 'power':
+      return growthSearch(type, points, origin, Math.log(max / min));
+    case 'sine':
+      return sineSearch(points);
+    case 'gaussian':
+      return gaussianSearch(points);
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,69 @@
+import type { Quantity } from '../../../contracts/quantities';
+import type { Column } from '../../Models/Run';
+import { unitProduct } from '../UnitAlgebra';
+import { CONSTANTS, functionNamed, TIME_SYMBOL } from './Functions';
+import type { Input, Term } from './Parse';
+import { plainForm } from './Tokens';
+
+// prettier-ignore
+const USUAL_SYMBOLS: Partial<Record<Quantity, string>> = {
+  absorbance: 'A', acceleration: 'a', angle: 'θ', angularVelocity: 'ω', carbonDioxide: 'CO2', charge: 'Q',
+  concentration: 'c', current: 'I', energy: 'E', force: 'F', frequency: 'f', heartRate: 'HR', humidity: 'RH',
+  illuminance: 'E', magneticField: 'B', mass: 'm', oxygen: 'O2', ph: 'pH', power: 'P', pressure: 'P', resistance: 'R',
+  soundLevel: 'L', speed: 'v', temperature: 'T', voltage: 'V', volume: 'V',
+};
+
+function symbolStem({ name, quantity }: Column): string {
+  const plain = plainForm(name).trim();
+  if (/^\p{L}[\p{L}\d]{0,2}$/u.test(plain)) return plain;
+  const letter = USUAL_SYMBOLS[quantity] ?? /[A-Za-z\u0391-\u03c9\u0410-\u044f]/.exec(plain)?.[0] ?? 'x';
+  return letter + (/ ([xyz])$/.exec(plain)?.[1] ?? '');
+}
+
+/** A short symbol for each column. Those that a formula already has keep their symbol and unit. */
+export function inputsFor(columns: readonly Column[], kept: readonly Input[]): Input[] {
+  const taken = new Set([TIME_SYMBOL, ...CONSTANTS.keys(), ...kept.map(input => input.symbol)]);
+  return columns.map(column => {
+    const old = kept.find(input => input.columnId === column.id);
+    if (old) return old;
+    const stem = symbolStem(column);
+    let symbol = stem;
+    for (let number = 2; taken.has(symbol) || functionNamed(symbol); number++) symbol = `${stem}${number}`;
+    taken.add(symbol);
+    return { symbol, columnId: column.id, unit: column.unit };
+  });
+}
+
+/** The unit that follows from a formula's inputs, if its numbers have none. */
+export function unitOf(term: Term, timeUnit: string): string {
+  if (term.kind === 'number') return '';
+  if (term.kind === 'time') return timeUnit;
+  if (term.kind === 'input') return term.input.unit;
+  const [first, second] = term.of.map(part => unitOf(part, timeUnit));
+  switch (term.kind === 'operation' ? term.name : term.kind) {
+    case '*':
+    case 'integral':
+      return unitProduct([first, 1], [second, 1]);
+    case '/':
+    case 'derivative':
+      return unitProduct([first, 1], [second, -1]);
+    case '^':
+      return term.of[1]?.kind === 'number' ? unitProduct([first, term.of[1].value]) : '';
+    case 'sqrt':
+      return unitProduct([first, 0.5]);
+    case '+':
+    case '-':
+    case 'min':
+    case 'max':
+      return first || second;
+    case 'abs':
+    case 'smooth':
+      return first;
+    case 'asin':
+    case 'acos':
+    case 'atan':
+      return 'rad';
+    default:
+      return '';
+  }
+}
