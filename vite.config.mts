@@ -1,0 +1,36 @@
+import { defineConfig } from 'vite';
+
+import { withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
+
+const PLAIN_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
+const extensions = [...PLAIN_EXTENSIONS.map(extension => `.web${extension}`), ...PLAIN_EXTENSIONS, '.json'];
+
+// React Native libraries ship JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => {
+  const define = { global: 'globalThis', __DEV__: String(mode === 'development') };
+  return {
+    root: 'web',
+    define,
+    plugins: [withoutAlertPictures(), worklets()],
+    resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+    server: { host: '127.0.0.1' },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions },
+        transform: { define },
+        plugins: [withoutAlertPictures()],
+        external: ['react-native/Libraries/Image/AssetRegistry'],
+      },
+    },
+    build: {
+      outDir: '../dist/web',
+      emptyOutDir: true,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: 2000,
+      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+    },
+  };
+});

@@ -1,0 +1,8 @@
+import { createElement } from 'react';
+
+import { KymoApp } from '../App/App';
+import { launch } from '../App/Launch';
+import { webPorts } from '../App/Platform/Adapters.web';
+import { mount } from './mount';
+
+mount(createElement(KymoApp, { kymo: launch(webPorts) }));

@@ -1,0 +1,41 @@
+@font-face {
+  font-family: 'Noto Sans';
+  font-display: swap;
+  src: url('../App/Assets/Fonts/NotoSans-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Noto Sans';
+  font-weight: 700;
+  font-display: swap;
+  src: url('../App/Assets/Fonts/NotoSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  font-display: block;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  color-scheme: only light;
+}
+
+#root {
+  display: flex;
+}
+
+/* The launch screen, until the app covers it. */
+body {
+  background: #fff url('/icon.svg') center / 96px no-repeat;
+}
+
+:focus-visible {
+  outline: 3px solid #0a6b5c;
+  outline-offset: -3px;
+}
