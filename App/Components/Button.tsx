@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { layout, palette, radius, size, space } from '../Theme';
+
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof kinds;
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
+
+export function Button({ label, onPress, kind = 'primary', icon, disabled, busy, style }: ButtonProps): ReactElement {
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={[styles.frame, kinds[kind], style]}
+    >
+      {busy ? <Spinner /> : icon && <Icon name={icon} size={size.inlineIcon} colour={INKS[kind]} />}
+      <Txt
+        centred
+        kind={kind === 'primary' || kind === 'danger' ? 'strong' : 'body'}
+        style={[layout.shrink, { color: INKS[kind] }]}
+      >
+        {label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    ...layout.row,
+    justifyContent: 'center',
+    minHeight: size.control,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});
+
+const kinds = StyleSheet.create({
+  primary: { backgroundColor: palette.accent },
+  secondary: { backgroundColor: palette.tint, borderWidth: 1, borderColor: palette.accent },
+  plain: { paddingHorizontal: space.s },
+  danger: { backgroundColor: palette.danger },
+});

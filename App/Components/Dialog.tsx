@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { MenuProvider } from 'react-native-popup-menu';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, palette, radius, size, space } from '../Theme';
+
+import { Button, type ButtonProps } from './Button';
+import { Direction } from './Direction';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** Without it, the only button is Close. */
+  confirm?: Omit<ButtonProps, 'style'>;
+  cancelLabel?: string;
+  onCancel: () => void;
+  wide?: boolean;
+}
+
+/** Shown for as long as it is mounted. A tap outside does not close it, so typed text is not lost by a slip. */
+export function Dialog({ title, message, children, confirm, cancelLabel, onCancel, wide }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      hasBackdrop={false}
+      animationIn="fadeIn"
+      animationInTiming={100}
+      onBackButtonPress={onCancel}
+      style={styles.modal}
+    >
+      <MenuProvider skipInstanceCheck>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <Direction
+            style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
+          >
+            <Txt role="heading" kind="heading" style={styles.title}>
+              {title}
+            </Txt>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {!!message && <Txt>{message}</Txt>}
+              {children}
+            </ScrollView>
+            <View style={styles.buttons}>
+              <Button
+                kind="secondary"
+                label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                onPress={onCancel}
+                style={styles.button}
+              />
+              {confirm && <Button {...confirm} style={styles.button} />}
+            </View>
+          </Direction>
+        </KeyboardAvoidingView>
+      </MenuProvider>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  scrim: { ...layout.centred, flex: 1, paddingHorizontal: space.m, backgroundColor: palette.scrim },
+  card: {
+    ...layout.raised,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.dialog,
+    borderRadius: radius.control,
+    backgroundColor: palette.page,
+  },
+  wide: { maxWidth: size.measure },
+  title: { padding: space.m, paddingBottom: space.s },
+  content: { gap: space.m, paddingHorizontal: space.m, paddingVertical: space.xs },
+  buttons: { ...layout.wrappingRow, padding: space.m },
+  button: { flexGrow: 1, minWidth: 120 },
+});

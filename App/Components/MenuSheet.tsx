@@ -1,0 +1,59 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Modal, Platform, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, palette, radius, space } from '../Theme';
+
+import { Direction } from './Direction';
+
+interface Props {
+  layouts: Record<'windowLayout' | 'triggerLayout' | 'optionsLayout', LayoutRectangle>;
+  children: ReactNode;
+  onDismiss: () => void;
+}
+
+const USUAL_WIDTH = 300;
+const SLIDE_MS = 120;
+
+/** Draws an open popup menu: it slides down from its trigger, or stands above it where there is more room. */
+export function MenuSheet({ layouts, children, onDismiss }: Props): ReactElement {
+  const { windowLayout: area, triggerLayout: trigger, optionsLayout: options } = layouts;
+  const insets = useSafeAreaInsets();
+  const [slide] = useState(() => new Animated.Value(-space.s));
+  useEffect(() => {
+    Animated.timing(slide, { toValue: 0, duration: SLIDE_MS, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [slide]);
+
+  const width = Math.min(Math.max(trigger.width, USUAL_WIDTH), area.width - space.m);
+  const left = Math.max(space.s, Math.min(trigger.x, area.width - width - space.s));
+  const top = trigger.y + trigger.height + space.xs;
+  const below = area.height - top - insets.bottom - space.s;
+  const above = trigger.y - insets.top - space.m;
+  const place =
+    options.height <= below || below >= above
+      ? { top, maxHeight: below }
+      : { bottom: area.height - trigger.y + space.xs, maxHeight: above };
+
+  const sheet = (
+    <Animated.View
+      onAccessibilityEscape={onDismiss}
+      style={[styles.sheet, place, { left, width, transform: [{ translateY: slide }] }]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Direction role="menu">{children}</Direction>
+      </ScrollView>
+    </Animated.View>
+  );
+  if (Platform.OS !== 'web') return sheet;
+  // In a browser, a modal takes the keyboard's focus, gives it back, and closes on Escape.
+  return (
+    <Modal transparent onRequestClose={onDismiss}>
+      <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
+      {sheet}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { ...layout.raised, position: 'absolute', borderRadius: radius.control, backgroundColor: palette.page },
+});

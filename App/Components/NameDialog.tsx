@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_NAME_LENGTH } from '../../contracts/limits';
+
+import { Dialog } from './Dialog';
+import { TextField } from './TextField';
+
+interface Props {
+  title: string;
+  initial: string;
+  onSave: (name: string) => void;
+  /** Called after saving too. */
+  onClose: () => void;
+}
+
+/** Asks for one name, as when renaming. */
+export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState(initial);
+  const name = typed.trim();
+
+  function save(): void {
+    if (!name) return;
+    onSave(name);
+    onClose();
+  }
+
+  return (
+    <Dialog title={title} confirm={{ label: t('common.save'), onPress: save, disabled: !name }} onCancel={onClose}>
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        label={t('common.name')}
+        maxLength={MAX_NAME_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Menu, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
+
+import { layout, palette, size, space } from '../Theme';
+
+import { Icon, type IconName } from './Icon';
+import { MenuSheet } from './MenuSheet';
+import { Tappable } from './Tappable';
+import { Txt } from './Txt';
+
+export interface MenuItem {
+  label: string;
+  onSelect: () => void;
+  icon?: IconName;
+  /** A second line, such as why the item is disabled. */
+  hint?: string;
+  /** Set it, true or false, for one of several choices. */
+  selected?: boolean;
+  disabled?: boolean;
+  danger?: boolean;
+}
+
+interface Props {
+  /** The trigger's name for screen readers. */
+  label: string;
+  items: readonly MenuItem[];
+  /** The trigger's face. Three dots by default. */
+  children?: ReactNode;
+  triggerStyle?: StyleProp<ViewStyle>;
+  disabled?: boolean;
+}
+
+const PLAIN_TRIGGER = { TriggerTouchableComponent: View };
+
+export function PopupMenu({ label, items, children, triggerStyle, disabled }: Props): ReactElement {
+  const [opened, setOpened] = useState(false);
+  const close = (): void => setOpened(false);
+  return (
+    <Menu opened={opened} onBackdropPress={close} renderer={MenuSheet} rendererProps={{ onDismiss: close }}>
+      <MenuTrigger customStyles={PLAIN_TRIGGER}>
+        <Tappable
+          aria-label={label}
+          aria-expanded={opened}
+          disabled={disabled}
+          onPress={() => setOpened(true)}
+          style={triggerStyle ?? styles.trigger}
+        >
+          {children ?? <Icon name="dots-vertical" />}
+        </Tappable>
+      </MenuTrigger>
+      <MenuOptions>
+        {opened && items.map((item, index) => <Option key={index} item={item} onChosen={close} />)}
+      </MenuOptions>
+    </Menu>
+  );
+}
+
+function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): ReactElement {
+  const { label, icon, hint, selected, disabled, danger } = item;
+
+  function choose(): void {
+    onChosen();
+    item.onSelect();
+  }
+
+  return (
+    <Tappable
+      role="menuitem"
+      aria-label={hint ? `${label}, ${hint}` : label}
+      aria-current={selected}
+      disabled={disabled}
+      onPress={choose}
+      style={styles.option}
+    >
+      {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}
+      <View style={layout.fill}>
+        <Txt kind={selected ? 'strong' : 'body'} tone={danger ? 'danger' : 'ink'}>
+          {label}
+        </Txt>
+        {!!hint && <Txt kind="small">{hint}</Txt>}
+      </View>
+      {selected && <Icon name="check" size={size.inlineIcon} colour={palette.deepAccent} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: { ...layout.centred, minWidth: size.target, minHeight: size.target },
+  option: {
+    ...layout.row,
+    gap: space.m,
+    minHeight: size.control,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+  },
+});

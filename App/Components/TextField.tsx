@@ -1,0 +1,36 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { lettering, palette, size } from '../Theme';
+
+import { FieldFrame, fieldStyles, type FieldTexts } from './FieldFrame';
+
+export interface TextFieldProps extends FieldTexts, TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hideLabel, hint, error, style, ...input }: TextFieldProps): ReactElement {
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        placeholderTextColor={palette.muted}
+        {...input}
+        style={[
+          lettering.body,
+          fieldStyles.box,
+          styles.input,
+          input.multiline && styles.multiline,
+          !!error && fieldStyles.invalid,
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { color: palette.ink },
+  multiline: { minHeight: size.control * 2, textAlignVertical: 'top' },
+});

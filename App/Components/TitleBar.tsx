@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { palette, size, space } from '../Theme';
+
+import { IconButton } from './IconButton';
+import { PopupMenu, type MenuItem } from './PopupMenu';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  onHelp?: () => void;
+  menu: readonly MenuItem[];
+}
+
+export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.ground}>
+      <View style={styles.bar}>
+        <View style={styles.start}>
+          {onBack && <IconButton icon="chevron-left" label={t('common.goBack')} onPress={onBack} />}
+        </View>
+        <Txt role="heading" kind="heading" centred numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+          {title}
+        </Txt>
+        <View style={styles.end}>
+          {onHelp && <IconButton icon="help-circle-outline" label={t('common.screenHelp')} onPress={onHelp} />}
+          <PopupMenu label={t('common.menu')} items={menu} />
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: palette.accent },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
+  start: { flexGrow: 1, flexBasis: 0, minWidth: size.target },
+  title: { flexShrink: 1 },
+  end: { flexGrow: 1, flexBasis: 0, minWidth: size.target * 2, flexDirection: 'row', justifyContent: 'flex-end' },
+});

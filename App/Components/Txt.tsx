@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+
+import { useMirrored } from '../Helpers/useMirrored';
+
+import { lettering, palette } from '../Theme';
+
+export interface TxtProps extends TextProps {
+  kind?: Exclude<keyof typeof lettering, 'figures'>;
+  tone?: keyof typeof tones;
+  centred?: boolean;
+  /** For readings: tabular figures that never mirror. */
+  figures?: boolean;
+}
+
+export function Txt({ kind = 'body', tone = 'ink', centred, figures, style, ...text }: TxtProps): ReactElement {
+  // Phones swap left and right themselves in a mirrored layout. Browsers do not.
+  const start = useMirrored() && Platform.OS === 'web' ? alignments.right : alignments.left;
+  const alignment = centred ? alignments.centre : start;
+  return <Text {...text} style={[lettering[kind], tones[tone], alignment, figures && lettering.figures, style]} />;
+}
+
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+  centre: { textAlign: 'center' },
+});
+
+const tones = StyleSheet.create({
+  ink: { color: palette.ink },
+  muted: { color: palette.muted },
+  accent: { color: palette.deepAccent },
+  danger: { color: palette.danger },
+  inverse: { color: palette.page },
+});

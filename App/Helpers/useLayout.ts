@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+interface Layout {
+  /** From the device's screen. It decides which features are offered. */
+  isPhone: boolean;
+  /** The window has room for a panel beside the content. */
+  wide: boolean;
+  /** The window is a whiteboard's, read from the back of a room. */
+  board: boolean;
+  width: number;
+  height: number;
+}
+
+const WIDE_FROM = 840;
+const BOARD_FROM = 1600;
+
+export const PhoneContext = createContext(false);
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return { isPhone: useContext(PhoneContext), wide: width >= WIDE_FROM, board: width >= BOARD_FROM, width, height };
+}

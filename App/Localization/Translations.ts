@@ -1,0 +1,4 @@
+import type { Language } from '../Models/Language';
+
+/** Each language but English is loaded only when it is chosen. */
+export const TRANSLATIONS: Partial<Record<Language, () => Promise<{ default: object }>>> = {};
