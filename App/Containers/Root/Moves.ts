@@ -1,0 +1,20 @@
+import { CommonActions, StackActions, type NavigationContainerRefWithCurrent } from '@react-navigation/native';
+
+import type { RouteParams } from '../../Models/Route';
+import type { Move } from '../../Stores/Ui/Slice';
+
+export type Router = NavigationContainerRefWithCurrent<RouteParams>;
+
+export function applyMove(router: Router, move: Move): void {
+  if (!router.isReady()) return;
+  if (move.how === 'back') {
+    if (router.canGoBack()) router.goBack();
+    return;
+  }
+  const { name, params } = move.to;
+  if (name === 'Home') router.dispatch(StackActions.popTo('Home'));
+  else if (move.how === 'open') router.dispatch(CommonActions.navigate(name, params));
+  else if (move.how === 'replace') router.dispatch(StackActions.replace(name, params));
+  else
+    router.dispatch(state => CommonActions.reset({ index: 1, routes: [state.routes[0], { name, params }] as never }));
+}

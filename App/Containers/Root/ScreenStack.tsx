@@ -1,0 +1,66 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { useMirrored } from '../../Helpers/useMirrored';
+
+import { palette } from '../../Theme';
+
+import { APP_NAME } from '../../Config/Identity';
+import type { RouteParams } from '../../Models/Route';
+import { LINKS } from './Links';
+import type { Router } from './Moves';
+import type { LazyRouteName } from './ScreenSource';
+import { SCREENS } from './Screens';
+
+import { StateMessage } from '../../Components/StateMessage';
+import HomeScreen from '../HomeScreen/HomeScreen';
+import { Screen } from '../Shared/Screen';
+import { LazyScreen } from './LazyScreen';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
+
+const WINDOW_TITLE = {
+  formatter: (options?: { title?: string }): string =>
+    options?.title && options.title !== APP_NAME ? `${options.title} – ${APP_NAME}` : APP_NAME,
+};
+
+function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={APP_NAME}>
+      <StateMessage
+        icon="alert-circle-outline"
+        text={t('common.screenFailed')}
+        action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+      />
+    </Screen>
+  );
+}
+
+function contain({ children }: { children: ReactElement }): ReactElement {
+  return <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>;
+}
+
+export function ScreenStack({ router }: { router: Router }): ReactElement {
+  return (
+    <NavigationContainer
+      ref={router}
+      linking={LINKS}
+      theme={THEME}
+      documentTitle={WINDOW_TITLE}
+      direction={useMirrored() ? 'rtl' : 'ltr'}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={contain}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        {(Object.keys(SCREENS) as LazyRouteName[]).map(name => (
+          <Stack.Screen key={name} name={name} component={LazyScreen} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

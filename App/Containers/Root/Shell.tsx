@@ -1,0 +1,47 @@
+import { useMemo, type ReactElement } from 'react';
+import { StatusBar, useWindowDimensions } from 'react-native';
+import { MenuProvider } from 'react-native-popup-menu';
+
+import { PhoneContext } from '../../Helpers/useLayout';
+import { MirroredContext } from '../../Helpers/useMirrored';
+import { NumbersContext } from '../../Helpers/useNumbers';
+import { useAppSelector } from '../../Stores/Hooks';
+import { useServices } from './ServicesContext';
+
+import { layout } from '../../Theme';
+
+import { isPhoneScreen } from '../../Models/FormFactor';
+import { readsRightToLeft } from '../../Models/Language';
+import { numberText } from '../../Signal/NumberText';
+import { selectDecimalMark } from '../../Stores/Settings/Selectors';
+import type { Router } from './Moves';
+
+import { Direction } from '../../Components/Direction';
+import { ScreenStack } from './ScreenStack';
+import { Toaster } from './Toaster';
+
+/** Gives the screens their language, number style and form factor, once the settings are read. */
+export function Shell({ router }: { router: Router }): ReactElement | null {
+  const language = useAppSelector(state => state.settings.shownLanguage);
+  const decimalMark = useAppSelector(selectDecimalMark);
+  const numbers = useMemo(() => numberText(decimalMark), [decimalMark]);
+  // Unfolding a phone changes its screen along with the window.
+  useWindowDimensions();
+  const isPhone = isPhoneScreen(useServices().ports.device.screenSize());
+  if (!language) return null;
+  return (
+    <PhoneContext value={isPhone}>
+      <NumbersContext value={numbers}>
+        <MirroredContext value={readsRightToLeft(language)}>
+          <StatusBar barStyle="dark-content" />
+          <MenuProvider>
+            <Direction style={layout.fill}>
+              <ScreenStack router={router} />
+              <Toaster />
+            </Direction>
+          </MenuProvider>
+        </MirroredContext>
+      </NumbersContext>
+    </PhoneContext>
+  );
+}

@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDates } from '../../Helpers/useDates';
+import { usePhrase } from '../../Helpers/usePhrase';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRoutes } from '../Root/ScreenProps';
+
+import { APP_NAME } from '../../Config/Identity';
+import type { Experiment } from '../../Models/Experiment';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+import { StateMessage } from '../../Components/StateMessage';
+import { Screen } from './Screen';
+import { WaitingScreen } from './WaitingScreen';
+
+interface Props {
+  experimentId: string;
+  /** In the wizard, an id that is not stored opens as a draft. */
+  flow?: 'new';
+  children: (experiment: Experiment) => ReactElement;
+}
+
+/** Opens an experiment into the workspace, and shows the screen once it is there. */
+export function ExperimentGate({ experimentId, flow, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const phrase = usePhrase();
+  const dates = useDates();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const experiment = useAppSelector(({ workspace }) =>
+    workspace.experiment?.id === experimentId ? workspace.experiment : null,
+  );
+  const failure = useAppSelector(state => state.workspace.failure);
+  const wanted = useIsFocused() && !experiment;
+  const draftTitle = flow && t('home.newTitle', { date: dates.day(new Date().toISOString()) });
+
+  useEffect(() => {
+    if (wanted) dispatch(workspaceActions.openRequested({ experimentId, draftTitle }));
+  }, [dispatch, wanted, experimentId, draftTitle]);
+
+  if (experiment) return children(experiment);
+  if (!failure) return <WaitingScreen />;
+  return (
+    <Screen title={APP_NAME}>
+      <StateMessage
+        icon="alert-circle-outline"
+        text={phrase(failure)}
+        action={{ label: t('common.home'), onPress: () => routes.popTo('Home') }}
+      />
+    </Screen>
+  );
+}

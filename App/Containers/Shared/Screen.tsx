@@ -1,0 +1,69 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useRoutes } from '../Root/ScreenProps';
+
+import { layout } from '../../Theme';
+import { styles } from './ScreenStyle';
+
+import type { MenuItem } from '../../Components/PopupMenu';
+import { TitleBar } from '../../Components/TitleBar';
+
+interface Props {
+  title: string;
+  /** The screen's own items. Home and Settings follow them. */
+  menu?: readonly MenuItem[];
+  /** `page` and `wide` scroll, with padding and a gap between children. `fill` leaves all that to the screen. */
+  body?: 'page' | 'wide' | 'fill';
+  /** Pinned at the foot, as a wizard's Next is. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen. The help icon opens the topic named after the route. */
+export function Screen({ title, menu = [], body = 'page', footer, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const { name } = useRoute();
+  useEffect(() => routes.setOptions({ title }), [routes, title]);
+
+  const items = [...menu];
+  if (name !== 'Home')
+    items.push({ label: t('common.home'), icon: 'home-outline', onSelect: () => routes.popTo('Home') });
+  if (name !== 'Settings') {
+    items.push({ label: t('common.settings'), icon: 'cog-outline', onSelect: () => routes.navigate('Settings') });
+  }
+  const measure = [layout.measure, body === 'wide' && styles.wide];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <TitleBar
+        title={title}
+        menu={items}
+        onBack={name === 'Home' ? undefined : routes.goBack}
+        onHelp={name === 'Help' ? undefined : () => routes.push('Help', { topic: name })}
+      />
+      <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
+        {body === 'fill' ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[measure, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && (
+          <View style={styles.foot}>
+            <View style={[layout.measure, styles.footContent]}>{footer}</View>
+          </View>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
