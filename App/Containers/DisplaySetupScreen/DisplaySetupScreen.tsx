@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useSetupForm } from './useSetupForm';
+
+import { layout } from '../../Theme';
+import { styles } from './DisplaySetupScreenStyle';
+
+import type { Experiment } from '../../Models/Experiment';
+import { selectUnits } from '../../Stores/Settings/Selectors';
+import { uiActions } from '../../Stores/Ui/Slice';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+import type { ScreenProps } from '../Root/ScreenProps';
+
+import { Button } from '../../Components/Button';
+import { Notice } from '../../Components/Notice';
+import { SetupFields } from '../../Components/Setup/SetupFields';
+import { Txt } from '../../Components/Txt';
+import { ExperimentGate } from '../Shared/ExperimentGate';
+import { Screen } from '../Shared/Screen';
+import { DisplayTypeChoice } from './DisplayTypeChoice';
+
+function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'new' }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { isPhone, wide } = useLayout();
+  const units = useAppSelector(selectUnits);
+  const running = useAppSelector(
+    ({ recording }) => recording.phase !== 'idle' && recording.experimentId === experiment.id,
+  );
+  const { valid, ...editing } = useSetupForm(experiment);
+
+  function next(): void {
+    if (!flow) {
+      dispatch(uiActions.moved({ how: 'back' }));
+      return;
+    }
+    dispatch(workspaceActions.draftKept());
+    dispatch(
+      uiActions.moved({ how: 'restart', to: { name: 'LiveCollection', params: { experimentId: experiment.id } } }),
+    );
+  }
+
+  return (
+    <Screen
+      title={t('setup.title')}
+      body={wide ? 'wide' : 'page'}
+      footer={<Button label={t(flow ? 'common.next' : 'common.done')} disabled={!valid} onPress={next} />}
+    >
+      {running && <Notice text={t('setup.nextRun')} />}
+      <Txt tone="muted">{t('setup.instruction')}</Txt>
+      <View style={wide ? styles.sideBySide : layout.stack}>
+        <View style={wide && layout.fill}>
+          {isPhone ? <DisplayTypeChoice experiment={experiment} /> : <DisplayTypeChoice experiment={experiment} />}
+        </View>
+        <View style={wide && layout.fill}>
+          <SetupFields {...editing} inputs={experiment.inputs} units={units} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export default function DisplaySetupScreen({ route: { params } }: ScreenProps<'DisplaySetup'>): ReactElement {
+  return (
+    <ExperimentGate {...params}>
+      {experiment => <DisplaySetup experiment={experiment} flow={params.flow} />}
+    </ExperimentGate>
+  );
+}

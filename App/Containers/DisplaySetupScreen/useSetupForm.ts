@@ -1,0 +1,52 @@
+import { useFormik } from 'formik';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+
+import { MIN_RATE_HZ } from '../../../contracts/limits';
+import type { Experiment } from '../../Models/Experiment';
+import { defaultRateHz } from '../../Models/SampleRate';
+import { formOfSetup, pagesAfterSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
+import { typedColumnsFor } from '../../Models/TypedColumns';
+import { selectRateCapHz } from '../../Stores/Sensors/Selectors';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+interface SetupEditing {
+  form: SetupForm;
+  capHz: number;
+  valid: boolean;
+  onChange: (change: Partial<SetupForm>) => void;
+}
+
+/** Every valid state of the form goes straight into the experiment, so leaving the screen loses nothing. */
+export function useSetupForm({ setup, inputs, pages }: Experiment): SetupEditing {
+  const dispatch = useAppDispatch();
+  const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
+  const rates = useAppSelector(state => state.settings.rates);
+  const draft = useAppSelector(state => state.workspace.draft);
+  const quantities = inputs.map(input => input.quantity);
+
+  function apply(form: SetupForm): void {
+    const next = readSetupForm(form, capHz).setup;
+    if (!next || JSON.stringify(next) === JSON.stringify(setup)) return;
+    dispatch(workspaceActions.edited({ setup: next, pages: pagesAfterSetup(pages, setup, next) }));
+  }
+
+  const { values, setValues } = useFormik<SetupForm>({
+    initialValues: {
+      ...formOfSetup(setup, inputs),
+      rateHz: draft ? defaultRateHz(quantities, rates, capHz) : Math.min(setup.rateHz, capHz),
+      typedColumns: setup.mode === 'table' && draft ? typedColumnsFor('table', setup.typedColumns) : setup.typedColumns,
+    },
+    onSubmit: apply,
+  });
+  const onValues = useEffectEvent(apply);
+  useEffect(() => onValues(values), [values]);
+
+  return {
+    form: values,
+    capHz,
+    valid: readSetupForm(values, capHz).setup !== null,
+    onChange: change => void setValues(form => ({ ...form, ...change }), false),
+  };
+}

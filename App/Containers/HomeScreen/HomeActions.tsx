@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { useRoutes } from '../Root/ScreenProps';
+
+import { palette, size } from '../../Theme';
+import { styles } from './HomeScreenStyle';
+
+import { newId } from '../../Models/Id';
+
+import { Icon, type IconName } from '../../Components/Icon';
+import { Tappable } from '../../Components/Tappable';
+import { Txt } from '../../Components/Txt';
+
+interface HomeAction {
+  label: string;
+  icon: IconName;
+  open: () => void;
+}
+
+export function HomeActions(): ReactElement {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const { wide } = useLayout();
+  const actions: HomeAction[] = [
+    {
+      label: t('home.newExperiment'),
+      icon: 'chart-bell-curve',
+      open: () => routes.navigate('SensorConnect', { experimentId: newId(), flow: 'new' }),
+    },
+    { label: t('home.openActivity'), icon: 'flask-outline', open: () => routes.navigate('Library') },
+    { label: t('home.joinSession'), icon: 'account-group-outline', open: () => routes.navigate('JoinSession') },
+    { label: t('home.help'), icon: 'help-circle-outline', open: () => routes.navigate('Help') },
+  ];
+  return (
+    <View style={[styles.actions, wide && styles.roomyActions]}>
+      {actions.map(({ label, icon, open }, index) => (
+        <Tappable
+          key={icon}
+          aria-label={label}
+          onPress={open}
+          style={[styles.action, wide && styles.roomyAction, index === 0 && styles.mainAction]}
+        >
+          <Icon
+            name={icon}
+            size={wide ? size.target : size.icon}
+            colour={index === 0 ? palette.ink : palette.deepAccent}
+          />
+          <Txt centred>{label}</Txt>
+        </Tappable>
+      ))}
+    </View>
+  );
+}

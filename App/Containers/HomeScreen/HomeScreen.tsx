@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { usePhrase } from '../../Helpers/usePhrase';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+
+import { layout, size } from '../../Theme';
+import { styles } from './HomeScreenStyle';
+
+import { APP_NAME } from '../../Config/Identity';
+import { experimentsActions } from '../../Stores/Experiments/Slice';
+import { importActions } from '../../Stores/Import/Slice';
+import type { ScreenProps } from '../Root/ScreenProps';
+
+import { KymoMark } from '../../Assets/Images/KymoMark';
+import type { MenuItem } from '../../Components/PopupMenu';
+import { StateMessage } from '../../Components/StateMessage';
+import { Txt } from '../../Components/Txt';
+import { Screen } from '../Shared/Screen';
+import { ExperimentRow, type Question } from './ExperimentRow';
+import { HomeActions } from './HomeActions';
+import { QuestionDialog } from './QuestionDialog';
+
+function NoExperiments(): ReactElement {
+  const { t } = useTranslation();
+  const phrase = usePhrase();
+  const dispatch = useAppDispatch();
+  const { recent, failure } = useAppSelector(state => state.experiments);
+  if (failure) {
+    const retry = { label: t('common.retry'), onPress: (): unknown => dispatch(experimentsActions.listRequested()) };
+    return <StateMessage icon="alert-circle-outline" text={phrase(failure)} action={retry} />;
+  }
+  return recent ? <StateMessage icon="chart-timeline-variant" text={t('home.empty')} /> : <StateMessage />;
+}
+
+export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { wide } = useLayout();
+  const recent = useAppSelector(state => state.experiments.recent);
+  const [question, setQuestion] = useState<Question | null>(null);
+
+  const menu: MenuItem[] = [
+    { label: t('home.openFile'), icon: 'file-import-outline', onSelect: () => dispatch(importActions.pickRequested()) },
+    { label: t('home.cloudFiles'), icon: 'cloud-outline', onSelect: () => navigation.navigate('CloudFiles') },
+  ];
+
+  return (
+    <Screen title={APP_NAME} menu={menu} body="fill">
+      <FlatList
+        data={recent}
+        renderItem={({ item }) => <ExperimentRow summary={item} onAsk={setQuestion} />}
+        windowSize={5}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={NoExperiments}
+        ListHeaderComponent={
+          <View style={[styles.top, wide && styles.roomyTop]}>
+            <View style={styles.welcome}>
+              <KymoMark size={size.header} />
+              <Txt kind={wide ? 'heading' : 'body'} style={layout.fill}>
+                {t('home.welcome')}
+              </Txt>
+            </View>
+            <HomeActions />
+            <Txt role="heading" aria-level={2} tone="muted">
+              {t('home.recent')}
+            </Txt>
+          </View>
+        }
+      />
+      {question && <QuestionDialog question={question} onClose={() => setQuestion(null)} />}
+    </Screen>
+  );
+}
