@@ -1,0 +1,36 @@
+import { background } from './Background/Background.web';
+import { bluetooth } from './Bluetooth/Bluetooth.web';
+import { camera } from './Camera/Camera.web';
+import { clock } from './Clock/Clock.web';
+import { device } from './Device/Device.web';
+import { documents } from './Documents/Documents.web';
+import { drawing } from './Drawing/Drawing.web';
+import { fonts } from './Fonts/Fonts.web';
+import { keychain } from './Keychain/Keychain.web';
+import { leaving } from './Leaving/Leaving.web';
+import { mediaFiles } from './MediaFiles/MediaFiles.web';
+import { origin } from './Origin/Origin.web';
+import { pdf } from './Pdf/Pdf.web';
+import { preferences } from './Preferences/Preferences.web';
+import { storage } from './Storage/Storage.web';
+import { video } from './Video/Video.web';
+import type { Ports } from './Ports';
+
+export const webPorts: Ports = {
+  background,
+  bluetooth,
+  camera,
+  clock,
+  device,
+  documents,
+  drawing,
+  fonts,
+  keychain,
+  leaving,
+  mediaFiles,
+  origin,
+  pdf,
+  preferences,
+  storage,
+  video,
+};

@@ -1,0 +1,41 @@
+import { fakeBackground } from './background';
+import { fakeBluetooth } from './bluetooth';
+import { fakeCamera } from './camera';
+import { fakeClock } from './clock';
+import { fakeDevice } from './device';
+import { fakeDocuments } from './documents';
+import { fakeDrawing } from './drawing';
+import { fakeFonts } from './fonts';
+import { fakeGallery } from './gallery';
+import { fakeKeychain } from './keychain';
+import { fakeLeaving } from './leaving';
+import { fakeMediaFiles } from './mediaFiles';
+import { fakeOrigin } from './origin';
+import { fakePdf } from './pdf';
+import { fakePreferences } from './preferences';
+import { fakeStorage } from './storage';
+import { fakeVideo } from './video';
+
+export function fakePorts() {
+  return {
+    background: fakeBackground(),
+    bluetooth: fakeBluetooth(),
+    camera: fakeCamera(),
+    clock: fakeClock(),
+    device: fakeDevice(),
+    documents: fakeDocuments(),
+    drawing: fakeDrawing(),
+    fonts: fakeFonts(),
+    gallery: fakeGallery(),
+    keychain: fakeKeychain(),
+    leaving: fakeLeaving(),
+    mediaFiles: fakeMediaFiles(),
+    origin: fakeOrigin(),
+    pdf: fakePdf(),
+    preferences: fakePreferences(),
+    storage: fakeStorage(),
+    video: fakeVideo(),
+  };
+}
+
+export type FakePorts = ReturnType<typeof fakePorts>;
