@@ -1,0 +1,128 @@
+import { excerpt, readCell } from './Cell';
+import { swapDayAndMonth, type DateCell, type DateKind, type DateOrder } from './DateCell';
+import { otherMark, type DecimalMark, type NumberCell } from './NumberCell';
+import { standardUnit } from './UnitNames';
+
+export type ColumnKind = 'number' | DateKind;
+type Convention = DecimalMark | DateOrder;
+
+export interface Example {
+  row: number;
+  text: string;
+}
+
+/** Gives a longer array for a column that has reached `row`. */
+export type Allocate = (row: number, length: number) => Float64Array;
+
+/** Collects one column's cells as numbers, with NaN wherever there is none. */
+export class ColumnReader {
+  /** What the column's own cells have shown of how it is written. */
+  mark?: DecimalMark;
+  order?: DateOrder;
+  /** The first cell of each sort that a message may have to quote. */
+  readonly examples: Partial<Record<'text' | 'decimalMark' | 'dateOrder' | 'shortClock', Example>> = {};
+  valueCount = 0;
+  textCount = 0;
+
+  private values: Float64Array = new Float64Array(0);
+  private length = 0;
+  /** Dates and clock times are kept apart, so that a stray one never passes for a number. */
+  private dates?: ColumnReader;
+  private readonly dateKinds = new Set<DateKind>();
+  /** The rows that read differently if the column turns out to follow a convention. */
+  private readonly doubts: Record<Convention, number[]> = { point: [], comma: [], dayFirst: [], monthFirst: [] };
+  private firstValue?: Example;
+
+  constructor(
+    public unit: string,
+    private readonly allocate: Allocate,
+  ) {}
+
+  /** Takes a cell if it is empty or a plain number, as nearly all are. */
+  addPlain(cell: string, row: number): boolean {
+    if (cell === '') return true;
+    if (this.valueCount === 0 || (this.mark !== 'point' && cell.includes('.'))) return false;
+    const value = Number(this.mark === 'comma' ? cell.replace(',', '.') : cell);
+    if (!Number.isFinite(value) || (value === 0 && cell.trim() === '')) return false;
+    this.put(row, value);
+    return true;
+  }
+
+  add(cell: string, row: number): void {
+    if (this.addPlain(cell, row)) return;
+    const read = readCell(cell);
+    if (read === 'gap') return;
+    if (read !== 'text' && 'kind' in read) this.addDate(read, cell, row);
+    else if (read !== 'text' && this.takesUnit(read.unit)) this.addNumber(read, cell, row);
+    else {
+      this.textCount++;
+      this.examples.text ??= { row, text: excerpt(cell) };
+    }
+  }
+
+  /** Settles whether the column holds numbers or dates. Cells of the rarer sort count as text. */
+  close(): ColumnKind {
+    const { dates } = this;
+    if (!dates) return 'number';
+    const strays = dates.valueCount < this.valueCount ? dates : this;
+    this.textCount += strays.valueCount;
+    this.examples.text ??= strays.firstValue;
+    if (strays === dates) return 'number';
+    this.values = dates.values;
+    this.length = dates.length;
+    this.valueCount = dates.valueCount;
+    return (['dateTime', 'date', 'clock', 'stopwatch'] as const).find(kind => this.dateKinds.has(kind)) ?? 'shortClock';
+  }
+
+  /** The column up to its last value, with doubtful cells read by a convention. */
+  read(convention: Convention | undefined): Float64Array {
+    const rows = convention ? this.doubts[convention] : [];
+    if (rows.length === 0) return this.values.subarray(0, this.length);
+    const values = this.values.slice(0, this.length);
+    for (const row of rows) {
+      const value = values[row];
+      values[row] = convention === 'dayFirst' ? swapDayAndMonth(value) : Math.round(value * 1000);
+    }
+    return values;
+  }
+
+  private takesUnit(typed: string | undefined): boolean {
+    if (typed === undefined) return true;
+    this.unit ||= standardUnit(typed);
+    return this.unit === standardUnit(typed);
+  }
+
+  private addNumber({ value, mark, doubtful }: NumberCell, cell: string, row: number): void {
+    if (mark && doubtful) {
+      this.doubts[otherMark(mark)].push(row);
+      this.examples.decimalMark ??= { row, text: excerpt(cell) };
+    } else this.mark ??= mark;
+    this.firstValue ??= { row, text: excerpt(cell) };
+    this.put(row, value);
+  }
+
+  private addDate({ kind, value, order, doubtful }: DateCell, cell: string, row: number): void {
+    if (doubtful) {
+      this.doubts.dayFirst.push(row);
+      this.examples.dateOrder ??= { row, text: excerpt(cell) };
+    }
+    if (kind === 'shortClock') this.examples.shortClock ??= { row, text: excerpt(cell) };
+    this.order ??= order;
+    this.dateKinds.add(kind);
+    this.dates ??= new ColumnReader('', this.allocate);
+    this.dates.firstValue ??= { row, text: excerpt(cell) };
+    this.dates.put(row, value);
+  }
+
+  private put(row: number, value: number): void {
+    if (row >= this.values.length) {
+      const longer = this.allocate(row, this.values.length);
+      longer.set(this.values);
+      this.values = longer;
+    }
+    if (row > this.length) this.values.fill(NaN, this.length, row);
+    this.values[row] = value;
+    this.length = row + 1;
+    this.valueCount++;
+  }
+}

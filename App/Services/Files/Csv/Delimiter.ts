@@ -1,0 +1,44 @@
+import Papa from 'papaparse';
+
+import { shapeOf } from './Cell';
+
+// Papa's own guess goes by the number of fields, so it takes the decimal commas of "0,5;1,25" for separators.
+
+const TAB = '\t';
+const SAMPLE_LINES = 12;
+
+function split(line: string, delimiter: string): string[] {
+  return line.includes('"') ? (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []) : line.split(delimiter);
+}
+
+/** How much of the text a delimiter turns into numbers and dates. */
+function score(lines: readonly string[], delimiter: string): number {
+  return lines
+    .map(line => split(line, delimiter))
+    .flatMap(cells => (cells.length > 1 ? cells : []))
+    .reduce((length, cell) => length + (shapeOf(cell) === 'value' ? cell.trim().length : 0), 0);
+}
+
+/** Lines such as "12,5" under a heading with no comma are one column, not two. */
+function isOneColumn(lines: readonly string[]): boolean {
+  const first = lines.findIndex(line => shapeOf(line) === 'value');
+  const heading = lines[first - 1];
+  if (heading === undefined || split(heading, ',').length > 1) return false;
+  return lines.slice(first).every(line => shapeOf(line) === 'value' || !line.includes(','));
+}
+
+export function findDelimiter(head: readonly string[]): string {
+  const stated = /^"?sep=([,;\t|])/i.exec(head[0] ?? '')?.[1];
+  const lines = head.filter(line => /[^\s,;]/.test(line));
+  // A spreadsheet that saves such a file again keeps the line, whatever separator it writes.
+  if (stated && lines.slice(1).some(line => line.includes(stated))) return stated;
+
+  const step = Math.ceil(lines.length / SAMPLE_LINES);
+  const sample = lines.filter((_line, index) => (lines.length - 1 - index) % step === 0);
+  const tabs = score(sample, TAB);
+  const semicolons = score(sample, ';');
+  const commas = score(sample, ',');
+  if (commas > Math.max(tabs, semicolons)) return isOneColumn(lines) ? TAB : ',';
+  if (semicolons > tabs) return ';';
+  return tabs > 0 ? TAB : ([TAB, ';'].find(delimiter => lines[0]?.includes(delimiter)) ?? ',');
+}

@@ -1,0 +1,64 @@
+import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../../contracts/limits';
+import type { NamedColumn } from '../../../Models/DataImport';
+import type { ColumnKind, Example } from './ColumnReader';
+import type { Findings } from './Findings';
+import type { Sheet, SheetColumn } from './Sheet';
+
+/** A column that holds values. */
+export interface Field extends NamedColumn {
+  run: string | number;
+  kind: ColumnKind;
+  /** Its values by row. What is doubtful in them is asked about only now, so a column that is not used asks nothing. */
+  read(): Float64Array;
+}
+
+export function namedColumn(name: string, unit: string): NamedColumn {
+  const short = { name: name.slice(0, MAX_NAME_LENGTH), unit: unit.slice(0, MAX_UNIT_LENGTH) };
+  return { ...short, key: `${short.name}\n${short.unit}` };
+}
+
+/** A, B, … Z, AA: what a spreadsheet calls a column, in any language. */
+function letters(index: number): string {
+  return (index >= 26 ? letters(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+}
+
+/** What all the columns that show it agree on. */
+function agreed<Value>(shown: readonly (Value | undefined)[]): Value | undefined {
+  const distinct = [...new Set(shown)].filter(value => value !== undefined);
+  return distinct.length === 1 ? distinct[0] : undefined;
+}
+
+export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, findings: Findings): Field[] {
+  const mark = agreed(columns.map(({ cells }) => cells.mark));
+  const order = agreed(columns.map(({ cells }) => cells.order));
+  const quoted = ({ row, text }: Example): { row: number; text: string } => ({ row: firstRow + row, text });
+
+  function read({ kind, cells, unit }: SheetColumn): Float64Array {
+    const { decimalMark, dateOrder, shortClock } = cells.examples;
+    if (kind === 'number') {
+      const usual = commaSeparated && decimalMark?.text.includes('.') ? 'point' : undefined;
+      return cells.read(
+        decimalMark && (cells.mark ?? mark ?? usual ?? findings.ask('decimalMark', quoted(decimalMark))),
+      );
+    }
+    const values = cells.read(dateOrder && (cells.order ?? order ?? findings.ask('dateOrder', quoted(dateOrder))));
+    const ofDay = /^h/i.test(unit) || columns.some(column => column.kind === 'date');
+    if (kind !== 'shortClock' || !shortClock || ofDay) return values;
+    const inMinutes = /^m/i.test(unit) || findings.ask('shortClock', quoted(shortClock)) === 'minutesSeconds';
+    return inMinutes ? values.map(value => value / 60) : values;
+  }
+
+  if (summary) findings.note('importNotes.summaryRow', quoted(summary));
+  return columns.flatMap((column, index) => {
+    const { valueCount, textCount, examples } = column.cells;
+    const named = namedColumn(column.name || letters(index), column.unit);
+    if (named.key.includes('\ufffd')) findings.note('importNotes.encoding');
+    if (textCount > valueCount) {
+      findings.note('importNotes.textColumn', { column: named.name });
+      return [];
+    }
+    if (examples.text)
+      findings.note('importNotes.textCells', { ...quoted(examples.text), column: named.name, cells: textCount });
+    return valueCount > 0 ? { ...named, run: column.run, kind: column.kind, read: () => read(column) } : [];
+  });
+}

@@ -1,0 +1,109 @@
+import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
+import { shapeOf, tidy, type CellShape } from './Cell';
+import { isKnownUnit } from './UnitNames';
+
+export interface Header {
+  /** Empty when the table has no header. */
+  names: string[];
+  /** From a row of units under the names. */
+  units: string[];
+  /** From the row over the names, which may name runs. */
+  groups: string[];
+  /** The index of the first row under the header. */
+  bodyStart: number;
+}
+
+/** Of the table's columns of values, weighted by how full each is: the share in which a row has values, and text. */
+type Cover = Record<CellShape, number>;
+
+/** Titles and export details come to an end once this many rows in succession hold values. */
+const BODY_ROWS = 40;
+const MAX_HEAD_ROWS = 400;
+const MAX_SYMBOL_LENGTH = 4;
+const IN_BRACKETS = /^[([](.*)[)\]]$/;
+
+/** The text of a header's cell, without the apostrophe that keeps a spreadsheet from taking it for a formula. */
+export function headingText(cell: string): string {
+  return tidy(cell.slice(0, 3 * MAX_NAME_LENGTH))
+    .replace(/^'(?=[=+\-@])/, '')
+    .replace(/（/g, '(')
+    .replace(/）/g, ')')
+    .replace(/\s+/g, ' ');
+}
+
+function shapesOfHead(rows: readonly string[][]): CellShape[][] {
+  const shapes: CellShape[][] = [];
+  let streak = 0;
+  for (const cells of rows.slice(0, MAX_HEAD_ROWS)) {
+    const row = cells.map(shapeOf);
+    shapes.push(row);
+    // "Rate, 100" is a detail of the export, however many like it there are.
+    streak = row.includes('value') && (row[0] !== 'text' || row.lastIndexOf('value') > 1) ? streak + 1 : 0;
+    if (streak === BODY_ROWS) break;
+  }
+  return shapes;
+}
+
+function coversOf(shapes: readonly CellShape[][]): Cover[] {
+  const filled = shapes.filter(row => row.includes('value'));
+  const weights: number[] = [];
+  let total = 0;
+  for (const row of filled.slice(-Math.min(BODY_ROWS, Math.ceil(filled.length / 2)))) {
+    row.forEach((shape, index) => {
+      if (shape !== 'value') return;
+      weights[index] = (weights[index] ?? 0) + 1;
+      total++;
+    });
+  }
+  return shapes.map(row => {
+    const sums: Cover = { value: 0, text: 0, gap: 0 };
+    row.forEach((shape, index) => (sums[shape] += weights[index] ?? 0));
+    return { value: sums.value / total, text: sums.text / total, gap: sums.gap / total };
+  });
+}
+
+function isUnitsRow(cells: readonly string[]): boolean {
+  const filled = cells.filter(cell => shapeOf(cell) !== 'gap');
+  const units = filled.filter(cell => IN_BRACKETS.test(cell) || isKnownUnit(cell));
+  return units.length > 0 && units.length >= filled.length / 2 && filled.every(cell => shapeOf(cell) === 'text');
+}
+
+/** Finds the header among a table's first rows, past any titles and export details. Null if they hold no values. */
+export function findHeader(rows: readonly string[][]): Header | null {
+  const covers = coversOf(shapesOfHead(rows));
+  const usual = covers.map(cover => cover.value).filter(share => share > 0);
+  const median = usual.sort((a, b) => a - b)[usual.length >> 1];
+  if (median === undefined) return null;
+
+  const textAt = (row: number): string[] => (rows[row] ?? []).map(headingText);
+  const isNames = (row: number): boolean => covers[row]?.value === 0 && covers[row].text > 0.5;
+  const isBody = ({ value, text }: Cover): boolean => text < value / 2 && (value > 0.5 || value >= median);
+
+  const firstNames = covers.findIndex((_cover, row) => isNames(row));
+  const body = firstNames < 0 ? -1 : covers.findIndex((cover, row) => row > firstNames && isBody(cover));
+  // Text under a good part of the values is a remark among them, not their header.
+  if (body < 0 || covers.slice(0, firstNames).filter(isBody).length > usual.length / 2) {
+    // Names can be numbers, as in "Time, 10, 20, 30".
+    const first = Math.max(
+      0,
+      covers.findIndex(cover => cover.value > 0 && (cover.gap === 0 || isBody(cover))),
+    );
+    const named = (covers[first]?.text ?? 0) > 0;
+    return { names: named ? textAt(first) : [], units: [], groups: [], bodyStart: named ? first + 1 : first };
+  }
+
+  let names = body;
+  while (!isNames(names)) names--;
+  if (isNames(names - 1) && isUnitsRow(textAt(names))) names--;
+  const units = isUnitsRow(textAt(names + 1)) ? textAt(names + 1) : [];
+  const bodyStart = names + (units.length > 0 ? 2 : 1);
+  // Logger Pro's text export has a row of symbols between the names and the units.
+  const symbols = units.length > 0 && textAt(names).every(cell => cell.length <= MAX_SYMBOL_LENGTH);
+  if (symbols && isNames(names - 1) && new Set(textAt(names - 1)).size === textAt(names).length) names--;
+  return {
+    names: textAt(names),
+    units: units.map(unit => (shapeOf(unit) === 'gap' ? '' : unit.replace(IN_BRACKETS, '$1'))),
+    groups: textAt(names - 1),
+    bodyStart,
+  };
+}

@@ -1,0 +1,22 @@
+import { quantityOfUnit } from '../../../Signal/Units';
+import { isKnownUnit, standardUnit } from './UnitNames';
+
+export interface Heading {
+  name: string;
+  unit: string;
+}
+
+/** The last bracket, which may hold one more as in "(dB(A))", and whatever follows it. */
+const BRACKETED = /^(.*?)(?:\(((?:[^()]|\([^()]*\))*)\)|\[([^[\]]*)\])([^()[\]]*)$/;
+/** "t / s" and "t in s", as school books head their tables, and "time_ms", as programs do. */
+const SPELLED_OUT = /^(.+?)(?: ?\/ ?| in |_|, )([^\s_]+)$/;
+
+/** Splits "Force (N)" into its name and its unit. */
+export function readHeading(text: string): Heading {
+  const [, before, round, square, after = ''] = BRACKETED.exec(text) ?? [];
+  if (before !== undefined)
+    return { name: `${before.trim()}${after}`.trim(), unit: standardUnit(round ?? square ?? '') };
+  const [, name, unit = ''] = SPELLED_OUT.exec(text) ?? [];
+  const splits = name !== undefined && isKnownUnit(unit) && quantityOfUnit(standardUnit(text)) === 'other';
+  return splits ? { name, unit: standardUnit(unit) } : { name: text, unit: '' };
+}

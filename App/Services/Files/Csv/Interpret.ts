@@ -1,0 +1,79 @@
+import { MAX_COLUMNS, MAX_RUNS } from '../../../../contracts/limits';
+import type { ImportChoices, ImportPreview, NamedColumn, PreviewColumn, PreviewRun } from '../../../Models/DataImport';
+import type { Phrase } from '../../../Models/Fault';
+import type { Work } from '../../../Signal/Work';
+import { Findings } from './Findings';
+import { gatherRuns, withDistinctNames, type FileRuns } from './Recordings';
+import type { Sheet } from './Sheet';
+import { runsOf, type TableColumn, type TableRun } from './SheetRuns';
+
+const FIRST_VALUES = 3;
+
+function summarise({ key, name, unit, values, clock }: TableColumn): PreviewColumn {
+  const firstValues: number[] = [];
+  let sum = 0;
+  let count = 0;
+  let first = 0;
+  let last = 0;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (Number.isNaN(value)) continue;
+    if (count === 0) first = index;
+    if (count++ < FIRST_VALUES) firstValues.push(value);
+    last = index;
+    sum += value;
+  }
+  const seconds = clock ? clock.seconds[last] - clock.seconds[first] : null;
+  return { key, name, unit, count, mean: sum / count, seconds, firstValues };
+}
+
+function refusalOf(runs: readonly TableRun[]): Phrase | null {
+  if (runs.length === 0) return { key: 'fileFaults.noNumbers' };
+  if (runs.length > MAX_RUNS) return { key: 'fileFaults.tooManyRuns', values: { limit: MAX_RUNS } };
+  if (runs.some(run => run.columns.length > MAX_COLUMNS))
+    return { key: 'fileFaults.tooWide', values: { limit: MAX_COLUMNS } };
+  const endless = runs
+    .flatMap(run => run.columns)
+    .find(({ clock }) => clock && !Number.isFinite(clock.seconds[clock.seconds.length - 1] - clock.seconds[0]));
+  return endless?.clock ? { key: 'fileFaults.notTime', values: { column: endless.clock.field.name } } : null;
+}
+
+function distinct<Column extends NamedColumn>(columns: readonly Column[]): Column[] {
+  return [...new Map(columns.map(column => [column.key, column])).values()];
+}
+
+function named({ key, name, unit }: NamedColumn): NamedColumn {
+  return { key, name, unit };
+}
+
+/** Makes runs of the tables that were read, and says what it understood. It is done again after each correction. */
+export function* interpret(
+  sheets: readonly Sheet[],
+  choices: ImportChoices,
+): Work<{ runs: TableRun[]; preview: ImportPreview }> {
+  const findings = new Findings(choices);
+  const files: FileRuns[] = [];
+  let candidates: NamedColumn[] = [];
+  for (const sheet of sheets) {
+    const { runs, fields } = yield* runsOf(sheet, findings);
+    candidates = distinct([...candidates, ...fields.map(named)]).slice(0, 2 * MAX_COLUMNS);
+    if (runs.length > 0) files.push({ path: sheet.path, runs });
+  }
+
+  const gathered = gatherRuns(files);
+  const clocks = gathered.flatMap(run => run.columns.flatMap(column => column.clock ?? []));
+  const times = distinct(clocks.map(({ field, unit }) => ({ ...named(field), timeUnit: unit })));
+  const refusal = refusalOf(gathered);
+  const runs = refusal ? [] : gathered.map(withDistinctNames);
+  const summaries: PreviewRun[] = [];
+  for (const run of runs) {
+    const columns: PreviewColumn[] = [];
+    for (const column of run.columns) {
+      yield summaries.length / runs.length;
+      columns.push(summarise(column));
+    }
+    summaries.push({ name: run.name, columns });
+  }
+  const { questions, notes } = findings;
+  return { runs, preview: { runs: summaries, candidates, times, questions, notes, refusal } };
+}

@@ -1,0 +1,45 @@
+/** Some of a table's rows: an unbroken range, which needs no copy, or a list. */
+export type Rows = { from: number; to: number } | Uint32Array;
+
+const FEWEST_STRETCHES = 4;
+const LONGEST_STRETCH = 4;
+
+/** The rows in [from, to) in which any of the columns has a value. */
+export function rowsWithValues(columns: readonly Float64Array[], from: number, to: number): Rows {
+  const parts = columns.map(values => values.subarray(from, to));
+  const used = new Uint8Array(Math.max(...parts.map(part => part.length)));
+  for (const part of parts) {
+    for (let index = 0; index < part.length; index++) if (!Number.isNaN(part[index])) used[index] = 1;
+  }
+  const start = Math.max(0, used.indexOf(1));
+  const end = used.lastIndexOf(1) + 1;
+  if (!used.subarray(start, end).includes(0)) return { from: from + start, to: from + end };
+  const rows = new Uint32Array(end - start);
+  let count = 0;
+  for (let index = start; index < end; index++) if (used[index]) rows[count++] = from + index;
+  return rows.subarray(0, count);
+}
+
+/** A column's values in those rows, ending where the column does. */
+export function pick(values: Float64Array, rows: Rows): Float64Array {
+  if ('from' in rows) return values.subarray(rows.from, rows.to);
+  let length = rows.length;
+  while (length > 0 && rows[length - 1] >= values.length) length--;
+  const picked = new Float64Array(length);
+  for (let index = 0; index < length; index++) picked[index] = rows[index] < values.length ? values[rows[index]] : NaN;
+  return picked;
+}
+
+/** Whether the values come in many short stretches. */
+export function isScattered(values: Float64Array): boolean {
+  let count = 0;
+  let stretches = 0;
+  let inGap = true;
+  for (let index = 0; index < values.length; index++) {
+    const gap = Number.isNaN(values[index]);
+    if (!gap) count++;
+    if (inGap && !gap) stretches++;
+    inGap = gap;
+  }
+  return stretches >= FEWEST_STRETCHES && count < stretches * LONGEST_STRETCH;
+}

@@ -1,0 +1,103 @@
+import { readHeading, type Heading } from './Heading';
+import { besideTimeWord, timeClaimOf } from './TimeWords';
+
+/** A column's heading, with the run that it belongs to. */
+export interface LabelledHeading extends Heading {
+  /** Tells runs apart. A number stands for a run with no name. */
+  run: string | number;
+}
+
+/** One way to read the headings. A column whose run it cannot tell has none. */
+type Reading = (Heading & { run?: string | number })[];
+
+/** "Run 1: Force (N)" */
+function byPrefix(texts: readonly string[]): Reading {
+  return texts.map(text => {
+    const [, run, rest] = /^(.+?)(?:: |：)(.+)$/.exec(text) ?? /^(.+?):(?!\d)(.+)$/.exec(text) ?? [];
+    const insideBrackets = run !== undefined && /[([][^)\]]*$/.test(run);
+    return run === undefined || rest === undefined || insideBrackets
+      ? readHeading(text)
+      : { ...readHeading(rest.trim()), run: run.trim() };
+  });
+}
+
+function longestFirst(labels: readonly string[]): string[] {
+  return [...new Set(labels)].filter(Boolean).sort((a, b) => b.length - a.length);
+}
+
+/** "Force (N) Run 1", and beside it "pH Run 1" */
+function bySuffix(texts: readonly string[]): Reading {
+  const labels = longestFirst(
+    texts.map(text => (/^.*[)\]] ([^()[\]]+)$/.exec(text) ?? /[)\]] ([^([].*)$/.exec(text))?.[1] ?? ''),
+  );
+  return texts.map(text => {
+    const run = labels.find(label => text.endsWith(` ${label}`));
+    return run === undefined ? readHeading(text) : { ...readHeading(text.slice(0, -run.length).trim()), run };
+  });
+}
+
+/** "Trial 1 time (s)", and beside it "Trial 1 force (N)" */
+function byTimeName(headings: readonly Heading[]): Reading {
+  const labels = longestFirst(headings.map(({ name }) => besideTimeWord(name) ?? ''));
+  if (labels.length < 2) return [];
+  return headings.map(({ name, unit }) => {
+    const spaced = name.replace(/_/g, ' ');
+    const run = labels.find(label => spaced.startsWith(`${label} `) || spaced.endsWith(` ${label}`));
+    if (run === undefined) return { name, unit };
+    const rest = spaced.startsWith(`${run} `) ? name.slice(run.length) : name.slice(0, -run.length);
+    return { name: rest.replace(/^[ _-]+|[ _-]+$/g, ''), unit, run };
+  });
+}
+
+/** A row of run names over the header, each at the first of its columns. */
+function byGroupRow(headings: readonly Heading[], groups: readonly string[]): Reading {
+  return headings.map((heading, index) => ({ ...heading, run: groups[index] || undefined }));
+}
+
+/** The same headings again and again, with nothing to name the runs. */
+function byRepetition(headings: readonly Heading[]): Reading {
+  return headings.map((heading, index) => ({
+    ...heading,
+    run: heading.name === headings[0]?.name ? index : undefined,
+  }));
+}
+
+/** A column that was added by hand belongs to the run before it. */
+function filledIn(reading: Reading): LabelledHeading[] {
+  let run = reading.find(heading => heading.run !== undefined)?.run ?? '';
+  return reading.map(heading => ({ ...heading, run: (run = heading.run ?? run) }));
+}
+
+function isMeasured(heading: Heading): boolean {
+  return heading.name !== '' && timeClaimOf(heading) !== 'plain';
+}
+
+/** Runs measure the same thing again. "Left: Force" beside "Right: Angle" is one run. */
+function repeatsAcrossRuns(reading: Reading): boolean {
+  const runOfName = new Map<string, string | number>();
+  return filledIn(reading)
+    .filter(isMeasured)
+    .some(({ name, run }) => run !== (runOfName.get(name) ?? runOfName.set(name, run).get(name)));
+}
+
+/** Labels that were written into the headings also name runs when they are on the time, or on every column. */
+function namesRuns(reading: Reading): boolean {
+  const named = reading.filter(heading => heading.name !== '');
+  const onTime = named.some(heading => heading.run !== undefined && timeClaimOf(heading) !== null);
+  const onAll = named.length > 1 && named.every(({ run }) => run !== undefined && run === named[0]?.run);
+  const onValues = named.some(heading => heading.run !== undefined && timeClaimOf(heading) === null);
+  return (onTime && onValues) || onAll || repeatsAcrossRuns(reading);
+}
+
+/** Reads a header's cells, and tells which run each belongs to when runs stand side by side. */
+export function labelRuns(texts: readonly string[], groups: readonly string[]): LabelledHeading[] {
+  const plain = texts.map(readHeading);
+  const startsWithTime = plain[0] !== undefined && timeClaimOf(plain[0]) !== null;
+  return filledIn(
+    [byPrefix(texts), bySuffix(texts)].find(namesRuns) ??
+      [byTimeName(plain), byGroupRow(plain, groups), startsWithTime ? byRepetition(plain) : []].find(
+        repeatsAcrossRuns,
+      ) ??
+      plain,
+  );
+}

@@ -1,0 +1,86 @@
+import { fallsIn, firstOf, inSeconds, instantUnitOf } from './Clocks';
+import type { Field } from './Fields';
+import { groupBy } from './GroupBy';
+import { statedTimeUnit, timeClaimOf } from './TimeWords';
+
+/** A column of values, and the column that gives their time. */
+export interface Timed {
+  field: Field;
+  time: Field | undefined;
+}
+
+/** Of time columns side by side, such as a date and the seconds elapsed, the first of these is the most exact. */
+const EXACTNESS = ['elapsed', 'instant', 'dateTime', 'clock', 'stopwatch', 'number', 'shortClock', 'date'] as const;
+
+function sortOf(field: Field): (typeof EXACTNESS)[number] {
+  if (field.kind !== 'number') return field.kind;
+  if (timeClaimOf(field) !== null && instantUnitOf(field)) return 'instant';
+  return statedTimeUnit(field) ? 'elapsed' : 'number';
+}
+
+function spanOf(field: Field): number {
+  const values = field.read();
+  return inSeconds(values[values.length - 1] - firstOf(values), statedTimeUnit(field) ?? 's');
+}
+
+function rises(field: Field): boolean {
+  return fallsIn(field.read(), 1).length === 0 && spanOf(field) > 0;
+}
+
+/**
+ * "Time (s)" and dates are always the time. "Fall time (s)" may be a result, so it has to rise, and
+ * beside another time column to cover much the same span. "Period (s)" must also be the first column.
+ */
+function recognise(fields: readonly Field[]): Field[] {
+  const times = fields.filter(
+    field => field.kind !== 'number' || timeClaimOf(field) === 'plain' || sortOf(field) === 'instant',
+  );
+  for (const field of fields) {
+    const claim = timeClaimOf(field);
+    if (times.includes(field) || !(claim === 'partly' || (claim === 'unit' && field === fields[0])) || !rises(field))
+      continue;
+    const elapsed = times.find(time => sortOf(time) === 'elapsed');
+    if (!elapsed || Math.abs(spanOf(field) / spanOf(elapsed) - 1) < 0.5) times.push(field);
+  }
+  return times;
+}
+
+function mostExact(neighbours: readonly Field[]): Field {
+  const rank = (field: Field): number => EXACTNESS.indexOf(sortOf(field)) + (timeClaimOf(field) === 'plain' ? 0 : 0.5);
+  return neighbours.reduce((best, field) => (rank(field) < rank(best) ? field : best));
+}
+
+/** The time columns that one run uses. */
+function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[] {
+  const chosen = fields.filter(field => field.key === timeKey);
+  if (chosen.length > 0) return chosen;
+  const times = new Set(recognise(fields));
+  const clusters: Field[][] = [];
+  fields.forEach((field, index) => {
+    if (!times.has(field)) return;
+    if (times.has(fields[index - 1])) clusters[clusters.length - 1].push(field);
+    else clusters.push([field]);
+  });
+  return clusters.map(mostExact);
+}
+
+/** Gives each column of values the nearest time column before it, in its own run if that has one. */
+export function pairWithTimes(fields: readonly Field[], timeKey: string | null | undefined): Timed[] {
+  const runs = groupBy(fields, field => field.run);
+  const timesByRun = new Map([...runs].map(([run, own]) => [run, timeKey === null ? [] : timesOf(own, timeKey)]));
+  const times = new Set([...timesByRun.values()].flat());
+  const isValue = (field: Field): boolean =>
+    field.kind === 'number' && (times.size === 0 || sortOf(field) !== 'instant');
+
+  const timeComesLast = times.has(fields[fields.length - 1]) && !times.has(fields[0]);
+  const timeOf = new Map<Field, Field | undefined>();
+  let latest: Field | undefined;
+  for (const field of timeComesLast ? [...fields].reverse() : fields) {
+    if (times.has(field)) latest = field;
+    else if (isValue(field))
+      timeOf.set(field, latest?.run === field.run ? latest : (timesByRun.get(field.run)?.[0] ?? latest));
+  }
+  // A table of nothing but times is a table of measured times.
+  if (timeOf.size === 0 && timeKey === undefined) return pairWithTimes(fields, null);
+  return fields.filter(field => timeOf.has(field)).map(field => ({ field, time: timeOf.get(field) }));
+}

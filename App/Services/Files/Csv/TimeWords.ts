@@ -1,0 +1,54 @@
+import type { TimeUnit } from '../../../Models/DataImport';
+import type { Heading } from './Heading';
+import { isKnownUnit, timeUnitOf } from './UnitNames';
+
+const TIME =
+  'time|timestamp|zeit|zeitstempel|temps|tiempo|tempo|tijd|tid|aika|čas|czas|idő|timp|zaman|süre|waktu|thời gian|' +
+  'время|уақыт|χρόνος|χρονος|זמן|الزمن|الوقت|زمن|وقت|เวลา|时间|時間|時刻|시간';
+const DATE = 'date|datetime|datum|fecha|dato|päivämäärä|dátum|tarih|tanggal|ngày|дата|日期|日付|날짜';
+const QUALIFIER = 'elapsed|relative|unix|epoch|stamp|utc|and|\\d+';
+
+const TIME_WORD = new RegExp(`(?:^|[ _])(?:${TIME})(?=$|[ _])`, 'i');
+const DATE_WORD = new RegExp(`(?:^| )(?:${DATE})(?:$| )`, 'i');
+const QUALIFIERS = new RegExp(`(?:^| )(?:${QUALIFIER})(?=$| )`, 'gi');
+const PLAIN_NAME = new RegExp(`^(?:(?:${DATE}) )?(?:${TIME}|${DATE})$`, 'i');
+
+function inWords(name: string): string {
+  return name
+    .replace(/([a-z])([A-Z\d])/g, '$1 $2')
+    .replace(/[\s_./#-]+/g, ' ')
+    .trim();
+}
+
+export function namesDate(name: string): boolean {
+  return DATE_WORD.test(inWords(name));
+}
+
+/** The unit of a time column, from its heading: "Time (min)", "seconds_elapsed" or "millis". */
+export function statedTimeUnit({ name, unit }: Heading): TimeUnit | undefined {
+  // Science Journal counts milliseconds under this name, and does not say so.
+  if (/^relative_time$/i.test(name) && !unit) return 'ms';
+  const words = inWords(name).split(' ');
+  const spelled = words.filter((word, index) => word.length > 1 || (index > 0 && word === 's'));
+  return [unit, ...spelled].map(timeUnitOf).find(Boolean);
+}
+
+/**
+ * How far a heading says that its column is the time: `plain` for "Time (s)",
+ * `partly` for "Fall time (s)" or "t", and `unit` for "Period (s)".
+ */
+export function timeClaimOf({ name, unit }: Heading): 'plain' | 'partly' | 'unit' | null {
+  const inTime = timeUnitOf(unit) !== undefined;
+  if (!inTime && !unit.includes(':') && isKnownUnit(unit)) return null;
+  const words = inWords(name);
+  const core = words.replace(QUALIFIERS, '').trim();
+  if (PLAIN_NAME.test(core) || (core === 't' && inTime)) return 'plain';
+  const bareUnit = core.length > 1 && timeUnitOf(core) !== undefined;
+  if (TIME_WORD.test(words) || core === 't' || bareUnit || /^(?:elapsed|epoch)$/i.test(words)) return 'partly';
+  return inTime ? 'unit' : null;
+}
+
+/** What is left of "Trial 2 time" without its word for time. Null if it has none. */
+export function besideTimeWord(name: string): string | null {
+  return TIME_WORD.test(name) ? name.replace(TIME_WORD, '').replace(/^[ _-]+|[ _-]+$/g, '') : null;
+}

@@ -1,0 +1,132 @@
+import Papa from 'papaparse';
+
+import type { Run } from '../../../Models/Run';
+import type { Append } from '../../../Platform/Documents/DocumentsPort';
+import type { ColumnData } from '../../../Signal/ColumnData';
+import type { Samples } from '../../../Signal/Samples';
+import { pacer, type WorkControl } from '../../../Signal/Work';
+import type { CsvLocale } from '../Files';
+import { shapeOf } from './Cell';
+import { groupBy } from './GroupBy';
+import { readHeading } from './Heading';
+
+export interface RunColumns {
+  run: Run;
+  columns: readonly ColumnData[];
+}
+
+interface CsvColumn {
+  heading: string;
+  values: Samples;
+  length: number;
+  tidy: (value: number) => number;
+}
+
+/** Excel reads a file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+const BATCH_CELLS = 1 << 13;
+const APPEND_LENGTH = 1 << 19;
+/** The powers of ten that a float64 holds exactly. */
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, power) => Number(`1e${power}`));
+
+function rounded(value: number, digits: number): number {
+  const scale = POWERS_OF_TEN[digits - 1 - Math.floor(Math.log10(Math.abs(value || 1)))];
+  return scale ? Math.round(value * scale) / scale : Number(value.toPrecision(digits));
+}
+
+/** A reading of 9.81 is kept as the float32 9.8100004196…, and should be written as it was read. */
+function asRead(value: number): number {
+  const short = rounded(value, 7);
+  // A value that was converted to another unit is no float32, and has no more digits worth keeping.
+  if (Math.fround(short) === value || Math.fround(value) !== value) return short;
+  const longer = rounded(value, 8);
+  return Math.fround(longer) === value ? longer : rounded(value, 9);
+}
+
+function exactly(value: number): number {
+  return value;
+}
+
+function headingOf(name: string, unit: string): string {
+  // Empty brackets keep a name such as "Ratio (left)" or "20" from being read back as a unit or a value.
+  const clear = readHeading(name).name === name && shapeOf(name) === 'text';
+  return clear && (unit === '' || unit === name) ? name : `${name} (${unit})`;
+}
+
+function prefixesOf(runs: readonly RunColumns[], locale: CsvLocale): string[] {
+  const names = runs.map(({ run }) =>
+    locale
+      .run(run)
+      .replace(/\s*(?::\s|：|:$)\s*/g, ' ')
+      .trim(),
+  );
+  return names.map((name, index) => {
+    const unique = names.indexOf(name) === names.lastIndexOf(name);
+    return runs.length === 1 ? '' : `${name}${unique ? '' : ` #${runs[index].run.number}`}: `;
+  });
+}
+
+function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
+  // Runs without time go first, where no reader can take another run's time column for theirs.
+  const runs = [...given.filter(({ run }) => run.mode === 'table'), ...given.filter(({ run }) => run.mode !== 'table')];
+  const prefixes = prefixesOf(runs, locale);
+  return runs.flatMap(({ run, columns }, index) =>
+    [...groupBy(columns, column => column.clock).values()].flatMap(together => {
+      const own = together.map(({ name, unit, values, origin }) => ({
+        heading: prefixes[index] + headingOf(locale.measurement(name), unit),
+        values,
+        length: values.length,
+        tidy: origin === 'sensor' ? asRead : exactly,
+      }));
+      const { time, values } = together.reduce((longest, column) =>
+        column.values.length > longest.values.length ? column : longest,
+      );
+      const heading = prefixes[index] + headingOf(locale.time, 's');
+      return run.mode === 'table' ? own : [{ heading, values: time, length: values.length, tidy: exactly }, ...own];
+    }),
+  );
+}
+
+/** Numbers need no quoting, so the rows are joined directly, which is several times faster than Papa.unparse. */
+function rowsText(columns: readonly CsvColumn[], from: number, to: number, delimiter: string): string {
+  const parts = columns.map(({ values, length }) => values.read(from, Math.max(from, Math.min(to, length))));
+  let text = '';
+  for (let row = 0; row < to - from; row++) {
+    for (let index = 0; index < columns.length; index++) {
+      if (index > 0) text += delimiter;
+      const value = row < parts[index].length ? parts[index][row] : NaN;
+      if (Number.isFinite(value)) text += columns[index].tidy(value);
+    }
+    text += LINE_END;
+  }
+  return text;
+}
+
+/** Writes runs side by side, with the separator that spreadsheets expect beside the locale's decimal mark. */
+export async function writeCsv(
+  runs: readonly RunColumns[],
+  locale: CsvLocale,
+  append: Append,
+  control?: WorkControl,
+): Promise<void> {
+  const columns = layOut(runs, locale);
+  const commas = locale.decimalMark === ',';
+  const delimiter = commas ? ';' : ',';
+  const headings = columns.map(({ heading }) => heading.replace(/[\s\0]+/g, ' ').trim());
+  let text = BYTE_ORDER_MARK + Papa.unparse([headings], { delimiter, quotes: true, escapeFormulae: true }) + LINE_END;
+
+  const rows = columns.reduce((most, { length }) => Math.max(most, length), 0);
+  const batch = Math.ceil(BATCH_CELLS / columns.length);
+  const pause = pacer(control);
+  for (let from = 0; from < rows; from += batch) {
+    const lines = rowsText(columns, from, Math.min(from + batch, rows), delimiter);
+    text += commas ? lines.replace(/\./g, ',') : lines;
+    if (text.length >= APPEND_LENGTH) {
+      await append(text);
+      text = '';
+    }
+    await pause(from / rows);
+  }
+  await append(text);
+}
