@@ -1,0 +1,82 @@
+import type { Box } from './Scene';
+
+/** How far a dropped point may lie from the line that replaces it, in dp. */
+const TOLERANCE = 0.12;
+
+/** The part of a segment that is inside a box, as shares of its length. Empty if `enter` passes `leave`. */
+function crossing(x: number, y: number, dx: number, dy: number, box: Box): { enter: number; leave: number } {
+  const [left, right] = [(box.x - x) / dx, (box.x + box.width - x) / dx];
+  const [top, bottom] = [(box.y - y) / dy, (box.y + box.height - y) / dy];
+  return {
+    enter: Math.max(0, Math.min(left, right), Math.min(top, bottom)),
+    leave: Math.min(1, Math.max(left, right), Math.max(top, bottom)),
+  };
+}
+
+/** Splits a line at its breaks and cuts it to a box, since a deep zoom puts points beyond float32's precision. */
+export function piecesInside(points: ArrayLike<number>, box: Box): number[][] {
+  const pieces: number[][] = [];
+  const right = box.x + box.width;
+  const bottom = box.y + box.height;
+  let piece: number[] | null = null;
+  let lastX = NaN;
+  let lastY = NaN;
+
+  for (let index = 0; index < points.length; index += 2) {
+    const x = points[index];
+    const y = points[index + 1];
+    const inside = x >= box.x && x <= right && y >= box.y && y <= bottom;
+    if (inside && piece) {
+      piece.push(x, y);
+    } else if (Number.isFinite(x + y + lastX + lastY)) {
+      const dx = x - lastX;
+      const dy = y - lastY;
+      const { enter, leave } = crossing(lastX, lastY, dx, dy, box);
+      if (enter <= leave) {
+        if (!piece) pieces.push((piece = [lastX + dx * enter, lastY + dy * enter]));
+        piece.push(lastX + dx * leave, lastY + dy * leave);
+      }
+    } else if (inside) {
+      pieces.push((piece = [x, y]));
+    }
+    if (!inside) piece = null;
+    lastX = x;
+    lastY = y;
+  }
+  return pieces;
+}
+
+/** Drops the points that only carry a straight stretch onward (Reumann–Witkam), and those that repeat. */
+export function straightened(piece: readonly number[]): number[] {
+  const kept = [piece[0], piece[1]];
+  let anchorX = piece[0];
+  let anchorY = piece[1];
+  let headingX = 0;
+  let headingY = 0;
+  let reach = 0;
+
+  for (let index = 2; index < piece.length; index += 2) {
+    const x = piece[index];
+    const y = piece[index + 1];
+    const end = kept.length - 2;
+    const along = (x - anchorX) * headingX + (y - anchorY) * headingY;
+    const aside = (x - anchorX) * headingY - (y - anchorY) * headingX;
+    if (along > reach && aside < TOLERANCE && aside > -TOLERANCE) {
+      reach = along;
+      kept[end] = x;
+      kept[end + 1] = y;
+      continue;
+    }
+    const dx = x - kept[end];
+    const dy = y - kept[end + 1];
+    const length = Math.sqrt(dx * dx + dy * dy);
+    if (length < TOLERANCE) continue;
+    anchorX = kept[end];
+    anchorY = kept[end + 1];
+    headingX = dx / length;
+    headingY = dy / length;
+    reach = length;
+    kept.push(x, y);
+  }
+  return kept;
+}

@@ -1,0 +1,84 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import type { DrawingPort } from '../../../Platform/Drawing/DrawingPort';
+import type { FontsPort } from '../../../Platform/Fonts/FontsPort';
+
+export interface DisplayPorts {
+  drawing: DrawingPort;
+  fonts: FontsPort;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export type Box = Point & Size;
+
+/** Colours are CSS strings, so `#RRGGBBAA` gives a tint. */
+export interface Stroke {
+  color: string;
+  width: number;
+  dashed?: boolean;
+}
+
+export interface TextLook {
+  size: number;
+  color: string;
+  bold?: boolean;
+  /** Longer text wraps for `lines` lines, 1 by default, and then ends in an ellipsis. */
+  maxWidth?: number;
+  lines?: number;
+  centred?: boolean;
+}
+
+export type TextAnchor = 'left' | 'center' | 'right';
+
+/** Draws in dp on a Skia canvas, and owns every Skia object that it uses. */
+export interface Pen {
+  readonly canvas: SkCanvas;
+  /** Device pixels in one dp. */
+  readonly density: number;
+  line(x1: number, y1: number, x2: number, y2: number, stroke: Stroke): void;
+  /** `points` is x, y, x, y and so on. A point that is not finite breaks the line. */
+  polyline(points: ArrayLike<number>, stroke: Stroke): void;
+  /** Fills between two edges, given as x, top, bottom and so on, as if scribbled in. A NaN x is a break. */
+  band(edges: readonly number[], stroke: Stroke): void;
+  dots(centres: Point[], radius: number, color: string): void;
+  polygon(points: ArrayLike<number>, color: string): void;
+  /** A colour fills the shape, and a stroke outlines it. */
+  rect(box: Box, ink: string | Stroke, radius?: number): void;
+  circle(x: number, y: number, radius: number, ink: string | Stroke): void;
+  /** Degrees run clockwise from three o'clock. */
+  arc(centre: Point, radius: number, startDegrees: number, sweepDegrees: number, stroke: Stroke): void;
+  /** Shapes any script. `y` is the middle of the text. */
+  text(text: string, x: number, y: number, look: TextLook, anchor?: TextAnchor): Size;
+  measure(text: string, look: TextLook): Size;
+  /** The nearest edge of a device pixel, where a thin line is crisp. */
+  snap(position: number): number;
+  clipped(box: Box, draw: () => void): void;
+  /** Calls `draw` only if the frame before did not use this key, and otherwise repeats what it drew. */
+  reused(key: object, draw: (pen: Pen) => void): void;
+}
+
+/** Something that draws itself, on the screen and in a snapshot alike. */
+export interface Scene {
+  /** Polled every frame. The scene is drawn again when the answer changes. */
+  stamp(): number | string;
+  draw(pen: Pen, size: Size): void;
+}
+
+export interface Snapshot extends Size {
+  /** Base64. */
+  png: string;
+}
+
+export interface DisplayHandle {
+  /** Draws the display as it looks, with the caption's lines below it. */
+  snapshot(caption?: readonly string[]): Promise<Snapshot>;
+}

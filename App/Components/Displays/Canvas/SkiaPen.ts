@@ -1,0 +1,175 @@
+import {
+  BlendMode,
+  ClipOp,
+  PointMode,
+  Skia,
+  VertexMode,
+  type SkCanvas,
+  type SkPaint,
+  type SkPicture,
+} from '@shopify/react-native-skia';
+
+import type { Lettering } from './Lettering';
+import { paintOf, ribbonPaint } from './Paints';
+import { piecesInside, straightened } from './Polyline';
+import type { Box, Pen, Point, Scene, Size, Stroke, TextAnchor, TextLook } from './Scene';
+import { Strip } from './Strip';
+
+const ANCHOR_SHARES = { left: 0, center: 0.5, right: 1 };
+const LINE_HEIGHT = 1.36;
+const OVERSCAN = 16;
+
+function record(size: Size, draw: (canvas: SkCanvas) => void): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  try {
+    draw(recorder.beginRecording({ x: 0, y: 0, ...size }));
+    return recorder.finishRecordingAsPicture();
+  } finally {
+    recorder.dispose();
+  }
+}
+
+/** Turns scenes into pictures, and keeps from one frame to the next the parts that a scene reuses. */
+export class Easel {
+  private previous = new Map<object, SkPicture>();
+  private current = new Map<object, SkPicture>();
+
+  constructor(
+    readonly lettering: Lettering,
+    readonly density: number,
+  ) {}
+
+  /** The caller disposes of the picture. */
+  paint(scene: Pick<Scene, 'draw'>, size: Size): SkPicture {
+    try {
+      return record(size, canvas => scene.draw(new SkiaPen(canvas, size, this), size));
+    } finally {
+      this.clear();
+      this.previous = this.current;
+      this.current = new Map();
+    }
+  }
+
+  part(key: object, size: Size, draw: (pen: Pen) => void): SkPicture {
+    const known = this.current.get(key) ?? this.previous.get(key);
+    const picture = known ?? record(size, canvas => draw(new SkiaPen(canvas, size, this)));
+    this.previous.delete(key);
+    this.current.set(key, picture);
+    return picture;
+  }
+
+  clear(): void {
+    this.previous.forEach(picture => picture.dispose());
+    this.previous.clear();
+  }
+}
+
+class SkiaPen implements Pen {
+  readonly density: number;
+
+  constructor(
+    readonly canvas: SkCanvas,
+    private readonly size: Size,
+    private readonly easel: Easel,
+  ) {
+    this.density = easel.density;
+  }
+
+  line(x1: number, y1: number, x2: number, y2: number, stroke: Stroke): void {
+    this.canvas.drawLine(x1, y1, x2, y2, paintOf(stroke));
+  }
+
+  polyline(points: ArrayLike<number>, stroke: Stroke): void {
+    const { width, height } = this.size;
+    const reach = { x: -OVERSCAN, y: -OVERSCAN, width: width + 2 * OVERSCAN, height: height + 2 * OVERSCAN };
+    const lines = piecesInside(points, reach).map(straightened);
+    if (stroke.dashed) return this.path(lines, paintOf(stroke));
+
+    const pixel = 1 / this.density;
+    const ribbonWidth = Math.max(stroke.width, pixel) + pixel;
+    const strip = new Strip();
+    const lone: Point[] = [];
+    for (const line of lines) {
+      if (line.length > 2) strip.ribbon(line, ribbonWidth / 2);
+      else lone.push({ x: line[0], y: line[1] });
+    }
+    this.mesh(strip.vertices, strip.texture(), ribbonPaint(stroke.color, pixel / ribbonWidth));
+    this.dots(lone, stroke.width, stroke.color);
+  }
+
+  band(edges: readonly number[], { color, width }: Stroke): void {
+    const strip = new Strip();
+    strip.band(edges, width / 2);
+    this.mesh(strip.vertices, null, paintOf(color));
+  }
+
+  dots(centres: Point[], radius: number, color: string): void {
+    if (centres.length > 0) this.canvas.drawPoints(PointMode.Points, centres, paintOf({ color, width: radius * 2 }));
+  }
+
+  polygon(points: ArrayLike<number>, color: string): void {
+    this.path([points], paintOf(color));
+  }
+
+  rect(box: Box, ink: string | Stroke, radius = 0): void {
+    if (radius > 0) this.canvas.drawRRect({ rect: box, rx: radius, ry: radius }, paintOf(ink));
+    else this.canvas.drawRect(box, paintOf(ink));
+  }
+
+  circle(x: number, y: number, radius: number, ink: string | Stroke): void {
+    this.canvas.drawCircle(x, y, radius, paintOf(ink));
+  }
+
+  arc({ x, y }: Point, radius: number, startDegrees: number, sweepDegrees: number, stroke: Stroke): void {
+    const oval = { x: x - radius, y: y - radius, width: radius * 2, height: radius * 2 };
+    this.canvas.drawArc(oval, startDegrees, sweepDegrees, false, paintOf(stroke));
+  }
+
+  text(text: string, x: number, y: number, look: TextLook, anchor: TextAnchor = 'left'): Size {
+    const shaped = this.easel.lettering.shape(text, look);
+    shaped?.paragraph.paint(
+      this.canvas,
+      this.snap(x - shaped.indent - shaped.width * ANCHOR_SHARES[anchor]),
+      this.snap(y - shaped.height / 2),
+    );
+    return shaped ?? { width: 0, height: look.size * LINE_HEIGHT };
+  }
+
+  measure(text: string, look: TextLook): Size {
+    return this.easel.lettering.shape(text, look) ?? { width: 0, height: look.size * LINE_HEIGHT };
+  }
+
+  snap(position: number): number {
+    return Math.round(position * this.density) / this.density;
+  }
+
+  clipped(box: Box, draw: () => void): void {
+    this.canvas.save();
+    this.canvas.clipRect(box, ClipOp.Intersect, false);
+    draw();
+    this.canvas.restore();
+  }
+
+  reused(key: object, draw: (pen: Pen) => void): void {
+    this.canvas.drawPicture(this.easel.part(key, this.size, draw));
+  }
+
+  private mesh(vertices: Point[], texture: Point[] | null, paint: SkPaint): void {
+    if (vertices.length === 0) return;
+    const mesh = Skia.MakeVertices(VertexMode.TriangleStrip, vertices, texture);
+    this.canvas.drawVertices(mesh, BlendMode.Modulate, paint);
+    mesh.dispose();
+  }
+
+  private path(lines: readonly ArrayLike<number>[], paint: SkPaint): void {
+    const builder = Skia.PathBuilder.Make();
+    for (const line of lines) {
+      builder.moveTo(line[0], line[1]);
+      for (let index = 2; index < line.length; index += 2) builder.lineTo(line[index], line[index + 1]);
+    }
+    const path = builder.build();
+    this.canvas.drawPath(path, paint);
+    path.dispose();
+    builder.dispose();
+  }
+}

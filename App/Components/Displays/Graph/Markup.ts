@@ -1,0 +1,117 @@
+import { palette, space } from '../../../Theme';
+
+import { clamp } from 'react-native-redash';
+
+import type { Box, Pen, Point } from '../Canvas/Scene';
+import type { Curve, GraphMarkup, GraphModel } from './GraphModel';
+import { toPixel, toValue } from './Scale';
+import type { Scales } from './Viewport';
+
+/** Where things are in the frame being drawn. */
+export interface Frame extends Scales {
+  plot: Box;
+  textSize: number;
+  lineWidth: number;
+}
+
+const BAND_TINT = `${palette.accent}24`;
+const MOST_MARKER_TAGS = 40;
+
+export function laneOf({ x, y }: Scales, axis: number): Box {
+  const { from, to } = y[axis];
+  return { x: x.from, y: to, width: x.to - x.from, height: from - to };
+}
+
+export function drawUnderTraces(pen: Pen, frame: Frame, { band, strokes = [], strokesAxis = 0 }: GraphMarkup): void {
+  const { plot, x, y, lineWidth } = frame;
+  if (band) {
+    const [left, right] = [band.from, band.to].map(value => pen.snap(clamp(toPixel(x, value), x.from - 2, x.to + 2)));
+    pen.clipped(plot, () => {
+      pen.rect({ ...plot, x: left, width: right - left }, BAND_TINT);
+      for (const edge of [left, right]) pen.rect({ ...plot, x: edge - 1, width: 2 }, palette.deepAccent);
+    });
+  }
+  for (const stroke of strokes) {
+    const points = stroke.flatMap(point => [toPixel(x, point[0]), toPixel(y[strokesAxis], point[1])]);
+    pen.clipped(laneOf(frame, strokesAxis), () =>
+      pen.polyline(points, { color: palette.outline, width: lineWidth, dashed: true }),
+    );
+  }
+}
+
+function drawCurve(pen: Pen, frame: Frame, curve: Curve): void {
+  const { x, y, lineWidth } = frame;
+  const { axis = 0, color = palette.ink, dashed } = curve;
+  const first = Math.max(x.from, toPixel(x, curve.from));
+  const last = Math.min(x.to, toPixel(x, curve.to));
+  const points: number[] = [];
+  for (let column = first; column < last + 1; column++) {
+    const pixel = Math.min(column, last);
+    points.push(pixel, toPixel(y[axis], curve.yAt(toValue(x, pixel))));
+  }
+  pen.clipped(laneOf(frame, axis), () => pen.polyline(points, { color, width: lineWidth * 0.85, dashed }));
+}
+
+/** A label in a dark pill beside a place, kept inside the plot. */
+function drawTag(pen: Pen, { plot, textSize }: Frame, label: string, beside: Point, color: string): Box {
+  const look = { size: textSize, color: palette.page, maxWidth: Math.floor(plot.width - space.m) };
+  const width = pen.measure(label, look).width + textSize;
+  const height = Math.round(textSize * 1.6);
+  const right = beside.x + space.xs;
+  const x = Math.max(plot.x, right + width <= plot.x + plot.width ? right : beside.x - space.xs - width);
+  const box = { x, y: clamp(beside.y, plot.y, plot.y + plot.height - height), width, height };
+  pen.rect(box, color, space.xs);
+  pen.text(label, x + width / 2, box.y + height / 2, look, 'center');
+  return box;
+}
+
+export function drawMarkers(pen: Pen, frame: Frame, markers: GraphModel['markers'] = []): void {
+  const { plot, x, textSize } = frame;
+  const shown = markers.filter(marker => marker.x >= x.min && marker.x <= x.max).sort((a, b) => a.x - b.x);
+  const few = shown.length <= MOST_MARKER_TAGS;
+  for (const marker of shown) {
+    const pixel = pen.snap(toPixel(x, marker.x)) + 0.5;
+    pen.line(pixel, plot.y, pixel, plot.y + plot.height, {
+      color: few ? palette.muted : palette.pale,
+      width: 1,
+      dashed: few,
+    });
+  }
+  // Tags that would collide step down a row, and past the third row they wait for a closer zoom.
+  const rowEnds = [-Infinity, -Infinity, -Infinity];
+  for (const marker of few ? shown : []) {
+    const pixel = toPixel(x, marker.x);
+    const width = pen.measure(marker.label, { size: textSize, color: palette.page }).width + textSize + space.xs;
+    const row = rowEnds.findIndex(end => end <= (pixel + width > x.to ? pixel - width : pixel));
+    if (row < 0 || !marker.label) continue;
+    const tag = drawTag(
+      pen,
+      frame,
+      marker.label,
+      { x: pixel, y: plot.y + space.xs + row * textSize * 1.8 },
+      palette.muted,
+    );
+    rowEnds[row] = tag.x + tag.width;
+  }
+}
+
+export function drawOverTraces(pen: Pen, frame: Frame, { curves = [], cursors = [] }: GraphMarkup): void {
+  const { plot, x, y, lineWidth, textSize } = frame;
+  for (const curve of curves) drawCurve(pen, frame, curve);
+
+  const shown = cursors
+    .filter(cursor => cursor.x >= x.min && cursor.x <= x.max)
+    .map(cursor => ({ label: cursor.label, x: toPixel(x, cursor.x), y: toPixel(y[0], cursor.y) }));
+  for (const place of shown) {
+    pen.rect({ ...plot, x: pen.snap(place.x), width: 1 }, palette.ink);
+    if (!(place.y >= y[0].to && place.y <= y[0].from)) continue;
+    pen.circle(place.x, place.y, lineWidth * 2.5, palette.page);
+    pen.circle(place.x, place.y, lineWidth * 2.5, { color: palette.ink, width: lineWidth });
+  }
+  let taken = -Infinity;
+  for (const place of shown.filter(cursor => cursor.label)) {
+    const above = clamp(place.y - textSize * 2.3 || plot.y, plot.y, plot.y + plot.height - textSize * 3.6);
+    const top = Math.abs(above - taken) < textSize * 1.8 ? taken + textSize * 1.8 : above;
+    taken = drawTag(pen, frame, place.label, { x: place.x, y: top }, palette.ink).y;
+  }
+}

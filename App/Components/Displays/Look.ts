@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useNumbers } from '../../Helpers/useNumbers';
+
+import { clamp } from 'react-native-redash';
+
+import type { NumberText } from '../../Signal/NumberText';
+import type { Size } from './Canvas/Scene';
+
+/** The user's and the screen's say in how a display is drawn. */
+export interface Look {
+  numbers: NumberText;
+  large: boolean;
+  fontScale: number;
+  /** The user has asked for less motion. */
+  still: boolean;
+}
+
+export function useLook(large = false): Look {
+  const numbers = useNumbers();
+  const { fontScale } = useWindowDimensions();
+  const still = useReducedMotion();
+  return useMemo(() => ({ numbers, large, fontScale, still }), [numbers, large, fontScale, still]);
+}
+
+/** Labels grow with the display, but never so far that they crowd out the data. */
+export function textSizeIn({ width, height }: Size, { large, fontScale }: Look): number {
+  const room = Math.min(width, height * 1.8);
+  const usual = large ? clamp(room / 40, 14, 30) : clamp(room / 60, 13, 18);
+  return Math.round(Math.min(usual * fontScale, Math.max(12, room / 16)));
+}
+
+export function lineWidthIn(size: Size, look: Look): number {
+  return look.large ? Math.max(3, Math.round(textSizeIn(size, look) / 6)) : 2;
+}

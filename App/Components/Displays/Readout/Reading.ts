@@ -1,0 +1,57 @@
+import type { NumberText } from '../../../Signal/NumberText';
+import type { Extent } from '../../../Signal/Samples';
+import { isDrawable, isEmpty, rangeAround, steadyStyle, unionOf } from '../../../Signal/Ticks';
+import { withMinusSign } from '../Axes';
+import type { Box, Size } from '../Canvas/Scene';
+
+/** One value on a digits, meter or bar display. */
+export interface Reading {
+  name: string;
+  unit: string;
+  /** Which run or row it is from. Empty for a live reading. */
+  source: string;
+  color: string;
+  /** NaN while there is none. */
+  value: number;
+  /** The reach of the values so far, which sets the scale and the decimal places. */
+  seen: Extent;
+  range?: Extent;
+}
+
+const READING_DIGITS = 4;
+
+export function readingText({ value, seen }: Reading, numbers: NumberText): string {
+  return withMinusSign(numbers.format(value, steadyStyle(seen, READING_DIGITS)));
+}
+
+export function captionOf({ name, source }: Pick<Reading, 'name' | 'source'>): string {
+  return source && name ? `${source} · ${name}` : source || name;
+}
+
+/** A dial or a bar starts from zero, unless its range is fixed. */
+export function scaleOf({ range, seen }: Reading): Extent {
+  if (range && isDrawable(range)) return range;
+  if (isEmpty(seen)) return rangeAround(seen, 0);
+  return rangeAround(
+    unionOf([
+      { min: seen.min * 1.1, max: seen.max * 1.1 },
+      { min: 0, max: 0 },
+    ]),
+    0,
+    7,
+  );
+}
+
+/** Cuts a display into the grid that gives each of `count` faces, of the given width to height, the most room. */
+export function cellsFor(count: number, { width, height }: Size, aspect: number): Box[] {
+  const roomWith = (columns: number): number => Math.min(width / columns / aspect, height / Math.ceil(count / columns));
+  let columns = 1;
+  for (let more = 2; more <= count; more++) if (roomWith(more) > roomWith(columns)) columns = more;
+
+  const cell = { width: width / columns, height: height / Math.ceil(count / columns) };
+  return Array.from({ length: count }, (_, index) => {
+    const row = Math.floor(index / columns);
+    const indent = (columns - Math.min(columns, count - row * columns)) / 2;
+    return { ...cell, x: ((index % columns) + indent) * cell.width, y: row * cell.height };
+  });
+}

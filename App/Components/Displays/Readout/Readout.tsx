@@ -1,0 +1,57 @@
+import { useMemo, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTicker } from '../../../Helpers/useTicker';
+import { useLook } from '../Look';
+
+import { layout } from '../../../Theme';
+
+import type { DisplayHandle, DisplayPorts, Scene } from '../Canvas/Scene';
+import { drawBars } from './Bars';
+import { drawDigits } from './Digits';
+import { drawMeters } from './Meter';
+import { captionOf, readingText, type Reading } from './Reading';
+
+import { View } from 'react-native';
+import { SceneCanvas } from '../Canvas/SceneCanvas';
+
+const DRAWINGS = { digits: drawDigits, meter: drawMeters, bar: drawBars };
+const SUMMARY_EVERY_MS = 500;
+
+interface Props {
+  kind: keyof typeof DRAWINGS;
+  /** Polled every frame. */
+  read: () => readonly Reading[];
+  ports: DisplayPorts;
+  large?: boolean;
+  active?: boolean;
+  ref?: Ref<DisplayHandle>;
+}
+
+/** Digits, analog meters or a bar graph. */
+export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
+  const { t } = useTranslation();
+  const look = useLook(large);
+  const scene = useMemo(
+    (): Scene => ({
+      stamp: () =>
+        read()
+          .map(reading => `${reading.source} ${readingText(reading, look.numbers)}`)
+          .join(),
+      draw: (pen, size) => DRAWINGS[kind](pen, size, read(), look),
+    }),
+    [kind, read, look],
+  );
+  const spoken = useTicker(
+    () =>
+      read()
+        .map(reading => `${captionOf(reading)}: ${readingText(reading, look.numbers)} ${reading.unit}`)
+        .join('; '),
+    SUMMARY_EVERY_MS,
+  );
+
+  return (
+    <View accessible role="img" aria-label={`${t(`tileKinds.${kind}`)}. ${spoken}`} style={layout.fill}>
+      <SceneCanvas scene={scene} {...canvas} />
+    </View>
+  );
+}

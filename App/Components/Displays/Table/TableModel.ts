@@ -1,0 +1,78 @@
+import type { NumberStyle, NumberText } from '../../../Signal/NumberText';
+import type { Samples } from '../../../Signal/Samples';
+import { noExtent, steadyStyle } from '../../../Signal/Ticks';
+import { withMinusSign } from '../Axes';
+import type { Size } from '../Canvas/Scene';
+import { textSizeIn, type Look } from '../Look';
+
+export interface TableColumn {
+  title: string;
+  /** The run's name, where the table holds more than one. */
+  source: string;
+  /** Time has no colour, and starts a run's columns. */
+  color?: string;
+  values: Samples;
+  /** Without it, the decimal places follow the column's largest value. */
+  style?: NumberStyle;
+  /** It is being recorded, so the table follows its end. */
+  growing?: boolean;
+}
+
+export interface TableMetrics {
+  textSize: number;
+  rowHeight: number;
+  headHeight: number;
+  bodyHeight: number;
+  columnWidth: number;
+}
+
+/** The part of a table that is in view. */
+export interface TableWindow {
+  firstRow: number;
+  firstColumn: number;
+  /** How far the first row has slid under the head. */
+  slide: number;
+  columns: readonly TableColumn[];
+  rows: string[][];
+}
+
+export const RAIL_WIDTH = 20;
+const SENSOR_DIGITS = 5;
+
+export function rowCountOf(columns: readonly TableColumn[]): number {
+  return columns.reduce((most, column) => Math.max(most, column.values.length), 0);
+}
+
+export function metricsOf(columns: readonly TableColumn[], size: Size, look: Look): TableMetrics {
+  const textSize = Math.max(Math.round(15 * look.fontScale), textSizeIn(size, look));
+  const headHeight = Math.round(textSize * (columns.some(column => column.source) ? 4.6 : 3.4));
+  return {
+    textSize,
+    headHeight,
+    rowHeight: Math.round(textSize * 2.1),
+    bodyHeight: Math.max(1, size.height - headHeight),
+    columnWidth: Math.max(textSize * 7, Math.floor((size.width - RAIL_WIDTH) / columns.length)),
+  };
+}
+
+function cellsOf({ values, style }: TableColumn, from: number, to: number, numbers: NumberText): string[] {
+  const written = style ?? steadyStyle(values.extent(0, values.length, noExtent()), SENSOR_DIGITS);
+  const cells = from < values.length ? values.read(from, Math.min(to, values.length)) : [];
+  return Array.from(cells, value => withMinusSign(numbers.format(value, written)));
+}
+
+export function windowOf(
+  all: readonly TableColumn[],
+  view: { left: number; top: number; width: number },
+  metrics: TableMetrics,
+  numbers: NumberText,
+): TableWindow {
+  const { rowHeight, bodyHeight, columnWidth } = metrics;
+  const firstRow = Math.floor(view.top / rowHeight);
+  const endRow = Math.min(rowCountOf(all), Math.ceil((view.top + bodyHeight) / rowHeight));
+  const firstColumn = Math.max(0, Math.floor(view.left / columnWidth) - 2);
+  const columns = all.slice(firstColumn, Math.ceil((view.left + view.width) / columnWidth) + 2);
+  const cells = columns.map(column => cellsOf(column, firstRow, endRow, numbers));
+  const rows = Array.from({ length: endRow - firstRow }, (_, row) => cells.map(column => column[row] ?? ''));
+  return { firstRow, firstColumn, slide: Math.round(view.top - firstRow * rowHeight), columns, rows };
+}

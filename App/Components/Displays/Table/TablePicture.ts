@@ -1,0 +1,31 @@
+import { palette, space } from '../../../Theme';
+
+import { drawRule } from '../Axes';
+import type { Pen } from '../Canvas/Scene';
+import type { TableMetrics, TableWindow } from './TableModel';
+
+/** Draws the part of a table that is in view, for a snapshot. `left` is how far it has scrolled sideways. */
+export function drawTable(pen: Pen, width: number, shown: TableWindow, metrics: TableMetrics, left: number): void {
+  const { textSize, rowHeight, headHeight, columnWidth } = metrics;
+  const endOf = (column: number): number => (shown.firstColumn + column + 1) * columnWidth - left;
+
+  shown.rows.forEach((cells, row) => {
+    const foot = headHeight - shown.slide + (row + 1) * rowHeight;
+    drawRule(pen, { x: 0, y: foot - 1, width, height: 0 }, palette.hairline);
+    cells.forEach((cell, column) => {
+      const color = shown.columns[column].color ? palette.ink : palette.muted;
+      pen.text(cell, endOf(column) - space.s, foot - rowHeight / 2, { size: textSize, color }, 'right');
+    });
+  });
+
+  pen.rect({ x: 0, y: 0, width, height: headHeight }, palette.wash);
+  const sourceLook = { size: Math.round(textSize * 0.87), color: palette.muted, maxWidth: columnWidth - space.m };
+  const titleLook = { ...sourceLook, color: palette.ink, bold: true, lines: 2 };
+  shown.columns.forEach(({ title, source, color = palette.pale }, column) => {
+    const end = endOf(column) - space.s;
+    const sourceHeight = source ? pen.measure(source, sourceLook).height : 0;
+    const { height } = pen.text(title, end, (headHeight + sourceHeight) / 2 - 1, titleLook, 'right');
+    pen.text(source, end, (headHeight - height) / 2 - 1, sourceLook, 'right');
+    pen.rect({ x: endOf(column) - columnWidth, y: headHeight - 3, width: columnWidth, height: 3 }, color);
+  });
+}

@@ -1,0 +1,66 @@
+import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+
+import { clamp } from 'react-native-redash';
+
+import { LONGEST_TRACK, placeOf, scrolled } from './LongScroll';
+
+interface LongScroll {
+  scroller: RefObject<ScrollView | null>;
+  trackLength: number;
+  top: number;
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  jumpTo: (top: number) => void;
+}
+
+const AT_END_WITHIN = 2;
+
+/**
+ * While `followedTop` is set, the view stays there until the user scrolls back, and again once they reach the end.
+ * Meanwhile the scroller rests at the end of a track of fixed length, so that new rows never fight a finger.
+ */
+export function useLongScroll(reach: number, followedTop: number | null): LongScroll {
+  const scroller = useRef<ScrollView>(null);
+  const place = useRef({ track: 0, top: 0 });
+  const [top, setTop] = useState(0);
+  const [strayed, setStrayed] = useState(false);
+  const live = followedTop !== null;
+  if (!live && strayed) setStrayed(false);
+  if (live && !strayed && top !== followedTop) setTop(followedTop);
+
+  const shownTop = Math.min(top, reach);
+  const following = live && !strayed;
+  const trackLength = following ? LONGEST_TRACK : Math.min(reach, LONGEST_TRACK);
+  const latest = useRef({ shownTop, reach });
+  useLayoutEffect(() => {
+    latest.current = { shownTop, reach };
+  });
+  useLayoutEffect(() => {
+    place.current = following
+      ? { track: LONGEST_TRACK, top: 0 }
+      : placeOf(latest.current.shownTop, latest.current.reach);
+    scroller.current?.scrollTo({ y: place.current.track, animated: false });
+  }, [following]);
+
+  function settle(next: typeof place.current, scrollerAt: number): void {
+    place.current = next;
+    if (next.track !== scrollerAt) scroller.current?.scrollTo({ y: next.track, animated: false });
+    setTop(next.top);
+    setStrayed(live && next.top < reach - AT_END_WITHIN);
+  }
+
+  return {
+    scroller,
+    trackLength,
+    top: shownTop,
+    onScroll({ nativeEvent }) {
+      const track = clamp(nativeEvent.contentOffset.y, 0, trackLength);
+      if (!following) return settle(scrolled(place.current, track, reach), track);
+      const back = LONGEST_TRACK - track;
+      if (back > AT_END_WITHIN) settle({ track, top: Math.max(0, shownTop - back) }, track);
+    },
+    jumpTo(wanted) {
+      if (!following || wanted < reach - AT_END_WITHIN) settle(placeOf(clamp(wanted, 0, reach), reach), NaN);
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import { Emitter } from '../../Models/Emitter';
+import type { Formula } from '../../Models/Experiment';
+import type { Run } from '../../Models/Run';
+import type { ColumnData } from '../../Signal/ColumnData';
+import { conversionBetween, shownUnit, type UnitChoices } from '../../Signal/Units';
+import { converted, evenTime } from '../../Signal/Views';
+import type { Bank, RunSeries } from '../Bank/Bank';
+import type { Calculated } from '../Calculated/Calculated';
+
+/** The columns of the runs that are in the bank, in the units shown. A run that is not there has none. */
+export interface Columns {
+  /** The stored columns and the calculated ones. Those may still be filling: see `Calculated.complete`. */
+  of(run: Run, formulas: readonly Formula[], units: UnitChoices): Promise<ColumnData[]>;
+  /** The stored columns, and the calculated ones from the last call of `of`. The same array until they change. */
+  peek(run: Run, units: UnitChoices): ColumnData[];
+  /** Changes when a run's calculated columns do. */
+  version(): number;
+  listen(listener: () => void): () => void;
+}
+
+interface Entry {
+  stored: ColumnData[];
+  derived: ColumnData[];
+  asked?: { formulas: readonly Formula[]; done: Promise<void> };
+  shown?: { units: UnitChoices; columns: ColumnData[] };
+}
+
+const EVEN_CLOCK = '';
+const NONE: ColumnData[] = [];
+
+function storedColumns(run: Run, series: RunSeries): ColumnData[] {
+  return run.columns.flatMap(({ id, name, unit, quantity, origin, timeId }) => {
+    const values = series.get(id);
+    if (!values) return [];
+    const ownTime = timeId === undefined ? undefined : series.get(timeId);
+    const time = ownTime ?? (run.mode === 'table' ? evenTime(values, 1, 1) : evenTime(values, run.rateHz));
+    return { id, name, unit, quantity, origin, runId: run.id, values, time, clock: timeId ?? EVEN_CLOCK };
+  });
+}
+
+function inShownUnit(column: ColumnData, units: UnitChoices): ColumnData {
+  const unit = shownUnit(column, units);
+  const conversion = conversionBetween(column.unit, unit);
+  return conversion && unit !== column.unit
+    ? { ...column, unit, values: converted(column.values, conversion) }
+    : column;
+}
+
+export function createColumns(needs: {
+  bank: Pick<Bank, 'peek'>;
+  calculated: Pick<Calculated, 'columnsOf' | 'release'>;
+}): Columns {
+  const entries = new WeakMap<RunSeries, Entry>();
+  const changes = new Emitter<void>();
+  let version = 0;
+
+  function entryOf(run: Run): Entry | undefined {
+    const series = needs.bank.peek(run.id);
+    if (series && !entries.has(series)) entries.set(series, { stored: storedColumns(run, series), derived: [] });
+    return series && entries.get(series);
+  }
+
+  function peek(run: Run, units: UnitChoices): ColumnData[] {
+    const entry = entryOf(run);
+    if (!entry) return NONE;
+    if (entry.shown?.units !== units) {
+      entry.shown = { units, columns: [...entry.stored, ...entry.derived].map(column => inShownUnit(column, units)) };
+    }
+    return entry.shown.columns;
+  }
+
+  async function derive(runId: string, entry: Entry, formulas: readonly Formula[]): Promise<void> {
+    const derived = await needs.calculated.columnsOf(runId, formulas, entry.stored).catch((error: unknown) => {
+      entry.asked = undefined;
+      throw error;
+    });
+    if (entry.asked?.formulas !== formulas || derived.length + entry.derived.length === 0) return;
+    Object.assign(entry, { derived, shown: undefined });
+    version++;
+    changes.emit();
+  }
+
+  return {
+    peek,
+    version: () => version,
+    listen: changes.listen,
+    async of(run, formulas, units) {
+      const entry = entryOf(run);
+      if (entry && entry.asked?.formulas !== formulas)
+        entry.asked = { formulas, done: derive(run.id, entry, formulas) };
+      await entry?.asked?.done;
+      return peek(run, units);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { Extent, Samples } from './Samples';
+import { lowerBoundNear } from './Search';
+
+/** The samples under one pixel column. With no value in it, min > max. */
+export interface Bucket extends Extent {
+  /** Its samples are [from, to). */
+  from: number;
+  to: number;
+  entryX: number;
+  entryY: number;
+  hasGap: boolean;
+}
+
+/**
+ * Sums up a series, whose x ascends, by pixel columns. Bucket k holds k ≤ x / width < k + 1 wherever the view is,
+ * so a scrolling trace does not shimmer, and only the buckets that enter the view or grow are worked out.
+ */
+export class Decimator {
+  private buckets: Bucket[] = [];
+  private firstKey = 0;
+  private basis = '';
+  private length = 0;
+
+  constructor(
+    private readonly x: Samples,
+    private readonly y: Samples,
+  ) {}
+
+  summarise(width: number, firstKey: number, count: number): readonly Bucket[] {
+    const { x, y } = this;
+    const length = Math.min(x.length, y.length);
+    const basis = `${width}|${x.revision}|${y.revision}`;
+    const known = basis === this.basis && length >= this.length ? this.buckets : [];
+    const buckets: Bucket[] = [];
+
+    let from = lowerBoundNear(x, firstKey * width, known[0]?.from ?? 0, 0, length);
+    const end = lowerBoundNear(x, (firstKey + count) * width, length, from, length);
+    const anyGap = y.gapCount(from, end) > 0;
+    let usualSize = Math.round((end - from) / count);
+    for (let key = firstKey; key < firstKey + count && from < end; key++) {
+      const place = key - this.firstKey;
+      let bucket = place >= 0 && place < known.length ? known[place] : null;
+      if (!bucket || bucket.to >= this.length) {
+        const to = lowerBoundNear(x, (key + 1) * width, from + usualSize, from, end);
+        bucket = this.bucketOf(from, to, anyGap);
+        usualSize = to - from;
+      }
+      buckets.push(bucket);
+      from = bucket.to;
+    }
+
+    Object.assign(this, { buckets, firstKey, basis, length });
+    return buckets;
+  }
+
+  private bucketOf(from: number, to: number, anyGap: boolean): Bucket {
+    const { x, y } = this;
+    const hasGap = anyGap && y.gapCount(from, to) > 0;
+    const { min, max } = y.extent(from, to, scratch);
+    return { min, max, from, to, entryX: x.at(from), entryY: y.at(from), hasGap };
+  }
+}
+
+const scratch: Extent = { min: Infinity, max: -Infinity };
