@@ -1,0 +1,49 @@
+import type { Experiment, SensorInput } from '../../contracts/experiment';
+import type { Column } from '../../contracts/run';
+import type { Measurement } from './Measurement';
+import { singleDisplayPage } from './Page';
+
+export type { Experiment, SensorInput } from '../../contracts/experiment';
+export type { Formula, Need, Setup, StartCondition, StopCondition } from '../../contracts/setup';
+
+/** What the user can change. Run numbers and dates are the store's to set. */
+export type ExperimentEdit = Partial<Omit<Experiment, 'id' | 'createdAt' | 'updatedAt' | 'nextRunNumber'>>;
+
+/** What the recent list shows of an experiment. */
+export interface ExperimentSummary extends Pick<
+  Experiment,
+  'id' | 'title' | 'createdAt' | 'updatedAt' | 'labActivityId' | 'sourceSessionCode'
+> {
+  runCount: number;
+}
+
+export function summaryOf(experiment: Experiment, runCount: number): ExperimentSummary {
+  const { id, title, createdAt, updatedAt, labActivityId, sourceSessionCode } = experiment;
+  return { id, title, createdAt, updatedAt, labActivityId, sourceSessionCode, runCount };
+}
+
+export function newExperiment(id: string, title: string, now: Date): Experiment {
+  return {
+    id,
+    title,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    pages: [singleDisplayPage('graph', id)],
+    pageIndex: 0,
+    inputs: [],
+    setup: { mode: 'continuous', rateHz: 100, start: { kind: 'manual' }, stop: { kind: 'manual' }, typedColumns: [] },
+    formulas: [],
+    nextRunNumber: 1,
+    hiddenRunIds: [],
+  };
+}
+
+export function inputFor({ id, name, unit, quantity, component }: Measurement): SensorInput {
+  return { id, name, unit, quantity, component, boundTo: id, zero: 0, reversed: false };
+}
+
+/** The columns that the next run will have, calculated ones included. */
+export function plannedColumns({ inputs, setup, formulas }: Experiment): Column[] {
+  const typed = setup.mode === 'continuous' ? [] : setup.typedColumns;
+  return [...typed, ...(setup.mode === 'table' ? [] : inputs), ...formulas];
+}

@@ -1,0 +1,57 @@
+import { buffers, channel } from 'redux-saga';
+import { call, put, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
+
+import { MAX_NAME_LENGTH } from '../../contracts/limits';
+import { Fault, phraseOf } from '../Models/Fault';
+import type { Services } from '../Services/Services';
+import { experimentsActions } from '../Stores/Experiments/Slice';
+import { selectRecording } from '../Stores/Recording/Selectors';
+import { guarded } from './Guard';
+
+function* list({ vault }: Services): SagaGenerator<void> {
+  try {
+    yield* put(experimentsActions.listed(yield* call(() => vault.summaries())));
+  } catch (error) {
+    yield* put(experimentsActions.listFailed(phraseOf(error)));
+  }
+}
+
+/** Changes that come during one read are all served by the next. */
+function* keepListing(services: Services): SagaGenerator<void> {
+  const wishes = channel<true>(buffers.sliding(1));
+  const stopListening = services.vault.listen(() => wishes.put(true));
+  yield* takeEvery(experimentsActions.listRequested, () => wishes.put(true));
+  try {
+    do yield* list(services);
+    while (yield* take(wishes));
+  } finally {
+    stopListening();
+  }
+}
+
+function* deleteExperiment(services: Services, experimentId: string): SagaGenerator<void> {
+  // An armed recording has no run yet, so the vault cannot know of it.
+  const recording = yield* select(selectRecording);
+  if (recording.phase !== 'idle' && recording.experimentId === experimentId) throw new Fault('storage.stillRecording');
+  yield* call(() => services.vault.remove(experimentId));
+  yield* call(() => services.media.sweep());
+}
+
+function* measureUsage({ vault }: Services): SagaGenerator<void> {
+  yield* put(experimentsActions.usageMeasured(yield* call(() => vault.usedBytes())));
+}
+
+export function* experimentsSaga(services: Services): SagaGenerator<void> {
+  const { vault } = services;
+  yield* takeEvery(experimentsActions.renameRequested, ({ payload: { experimentId, title } }) =>
+    guarded(() => vault.edit(experimentId, { title: title.slice(0, MAX_NAME_LENGTH) }))(),
+  );
+  yield* takeEvery(experimentsActions.duplicateRequested, ({ payload: { experimentId, title } }) =>
+    guarded(() => vault.duplicate(experimentId, title.slice(0, MAX_NAME_LENGTH)))(),
+  );
+  yield* takeEvery(experimentsActions.deleteRequested, ({ payload }) =>
+    guarded(deleteExperiment)(services, payload.experimentId),
+  );
+  yield* takeEvery(experimentsActions.usageRequested, () => guarded(measureUsage)(services));
+  yield* keepListing(services);
+}

@@ -1,0 +1,43 @@
+import type { Action } from '@reduxjs/toolkit';
+import { buffers } from 'redux-saga';
+import { actionChannel, all, call, put, type SagaGenerator, select, take } from 'typed-redux-saga';
+
+import type { Run } from '../../Models/Run';
+import type { Services } from '../../Services/Services';
+import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
+import { workspaceActions, workspaceSlice } from '../../Stores/Workspace/Slice';
+import { guarded } from '../Guard';
+
+/** Screens redraw once for each batch, so a hundred runs do not cost a hundred redraws. */
+const RUNS_PER_BATCH = 20;
+
+/** Holds the visible runs in the bank, the newest first, and lets the others go. */
+export function* loadVisibleRuns({ bank }: Services): SagaGenerator<void> {
+  const isChange = ({ type }: Action): boolean => type.startsWith(`${workspaceSlice.name}/`);
+  const changes = yield* actionChannel(isChange, buffers.sliding<Action>(1));
+  const heldIds = new Set<string>();
+  // A run that fails to load is tried again only when it is switched off and on.
+  const triedIds = new Set<string>();
+
+  const load = guarded(async (run: Run) => {
+    triedIds.add(run.id);
+    await bank.load(run);
+    heldIds.add(run.id);
+  });
+
+  for (;;) {
+    const visible = yield* select(selectVisibleRuns);
+    const goneIds = [...triedIds].filter(id => !visible.some(run => run.id === id));
+    const missing = visible.filter(run => !triedIds.has(run.id));
+    if (goneIds.length > 0) {
+      const releasedIds = goneIds.filter(id => triedIds.delete(id) && heldIds.delete(id));
+      yield* put(workspaceActions.runsLoaded([...heldIds]));
+      for (const id of releasedIds) bank.release(id);
+    } else if (missing.length > 0) {
+      yield* all(missing.slice(heldIds.size > 0 ? -RUNS_PER_BATCH : -1).map(run => call(load, run)));
+      yield* put(workspaceActions.runsLoaded([...heldIds]));
+    } else {
+      yield* take(changes);
+    }
+  }
+}

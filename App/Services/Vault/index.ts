@@ -1,0 +1,31 @@
+import type { ClockPort } from '../../Platform/Clock/ClockPort';
+import type { StoragePort } from '../../Platform/Storage/StoragePort';
+import { blockReading } from './Blocks';
+import { collectionIn } from './Collections';
+import { duplicate } from './Duplicate';
+import { experimentKeeping } from './Experiments';
+import { Ledger } from './Ledger';
+import { runKeeping } from './Runs';
+import { storeStaged } from './Staging';
+import type { Vault } from './Vault';
+
+export type { Vault } from './Vault';
+
+interface VaultNeeds {
+  ports: { storage: StoragePort; clock: ClockPort };
+}
+
+export function createVault({ ports: { storage, clock } }: VaultNeeds): Vault {
+  const ledger = new Ledger(storage, clock);
+  const vault: Vault = {
+    ...experimentKeeping(ledger),
+    ...runKeeping(ledger),
+    ...blockReading(ledger),
+    duplicate: (experimentId, title) => duplicate(vault, experimentId, title, clock.date()),
+    stage: fill => storeStaged(ledger, fill),
+    collection: name => collectionIn(ledger, name),
+    usedBytes: () => storage.usedBytes(),
+    listen: listener => ledger.listen(listener),
+  };
+  return vault;
+}

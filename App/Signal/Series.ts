@@ -1,0 +1,238 @@
+import type { Precision } from '../Models/Run';
+import {
+  BLOCK_BITS,
+  type BlockValues,
+  isFlagged,
+  newValues,
+  type SampleBlock,
+  typedValues,
+  withFlag,
+} from '../Models/SampleBlock';
+import type { Extent, Moments, Samples } from './Samples';
+import { pooled, type Spread, spreadOf } from './Spread';
+import { Tiers } from './Tiers';
+
+// Local copies, because a bundler may turn each use of an import into a property look-up.
+const BITS = BLOCK_BITS;
+const SIZE = 1 << BITS;
+const MASK = SIZE - 1;
+const GROUP_BITS = 4;
+const GROUP_SIZE = 1 << GROUP_BITS;
+
+/**
+ * A growing column of finite numbers and gaps, in blocks of 1024. Min/max tiers and each full
+ * block's sums are built as values arrive, so a range's summary never reads the whole range.
+ */
+export class Series implements Samples {
+  length = 0;
+  revision = 0;
+  private readonly blocks: BlockValues[] = [];
+  private readonly spreads: Spread[] = [];
+  private readonly flags = new Map<number, { bits: Uint8Array; count: number }>();
+  private readonly tiers: Tiers;
+
+  constructor(readonly precision: Precision) {
+    this.tiers = new Tiers(precision);
+  }
+
+  push(value: number): void {
+    this.openBlock()[this.length & MASK] = value;
+    if (++this.length % GROUP_SIZE === 0) this.summarize();
+  }
+
+  /** `overloadFlags` has one bit for each of `values`. */
+  append(values: ArrayLike<number>, overloadFlags?: Uint8Array | null): void {
+    const start = this.length;
+    const source = typedValues(values);
+    for (let done = 0; done < source.length; done = this.length - start) {
+      const offset = this.length & MASK;
+      const part = source.subarray(done, done + SIZE - offset);
+      this.openBlock().set(part, offset);
+      this.length += part.length;
+      this.summarize();
+    }
+    if (!overloadFlags) return;
+    for (let index = 0; index < source.length; index++) {
+      if (isFlagged(overloadFlags, index)) this.flagOverload(start + index);
+    }
+  }
+
+  /** Appends a gap that ends at `length`. A series already that long stays as it is. */
+  skipTo(length: number): void {
+    while (this.length < length) this.append(new Float32Array(Math.min(SIZE, length - this.length)).fill(NaN));
+  }
+
+  flagOverload(index: number): void {
+    const old = this.flags.get(index >> BITS);
+    if (isFlagged(old?.bits, index & MASK)) return;
+    this.flags.set(index >> BITS, { bits: withFlag(old?.bits, index & MASK), count: (old?.count ?? 0) + 1 });
+  }
+
+  isOverloaded(index: number): boolean {
+    return isFlagged(this.flags.get(index >> BITS)?.bits, index & MASK);
+  }
+
+  truncate(length: number): void {
+    if (length >= this.length) return;
+    const lastBlock = length >> BITS;
+    const keptFlags = this.overloadedIndices(lastBlock << BITS, length);
+    for (let block = lastBlock; block < this.blocks.length; block++) this.flags.delete(block);
+    keptFlags.forEach(index => this.flagOverload(index));
+    this.length = length;
+    this.blocks.length = (length + MASK) >> BITS;
+    this.spreads.length = lastBlock;
+    this.tiers.groupCount = length >> GROUP_BITS;
+    this.revision++;
+  }
+
+  /** Corrects one value. Like `remove`, it rebuilds all that follows, so it suits typed tables only. */
+  set(index: number, value: number): void {
+    this.skipTo(index + 1);
+    this.splice(index, [value]);
+  }
+
+  remove(index: number): void {
+    this.splice(index, []);
+  }
+
+  at(index: number): number {
+    return index >= 0 && index < this.length ? this.blocks[index >> BITS][index & MASK] : NaN;
+  }
+
+  /** What lies outside the series reads as a gap. */
+  read(from: number, to: number, into?: Float64Array): Float64Array {
+    const count = Math.max(0, to - from);
+    const target = into ? into.subarray(0, count) : new Float64Array(count);
+    if (from < 0 || to > this.length) target.fill(NaN);
+    this.eachBlock(from, to, (block, start, end) => {
+      target.set(this.blocks[block].subarray(start, end), (block << BITS) + start - from);
+    });
+    return target;
+  }
+
+  /** A copy of the block that holds `index`. */
+  blockAt(index: number): Pick<SampleBlock, 'startIndex' | 'values' | 'overloadFlags'> {
+    const startIndex = index & ~MASK;
+    const values = this.blocks[index >> BITS].slice(0, this.length - startIndex);
+    return { startIndex, values, overloadFlags: this.flags.get(index >> BITS)?.bits.slice() ?? null };
+  }
+
+  extent(from: number, to: number, bounds: Extent): Extent {
+    const start = from > 0 ? from : 0;
+    const end = to < this.length ? to : this.length;
+    bounds.min = Infinity;
+    bounds.max = -Infinity;
+    if (start >= end) return bounds;
+    const firstGroup = (start + GROUP_SIZE - 1) >> GROUP_BITS;
+    const lastGroup = end >> GROUP_BITS;
+    if (firstGroup > lastGroup) return this.scan(start, end, bounds);
+    this.tiers.widen(firstGroup, lastGroup, bounds);
+    this.scan(start, firstGroup << GROUP_BITS, bounds);
+    return this.scan(lastGroup << GROUP_BITS, end, bounds);
+  }
+
+  moments(from: number, to: number): Moments {
+    const { min, max } = this.extent(from, to, { min: Infinity, max: -Infinity });
+    const { count, mean, m2 } = pooled(this.spreadsOf(Math.max(0, from), Math.min(this.length, to)));
+    return min === max ? { count, mean: min, m2: 0, min, max } : { count, mean, m2, min, max };
+  }
+
+  gapCount(from: number, to: number): number {
+    const end = to < this.length ? to : this.length;
+    let gaps = 0;
+    for (let index = from > 0 ? from : 0; index < end;) {
+      const block = index >> BITS;
+      const stop = Math.min(end, (block + 1) << BITS);
+      const valid = block < this.spreads.length ? this.spreads[block].count : 0;
+      if (stop - index === SIZE) gaps += SIZE - valid;
+      else if (valid < SIZE) {
+        const values = this.blocks[block];
+        for (; index < stop; index++) if (values[index & MASK] !== values[index & MASK]) gaps++;
+      }
+      index = stop;
+    }
+    return gaps;
+  }
+
+  overloadCount(from: number, to: number): number {
+    let total = 0;
+    if (this.flags.size === 0) return total;
+    this.eachBlock(from, to, (block, start, end) => {
+      if (end - start === SIZE) total += this.flags.get(block)?.count ?? 0;
+      else total += this.overloadedIndices((block << BITS) + start, (block << BITS) + end).length;
+    });
+    return total;
+  }
+
+  overloadedIndices(from: number, to: number): number[] {
+    const indices: number[] = [];
+    this.eachBlock(from, to, (block, start, end) => {
+      const bits = this.flags.get(block)?.bits;
+      for (let index = start; bits && index < end; index++) {
+        if (isFlagged(bits, index)) indices.push((block << BITS) + index);
+      }
+    });
+    return indices;
+  }
+
+  private eachBlock(from: number, to: number, visit: (block: number, start: number, end: number) => void): void {
+    const end = Math.min(to, this.length);
+    for (let index = Math.max(0, from); index < end; index = (index | MASK) + 1) {
+      visit(index >> BITS, index & MASK, Math.min(SIZE, end - (index & ~MASK)));
+    }
+  }
+
+  private spreadsOf(from: number, to: number): Spread[] {
+    if (from >= to) return [];
+    const headEnd = Math.min(to, (from + MASK) & ~MASK);
+    const tailStart = Math.max(headEnd, to & ~MASK);
+    const parts = this.spreads.slice(headEnd >> BITS, tailStart >> BITS);
+    const addPart = (block: number, start: number, end: number): void => {
+      parts.push(spreadOf(this.blocks[block], start, end));
+    };
+    this.eachBlock(from, headEnd, addPart);
+    this.eachBlock(tailStart, to, addPart);
+    return parts;
+  }
+
+  /** Widens `bounds` by a range that lies within one block. */
+  private scan(from: number, to: number, bounds: Extent): Extent {
+    if (from === to) return bounds;
+    const values = this.blocks[from >> BITS];
+    let { min, max } = bounds;
+    for (let index = from & MASK, end = index + to - from; index < end; index++) {
+      const value = values[index];
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    bounds.min = min;
+    bounds.max = max;
+    return bounds;
+  }
+
+  private openBlock(): BlockValues {
+    if (this.length >> BITS === this.blocks.length) this.blocks.push(newValues(this.precision, SIZE));
+    return this.blocks[this.length >> BITS];
+  }
+
+  private summarize(): void {
+    const group = { min: Infinity, max: -Infinity };
+    for (let start = this.tiers.groupCount << GROUP_BITS; start + GROUP_SIZE <= this.length; start += GROUP_SIZE) {
+      this.scan(start, start + GROUP_SIZE, group);
+      this.tiers.add(group.min, group.max);
+      group.min = Infinity;
+      group.max = -Infinity;
+    }
+    const block = this.spreads.length;
+    if (block < this.length >> BITS) this.spreads.push(spreadOf(this.blocks[block], 0, SIZE));
+  }
+
+  private splice(index: number, inserted: number[]): void {
+    const rest = this.read(index + 1, this.length);
+    const flagged = this.overloadedIndices(index + 1, this.length);
+    this.truncate(index);
+    this.append(inserted);
+    this.append(rest);
+    flagged.forEach(old => this.flagOverload(old + inserted.length - 1));
+  }
+}

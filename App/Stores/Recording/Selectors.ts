@@ -1,0 +1,5 @@
+import type { RecordingState } from './Slice';
+
+export function selectRecording(state: { recording: RecordingState }): RecordingState {
+  return state.recording;
+}
