@@ -1,0 +1,35 @@
+import { BYTES_PER_MB } from './mediaLimits';
+
+export const SESSION_PROTOCOL = 1;
+/** Leaves out 0 O Q, 1 I L, 2 Z, 5 S, 8 B, G and V, which are misread from the back of a room. */
+export const CODE_ALPHABET = 'ACDEFHJKMNPRTUWXY34679';
+export const CODE_LENGTH = 6;
+export const MAX_PARTICIPANTS = 60;
+export const MAX_GUEST_NAME_LENGTH = 40;
+export const MAX_OPEN_SESSIONS = 100;
+export const SESSION_LIFE_MS = 4 * 3_600_000;
+/** A seat with no connection is free for someone else after this long. */
+export const SEAT_IDLE_MS = 90_000;
+
+export const TICK_MS = 50;
+/** A participant further behind than this skips to live. It is also how much is replayed after a reconnect. */
+export const MAX_LAG_MS = 5000;
+export const PULSE_MS = 2000;
+/** Either end gives a connection up after hearing nothing for this long. */
+export const SILENCE_MS = 30_000;
+
+export const MAX_FRAME_BYTES = 2 * BYTES_PER_MB;
+export const MAX_GUEST_FRAME_BYTES = 1024;
+/** The layout, the runs' descriptions and the cells of one session, together. */
+export const MAX_SESSION_STATE_BYTES = 8 * BYTES_PER_MB;
+export const MAX_BATCH_VALUES = 10_000;
+/** More than a day at 1000 Hz. */
+export const MAX_SHARED_SERIES_LENGTH = 100_000_000;
+export const MAX_PART_VALUES = 65_536;
+export const MAX_PART_BYTES = BYTES_PER_MB;
+export const MAX_RUN_PARTS = 5000;
+
+/** A join code as people type it: in any case, and perhaps in groups. */
+export function tidyCode(typed: string): string {
+  return typed.replace(/[\s-]/g, '').toUpperCase();
+}

@@ -1,0 +1,44 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { type Dialect, Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+
+import { blaming, causeOf } from '../causes';
+import type { Settings } from '../settings';
+
+import { migrate } from './migrations';
+import type { Database, Tables } from './tables';
+
+async function sqlite(folder: string): Promise<Dialect> {
+  const { default: Sqlite } = await import('better-sqlite3');
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(join(folder, 'kymo.sqlite'));
+  // Lets the command manage accounts while a server is running.
+  database.pragma('journal_mode = WAL');
+  database.pragma('foreign_keys = ON');
+  // A replaced file is deleted as soon as its row is, so the row's change must outlast a power cut.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({ database });
+}
+
+async function postgres(connectionString: string, log: (line: string) => void): Promise<Dialect> {
+  const { Pool } = await import('pg');
+  const pool = new Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // Without listeners, a dropped connection would end the process. The pool replaces it.
+  pool.on('error', error => log(`PostgreSQL: ${causeOf(error)}`));
+  pool.on('connect', client => client.on('error', () => undefined));
+  return new PostgresDialect({ pool });
+}
+
+export function openDatabase({ databaseUrl, dataFolder }: Settings, log: (line: string) => void): Promise<Database> {
+  return blaming(databaseUrl ? 'DATABASE_URL' : 'KYMO_DATA', async () => {
+    const db = new Kysely<Tables>({ dialect: await (databaseUrl ? postgres(databaseUrl, log) : sqlite(dataFolder)) });
+    try {
+      await migrate(db);
+    } catch (error) {
+      await db.destroy();
+      throw error;
+    }
+    return db;
+  });
+}

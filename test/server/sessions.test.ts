@@ -1,0 +1,96 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { MAX_LAG_MS, PULSE_MS, SEAT_IDLE_MS, SESSION_LIFE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
+import { startTestServer, type TestServer } from '../support/server';
+import { connectPeer, forceFrame, hostSession, joinSession, layoutMessage, sharedRun } from '../support/sessionPeer';
+import { sessionChecks } from './sessionChecks';
+
+let server: TestServer;
+beforeAll(async () => (server = await startTestServer()));
+afterEach(() => expect(server.logged).toEqual([]));
+afterAll(() => server.close());
+
+const join = (code: string, name = 'Table 1') => server.call(`POST /sessions/${code}/join`, undefined, { name });
+
+/** Moves the clock on, and waits until the server has acted on it and has heard `awake` answer. */
+async function pass(ms: number, awake: Awaited<ReturnType<typeof connectPeer>>) {
+  const seen = awake.all('pulse');
+  server.skip(ms);
+  await awake.next('pulse', pulse => !seen.includes(pulse));
+  await sleep(30);
+}
+
+sessionChecks(() => [server, server]);
+
+test('a code has no look-alikes, is read as people type it, and expires after four hours', async () => {
+  const { token } = await server.newAccount();
+  const { json } = await server.call('POST /sessions', token);
+  expect(json).toEqual({ code: expect.stringMatching(/^[^01258BILOSZa-z]{6}$/), state: 'open' });
+  const guest = await joinSession(server, `${json.code.slice(0, 3).toLowerCase()}-${json.code.slice(3)}`);
+  server.skip(SESSION_LIFE_MS);
+  expect((await guest.next('closed')).reason).toBe('expired');
+  expect(await join(json.code)).toMatchObject({ status: 404, json: { code: 'sessionUnknown' } });
+});
+
+test("one student's wrong codes do not keep the class out", async () => {
+  const { code } = await hostSession(server);
+  for (let n = 0; n < 100; n++) expect((await join(`ZZ%00${n}`)).status).toBe(404);
+  expect((await join(code, '  ')).json.values.cause).toMatch(/^name/);
+  expect((await join(code)).status).toBe(200);
+});
+
+test('an unused seat is freed, a connected one is not, and leaving frees one at once', async () => {
+  const { code, host } = await hostSession(server);
+  const present = await joinSession(server, code);
+  const absent = await Promise.all(Array.from({ length: 59 }, () => join(code)));
+  expect((await join(code)).status).toBe(409);
+  for (let step = 0; step < 4; step++) await pass(SEAT_IDLE_MS / 4, present);
+  const newcomers = await Promise.all(Array.from({ length: 60 }, () => join(code)));
+  expect(newcomers.filter(reply => reply.status === 200)).toHaveLength(59);
+  expect((await (await connectPeer(server, code, absent[0].json.token)).next('closed')).reason).toBe('full');
+  present.send({ type: 'leave' });
+  await present.ended;
+  await (await connectPeer(server, code, absent[0].json.token)).next('welcome');
+  expect(host.all('closed')).toEqual([]);
+});
+
+test('a participant more than 5 s behind skips to live and catches up on the layout, and the others miss nothing', async () => {
+  const { code, host } = await hostSession(server);
+  const [slow, quick] = [await joinSession(server, code), await joinSession(server, code)];
+  const run = sharedRun();
+  host.send(forceFrame(run, 0, [0]));
+  await slow.next('samples');
+  slow.socket.pause();
+  await pass(PULSE_MS, quick);
+  await pass(MAX_LAG_MS + 1, quick);
+  host.send(forceFrame(run, 1, [1]));
+  host.send(layoutMessage('Missed'));
+  await quick.next('layout');
+
+  slow.socket.resume();
+  await slow.next('skipped');
+  await slow.next('live');
+  host.send(forceFrame(run, 2, [2]));
+  for (const peer of [slow, quick]) await peer.next('samples', ({ batches }) => batches[0].startIndex === 2);
+  expect(slow.all('layout')).toMatchObject([{ layout: { title: 'Missed' } }]);
+  expect(slow.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 2]);
+  expect(quick.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 1, 2]);
+});
+
+test('a connection that stays silent is dropped, and its seat waits', async () => {
+  const { code, host } = await hostSession(server);
+  const silent = await joinSession(server, code);
+  await host.next('participants', ({ count }) => count === 1);
+  silent.socket.pause();
+  host.received.length = 0;
+  for (const ms of [PULSE_MS, MAX_LAG_MS + 1, SILENCE_MS + 1]) await pass(ms, host);
+  expect(await host.next('participants')).toMatchObject({ count: 0, list: [{ connected: false }] });
+});
+
+test('the link is null on loopback, and uses the public address when there is one', async () => {
+  expect((await (await hostSession(server)).host.next('welcome')).joinUrl).toBeNull();
+  const published = await startTestServer({ environment: { KYMO_PUBLIC_URL: 'https://kymo.school.example/' } });
+  const { code, host } = await hostSession(published);
+  expect((await host.next('welcome')).joinUrl).toBe(`https://kymo.school.example/join/${code}`);
+  await published.close();
+});
