@@ -1,0 +1,3 @@
+import type { OriginPort } from './OriginPort';
+
+export const origin: OriginPort = { address: () => window.location.origin };

@@ -1,0 +1,5 @@
+import type { OriginPort } from '../../App/Platform/Origin/OriginPort';
+
+export function fakeOrigin(address: string | null = null): OriginPort {
+  return { address: () => address };
+}
