@@ -1,17 +1,17 @@
-import type { MediaItem } from "../../contracts/media";
+import type { MediaItem } from '../../contracts/media';
 
-export type { MediaItem } from "../../contracts/media";
+export type { MediaItem } from '../../contracts/media';
 
-export type MediaType = MediaItem["type"];
+export type MediaType = MediaItem['type'];
 
 /** The formats that Kymo keeps, by the ending of their file names. */
 export const MEDIA_FORMATS = {
-  jpg: { type: "photo", mime: "image/jpeg" },
-  png: { type: "photo", mime: "image/png" },
-  webp: { type: "photo", mime: "image/webp" },
-  gif: { type: "gif", mime: "image/gif" },
-  mp4: { type: "video", mime: "video/mp4" },
-  mov: { type: "video", mime: "video/quicktime" },
+  jpg: { type: 'photo', mime: 'image/jpeg' },
+  png: { type: 'photo', mime: 'image/png' },
+  webp: { type: 'photo', mime: 'image/webp' },
+  gif: { type: 'gif', mime: 'image/gif' },
+  mp4: { type: 'video', mime: 'video/mp4' },
+  mov: { type: 'video', mime: 'video/quicktime' },
 } as const;
 export type MediaFormat = keyof typeof MEDIA_FORMATS;
 
@@ -26,18 +26,17 @@ export interface PickedMedia {
   size: number;
 }
 
-/** Bytes that replace those at `offset` when a file is copied. */
-export interface BytePatch {
-  offset: number;
-  bytes: Uint8Array;
+export function formatOf({ localUri }: MediaItem): MediaFormat {
+  return localUri.slice(localUri.lastIndexOf('.') + 1) as MediaFormat;
 }
 
-export function formatOf({ localUri }: MediaItem): MediaFormat {
-  return localUri.slice(localUri.lastIndexOf(".") + 1) as MediaFormat;
+export function mimeOfFile(name: string): string {
+  const known = Object.entries(MEDIA_FORMATS).find(([ending]) => name.endsWith(`.${ending}`));
+  return known?.[1].mime ?? 'application/octet-stream';
 }
 
 export function mimeOf(item: MediaItem): string {
-  return MEDIA_FORMATS[formatOf(item)].mime;
+  return mimeOfFile(item.localUri);
 }
 
 /** The factor that makes `size` as large as it can be inside `box`. */

@@ -1,34 +1,35 @@
-import type { PixelSize } from "./MediaItem";
+import type { PixelSize } from './MediaItem';
 
 export interface ReportPicture extends PixelSize {
-  format: "jpg" | "png";
+  format: 'jpg' | 'png';
   bytes: Uint8Array;
+  /** The GIF or the video of which this is the first frame, for a format that can play it. */
+  motion?: { mime: string; bytes: Uint8Array };
 }
 
 /** Every text is final, translated and plain: a writer only lays it out. */
-export type ReportBlock =
-  | { kind: "heading"; text: string }
-  | {
-      kind: "item";
-      label: string;
-      picture?: ReportPicture;
-      text: string;
-      answer?: string;
-      details: string[];
-    };
+export interface ReportItem<Picture = ReportPicture> {
+  label: string;
+  picture?: Picture;
+  text: string;
+  answer?: string;
+  remark?: string;
+}
 
 /** The one description of an exported journal, from which both the HTML and the PDF are written. */
-export interface Report {
+export interface Report<Picture = ReportPicture> {
   language: string;
-  rightToLeft: boolean;
   title: string;
   /** The names and the date. */
   byline: string[];
-  blocks: ReportBlock[];
+  sections: { heading: string; items: ReportItem<Picture>[] }[];
 }
 
-export type ReportFormat = "pdf" | "html";
-export type ReportTarget = "share" | "upload";
+/** A report whose pictures are still the ids of media items. */
+export type ReportOutline = Report<string>;
+
+export type ReportFormat = 'pdf' | 'html';
+export type ReportTarget = 'share' | 'upload';
 
 /** An exported journal, kept on the device until it has been delivered. */
 export interface KeptReport {
@@ -38,6 +39,12 @@ export interface KeptReport {
   format: ReportFormat;
   target: ReportTarget;
   createdAt: string;
+}
+
+export type ReportRequest = Pick<KeptReport, 'experimentId' | 'format' | 'target'> & { outline: ReportOutline };
+
+export function storedNameOf({ id, format }: KeptReport): string {
+  return `${id}.${format}`;
 }
 
 /** A4, and the type sizes on it, in points. */
@@ -53,8 +60,8 @@ export const PAPER = {
 } as const;
 
 export const PRINT_COLOURS = {
-  text: "#10201D",
-  label: "#55615F",
-  accent: "#2FD0B5",
-  rule: "#D5DBDA",
+  text: '#10201D',
+  label: '#55615F',
+  accent: '#2FD0B5',
+  rule: '#D5DBDA',
 } as const;

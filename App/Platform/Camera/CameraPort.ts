@@ -1,9 +1,9 @@
-import type { ComponentType } from "react";
+import type { ComponentType } from 'react';
 
-import type { PickedMedia } from "../../Models/MediaItem";
+import type { PickedMedia } from '../../Models/MediaItem';
 
 export interface ViewfinderProps {
-  facing: "back" | "front";
+  facing: 'back' | 'front';
   onReady(): void;
   onError(error: unknown): void;
 }

@@ -1,4 +1,5 @@
-import type { BytePatch, PickedMedia } from "../../Models/MediaItem";
+import type { BytePatch } from '../../Models/BytePatch';
+import type { PickedMedia } from '../../Models/MediaItem';
 
 /** The app's media folder. A file appears in it whole or not at all. */
 export interface MediaFilesPort {
@@ -9,16 +10,8 @@ export interface MediaFilesPort {
   list(): Promise<string[]>;
   remove(name: string): Promise<void>;
 
-  readPicked(
-    picked: PickedMedia,
-    start: number,
-    end: number,
-  ): Promise<Uint8Array>;
+  readPicked(picked: PickedMedia, start: number, end: number): Promise<Uint8Array>;
   /** Copies a picked file in without holding all of it in memory. The patches are in order and do not overlap. */
-  copyPicked(
-    picked: PickedMedia,
-    name: string,
-    patches: readonly BytePatch[],
-  ): Promise<void>;
+  copyPicked(picked: PickedMedia, name: string, patches: readonly BytePatch[]): Promise<void>;
   discardPicked(picked: PickedMedia): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import type { Report } from "../../Models/Report";
+import type { Report } from '../../Models/Report';
 
 export interface PdfPort {
   /** `asHtml` writes the same report as a page, for a system that prints one. */

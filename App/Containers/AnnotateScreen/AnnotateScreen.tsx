@@ -1,0 +1,112 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePhrase } from '../../Helpers/usePhrase';
+import { useAppDispatch } from '../../Stores/Hooks';
+import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
+import { useServices } from '../Root/ServicesContext';
+import { useJournal } from '../Shared/useJournal';
+
+import { styles } from './AnnotateScreenStyle';
+
+import { loadPhoto } from '../../Components/Annotation/Photo';
+import { Fault, phraseOf, type Phrase } from '../../Models/Fault';
+import { originalIdOf } from '../../Models/JournalEntry';
+import type { MediaItem } from '../../Models/MediaItem';
+import type { RouteParams } from '../../Models/Route';
+import type { Media } from '../../Services/Media/Media';
+import { journalActions } from '../../Stores/Journal/Slice';
+
+import { StateMessage } from '../../Components/StateMessage';
+import { Txt } from '../../Components/Txt';
+import { ExperimentGate } from '../Shared/ExperimentGate';
+import { JournalPending } from '../Shared/JournalPending';
+import { MediaPicker } from '../Shared/MediaPicker';
+import { Screen } from '../Shared/Screen';
+import { Annotator } from './Annotator';
+
+type Params = RouteParams['Annotate'];
+
+interface Opened {
+  original: MediaItem;
+  photo: SkImage;
+}
+
+async function openPhoto(media: Media, mediaId: string): Promise<Opened> {
+  const original = await media.get(mediaId);
+  if (original?.type !== 'photo') throw new Fault('media.missing');
+  return { original, photo: await loadPhoto(await media.uriOf(original), original) };
+}
+
+function PhotoGate({ mediaId, ...params }: Params & { mediaId: string }): ReactElement {
+  const { t } = useTranslation();
+  const phrase = usePhrase();
+  const { media } = useServices();
+  const [outcome, setOutcome] = useState<Opened | Phrase | null>(null);
+
+  useEffect(() => {
+    const opening = openPhoto(media, mediaId).catch(phraseOf);
+    void opening.then(setOutcome);
+    return () => void opening.then(opened => 'photo' in opened && opened.photo.dispose());
+  }, [media, mediaId]);
+
+  if (outcome && 'photo' in outcome) return <Annotator {...params} {...outcome} />;
+  return (
+    <Screen title={t('annotate.title')}>
+      {outcome ? <StateMessage icon="image-off-outline" text={phrase(outcome)} /> : <StateMessage />}
+    </Screen>
+  );
+}
+
+function Annotate(params: Params): ReactElement {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const { experimentId, entryId } = params;
+  const journal = useJournal(experimentId);
+  // Chosen once: saving gives the entry another original while this screen is still closing.
+  const [mediaId, setMediaId] = useState<string>();
+  const entry = journal.entries?.find(({ id }) => id === entryId);
+  if (!mediaId && entry?.mediaUri) setMediaId(originalIdOf(entry));
+
+  // On iOS a stroke towards the end of the line would otherwise swipe the screen away.
+  useEffect(() => routes.setOptions({ gestureEnabled: false }), [routes]);
+
+  function onPicked(item: MediaItem): void {
+    if (item.type === 'photo') return setMediaId(item.id);
+    dispatch(journalActions.mediaChosen({ experimentId, item }));
+    routes.goBack();
+  }
+
+  if (mediaId) return <PhotoGate {...params} mediaId={mediaId} />;
+  if (entryId) {
+    return (
+      <Screen title={t('annotate.title')}>
+        {journal.entries ? (
+          <StateMessage icon="image-off-outline" text={t('media.missing')} />
+        ) : (
+          <JournalPending journal={journal} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('journal.addImage')}>
+      <View style={styles.start}>
+        <View>
+          <StateMessage icon="image-edit-outline" text={t('annotate.start')} />
+        </View>
+        <MediaPicker filter="any" onPicked={onPicked} />
+        <Txt centred kind="small" tone="muted">
+          {t('annotate.privacy')}
+        </Txt>
+      </View>
+    </Screen>
+  );
+}
+
+export default function AnnotateScreen({ route: { params } }: ScreenProps<'Annotate'>): ReactElement {
+  return <ExperimentGate experimentId={params.experimentId}>{() => <Annotate {...params} />}</ExperimentGate>;
+}

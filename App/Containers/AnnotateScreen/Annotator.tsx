@@ -1,0 +1,119 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRoutes } from '../Root/ScreenProps';
+import { useServices } from '../Root/ServicesContext';
+import { useDrafting } from './useDrafting';
+import { useMarkLabel } from './useMarkLabel';
+
+import { layout } from '../../Theme';
+import { styles } from './AnnotateScreenStyle';
+
+import { finishedPicture } from '../../Components/Annotation/Photo';
+import { letteringFor } from '../../Components/Displays/Canvas/Lettering';
+import { phraseOf } from '../../Models/Fault';
+import type { MediaItem } from '../../Models/MediaItem';
+import type { RouteParams } from '../../Models/Route';
+import { journalActions } from '../../Stores/Journal/Slice';
+import { uiActions } from '../../Stores/Ui/Slice';
+
+import { AnnotationCanvas } from '../../Components/Annotation/AnnotationCanvas';
+import { Button } from '../../Components/Button';
+import { Dialog } from '../../Components/Dialog';
+import { Txt } from '../../Components/Txt';
+import { LeaveGuard } from '../Shared/LeaveGuard';
+import { Screen } from '../Shared/Screen';
+import { MarkDialog } from './MarkDialog';
+import { MarkList } from './MarkList';
+import { ToolChoice, ToolStrip } from './Tools';
+
+type Props = RouteParams['Annotate'] & { original: MediaItem; photo: SkImage };
+
+export function Annotator({ experimentId, entryId, original, photo }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const { ports } = useServices();
+  const { wide } = useLayout();
+  const progress = useAppSelector(state => state.journal.annotationsState);
+  const editor = useDrafting(original.annotations);
+  const { marks, asking } = editor.drafting;
+  const labelOf = useMarkLabel(marks);
+  const [listing, setListing] = useState(false);
+
+  useEffect(() => {
+    if (progress === 'saved') routes.goBack();
+  }, [progress, routes]);
+
+  async function save(): Promise<void> {
+    dispatch(journalActions.annotationsStateChanged('saving'));
+    try {
+      const lettering = letteringFor(ports.fonts, i18n.language);
+      const finished =
+        marks.length > 0 ? await finishedPicture(photo, marks, { image: original, labelOf }, lettering) : null;
+      dispatch(journalActions.imageAnnotated({ experimentId, entryId, original, annotations: marks, finished }));
+    } catch (error) {
+      dispatch(journalActions.annotationsStateChanged('open'));
+      dispatch(uiActions.toasted({ tone: 'error', phrase: phraseOf(error) }));
+    }
+  }
+
+  const saveButton = { label: t('annotate.save'), busy: progress !== 'open', onPress: (): void => void save() };
+  const footer = (
+    <View style={layout.wrappingRow}>
+      <Button
+        kind="secondary"
+        icon="format-list-bulleted"
+        label={t('annotate.marks')}
+        onPress={() => setListing(true)}
+      />
+      <Button {...saveButton} style={styles.save} />
+    </View>
+  );
+
+  return (
+    <Screen title={t('annotate.title')} body="fill" footer={!wide && footer}>
+      <View style={styles.beside}>
+        <View style={layout.fill}>
+          <ToolChoice editor={editor} />
+          <AnnotationCanvas
+            photo={photo}
+            image={original}
+            drafting={editor.drafting}
+            act={editor.act}
+            labelOf={labelOf}
+            ports={ports}
+          />
+          <ToolStrip editor={editor} />
+        </View>
+        {wide && (
+          <View style={styles.side}>
+            <Txt role="heading" aria-level={2} kind="strong">
+              {t('annotate.marks')}
+            </Txt>
+            <ScrollView>
+              <MarkList editor={editor} />
+            </ScrollView>
+            {Platform.OS === 'web' && (
+              <Txt kind="small" tone="muted">
+                {t('annotate.keys')}
+              </Txt>
+            )}
+            <Button {...saveButton} />
+          </View>
+        )}
+      </View>
+      {asking && <MarkDialog asked={asking.mark} act={editor.act} />}
+      {listing && !asking && (
+        <Dialog title={t('annotate.marks')} onCancel={() => setListing(false)}>
+          <MarkList editor={editor} />
+        </Dialog>
+      )}
+      <LeaveGuard unsaved={progress !== 'saved' && (!entryId || marks !== original.annotations)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { useQuery } from '@tanstack/react-query';
+import { Suspense, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useIsFocused } from '@react-navigation/native';
+import { usePhrase } from '../../Helpers/usePhrase';
+import { useServices } from '../Root/ServicesContext';
+
+import { layout, palette } from '../../Theme';
+import { styles } from './MediaStyle';
+
+import { Fault, phraseOf } from '../../Models/Fault';
+import type { MediaType } from '../../Models/MediaItem';
+import type { Media } from '../../Services/Media/Media';
+
+import { Icon } from '../../Components/Icon';
+import { IconButton } from '../../Components/IconButton';
+import { StateMessage } from '../../Components/StateMessage';
+import { Tappable } from '../../Components/Tappable';
+
+interface Showable {
+  type: MediaType;
+  uri: string;
+  /** Absent if this device cannot decode the first frame. */
+  still?: string;
+}
+
+type Shown = Showable & { label: string };
+
+async function showableOf(media: Media, mediaId: string): Promise<Showable> {
+  const item = await media.get(mediaId);
+  if (!item) throw new Fault('media.missing');
+  return { type: item.type, uri: await media.uriOf(item), still: await media.stillUriOf(item).catch(() => undefined) };
+}
+
+function Picture({ uri, label }: { uri: string; label: string }): ReactElement {
+  return (
+    <Image
+      accessible
+      role="img"
+      aria-label={label}
+      source={{ uri }}
+      resizeMode="contain"
+      resizeMethod="resize"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+function Animation({ uri, still, label }: Shown): ReactElement {
+  const { t } = useTranslation();
+  const [paused, setPaused] = useState(false);
+  return (
+    <>
+      <Picture uri={paused && still ? still : uri} label={label} />
+      <View style={styles.corner}>
+        <IconButton
+          small
+          icon={paused ? 'play' : 'pause'}
+          label={t(paused ? 'media.play' : 'media.pause', { name: label })}
+          onPress={() => setPaused(!paused)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** The player is made only when it is asked for, since a device has few video decoders. */
+function Film({ uri, still, label }: Shown): ReactElement {
+  const { t } = useTranslation();
+  const { Player } = useServices().ports.video;
+  const [state, setState] = useState<'still' | 'playing' | 'failed'>('still');
+  if (!useIsFocused() && state === 'playing') setState('still');
+
+  if (state === 'failed') return <StateMessage icon="video-off-outline" text={t('media.unplayable')} />;
+  if (state === 'playing') {
+    return (
+      <View style={styles.stage}>
+        <Suspense>
+          <Player uri={uri} label={label} onError={() => setState('failed')} />
+        </Suspense>
+      </View>
+    );
+  }
+  return (
+    <Tappable aria-label={t('media.play', { name: label })} onPress={() => setState('playing')} style={styles.stage}>
+      {!!still && <Picture uri={still} label={label} />}
+      <View style={styles.playBadge}>
+        <Icon name="play" colour={palette.ink} />
+      </View>
+    </Tappable>
+  );
+}
+
+const VIEWS = { photo: Picture, gif: Animation, video: Film };
+/** In a shared session, a tile may arrive before its picture. */
+const LOOK_AGAIN_MS = 2000;
+
+/** Fills its parent with a photo, a GIF or a video. */
+export function MediaView({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
+  const phrase = usePhrase();
+  const { media } = useServices();
+  const { data } = useQuery({
+    queryKey: ['media', mediaId],
+    queryFn: () => showableOf(media, mediaId).catch(phraseOf),
+    networkMode: 'always',
+    gcTime: 0,
+    refetchInterval: ({ state }) => (state.data && 'key' in state.data ? LOOK_AGAIN_MS : false),
+  });
+
+  if (!data) return <StateMessage />;
+  if ('key' in data) return <StateMessage icon="image-off-outline" text={phrase(data)} />;
+  const Content = VIEWS[data.type];
+  return (
+    <View style={layout.fill}>
+      <Content key={mediaId} {...data} label={label} />
+    </View>
+  );
+}
