@@ -34,7 +34,7 @@ function watchDesk(view: unknown, listener: DeskListener): () => void {
   };
   const onKey = (event: KeyboardEvent): void => {
     if (event.target !== view || event.ctrlKey || event.metaKey || event.altKey) return;
-    if (listener.key(event.key)) event.preventDefault();
+    if (listener.key(event.key, event.shiftKey)) event.preventDefault();
   };
 
   view.addEventListener('wheel', onWheel, options);

@@ -13,7 +13,7 @@ export interface WheelTurn {
 export interface DeskListener {
   wheel(turn: WheelTurn): boolean;
   /** Takes a `KeyboardEvent.key` name. */
-  key(key: string): boolean;
+  key(key: string, shift?: boolean): boolean;
 }
 
 export interface DrawingPort {

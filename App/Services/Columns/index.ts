@@ -46,10 +46,7 @@ function inShownUnit(column: ColumnData, units: UnitChoices): ColumnData {
     : column;
 }
 
-export function createColumns(needs: {
-  bank: Pick<Bank, 'peek'>;
-  calculated: Pick<Calculated, 'columnsOf' | 'release'>;
-}): Columns {
+export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pick<Calculated, 'columnsOf'> }): Columns {
   const entries = new WeakMap<RunSeries, Entry>();
   const changes = new Emitter<void>();
   let version = 0;

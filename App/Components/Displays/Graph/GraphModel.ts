@@ -7,6 +7,8 @@ import type { DisplayHandle, DisplayPorts } from '../Canvas/Scene';
 export interface Trace {
   /** For the legend. Empty leaves it out. */
   label: string;
+  /** The legend spells out the first group, and gives each later one a single entry. */
+  group?: string;
   color: string;
   x: Samples;
   y: Samples;

@@ -13,10 +13,10 @@ import {
   type UprightAxis,
 } from '../Axes';
 import type { Box, Pen, Scene, Size } from '../Canvas/Scene';
-import { drawLegend } from '../Legend';
 import { lineWidthIn, textSizeIn, type Look } from '../Look';
 import { autoX, autoY, followedRange } from './Autoscale';
 import type { GraphMarkup, GraphModel } from './GraphModel';
+import { drawLegend } from './Legend';
 import { drawMarkers, drawOverTraces, drawUnderTraces, laneOf, type Frame } from './Markup';
 import { lengthOf } from './Outline';
 import { toPixel } from './Scale';
@@ -64,12 +64,7 @@ export class GraphScene implements Scene {
       width: size.width - space.l,
       height: Math.min(size.height / 6, textSize * 4.8),
     };
-    const legendHeight = drawLegend(
-      pen,
-      model.traces.filter(trace => trace.label),
-      legendBox,
-      textSize,
-    );
+    const legendHeight = drawLegend(pen, model.traces, legendBox, textSize);
     const { frame, axes } = this.arrange(pen, size, space.xs + legendHeight + Math.round(textSize * 0.6));
     viewport.drawnWith({ x: frame.x, y: frame.y });
     this.frameCount++;

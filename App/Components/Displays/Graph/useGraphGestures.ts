@@ -14,6 +14,7 @@ import { Touches } from './Touches';
 import type { Viewport } from './Viewport';
 
 const TAP_SLACK = 10;
+const PAST_A_TAP: [number, number] = [-TAP_SLACK, TAP_SLACK];
 const DOUBLE_TAP_SLACK = 40;
 const DOUBLE_TAP_MS = 250;
 
@@ -27,9 +28,9 @@ export function useGraphGestures(
   const pan = usePanGesture({
     disableReanimated: true,
     maxPointers: 1,
-    ...(inScroll
-      ? { activeOffsetX: [-TAP_SLACK, TAP_SLACK], failOffsetY: [-TAP_SLACK, TAP_SLACK] }
-      : { minDistance: TAP_SLACK }),
+    activeOffsetX: PAST_A_TAP,
+    activeOffsetY: inScroll ? undefined : PAST_A_TAP,
+    failOffsetY: inScroll ? PAST_A_TAP : undefined,
     onBegin: event => touches.fingersDown([event]),
     onUpdate: event =>
       touches.drag({ x: event.changeX, y: event.changeY }, { x: event.translationX, y: event.translationY }),

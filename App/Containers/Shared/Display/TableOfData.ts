@@ -1,0 +1,65 @@
+import { chosenColumns } from '../../../Models/Display';
+import type { Run } from '../../../Models/Run';
+import type { DisplayConfig } from '../../../Models/Tile';
+import type { ColumnData } from '../../../Signal/ColumnData';
+import type { NumberStyle } from '../../../Signal/NumberText';
+import { seriesOf } from '../../../Signal/Views';
+import { columnColour, columnsIn, seriesColour, type DisplayData } from './DisplayData';
+
+import type { TableColumn } from '../../../Components/Displays/Table/TableModel';
+
+/** Typed and imported values are shown as they were given. */
+const AS_GIVEN = { digits: 9 };
+
+function timeStyle(run: Run, { id }: ColumnData): NumberStyle {
+  if (run.mode === 'table') return { decimals: 0 };
+  if (run.mode === 'keep') return { decimals: 1 };
+  if (run.columns.find(column => column.id === id)?.timeId) return AS_GIVEN;
+  const fewest = Math.max(0, Math.ceil(Math.log10(run.rateHz)));
+  return { decimals: [fewest, fewest + 1].find(places => Number.isInteger(10 ** places / run.rateHz)) ?? fewest + 2 };
+}
+
+/** Runs stand side by side, and each clock of a run has a time column of its own. */
+export function tableOf(data: DisplayData, config: DisplayConfig): TableColumn[] {
+  const { names, runs } = data;
+  const chosen = chosenColumns(config, data.known);
+  if (runs.length === 0) {
+    const values = seriesOf([]);
+    const headings = chosen.map(column => ({ title: names.column(column), color: columnColour(data, column.id) }));
+    return [{ title: names.column(data.clockOf(data.setup.mode)) }, ...headings].map(heading => ({
+      ...heading,
+      source: '',
+      values,
+    }));
+  }
+
+  return runs.flatMap((shown, runIndex) => {
+    const { run, growing } = shown;
+    const shared = { growing, source: runs.length > 1 ? names.run(run) : '' };
+    const columns = columnsIn(shown, chosen);
+    return [...new Set(columns.map(column => column.clock))].flatMap(clock => {
+      const timed = columns.filter(column => column.clock === clock);
+      const longest = timed.reduce((best, column) => (column.time.length > best.time.length ? column : best));
+      return [
+        {
+          ...shared,
+          title: names.column(data.clockOf(run.mode)),
+          values: longest.time,
+          style: timeStyle(run, longest),
+        },
+        ...timed.map(column => ({
+          ...shared,
+          title: names.column(column),
+          values: column.values,
+          color: seriesColour(data, chosen, runIndex, column.id),
+          style:
+            column.origin === 'typed' || column.origin === 'file'
+              ? AS_GIVEN
+              : column.origin === 'calculated'
+                ? { digits: 5 }
+                : undefined,
+        })),
+      ];
+    });
+  });
+}

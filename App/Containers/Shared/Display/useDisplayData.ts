@@ -1,0 +1,76 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNames } from '../../../Helpers/useNames';
+import { useAppSelector } from '../../../Stores/Hooks';
+import { useRunColumns } from '../useRunColumns';
+
+import { knownColumns } from '../../../Models/Display';
+import type { Experiment } from '../../../Models/Experiment';
+import type { ColumnData } from '../../../Signal/ColumnData';
+import { shownUnit } from '../../../Signal/Units';
+import { selectUnits } from '../../../Stores/Settings/Selectors';
+import { selectVisibleRuns } from '../../../Stores/Workspace/Selectors';
+import type { DisplayData } from './DisplayData';
+
+const WATCH_EVERY_MS = 250;
+/** Longer than the wait for the next sample at the slowest rate. */
+const QUIET_MS = 2000;
+
+/** The run that is growing from outside. A session's participant is not told when the host records. */
+function useFedRunId(columns: readonly ColumnData[], fed: boolean): string | null {
+  const [runId, setRunId] = useState<string | null>(null);
+  useEffect(() => {
+    if (!fed) return undefined;
+    let lengths = columns.map(column => column.values.length);
+    let quietMs = 0;
+    const timer = setInterval(() => {
+      const grown = columns.filter((column, index) => column.values.length > lengths[index]).at(-1);
+      lengths = columns.map(column => column.values.length);
+      quietMs = grown ? 0 : quietMs + WATCH_EVERY_MS;
+      if (grown || quietMs === QUIET_MS) setRunId(grown?.runId ?? null);
+    }, WATCH_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [columns, fed]);
+  return runId;
+}
+
+type Hint = 'start' | 'keep' | 'type' | 'host' | 'armed' | 'waiting' | 'hidden' | 'connect';
+
+function useHint({ id, setup, inputs, hiddenRunIds, sourceSessionCode }: Experiment): Hint {
+  const phase = useAppSelector(({ recording }) => (recording.experimentId === id ? recording.phase : 'idle'));
+  if (phase === 'armed') return 'armed';
+  if (phase === 'idle' && hiddenRunIds.length > 0) return 'hidden';
+  if (sourceSessionCode) return 'host';
+  if (setup.mode === 'table') return 'type';
+  if (inputs.length === 0) return 'connect';
+  if (setup.mode === 'keep') return 'keep';
+  return phase === 'idle' ? 'start' : 'waiting';
+}
+
+export function useDisplayData(experiment: Experiment): DisplayData {
+  const { t } = useTranslation();
+  const names = useNames();
+  const units = useAppSelector(selectUnits);
+  const visible = useAppSelector(selectVisibleRuns);
+  const { columns, loading } = useRunColumns(visible);
+  const fedRunId = useFedRunId(columns, experiment.sourceSessionCode !== undefined);
+  const hint = useHint(experiment);
+
+  return useMemo(() => {
+    const runs = visible.map(run => ({
+      run,
+      columns: columns.filter(column => column.runId === run.id),
+      growing: run.mode === 'continuous' && (run.state === 'recording' || run.id === fedRunId),
+    }));
+    return {
+      names,
+      setup: experiment.setup,
+      known: knownColumns(experiment, visible).map(column => ({ ...column, unit: shownUnit(column, units) })),
+      runs: runs.filter(shown => shown.columns.length > 0).reverse(),
+      hint: loading ? t('common.loading') : t(`displays.hints.${hint}`),
+      clockOf: mode =>
+        mode === 'table' ? { name: t('displays.row'), unit: '' } : { name: t('common.time'), unit: 's' },
+    };
+  }, [t, names, experiment, units, visible, columns, loading, fedRunId, hint]);
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAppDispatch } from '../../Stores/Hooks';
+
+import { layout } from '../../Theme';
+
+import type { Experiment } from '../../Models/Experiment';
+import { openPageOf } from '../../Models/Page';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+import { IconButton } from '../../Components/IconButton';
+import { Txt } from '../../Components/Txt';
+
+/** Steps through an experiment's pages, if it has more than one. */
+export function PageTurner({ experiment }: { experiment: Experiment }): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { pages } = experiment;
+  if (pages.length < 2) return null;
+
+  const page = openPageOf(experiment);
+  const index = pages.indexOf(page);
+  const place = t('live.pageOf', { number: index + 1, total: pages.length });
+  const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
+  return (
+    <View style={[layout.row, layout.ruled]}>
+      <IconButton
+        icon="chevron-left"
+        label={t('live.previousPage')}
+        disabled={index === 0}
+        onPress={() => turnTo(index - 1)}
+      />
+      <Txt centred aria-live="polite" numberOfLines={1} style={layout.fill}>
+        {page.title ? `${place} · ${page.title}` : place}
+      </Txt>
+      <IconButton
+        icon="chevron-right"
+        label={t('live.nextPage')}
+        disabled={index === pages.length - 1}
+        onPress={() => turnTo(index + 1)}
+      />
+    </View>
+  );
+}

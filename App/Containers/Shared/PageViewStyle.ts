@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { palette, radius, size, space } from '../../Theme';
+
+export const styles = StyleSheet.create({
+  grid: { flex: 1, margin: space.xs },
+  cell: { position: 'absolute', padding: space.xs },
+  frame: { overflow: 'hidden', borderWidth: 1, borderColor: palette.hairline, borderRadius: radius.tile },
+  stack: { padding: space.s, gap: space.s },
+  tools: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  kind: { flex: 1, minWidth: size.target },
+  kindFace: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: size.target,
+    gap: space.xs,
+    paddingStart: space.s,
+  },
+  failure: { flexGrow: 1, justifyContent: 'center', padding: space.s },
+});

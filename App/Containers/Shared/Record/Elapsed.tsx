@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNumbers } from '../../../Helpers/useNumbers';
+import { useTicker } from '../../../Helpers/useTicker';
+import { useServices } from '../../Root/ServicesContext';
+import { useDisplayData } from '../Display/useDisplayData';
+import { useRecordingHere } from './useRecordingHere';
+
+import { layout } from '../../../Theme';
+import { styles } from '../RecordBarStyle';
+
+import type { Experiment } from '../../../Models/Experiment';
+import { clockText, secondsOf } from './RunFacts';
+
+import { Txt } from '../../../Components/Txt';
+
+/** The time of the run being recorded, or else the length of the newest one on show. */
+export function Elapsed({ experiment, large }: { experiment: Experiment; large?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { recorder } = useServices();
+  const numbers = useNumbers();
+  const { phase } = useRecordingHere(experiment.id);
+  const newest = useDisplayData(experiment).runs.at(0);
+  const text = useTicker(() =>
+    clockText(phase !== 'idle' ? recorder.elapsedSeconds() : newest ? secondsOf(newest) : 0, numbers),
+  );
+  const going = phase === 'recording' || !!newest?.growing;
+
+  return (
+    <View accessible role="timer" style={layout.row}>
+      <View style={[styles.lamp, going && styles.lit, phase === 'armed' && styles.primed]} />
+      {phase === 'armed' ? (
+        <Txt kind={large ? 'large' : 'strong'}>{t('live.armed')}</Txt>
+      ) : (
+        <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'}>
+          {text}
+        </Txt>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useLayout } from '../../../Helpers/useLayout';
+import { useNumbers } from '../../../Helpers/useNumbers';
+import { useTicker } from '../../../Helpers/useTicker';
+import { useDisplayData } from '../Display/useDisplayData';
+import { useLiveValue } from '../Display/useLiveValue';
+
+import { styles } from '../RecordBarStyle';
+
+import type { Experiment } from '../../../Models/Experiment';
+import { liveReadings, sharingScales } from '../Display/ReadingsOfData';
+
+import { readingText, type Reading } from '../../../Components/Displays/Readout/Reading';
+import { Txt } from '../../../Components/Txt';
+
+/** Any faster, and the last digits blur. */
+const READABLE_MS = 200;
+
+/** What each sensor reads now, whether or not a run is going. */
+export function LiveReadings({ experiment }: { experiment: Experiment }): ReactElement {
+  const { t } = useTranslation();
+  const { known, names } = useDisplayData(experiment);
+  const { inputs } = experiment;
+  const live = useLiveValue(inputs);
+  const read = useMemo(() => {
+    const sensed = known.filter(column => inputs.some(input => input.id === column.id));
+    return sharingScales(liveReadings({ known, names }, sensed, live));
+  }, [known, names, inputs, live]);
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('live.readings')}
+      tabIndex={0}
+      style={styles.readings}
+      contentContainerStyle={styles.readingRow}
+    >
+      {read().map(({ name, unit, color }, index) => (
+        <View key={index} accessible style={[styles.reading, { borderStartColor: color }]}>
+          <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
+            {name}
+          </Txt>
+          <Value unit={unit} read={() => read()[index]} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+function Value({ unit, read }: { unit: string; read: () => Reading }): ReactElement {
+  const numbers = useNumbers();
+  const { wide } = useLayout();
+  const text = useTicker(() => readingText(read(), numbers), READABLE_MS);
+  return (
+    <Txt figures kind={wide ? 'heading' : 'strong'} numberOfLines={1} style={wide ? styles.wideValue : styles.value}>
+      {text}{' '}
+      <Txt kind="small" tone="muted" style={styles.unit}>
+        {unit}
+      </Txt>
+    </Txt>
+  );
+}

@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRecordingHere } from './Record/useRecordingHere';
+import { useObserving } from './useObserving';
+
+import { layout } from '../../Theme';
+import { styles } from './RecordBarStyle';
+
+import type { Experiment } from '../../Models/Experiment';
+import { recordingActions } from '../../Stores/Recording/Slice';
+import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
+
+import { Button, type ButtonProps } from '../../Components/Button';
+import { Elapsed } from './Record/Elapsed';
+import { LiveReadings } from './Record/LiveReadings';
+import { ToolButton } from './Record/ToolButton';
+import { RunSelector } from './RunSelector';
+
+interface Props {
+  experiment: Experiment;
+  withReadings: boolean;
+  large?: boolean;
+  /** More tool buttons. */
+  children?: ReactNode;
+}
+
+const ONE_LINE_FROM = 600;
+const SHORT_BELOW = 480;
+
+/** Start and Stop, the time, the live readings, markers and the run selector. */
+export function RecordBar({ experiment, withReadings, large, children }: Props): ReactElement {
+  useObserving();
+  const { width, height, wide, board } = useLayout();
+  const focused = useIsFocused();
+  const sensing = experiment.setup.mode !== 'table';
+  const records = sensing && !experiment.sourceSessionCode;
+  const oneLine = width >= ONE_LINE_FROM;
+  const readingsInLine = oneLine && (board || height < SHORT_BELOW || (wide && experiment.inputs.length <= 2));
+
+  const readings = records && withReadings && focused && experiment.inputs.length > 0 && (
+    <LiveReadings experiment={experiment} />
+  );
+  const tools = (
+    <View style={styles.tools}>
+      {records && <MarkerButton />}
+      <RunSelector />
+      {children}
+    </View>
+  );
+
+  return (
+    <View style={styles.bar}>
+      {!readingsInLine && readings}
+      {(sensing || oneLine) && (
+        <View style={styles.line}>
+          {records && (
+            <StartStop
+              experiment={experiment}
+              style={!oneLine ? layout.fill : large && wide ? styles.largeStart : styles.start}
+            />
+          )}
+          {sensing && <Elapsed experiment={experiment} large={large && wide} />}
+          {oneLine && <View style={layout.fill}>{readingsInLine && readings}</View>}
+          {oneLine && tools}
+        </View>
+      )}
+      {!oneLine && tools}
+    </View>
+  );
+}
+
+function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<ButtonProps, 'style'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { phase, busyExperimentId } = useRecordingHere(experiment.id);
+  const unbound = useAppSelector(selectUnboundInputs);
+  const stop = (): void => void dispatch(recordingActions.stopRequested());
+
+  if (phase === 'armed')
+    return <Button kind="secondary" icon="close" label={t('common.cancel')} onPress={stop} style={style} />;
+  if (phase !== 'idle') return <Button kind="danger" icon="stop" label={t('live.stop')} onPress={stop} style={style} />;
+  const blocked = experiment.inputs.length === 0 || unbound.length > 0 || busyExperimentId !== null;
+  return (
+    <Button
+      icon="play"
+      label={t('live.start')}
+      disabled={blocked}
+      onPress={() => dispatch(recordingActions.startRequested())}
+      style={style}
+    />
+  );
+}
+
+/** A marker is set at once under the next number, since the moment would pass while a name was typed. */
+function MarkerButton(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const run = useAppSelector(({ workspace, recording }) => workspace.runs.find(({ id }) => id === recording.runId));
+  const mark = (): void =>
+    void dispatch(
+      recordingActions.markerRequested({ label: t('live.markerName', { number: (run?.markers.length ?? 0) + 1 }) }),
+    );
+  return <ToolButton icon="flag-outline" label={t('live.mark')} disabled={!run} onPress={mark} />;
+}

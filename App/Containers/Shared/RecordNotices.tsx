@@ -1,0 +1,144 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useNames } from '../../Helpers/useNames';
+import { useNumbers } from '../../Helpers/useNumbers';
+import { usePhrase } from '../../Helpers/usePhrase';
+import { useTicker } from '../../Helpers/useTicker';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRoutes } from '../Root/ScreenProps';
+import { useRecordingHere } from './Record/useRecordingHere';
+import { useRunColumns } from './useRunColumns';
+
+import { space } from '../../Theme';
+
+import type { Experiment } from '../../Models/Experiment';
+import type { Column } from '../../Models/Run';
+import { convert, shownUnit } from '../../Signal/Units';
+import { selectRecording } from '../../Stores/Recording/Selectors';
+import { recordingActions } from '../../Stores/Recording/Slice';
+import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
+import { selectUnits } from '../../Stores/Settings/Selectors';
+import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
+import { missingIn } from './Record/RunFacts';
+
+import { Notice } from '../../Components/Notice';
+
+type Banner = Parameters<typeof Notice>[0] & { id: string };
+
+const COUNT_EVERY_MS = 1000;
+
+function useSensorBanners({ id: experimentId, inputs, setup, sourceSessionCode }: Experiment): Banner[] {
+  const { t } = useTranslation();
+  const names = useNames();
+  const numbers = useNumbers();
+  const phrase = usePhrase();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
+  const recording = useAppSelector(selectRecording);
+  const unbound = useAppSelector(selectUnboundInputs);
+  const { phase, busyExperimentId } = useRecordingHere(experimentId);
+  if (sourceSessionCode || setup.mode === 'table') return [];
+
+  function amount(value: number, column: Column): string {
+    const unit = shownUnit(column, units);
+    return `${numbers.format(convert(value, column.unit, unit))} ${unit}`.trim();
+  }
+
+  const banners = recording.overloads.map(({ model, measurement, limit }): Banner => ({
+    id: measurement.id,
+    tone: 'danger',
+    text: t('live.overload', {
+      sensor: names.measurement(model),
+      measurement: names.measurement(measurement.name),
+      limit: amount(limit, measurement),
+    }),
+  }));
+  for (const { deviceId, model } of recording.dropouts) {
+    banners.push({
+      id: deviceId,
+      tone: 'caution',
+      icon: 'bluetooth-off',
+      text: t('live.dropout', { sensor: names.measurement(model) }),
+    });
+  }
+
+  const needsSensor = phase === 'idle' && (inputs.length === 0 || unbound.length > 0);
+  const connect = { label: t('live.connect'), onPress: () => routes.navigate('SensorConnect', { experimentId }) };
+  if (recording.notice && recording.experimentId === experimentId) {
+    const dismiss = { label: t('common.close'), onPress: () => void dispatch(recordingActions.noticeDismissed()) };
+    banners.push({
+      id: 'ended',
+      tone: 'caution',
+      text: phrase(recording.notice),
+      action: needsSensor ? connect : dismiss,
+    });
+  } else if (busyExperimentId) {
+    const open = {
+      label: t('common.open'),
+      onPress: () => routes.push('LiveCollection', { experimentId: busyExperimentId }),
+    };
+    banners.push({ id: 'busy', text: t('recording.busy'), action: open });
+  } else if (needsSensor) {
+    const measurements = unbound.map(input => names.measurement(input.name)).join(', ');
+    banners.push({
+      id: 'needed',
+      icon: 'connection',
+      text: measurements ? t('live.sensorNeeded', { measurements }) : t('displays.hints.connect'),
+      action: connect,
+    });
+  }
+
+  const { start } = setup;
+  const trigger = start.kind === 'threshold' && inputs.find(input => input.id === start.measurementId);
+  if (phase === 'armed' && trigger) {
+    const text = t(`live.waitingFor.${start.direction}`, {
+      measurement: names.measurement(trigger.name),
+      level: amount(start.level, trigger),
+    });
+    banners.push({ id: 'armed', tone: 'caution', icon: 'timer-sand', text });
+  }
+  return banners;
+}
+
+function useDataBanners(): Banner[] {
+  const { t } = useTranslation();
+  const names = useNames();
+  const phrase = usePhrase();
+  const runs = useAppSelector(selectVisibleRuns);
+  const { columns, failure, retry } = useRunColumns(runs);
+  const newest = runs.at(-1);
+  const count = useTicker(() => missingIn(columns.filter(column => column.runId === newest?.id)), COUNT_EVERY_MS);
+
+  const banners: Banner[] = [];
+  if (failure)
+    banners.push({
+      id: 'columns',
+      tone: 'caution',
+      text: phrase(failure),
+      action: { label: t('common.retry'), onPress: retry },
+    });
+  if (newest && count > 0)
+    banners.push({ id: 'missing', text: t('live.runMisses', { run: names.run(newest), count }) });
+  return banners;
+}
+
+/** Banners for overload, the link, a sensor that is needed, the armed state and missing samples. */
+export function RecordNotices({ experiment }: { experiment: Experiment }): ReactElement | null {
+  const banners = [...useSensorBanners(experiment), ...useDataBanners()];
+  if (banners.length === 0) return null;
+  return (
+    <ScrollView style={styles.list} contentContainerStyle={styles.banners}>
+      {banners.map(({ id, ...banner }) => (
+        <Notice key={id} {...banner} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
+  banners: { gap: space.xs, paddingHorizontal: space.s, paddingTop: space.s },
+});
