@@ -17,6 +17,8 @@ export const fitSchema = z
     type: z.enum(FIT_TYPES),
     rangeStart: z.number(),
     rangeEnd: z.number(),
+    /** The range was all of the run, and takes in points that are added or corrected later. */
+    coversAll: z.boolean().optional(),
     /** The curve is a function of x − origin. */
     origin: z.number(),
     params: z.array(z.number()),

@@ -17,3 +17,16 @@ export function isSamePlot(a: Plotted, b: Plotted): boolean {
 export function fitOf(fits: readonly FitResult[], plotted: Plotted): FitResult | undefined {
   return fits.find(fit => isSamePlot(fit, plotted));
 }
+
+export interface FitRequest extends Plotted {
+  type: FitResult['type'];
+  /** Null for all of the run. */
+  range: { from: number; to: number; unit: string } | null;
+}
+
+/** What to ask for to make a saved fit again. */
+export function requestFor(fit: FitResult): FitRequest {
+  const { runId, measurementId, xId, type } = fit;
+  const range = fit.coversAll ? null : { from: fit.rangeStart, to: fit.rangeEnd, unit: fit.xUnit };
+  return { runId, measurementId, xId, type, range };
+}

@@ -1,3 +1,4 @@
+import type { Run } from '../Models/Run';
 import type { ColumnData } from './ColumnData';
 import { Derived, following, type Recipe } from './Derived';
 import type { Samples } from './Samples';
@@ -68,4 +69,14 @@ export function alignedTo(column: ColumnData, base: ColumnData): Samples {
     () => aligned.fillTo(Infinity),
     (from, to) => overloadsDuring(base, column, from, to),
   );
+}
+
+/** A typed table has no time, only row numbers. */
+export function timeUnitOf({ mode }: Pick<Run, 'mode'>): string {
+  return mode === 'table' ? '' : 's';
+}
+
+/** What `y` is plotted against: the column `x`, or else its own time. */
+export function abscissaOf(run: Run, y: ColumnData, x: ColumnData | undefined): { unit: string; values: Samples } {
+  return x ? { unit: x.unit, values: alignedTo(x, y) } : { unit: timeUnitOf(run), values: y.time };
 }

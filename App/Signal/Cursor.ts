@@ -1,3 +1,4 @@
+import { clamp } from '../Models/Clamp';
 import { FORMS } from './Fits/Forms';
 import { trialsOn } from './Fits/Trial';
 import type { Samples } from './Samples';
@@ -29,7 +30,7 @@ export function nearestRow(xs: Samples, ys: Samples, distance: (x: number, y: nu
 /** The first row with a point, going `steps` rows on from `row` and then further the same way. At an end, it stays. */
 export function steppedRow(xs: Samples, ys: Samples, row: number, steps: number): number {
   const rows = Math.min(xs.length, ys.length);
-  const start = Math.max(0, Math.min(rows - 1, row + steps));
+  const start = clamp(row + steps, 0, rows - 1);
   for (let next = start; next >= 0 && next < rows; next += steps < 0 ? -1 : 1) {
     if (!Number.isNaN(xs.at(next) + ys.at(next))) return next;
   }

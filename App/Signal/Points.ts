@@ -1,5 +1,6 @@
 import type { Extent, Samples } from './Samples';
 import { inSteps, ROWS_PER_STEP, stage } from './Stages';
+import { convert } from './Units';
 import type { Work } from './Work';
 
 /** Limits on the x-axis, both included. */
@@ -9,6 +10,18 @@ export interface Range {
 }
 
 export const WHOLE_RANGE: Range = { from: -Infinity, to: Infinity };
+
+/** From the least value to the greatest. Null if there is none. */
+export function rangeOf(samples: Samples): Range | null {
+  const { min, max } = samples.extent(0, samples.length, { min: 0, max: 0 });
+  return min <= max ? { from: min, to: max } : null;
+}
+
+/** A range in another unit. Null if the two units do not measure the same thing. */
+export function rangeIn(range: Range & { unit: string }, unit: string): Range | null {
+  const [from, to] = [range.from, range.to].map(limit => convert(limit, range.unit, unit));
+  return from <= to ? { from, to } : null;
+}
 
 /** Pairs with no gap, in the order that they were recorded. */
 export interface Points {

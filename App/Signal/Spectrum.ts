@@ -2,7 +2,9 @@ import { Fault } from '../Models/Fault';
 import { fourierMagnitudes } from './Fourier';
 import { type BoundedPoints, distinctCount, pointsIn, type Range } from './Points';
 import type { Samples } from './Samples';
+import { Series } from './Series';
 import { inSteps, stage } from './Stages';
+import { evenTime } from './Views';
 import type { Work } from './Work';
 
 export const MIN_SPECTRUM_POINTS = 8;
@@ -24,7 +26,10 @@ export interface Peak {
   amplitude: number;
 }
 
-export interface Spectrum extends Periodogram {
+export interface Spectrum {
+  /** Frequencies, and the amplitude at each. */
+  x: Samples;
+  y: Samples;
   /** Null when y does not vary. */
   peak: Peak | null;
   /** One cycle over the whole range: frequencies closer than about twice this merge. */
@@ -115,12 +120,18 @@ export function* spectrumOf(xs: Samples, ys: Samples, range: Range): Work<Spectr
   const points = yield* stage(pointsIn(xs, ys, range), 0, 0.1);
   const width = points.xExtent.max - points.xExtent.min;
   if ((yield* stage(distinctCount(points.x, MIN_SPECTRUM_POINTS), 0.1, 0.1)) < MIN_SPECTRUM_POINTS) {
-    throw new Fault('spectrum.tooFew', { count: MIN_SPECTRUM_POINTS });
+    throw new Fault('fit.tooFew', { count: MIN_SPECTRUM_POINTS });
   }
   if (points.x.length > MAX_SPECTRUM_CELLS) throw new Fault('spectrum.tooMany');
-  const periodogram = yield* stage(periodogramOf(points, hann), 0.1, 0.95);
-  const varies = points.yExtent.min < points.yExtent.max;
-  if (!varies) periodogram.amplitudes.fill(0);
-  const peaks = yield* stage(peaksOf(periodogram, 1), 0.95, 1);
-  return { ...periodogram, peak: peaks.length > 0 ? peaks[0] : null, resolution: 1 / width };
+  const periodogram = yield* stage(periodogramOf(points, hann), 0.1, 0.9);
+  const { amplitudes, frequencyStep } = periodogram;
+  if (points.yExtent.min === points.yExtent.max) amplitudes.fill(0);
+  const peaks = yield* stage(peaksOf(periodogram, 1), 0.9, 0.95);
+  const y = new Series('float32');
+  yield* stage(
+    inSteps(0, amplitudes.length, (start, end) => y.append(amplitudes.subarray(start, end))),
+    0.95,
+    1,
+  );
+  return { x: evenTime(y, 1 / frequencyStep), y, peak: peaks.at(0) ?? null, resolution: 1 / width };
 }

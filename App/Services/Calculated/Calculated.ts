@@ -15,7 +15,6 @@ export interface Calculated {
   columnsOf(runId: string, formulas: readonly Formula[], stored: readonly ColumnData[]): Promise<ColumnData[]>;
   /** Resolves when the run's calculated columns have all their values, as an export or a fit needs. */
   complete(runId: string, control?: WorkControl): Promise<void>;
-  release(runId: string): void;
   /** The same object until something changes. */
   progress(): Calculation;
   /** Called after each slice of background work. Returns the function that stops listening. */

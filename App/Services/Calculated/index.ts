@@ -1,16 +1,14 @@
 import { Emitter } from '../../Models/Emitter';
 import type { Sheet } from '../../Signal/Formulas/Sheet';
 import { finishInSlices, isCancellation, type Work } from '../../Signal/Work';
+import type { Bank, RunSeries } from '../Bank/Bank';
 import type { Calculated, Calculation } from './Calculated';
 
 export type { Calculated } from './Calculated';
 
-function* workOff(sheet: () => Sheet | undefined): Work<void> {
-  for (let share = sheet()?.step(); typeof share === 'number'; share = sheet()?.step()) yield share;
-}
-
-export function createCalculated(): Calculated {
-  const sheets = new Map<string, Sheet>();
+export function createCalculated({ bank }: { bank: Pick<Bank, 'peek'> }): Calculated {
+  // A run's calculated values leave memory with its stored ones.
+  const sheets = new WeakMap<RunSeries, Sheet>();
   const waitingRunIds = new Set<string>();
   const changes = new Emitter<void>();
   let calculation: Calculation = { state: 'idle' };
@@ -21,10 +19,19 @@ export function createCalculated(): Calculated {
     changes.emit();
   }
 
+  function* workOff(runId: string): Work<void> {
+    for (;;) {
+      const series = bank.peek(runId);
+      const share = series && sheets.get(series)?.step();
+      if (typeof share !== 'number') return;
+      yield share;
+    }
+  }
+
   function* backlog(): Work<void> {
     let done = 0;
     for (const runId of waitingRunIds) {
-      for (const share of workOff(() => sheets.get(runId))) yield (done + share) / (done + waitingRunIds.size);
+      for (const share of workOff(runId)) yield (done + share) / (done + waitingRunIds.size);
       waitingRunIds.delete(runId);
       done++;
     }
@@ -49,34 +56,23 @@ export function createCalculated(): Calculated {
     setTimeout(() => void workInBackground(controller), 0);
   }
 
+  function enqueue(runId: string): void {
+    waitingRunIds.add(runId);
+    if (calculation.state !== 'cancelled') start();
+  }
+
   return {
     async columnsOf(runId, formulas, stored) {
-      if (formulas.length === 0) {
-        sheets.delete(runId);
-        return [];
-      }
-      const formulaSheets = await import('../../Signal/Formulas/Sheet');
-      const sheet =
-        sheets.get(runId) ??
-        new formulaSheets.Sheet(() => {
-          waitingRunIds.add(runId);
-          if (calculation.state !== 'cancelled') start();
-        });
-      sheets.set(runId, sheet);
+      const series = bank.peek(runId);
+      if (!series || (formulas.length === 0 && !sheets.has(series))) return [];
+      const loaded = await import('../../Signal/Formulas/Sheet');
+      const sheet = sheets.get(series) ?? new loaded.Sheet(() => enqueue(runId));
+      sheets.set(series, sheet);
+      // What was cancelled was other work.
+      if (calculation.state === 'cancelled') start();
       return sheet.columnsOf(formulas, stored);
     },
-    complete(runId, control) {
-      return finishInSlices(
-        workOff(() => sheets.get(runId)),
-        control,
-      );
-    },
-    release(runId) {
-      sheets.delete(runId);
-      if (background) return;
-      waitingRunIds.delete(runId);
-      if (calculation.state === 'cancelled' && waitingRunIds.size === 0) report({ state: 'idle' });
-    },
+    complete: (runId, control) => finishInSlices(workOff(runId), control),
     progress: () => calculation,
     listen: listener => changes.listen(listener),
     cancel: () => background?.abort(),

@@ -1,5 +1,6 @@
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
 
+import { clamp } from '../../Models/Clamp';
 import { stage } from '../Stages';
 import type { Work } from '../Work';
 import { sumOfSquares, type Trial, type Trials } from './Trial';
@@ -14,14 +15,19 @@ const DAMPING_FACTOR = 10;
 /** The search ends when a step promises less than this share of the squared error. */
 const TOLERANCE = 1e-12;
 
-export interface Search {
-  /** Shapes to start from, likeliest first. */
-  starts: number[][];
+export interface Limits {
   /** A shape that runs to one of these limits is not in the data. */
   lowest: number[];
   highest: number[];
   /** How far one step may move each part of a shape, so that it stays in the valley where it started. */
   reach(shape: readonly number[]): number[];
+}
+
+export interface Search extends Limits {
+  /** Shapes to start from, likeliest first. */
+  starts: (readonly number[])[];
+  /** The iterations that finding them took. */
+  iterations: number;
 }
 
 export interface Descent {
@@ -53,12 +59,10 @@ function dampedStep({ residual, shapeGradients, squaredError }: Trial, damping: 
   return [parameterValues.map((move, part) => (move * error) / lengths[part]), 1 - parameterError];
 }
 
-function moved(shape: readonly number[], step: readonly number[], search: Search): number[] {
-  const reach = search.reach(shape);
+function moved(shape: readonly number[], step: readonly number[], limits: Limits): number[] {
+  const reach = limits.reach(shape);
   const excess = Math.max(1, ...step.map((move, part) => Math.abs(move) / reach[part]));
-  return shape.map((value, part) =>
-    Math.min(search.highest[part], Math.max(search.lowest[part], value + step[part] / excess)),
-  );
+  return shape.map((value, part) => clamp(value + step[part] / excess, limits.lowest[part], limits.highest[part]));
 }
 
 /** Most descents take about five passes, so each pass is given a quarter of the progress that is left. */
@@ -66,10 +70,10 @@ function shareAfter(passes: number): number {
   return 1 - 0.75 ** passes;
 }
 
-function* descend(
+export function* descend(
   trials: Trials,
-  search: Search,
-  start: number[],
+  limits: Limits,
+  start: readonly number[],
   allowed: number,
   roundingError: number,
 ): Work<Descent> {
@@ -81,10 +85,10 @@ function* descend(
     const [step, promised] = dampedStep(trial, damping);
     iterations++;
     const before = trial.shape;
-    const shape = moved(before, step, search);
+    const shape = moved(before, step, limits);
     const unnoticeable = Math.max(TOLERANCE, Math.sqrt(roundingError / trial.squaredError));
     if (promised <= unnoticeable || shape.every((value, part) => value === before[part])) {
-      const isInside = before.every((value, part) => value > search.lowest[part] && value < search.highest[part]);
+      const isInside = before.every((value, part) => value > limits.lowest[part] && value < limits.highest[part]);
       return { trial, iterations, converged: isInside };
     }
     const next = yield* stage(trials(shape), shareAfter(iterations), shareAfter(iterations + 1));
@@ -103,7 +107,7 @@ function* descend(
 export function* bestDescent(trials: Trials, search: Search, roundingError: number): Work<Descent | null> {
   const { length } = search.starts;
   let best: Descent | null = null;
-  let iterations = 0;
+  let { iterations } = search;
   for (const [index, start] of search.starts.entries()) {
     const allowed = MAX_ITERATIONS - iterations - RESERVED_ITERATIONS * (length - index - 1);
     const work = descend(trials, search, start, allowed, roundingError);

@@ -3,11 +3,12 @@ import type { BoundedPoints, Points } from '../Points';
 import { peaksOf, periodogramOf } from '../Spectrum';
 import { inSteps, stage } from '../Stages';
 import { finishNow, type Work } from '../Work';
-import type { Search } from './Descent';
+import { descend, type Descent, type Limits, type Search } from './Descent';
 import { FORMS } from './Forms';
 import { type Trials, trialsOn } from './Trial';
 
 const OUTLINE_POINTS = 64;
+const OUTLINE_ITERATIONS = 6;
 /** So few points leave rival valleys, and cost little to search from several starts. */
 const FEW_POINTS = 200;
 /** A rival start is tried unless its squared error is this many times the best start's. */
@@ -32,28 +33,36 @@ function* outlineOf({ x, y, xExtent }: BoundedPoints): Work<Points> {
   return { x: means(xSums), y: means(ySums) };
 }
 
-/** The best shape of each family that stands a chance, best first. */
-function shortlist(families: number[][][], trials: Trials, points: Points): number[][] {
-  const winners = families
-    .map(shapes => shapes.map(shape => finishNow(trials(shape))))
-    .map(tried => tried.reduce((best, trial) => (trial.squaredError < best.squaredError ? trial : best)))
-    .filter(winner => winner.squaredError < Infinity)
-    .sort((a, b) => a.squaredError - b.squaredError);
-  return winners
-    .filter(winner => points.x.length <= FEW_POINTS || winner.squaredError <= RIVALRY * winners[0].squaredError)
-    .map(winner => [...winner.shape]);
+/** Takes each family's best shape a few steps downhill on the outline, and keeps those that stand a chance. */
+function* shortlist(families: number[][][], outline: Trials, limits: Limits, points: Points): Work<Search> {
+  const isFew = points.x.length <= FEW_POINTS;
+  const descents: Descent[] = [];
+  for (const shapes of families) {
+    const { shape } = shapes
+      .map(candidate => finishNow(outline(candidate)))
+      .reduce((best, trial) => (trial.squaredError < best.squaredError ? trial : best));
+    descents.push(yield* stage(descend(outline, limits, shape, isFew ? 0 : OUTLINE_ITERATIONS, 0), 1, 1));
+  }
+  const trials = descents.map(descent => descent.trial).sort((a, b) => a.squaredError - b.squaredError || 0);
+  return {
+    ...limits,
+    starts: trials
+      .filter(trial => isFew || trial.squaredError <= RIVALRY * trials[0].squaredError)
+      .map(trial => trial.shape),
+    iterations: descents.reduce((sum, descent) => sum + descent.iterations, 0),
+  };
 }
 
 /** A power is an exponential of ln x, so both are searched for in e-folds over a `width`. */
 function* growthSearch(type: FitType, points: BoundedPoints, origin: number, width: number): Work<Search> {
   const outline = yield* outlineOf(points);
   const families = [-1, 1].map(sign => [0.4, 1.5, 4, 12, 40].map(folds => [(sign * folds) / width]));
-  return {
-    starts: shortlist(families, trialsOn(outline, FORMS[type], origin), points),
+  const limits: Limits = {
     lowest: [-Infinity],
     highest: [Infinity],
     reach: ([rate]) => [Math.max(2 / width, 0.75 * Math.abs(rate))],
   };
+  return yield* shortlist(families, trialsOn(outline, FORMS[type], origin), limits, points);
 }
 
 function* sineSearch(points: BoundedPoints): Work<Search> {
@@ -67,6 +76,7 @@ function* sineSearch(points: BoundedPoints): Work<Search> {
     .map(peak => Math.min(2 * Math.PI * peak.frequency, nyquist - oneCycle / 4));
   return {
     starts: (isFew ? [oneCycle / 2, ...rates] : rates).map(rate => [rate]),
+    iterations: 0,
     lowest: [oneCycle / 100],
     highest: [nyquist],
     reach: () => [oneCycle / 2],
@@ -83,12 +93,12 @@ function* gaussianSearch(points: BoundedPoints): Work<Search> {
     const tenths = Array.from({ length: 11 }, (_, tenth) => min + (span * tenth) / 10);
     families.push(...[20, 8, 3].map(share => tenths.map(centre => [centre, span / share])));
   }
-  return {
-    starts: shortlist(families, trialsOn(outline, FORMS.gaussian, 0), points),
+  const limits: Limits = {
     lowest: [min - 20 * span, span * 1e-9],
     highest: [max + 20 * span, 20 * span],
     reach: ([, width]) => [width, width / 2],
   };
+  return yield* shortlist(families, trialsOn(outline, FORMS.gaussian, 0), limits, points);
 }
 
 /** Where to look for a fit's shape, taken from the data. Null for the fits that are solved directly. */

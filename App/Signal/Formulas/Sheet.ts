@@ -105,3 +105,18 @@ export class Sheet {
     };
   }
 }
+
+const PREVIEW_ROWS = 200;
+
+/** A formula's first rows, from a run's other columns. None if the run lacks one that it reads. */
+export function firstValuesOf(formula: Formula, columns: readonly ColumnData[]): number[] {
+  const sheet = new Sheet(() => undefined);
+  const values = sheet
+    .columnsOf(
+      [formula],
+      columns.filter(column => column.id !== formula.id),
+    )
+    .at(0)?.values;
+  sheet.step();
+  return values ? Array.from(values.read(0, Math.min(PREVIEW_ROWS, values.length))) : [];
+}

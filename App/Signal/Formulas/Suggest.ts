@@ -1,6 +1,7 @@
 import type { Quantity } from '../../../contracts/quantities';
 import type { Column } from '../../Models/Run';
 import { unitProduct } from '../UnitAlgebra';
+import { quantityOfUnit } from '../Units';
 import { CONSTANTS, functionNamed, TIME_SYMBOL } from './Functions';
 import type { Input, Term } from './Parse';
 import { plainForm } from './Tokens';
@@ -66,4 +67,13 @@ export function unitOf(term: Term, timeUnit: string): string {
     default:
       return '';
   }
+}
+
+/**
+ * The quantity whose unit in Settings a calculated column follows. A temperature follows none: it may be
+ * a difference, and a rise of 5 °C is not one of 278.15 K.
+ */
+export function quantityOf(unit: string): Quantity {
+  const quantity = quantityOfUnit(unit);
+  return quantity === 'temperature' ? 'other' : quantity;
 }

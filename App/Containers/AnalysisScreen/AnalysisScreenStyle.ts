@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { layout, palette, radius, size, space } from '../../Theme';
+
+export const styles = StyleSheet.create({
+  axisBar: { ...layout.row, gap: space.xs, paddingHorizontal: space.s, paddingVertical: space.xs, ...layout.ruled },
+  chipSlot: { flexShrink: 1, minWidth: 2 * size.target },
+  chip: { ...layout.row, gap: 0, minHeight: size.target, paddingStart: space.xs, borderRadius: radius.control },
+
+  beside: { flexDirection: 'row' },
+  oneGraph: { flex: 4 },
+  twoGraphs: { flex: 8 },
+  mainGraph: { flex: 4 },
+  secondGraph: { flex: 3 },
+  below: { flex: 5, borderTopWidth: 1, borderTopColor: palette.hairline },
+  side: { width: size.sidePanel + space.l, maxWidth: '50%', borderStartWidth: 1, borderStartColor: palette.hairline },
+  boardSide: { width: 1.5 * size.sidePanel },
+  panels: { ...layout.measure, gap: space.s, paddingHorizontal: space.m, paddingTop: space.xs, paddingBottom: space.m },
+
+  toolBar: { ...layout.wrappingRow, gap: space.xs, padding: space.xs },
+  toolSlot: { flexGrow: 1 },
+  tool: {
+    ...layout.centred,
+    minWidth: size.control,
+    minHeight: size.target,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
+  toolOn: { backgroundColor: palette.accent },
+
+  rangeFields: { ...layout.row, alignItems: 'flex-start' },
+  rangeField: { flex: 1 },
+  selectAll: { ...layout.centred, alignSelf: 'flex-end', minHeight: size.control },
+});

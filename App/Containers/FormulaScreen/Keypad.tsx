@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNames } from '../../Helpers/useNames';
+
+import { layout } from '../../Theme';
+import { styles } from './FormulaScreenStyle';
+
+import type { Setup } from '../../Models/Experiment';
+import { timeUnitOf } from '../../Signal/Align';
+import { FUNCTION_NAMES, TIME_SYMBOL, usageOf } from '../../Signal/Formulas/Functions';
+import type { FormulaDraft } from './useFormulaDraft';
+
+import { Direction } from '../../Components/Direction';
+import { Tappable } from '../../Components/Tappable';
+import { Txt } from '../../Components/Txt';
+
+/** Puts `before` and `after` on either side of the caret. */
+export type Insert = (before: string, after?: string) => void;
+
+const SIGNS = ['+', '−', '×', '/', '^', '(', ')', 'π'];
+
+function Key({ face, detail, onPress }: { face: string; detail?: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      aria-label={t('formula.insert', { text: detail ? `${face} ${detail}` : face })}
+      onPress={onPress}
+      style={styles.key}
+    >
+      <Txt figures kind={detail ? 'strong' : 'body'}>
+        {face}
+      </Txt>
+      {!!detail && (
+        <Txt kind="small" tone="muted" style={layout.shrink}>
+          {detail}
+        </Txt>
+      )}
+    </Tappable>
+  );
+}
+
+export function ColumnKeys({
+  offered,
+  setup,
+  insert,
+}: Pick<FormulaDraft, 'offered'> & { setup: Setup; insert: Insert }): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const symbols = [
+    ...offered.map(({ input, column }) => ({ symbol: input.symbol, name: column.name, unit: input.unit })),
+    { symbol: TIME_SYMBOL, name: t(setup.mode === 'table' ? 'displays.row' : 'common.time'), unit: timeUnitOf(setup) },
+  ];
+  return (
+    <View style={styles.group}>
+      <Txt role="heading" aria-level={2} kind="small" tone="muted">
+        {t('formula.columns')}
+      </Txt>
+      <View style={styles.keys}>
+        {symbols.map(({ symbol, ...column }) => (
+          <Key key={symbol} face={symbol} detail={names.column(column)} onPress={() => insert(symbol)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.group}>
+      <Txt role="heading" aria-level={2} kind="small" tone="muted">
+        {t('formula.functions')}
+      </Txt>
+      <Direction mirrored={false} style={styles.keys}>
+        {SIGNS.map(sign => (
+          <Key key={sign} face={sign} onPress={() => insert(sign)} />
+        ))}
+        {FUNCTION_NAMES.map(name => (
+          <Key key={name} face={usageOf(name)} onPress={() => insert(`${name}(`, ')')} />
+        ))}
+      </Direction>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { useFormik } from 'formik';
+import { useMemo, useState } from 'react';
+
+import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../contracts/limits';
+import { knownColumns } from '../../Models/Display';
+import type { Experiment, Formula } from '../../Models/Experiment';
+import type { Phrase } from '../../Models/Fault';
+import { newId } from '../../Models/Id';
+import type { Column, Run } from '../../Models/Run';
+import { timeUnitOf } from '../../Signal/Align';
+import { planFormulas } from '../../Signal/Formulas/Check';
+import { type Input, inputsOf } from '../../Signal/Formulas/Parse';
+import { inputsFor, quantityOf, unitOf } from '../../Signal/Formulas/Suggest';
+import { shownUnit } from '../../Signal/Units';
+import { useAppSelector } from '../../Stores/Hooks';
+import { selectUnits } from '../../Stores/Settings/Selectors';
+
+/** A null name or unit follows the expression. */
+interface Typed {
+  expression: string;
+  name: string | null;
+  unit: string | null;
+}
+
+export interface FormulaDraft {
+  /** As it would be saved. */
+  formula: Formula;
+  fault: Phrase | undefined;
+  /** What the formula can read. */
+  offered: { input: Input; column: Column }[];
+  isChanged: boolean;
+  isSubmitted: boolean;
+  type: (field: keyof Typed, text: string) => void;
+  submit: () => void;
+}
+
+function settled(
+  id: string,
+  typed: Typed,
+  inputs: Input[],
+  experiment: Experiment,
+  columns: Column[],
+): Pick<FormulaDraft, 'formula' | 'fault'> {
+  const { expression } = typed;
+  const name = typed.name ?? (expression.split('=').find(side => side.trim()) ?? '').trim().slice(0, MAX_NAME_LENGTH);
+  const written: Formula = { id, name, unit: typed.unit ?? '', quantity: 'other', expression, inputs };
+  const { steps, faults } = planFormulas([written, ...experiment.formulas.filter(other => other.id !== id)], columns);
+  const term = steps.find(step => step.formula === written)?.term;
+  if (!term) return { formula: written, fault: faults.find(fault => fault.formulaId === id)?.phrase };
+  const unit = typed.unit ?? unitOf(term, timeUnitOf(experiment.setup)).slice(0, MAX_UNIT_LENGTH);
+  return { formula: { ...written, unit, quantity: quantityOf(unit.trim()), inputs: inputsOf(term) }, fault: undefined };
+}
+
+export function useFormulaDraft(
+  experiment: Experiment,
+  runs: readonly Run[],
+  saved: Formula | undefined,
+  onSave: (formula: Formula) => void,
+): FormulaDraft {
+  const units = useAppSelector(selectUnits);
+  const [id] = useState(() => saved?.id ?? newId());
+  const columns = useMemo(
+    () =>
+      knownColumns(experiment, runs)
+        .filter(column => column.id !== id)
+        .map(column => ({ ...column, unit: shownUnit(column, units) })),
+    [experiment, runs, id, units],
+  );
+  const inputs = useMemo(() => inputsFor(columns, saved?.inputs ?? []), [columns, saved]);
+  const [initialValues] = useState((): Typed => {
+    const following = { expression: saved?.expression ?? '', name: null, unit: null };
+    const { name, unit } = settled(id, following, inputs, experiment, columns).formula;
+    return saved
+      ? { ...following, name: saved.name === name ? null : saved.name, unit: saved.unit === unit ? null : saved.unit }
+      : following;
+  });
+
+  const form = useFormik({
+    initialValues,
+    onSubmit({ expression, name, unit }): void {
+      const tidy = { expression: expression.trim(), name: name?.trim() || null, unit: unit?.trim() ?? null };
+      const { formula, fault } = settled(id, tidy, inputs, experiment, columns);
+      if (!fault) onSave(formula);
+    },
+  });
+
+  return {
+    ...useMemo(
+      () => settled(id, form.values, inputs, experiment, columns),
+      [id, form.values, inputs, experiment, columns],
+    ),
+    offered: inputs.map((input, index) => ({ input, column: columns[index] })),
+    isChanged: form.dirty,
+    isSubmitted: form.submitCount > 0,
+    type: (field, text) => void form.setFieldValue(field, text),
+    submit: () => void form.submitForm(),
+  };
+}

@@ -1,0 +1,76 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { useNames } from '../../../Helpers/useNames';
+import { useNumbers } from '../../../Helpers/useNumbers';
+
+import type { Rows } from './useRows';
+
+import { Dialog } from '../../../Components/Dialog';
+import { NumberField } from '../../../Components/NumberField';
+import { PanelLine } from '../../../Components/Panel';
+
+interface Props {
+  rows: Rows;
+  row: number;
+  onClose: () => void;
+}
+
+/** Asks for the values that go with the readings just kept. Discarding removes the point. */
+export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const numbers = useNumbers();
+  const { columns, typedColumns } = rows;
+  const fields = useRef<(TextInput | null)[]>([]);
+  const [values, setValues] = useState(() => typedColumns.map((): number | null => null));
+  const firstEmpty = values.indexOf(null);
+
+  function save(): void {
+    if (firstEmpty >= 0) return fields.current[firstEmpty]?.focus();
+    typedColumns.forEach((column, index) => rows.type(column, row, values[index]));
+    onClose();
+  }
+
+  function discard(): void {
+    rows.remove(row);
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t('keep.point', { row: row + 1 })}
+      confirm={{ label: t('common.save'), onPress: save, disabled: firstEmpty >= 0 }}
+      cancelLabel={t('common.discard')}
+      onCancel={discard}
+    >
+      {columns
+        .filter(column => column.origin === 'sensor')
+        .map(column => (
+          <PanelLine
+            key={column.id}
+            name={names.column(column)}
+            value={numbers.format(column.values.at(row), { digits: 5 })}
+          />
+        ))}
+      {typedColumns.map((column, index) => (
+        <NumberField
+          key={column.id}
+          ref={field => void (fields.current[index] = field)}
+          autoFocus={index === 0}
+          label={names.column(column)}
+          hint={
+            row > 0
+              ? t('keep.previous', { value: numbers.format(column.values.at(row - 1), { digits: 12 }) })
+              : undefined
+          }
+          value={values[index]}
+          onChange={value => setValues(values.map((old, which) => (which === index ? value : old)))}
+          submitBehavior="submit"
+          onSubmitEditing={save}
+        />
+      ))}
+    </Dialog>
+  );
+}

@@ -1,0 +1,124 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, type TextInput, View } from 'react-native';
+
+import { useNames } from '../../../Helpers/useNames';
+import { useNumbers } from '../../../Helpers/useNumbers';
+
+import { layout, palette } from '../../../Theme';
+import { MIN_CELL_WIDTH, styles } from './RowsStyle';
+
+import type { ColumnData } from '../../../Signal/ColumnData';
+import type { Rows } from './useRows';
+
+import { Dialog } from '../../../Components/Dialog';
+import { IconButton } from '../../../Components/IconButton';
+import { Txt } from '../../../Components/Txt';
+import { TypedCell } from './TypedCell';
+
+interface Props {
+  rows: Rows;
+  /** A typed table ends with an empty row to type in. Kept points are listed newest first, next to Keep. */
+  mode: 'keep' | 'table';
+}
+
+/** Typed cells can be corrected and rows removed. Readings and calculated values are only shown. */
+export function RowsEditor({ rows, mode }: Props): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const numbers = useNumbers();
+  const { columns, typedColumns, count } = rows;
+  const fields = useRef(new Map<number, TextInput | null>());
+  const [doomedRow, setDoomedRow] = useState<number | null>(null);
+  // The row after the one being typed is there before that is saved, so that Enter has somewhere to go.
+  const [begunCount, setBegunCount] = useState(0);
+  const isEditable = typedColumns.length > 0 || mode === 'keep';
+  const order =
+    mode === 'keep'
+      ? Array.from({ length: count }, (_, index) => count - 1 - index)
+      : Array.from({ length: isEditable ? Math.max(count, begunCount) + 1 : count }, (_, index) => index);
+
+  function remove(row: number): void {
+    rows.remove(row);
+    setDoomedRow(null);
+    setBegunCount(0);
+  }
+
+  function cell(column: ColumnData, row: number): ReactElement {
+    const value = column.values.at(row);
+    const place = row * typedColumns.length + typedColumns.indexOf(column);
+    if (!typedColumns.includes(column))
+      return <Txt figures>{row < count ? numbers.format(value, { digits: 5 }) : ''}</Txt>;
+    return (
+      <TypedCell
+        ref={field => void fields.current.set(place, field)}
+        label={t('typedTable.cell', { column: names.column(column), row: row + 1 })}
+        saved={value}
+        onSave={typed => rows.type(column, row, typed)}
+        onType={() => setBegunCount(row + 1)}
+        onEnter={() => fields.current.get(place + 1)?.focus()}
+      />
+    );
+  }
+
+  function renderRow({ item: row }: { item: number }): ReactElement {
+    return (
+      <View style={styles.row}>
+        <Txt centred figures kind="small" tone="muted" style={styles.number}>
+          {row + 1}
+        </Txt>
+        {columns.map(column => (
+          <View key={column.id} style={styles.cell}>
+            {cell(column, row)}
+          </View>
+        ))}
+        <View style={styles.trailing}>
+          {isEditable && row < count && (
+            <IconButton
+              small
+              icon="close"
+              colour={palette.muted}
+              label={t('typedTable.removeRow', { row: row + 1 })}
+              onPress={() => setDoomedRow(row)}
+            />
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={layout.fill}>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
+        <View style={[styles.sheet, { width: (columns.length + 1) * MIN_CELL_WIDTH }]}>
+          <View style={styles.head}>
+            <View style={styles.number} />
+            {columns.map(column => (
+              <Txt key={column.id} kind="small" tone="muted" style={styles.cell}>
+                {names.column(column)}
+              </Txt>
+            ))}
+            <View style={styles.trailing} />
+          </View>
+          <FlatList
+            data={order}
+            keyExtractor={String}
+            renderItem={renderRow}
+            keyboardShouldPersistTaps="handled"
+            removeClippedSubviews={false}
+            windowSize={5}
+            style={layout.fill}
+          />
+        </View>
+      </ScrollView>
+      {doomedRow !== null && (
+        <Dialog
+          title={t('typedTable.removeRow', { row: doomedRow + 1 })}
+          message={t('typedTable.removeMessage')}
+          confirm={{ kind: 'danger', label: t('common.remove'), onPress: () => remove(doomedRow) }}
+          onCancel={() => setDoomedRow(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { layout, palette, size, space } from '../../../Theme';
+
+export const MIN_CELL_WIDTH = 96;
+const MAX_CELL_WIDTH = 240;
+
+export const styles = StyleSheet.create({
+  panel: { flex: 1, gap: space.xs },
+  bar: { ...layout.wrappingRow, paddingHorizontal: space.s, paddingTop: space.xs },
+  readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 140, columnGap: space.m, rowGap: 0 },
+  keep: { minWidth: 130 },
+  hint: { padding: space.s },
+
+  sheet: { flexGrow: 1 },
+  head: { ...layout.row, ...layout.ruled, paddingVertical: space.xs, backgroundColor: palette.wash },
+  row: { ...layout.row, ...layout.ruled, minHeight: size.target, paddingVertical: space.xs / 2 },
+  number: { width: space.l },
+  cell: { flex: 1, maxWidth: MAX_CELL_WIDTH },
+  field: { minHeight: size.target, paddingVertical: space.xs },
+  trailing: { width: size.target },
+});

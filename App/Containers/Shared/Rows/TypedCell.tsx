@@ -1,0 +1,57 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useLull } from '../../../Helpers/useLull';
+
+import { styles } from './RowsStyle';
+
+import { NumberField } from '../../../Components/NumberField';
+
+interface Props {
+  label: string;
+  /** NaN when empty. */
+  saved: number;
+  onSave: (value: number | null) => void;
+  /** The first keystroke, and each one after it. */
+  onType: () => void;
+  onEnter: () => void;
+  ref: Ref<TextInput>;
+}
+
+const TYPING_MS = 700;
+
+/** Saves when typing pauses, so that nothing is lost however the user leaves the cell. */
+export function TypedCell({ label, saved, onSave, onType, onEnter, ref }: Props): ReactElement {
+  const lull = useLull(TYPING_MS);
+  const [isFocused, setFocused] = useState(false);
+  const [draft, setDraft] = useState<{ value: number | null; over: number } | null>(null);
+  if (draft && !isFocused && !Object.is(draft.over, saved)) setDraft(null);
+  const stored = Number.isNaN(saved) ? null : saved;
+
+  function type(value: number | null): void {
+    setDraft({ value, over: saved });
+    lull.after(() => (value === null && stored === null ? undefined : onSave(value)));
+    onType();
+  }
+
+  function leave(): void {
+    lull.flush();
+    setFocused(false);
+  }
+
+  return (
+    <NumberField
+      ref={ref}
+      hideLabel
+      label={label}
+      value={draft ? draft.value : stored}
+      onChange={type}
+      onFocus={() => setFocused(true)}
+      onBlur={leave}
+      returnKeyType="next"
+      submitBehavior="submit"
+      onSubmitEditing={onEnter}
+      style={styles.field}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import type { Action } from '@reduxjs/toolkit';
+import { call, delay, put, race, type SagaGenerator, select, take, takeLatest } from 'typed-redux-saga';
+
+import { Fault, phraseOf } from '../Models/Fault';
+import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
+import { newId } from '../Models/Id';
+import type { Services } from '../Services/Services';
+import type { WorkControl } from '../Signal/Work';
+import { analysisActions } from '../Stores/Analysis/Slice';
+import { selectUnits } from '../Stores/Settings/Selectors';
+import { selectWorkspace } from '../Stores/Workspace/Selectors';
+import { workspaceActions } from '../Stores/Workspace/Slice';
+import { uiActions } from '../Stores/Ui/Slice';
+import { guarded } from './Guard';
+import { withProgress } from './Progress';
+
+const EDITS_SETTLE_MS = 200;
+
+type FitWork = (control?: WorkControl) => Promise<Omit<FitResult, 'id'>>;
+
+function* workFor({ fits }: Services, request: FitRequest): SagaGenerator<FitWork> {
+  const { experiment, runs } = yield* select(selectWorkspace);
+  const units = yield* select(selectUnits);
+  const run = runs.find(({ id }) => id === request.runId);
+  if (!experiment || !run) throw new Fault('storage.runGone');
+  return control => fits.make({ request, run, formulas: experiment.formulas, units }, control);
+}
+
+function* fitAsRequested(services: Services, request: FitRequest): SagaGenerator<void> {
+  const replaced = fitOf((yield* select(selectWorkspace)).fits, request);
+  try {
+    const work = yield* workFor(services, request);
+    const fit = yield* call(() => withProgress(work, analysisActions.fitProgressed));
+    const isRunKept = (yield* select(selectWorkspace)).runs.some(run => run.id === fit.runId);
+    if (isRunKept) yield* put(workspaceActions.fitSaved({ ...fit, id: replaced?.id ?? newId() }));
+    yield* put(analysisActions.fitEnded());
+  } catch (error) {
+    yield* put(analysisActions.fitFailed(phraseOf(error)));
+    if (replaced && error instanceof Fault) yield* put(workspaceActions.fitRemoved(replaced.id));
+  }
+}
+
+/** Makes a saved fit again. False if its data no longer allows it. */
+function* refit(services: Services, old: FitResult): SagaGenerator<boolean> {
+  let fit: Omit<FitResult, 'id'> | undefined;
+  try {
+    fit = yield* call(yield* workFor(services, requestFor(old)));
+  } catch (error) {
+    if (!(error instanceof Fault)) throw error;
+  }
+  const isSuperseded = !(yield* select(selectWorkspace)).fits.includes(old);
+  if (fit && !isSuperseded) yield* put(workspaceActions.fitSaved({ ...fit, id: old.id }));
+  return isSuperseded || fit !== undefined;
+}
+
+function* convert(services: Services, fitId: string): SagaGenerator<void> {
+  const old = (yield* select(selectWorkspace)).fits.find(fit => fit.id === fitId);
+  if (old) yield* refit(services, old);
+}
+
+/** A saved fit follows a corrected cell or a changed formula, so that it never describes data that is gone. */
+function* followChange(services: Services, changed: 'rows' | 'formulas'): SagaGenerator<void> {
+  const { experiment, runs, fits } = yield* select(selectWorkspace);
+  const affected = fits.filter(({ runId, measurementId, xId }) =>
+    changed === 'rows'
+      ? runs.some(run => run.id === runId && run.mode !== 'continuous')
+      : experiment?.formulas.some(({ id }) => id === measurementId || id === xId),
+  );
+  for (const fit of affected) {
+    if (yield* refit(services, fit)) continue;
+    yield* put(workspaceActions.fitRemoved(fit.id));
+    yield* put(uiActions.toasted({ tone: 'info', phrase: { key: 'fit.dropped' } }));
+  }
+}
+
+export function* analysisSaga(services: Services): SagaGenerator<void> {
+  yield* takeLatest(analysisActions.fitRequested, function* ({ payload }) {
+    yield* race([call(fitAsRequested, services, payload), take(analysisActions.fitEnded)]);
+  });
+  yield* takeLatest(analysisActions.conversionRequested, ({ payload }) => guarded(convert)(services, payload.fitId));
+  yield* takeLatest(workspaceActions.seriesEdited, function* () {
+    yield* delay(EDITS_SETTLE_MS);
+    yield* guarded(followChange)(services, 'rows');
+  });
+  yield* takeLatest(
+    (action: Action) => workspaceActions.edited.match(action) && action.payload.formulas !== undefined,
+    () => guarded(followChange)(services, 'formulas'),
+  );
+}
