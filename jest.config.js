@@ -2,7 +2,7 @@
 // prettier-ignore
 const compiled = [
   'ml-.*', 'is-any-array', 'uuid', 'htmlparser2', 'dom.*', 'entities', 'cookie', 'content-disposition', 'immer',
-  '@reduxjs', 'react-redux', 'typed-redux-saga', 'markdown-it.*', 'jsep', 'fflate', 'standard-navigation',
+  '@reduxjs', 'react-redux', 'typed-redux-saga', 'markdown-it.*', 'image-dimensions', 'jsep', 'fflate', 'standard-navigation',
   '@?react-native.*', '@react-navigation', '@shopify', '@sayem314', '@tanstack',
 ];
 

@@ -1,0 +1,26 @@
+import { mkdirSync, rmSync } from 'node:fs';
+
+import { bundleFaults } from './bundles';
+import { linkingFaults } from './linking';
+import { projectFaults } from './projects';
+import { OUTPUT, PLATFORMS } from './tools';
+
+type Step = [name: string, faults: () => string[] | Promise<string[]>];
+
+const STEPS: Step[] = [
+  ['Autolinking and codegen', linkingFaults],
+  ...PLATFORMS.map((platform): Step => [`Release bundle and hermesc for ${platform}`, () => bundleFaults(platform)]),
+  ['Manifest, Gradle, Podfile and Info.plist', projectFaults],
+];
+
+async function main(): Promise<void> {
+  rmSync(OUTPUT, { recursive: true, force: true });
+  mkdirSync(OUTPUT, { recursive: true });
+  for (const [name, step] of STEPS) {
+    const faults = await step();
+    console.log([`${faults.length === 0 ? 'ok    ' : 'FAILED'} ${name}`, ...faults].join('\n  '));
+    if (faults.length > 0) process.exitCode = 1;
+  }
+}
+
+void main();
