@@ -1,5 +1,6 @@
 import { defineConfig } from 'vite';
 
+import { fileNames, installable } from './web/bundling/installable.mjs';
 import { withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
 
 const PLAIN_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
@@ -13,7 +14,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: 'web',
     define,
-    plugins: [withoutAlertPictures(), worklets()],
+    plugins: [withoutAlertPictures(), worklets(), installable()],
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     server: { host: '127.0.0.1' },
     optimizeDeps: {
@@ -28,9 +29,11 @@ export default defineConfig(({ mode }) => {
     build: {
       outDir: '../dist/web',
       emptyOutDir: true,
+      // The page's security policy allows no script from a data: address.
+      assetsInlineLimit: 0,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2000,
-      rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
+      rolldownOptions: { moduleTypes, output: fileNames, checks: { moduleLevelDirective: false } },
     },
   };
 });

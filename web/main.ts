@@ -4,5 +4,8 @@ import { KymoApp } from '../App/App';
 import { launch } from '../App/Launch';
 import { webPorts } from '../App/Platform/Adapters.web';
 import { mount } from './mount';
+import { keepForOffline } from './offline';
 
-mount(createElement(KymoApp, { kymo: launch(webPorts) }));
+const kymo = launch(webPorts);
+mount(createElement(KymoApp, { kymo }));
+keepForOffline(kymo);

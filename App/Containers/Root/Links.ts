@@ -4,7 +4,7 @@ import type { RouteName, RouteParams } from '../../Models/Route';
 
 const OF_EXPERIMENT = 'experiment/:experimentId';
 
-const PATHS: Record<RouteName, string> = {
+export const PATHS: Record<RouteName, string> = {
   Home: '',
   SensorConnect: `${OF_EXPERIMENT}/sensors`,
   Calibration: `${OF_EXPERIMENT}/calibrate`,

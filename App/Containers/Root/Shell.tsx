@@ -17,6 +17,7 @@ import { selectDecimalMark } from '../../Stores/Settings/Selectors';
 import type { Router } from './Moves';
 
 import { Direction } from '../../Components/Direction';
+import { ExportDialog } from '../Shared/ExportDialog';
 import { ScreenStack } from './ScreenStack';
 import { Toaster } from './Toaster';
 
@@ -37,6 +38,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
           <MenuProvider>
             <Direction style={layout.fill}>
               <ScreenStack router={router} />
+              <ExportDialog />
               <Toaster />
             </Direction>
           </MenuProvider>
