@@ -1,7 +1,6 @@
 import { MAX_PRE_TRIGGER_SECONDS, MIN_RATE_HZ } from '../../contracts/limits';
 import type { Setup, StartCondition, StopCondition } from './Experiment';
 import type { Phrase } from './Fault';
-import { mapTiles, type Page } from './Page';
 import type { Column } from './Run';
 
 /** A set-up while it is being typed: flat, and with room for fields that are still empty. */
@@ -95,19 +94,4 @@ export function readSetupForm(form: SetupForm, capHz: number): { setup: Setup | 
       : Math.min(topHz, Math.max(MIN_RATE_HZ, form.rateHz ?? topHz));
   const setup = { mode: form.mode, rateHz, start: start(), stop: stop(), typedColumns };
   return { setup: Object.keys(faults).length === 0 ? setup : null, faults };
-}
-
-function usualX({ mode, typedColumns }: Setup): string | undefined {
-  return mode === 'continuous' ? undefined : typedColumns[0]?.id;
-}
-
-/** Kept and typed points are plotted against the first typed column. Graphs that the user set otherwise stay. */
-export function pagesAfterSetup(pages: Page[], before: Setup, after: Setup): Page[] {
-  const x = usualX(after);
-  if (x === usualX(before)) return pages;
-  return mapTiles(pages, tile =>
-    tile.kind === 'graph' && tile.config.axes?.x === usualX(before)
-      ? { ...tile, config: { ...tile.config, axes: { x }, marks: x ? 'points' : 'line' } }
-      : tile,
-  );
 }

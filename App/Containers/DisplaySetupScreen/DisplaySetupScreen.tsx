@@ -20,6 +20,7 @@ import { Notice } from '../../Components/Notice';
 import { SetupFields } from '../../Components/Setup/SetupFields';
 import { Txt } from '../../Components/Txt';
 import { ExperimentGate } from '../Shared/ExperimentGate';
+import { LayoutChooser } from '../Shared/LayoutChooser';
 import { Screen } from '../Shared/Screen';
 import { DisplayTypeChoice } from './DisplayTypeChoice';
 
@@ -54,7 +55,7 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
       <Txt tone="muted">{t('setup.instruction')}</Txt>
       <View style={wide ? styles.sideBySide : layout.stack}>
         <View style={wide && layout.fill}>
-          {isPhone ? <DisplayTypeChoice experiment={experiment} /> : <DisplayTypeChoice experiment={experiment} />}
+          {isPhone ? <DisplayTypeChoice experiment={experiment} /> : <LayoutChooser />}
         </View>
         <View style={wide && layout.fill}>
           <SetupFields {...editing} inputs={experiment.inputs} units={units} />

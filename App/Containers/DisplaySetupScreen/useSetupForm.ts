@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { MIN_RATE_HZ } from '../../../contracts/limits';
 import type { Experiment } from '../../Models/Experiment';
 import { defaultRateHz } from '../../Models/SampleRate';
-import { formOfSetup, pagesAfterSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
+import { formOfSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
 import { typedColumnsFor } from '../../Models/TypedColumns';
 import { selectRateCapHz } from '../../Stores/Sensors/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
@@ -19,7 +19,7 @@ interface SetupEditing {
 }
 
 /** Every valid state of the form goes straight into the experiment, so leaving the screen loses nothing. */
-export function useSetupForm({ setup, inputs, pages }: Experiment): SetupEditing {
+export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
   const dispatch = useAppDispatch();
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
   const rates = useAppSelector(state => state.settings.rates);
@@ -29,7 +29,7 @@ export function useSetupForm({ setup, inputs, pages }: Experiment): SetupEditing
   function apply(form: SetupForm): void {
     const next = readSetupForm(form, capHz).setup;
     if (!next || JSON.stringify(next) === JSON.stringify(setup)) return;
-    dispatch(workspaceActions.edited({ setup: next, pages: pagesAfterSetup(pages, setup, next) }));
+    dispatch(workspaceActions.edited({ setup: next }));
   }
 
   const { values, setValues } = useFormik<SetupForm>({

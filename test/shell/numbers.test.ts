@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+
+import { decimalMarkFor, languageOfDevice } from '../../App/Models/Language';
+import { numberText } from '../../App/Signal/NumberText';
+import { CONVERTIBLE_QUANTITIES, conversionBetween, convert, shownUnit, unitsOf } from '../../App/Signal/Units';
+
+const point = numberText('.');
+const comma = numberText(',');
+
+test.each([
+  [2.13809, {}, '2,138'],
+  [101325.4, {}, '101325'],
+  [0.000012346, {}, '1,235e-5'],
+  [6.02214e23, {}, '6,022e23'],
+  [-0.001, { decimals: 2 }, '0,00'],
+  [5, { decimals: 1 }, '5,0'],
+  [NaN, {}, '—'],
+  [null, {}, '—'],
+])('%p with %j is written %s', (value, style, text) => {
+  expect(comma.format(value, style)).toBe(text);
+});
+
+test.each([
+  ['1,5', 1.5],
+  ['1.5', 1.5],
+  [' −2 ', -2],
+  [',5', 0.5],
+  ['3E2', 300],
+  ['٣٫٥', 3.5],
+  ['－１．５', -1.5],
+  ['', null],
+  ['1,234.5', null],
+  ['1 2', null],
+  ['10²', null],
+  ['0x10', null],
+  ['1e999', null],
+])('%p is read as %p', (text, value) => {
+  expect(point.parse(text)).toBe(value);
+});
+
+test('a number written with either mark reads back with the other', () => {
+  fc.assert(
+    fc.property(fc.double({ noNaN: true, min: -1e300, max: 1e300 }), value => {
+      expect(point.parse(comma.format(value, { digits: 17 }))! + 0).toBe(value + 0);
+    }),
+  );
+});
+
+test.each([
+  [100, '°C', '°F', 212],
+  [-40, '°F', '°C', -40],
+  [0, 'K', '°F', -459.67],
+  [1, 'atm', 'mmHg', 760],
+  [1, 'atm', 'psi', 14.695949],
+  [36, 'km/h', 'm/s', 10],
+  [60, 'rpm', '°/s', 360],
+  [0.5, 'G', 'µT', 50],
+])('%p %s in %s is %p', (value, from, to, expected) => {
+  expect(convert(value, from, to)).toBeCloseTo(expected, 5);
+});
+
+test('every conversion has its reverse', () => {
+  const pairs = CONVERTIBLE_QUANTITIES.flatMap(quantity =>
+    unitsOf(quantity).flatMap(a => unitsOf(quantity).map(b => [a, b])),
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...pairs), fc.double({ min: -1e4, max: 1e4, noNaN: true }), ([a, b], value) => {
+      expect(convert(convert(value, a, b), b, a)).toBeCloseTo(value, 8);
+    }),
+  );
+});
+
+test('a unit of another quantity is never applied', () => {
+  expect(conversionBetween('g', 'm/s²')).toBeNull();
+  expect(shownUnit({ quantity: 'temperature', unit: 'counts' }, { temperature: 'K' })).toBe('counts');
+});
+
+test.each([
+  [['zh-TW'], 'zh-Hant'],
+  [['zh-Hans-HK'], 'zh-Hans'],
+  [['nn-NO'], 'nb'],
+  [['cy', 'pt-BR'], 'pt'],
+  [['cy'], 'en'],
+])('a device set to %j gets %s', (tags, language) => {
+  expect(languageOfDevice({ tags, decimalMark: '.' })).toBe(language);
+});
+
+test('the region decides the decimal mark of the device’s own language only', () => {
+  const mexico = { tags: ['es-MX'], decimalMark: '.' as const };
+  expect([decimalMarkFor('es', mexico), decimalMarkFor('de', mexico)]).toEqual(['.', ',']);
+});
