@@ -1,3 +1,4 @@
+import { awake } from './Awake/Awake.native';
 import { background } from './Background/Background.native';
 import { bluetooth } from './Bluetooth/Bluetooth.native';
 import { camera } from './Camera/Camera.native';
@@ -10,14 +11,18 @@ import { gallery } from './Gallery/Gallery.native';
 import { keychain } from './Keychain/Keychain.native';
 import { leaving } from './Leaving/Leaving.native';
 import { mediaFiles } from './MediaFiles/MediaFiles.native';
+import { microphone } from './Microphone/Microphone.native';
+import { motion } from './Motion/Motion.native';
 import { origin } from './Origin/Origin.native';
 import { pdf } from './Pdf/Pdf.native';
+import { permissions } from './Permissions/Permissions.native';
 import { preferences } from './Preferences/Preferences.native';
 import { storage } from './Storage/Storage.native';
 import { video } from './Video/Video.native';
 import type { Ports } from './Ports';
 
 export const nativePorts: Ports = {
+  awake,
   background,
   bluetooth,
   camera,
@@ -30,8 +35,11 @@ export const nativePorts: Ports = {
   keychain,
   leaving,
   mediaFiles,
+  microphone,
+  motion,
   origin,
   pdf,
+  permissions,
   preferences,
   storage,
   video,

@@ -1,20 +1,32 @@
 import type { Ports } from '../Platform/Ports';
+import { createActivities } from './Activities';
 import { createApi } from './Api';
 import { createBank } from './Bank';
 import { createCalculated } from './Calculated';
+import { createColumns } from './Columns';
+import { createFiles } from './Files';
+import { createFits } from './Fits';
 import { createHub } from './Hub';
 import { createJournal } from './Journal';
 import { createMedia } from './Media';
+import { createRadio } from './Radio';
+import { createRecorder } from './Recorder';
 import { createReports } from './Reports';
 import { createVault } from './Vault';
 
 const FACTORIES = {
+  activities: createActivities,
   api: createApi,
   bank: createBank,
   calculated: createCalculated,
+  columns: createColumns,
+  files: createFiles,
+  fits: createFits,
   hub: createHub,
   journal: createJournal,
   media: createMedia,
+  radio: createRadio,
+  recorder: createRecorder,
   reports: createReports,
   vault: createVault,
 };

@@ -1,5 +1,6 @@
 import { accountPersistence, accountSlice } from './Account/Slice';
 import { analysisSlice } from './Analysis/Slice';
+import { cloudPersistence, cloudSlice } from './Cloud/Slice';
 import { experimentsSlice } from './Experiments/Slice';
 import { exportSlice } from './Export/Slice';
 import { importSlice } from './Import/Slice';
@@ -16,6 +17,7 @@ import { workspaceSlice } from './Workspace/Slice';
 export const REDUCERS = {
   account: accountSlice.reducer,
   analysis: analysisSlice.reducer,
+  cloud: cloudSlice.reducer,
   experiments: experimentsSlice.reducer,
   export: exportSlice.reducer,
   import: importSlice.reducer,
@@ -33,6 +35,7 @@ export const REDUCERS = {
 /** The topics that outlive a launch. */
 export const PERSISTENCE = {
   account: accountPersistence,
+  cloud: cloudPersistence,
   sensors: sensorsPersistence,
   settings: settingsPersistence,
 };

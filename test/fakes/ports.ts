@@ -1,3 +1,4 @@
+import { fakeAwake } from './awake';
 import { fakeBackground } from './background';
 import { fakeBluetooth } from './bluetooth';
 import { fakeCamera } from './camera';
@@ -10,14 +11,18 @@ import { fakeGallery } from './gallery';
 import { fakeKeychain } from './keychain';
 import { fakeLeaving } from './leaving';
 import { fakeMediaFiles } from './mediaFiles';
+import { fakeMicrophone } from './microphone';
+import { fakeMotion } from './motion';
 import { fakeOrigin } from './origin';
 import { fakePdf } from './pdf';
+import { fakePermissions } from './permissions';
 import { fakePreferences } from './preferences';
 import { fakeStorage } from './storage';
 import { fakeVideo } from './video';
 
 export function fakePorts() {
   return {
+    awake: fakeAwake(),
     background: fakeBackground(),
     bluetooth: fakeBluetooth(),
     camera: fakeCamera(),
@@ -30,8 +35,11 @@ export function fakePorts() {
     keychain: fakeKeychain(),
     leaving: fakeLeaving(),
     mediaFiles: fakeMediaFiles(),
+    microphone: fakeMicrophone(),
+    motion: fakeMotion(),
     origin: fakeOrigin(),
     pdf: fakePdf(),
+    permissions: fakePermissions(),
     preferences: fakePreferences(),
     storage: fakeStorage(),
     video: fakeVideo(),
