@@ -37,7 +37,7 @@ function readerOf(transaction: Transaction<'readonly' | 'readwrite'>): StorageRe
   };
 }
 
-async function apply(transaction: Transaction<'readwrite'>, change: StorageChange): Promise<unknown> {
+function apply(transaction: Transaction<'readwrite'>, change: StorageChange): Promise<unknown> {
   const records = transaction.objectStore('records');
   const blocks = transaction.objectStore('blocks');
   switch (change.type) {
@@ -45,10 +45,11 @@ async function apply(transaction: Transaction<'readwrite'>, change: StorageChang
       return records.put(change.record);
     case 'removeRecord':
       return records.delete([change.kind, change.id]);
-    case 'removeOwned': {
-      const keys = await records.index('byOwner').getAllKeys(keysUnder(change.owner));
-      return Promise.all(keys.map(key => records.delete(key)));
-    }
+    case 'removeOwned':
+      return records
+        .index('byOwner')
+        .getAllKeys(keysUnder(change.owner))
+        .then(keys => Promise.all(keys.map(key => records.delete(key))));
     case 'putBlock':
       return blocks.put(change.block);
     case 'removeSeries':
@@ -56,6 +57,19 @@ async function apply(transaction: Transaction<'readwrite'>, change: StorageChang
     case 'removeBlocks':
       return blocks.delete(keysUnder(change.runId));
   }
+}
+
+/** A request that fails aborts its transaction. One that is refused before it is made does not. */
+async function applyAll(transaction: Transaction<'readwrite'>, changes: readonly StorageChange[]): Promise<void> {
+  const requests: Promise<unknown>[] = [];
+  try {
+    for (const change of changes) requests.push(apply(transaction, change));
+  } catch (error) {
+    void Promise.allSettled(requests);
+    transaction.abort();
+    throw error;
+  }
+  await Promise.all(requests);
 }
 
 const FAULT_KEYS: Record<string, string | undefined> = {
@@ -128,7 +142,7 @@ export function indexedDbStorage(name: string): IndexedDbStorage {
       inTransaction('readwrite', async transaction => {
         const changes: StorageChange[] = [];
         const result = await plan(readerOf(transaction), changes);
-        await Promise.all(changes.map(change => apply(transaction, change)));
+        await applyAll(transaction, changes);
         return result;
       }),
     measure: () => inTransaction('readonly', contentBytes),

@@ -5,7 +5,7 @@ import type { Run } from '../../Models/Run';
 import type { Services } from '../../Services/Services';
 import type { ExperimentContents, VaultChange } from '../../Services/Vault/Vault';
 import { selectRecording } from '../../Stores/Recording/Selectors';
-import { selectShownRuns, selectWorkspace } from '../../Stores/Workspace/Selectors';
+import { selectVisibleRuns, selectWorkspace } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 import { channelOf } from '../Events';
 import { guarded } from '../Guard';
@@ -85,9 +85,9 @@ export function* followStore(services: Services, unsaved: Unsaved): SagaGenerato
         ? [change, ...(yield* flush(changes))].filter(each => each.experimentId === experiment?.id)
         : [];
       if (opened || (change && heard.length === 0)) continue;
-      const shownBefore = yield* select(selectShownRuns);
+      const runsBefore = yield* select(selectVisibleRuns);
       yield* call(guarded(refreshRecords), services, unsaved);
-      if (!change || heard.some(each => each.elsewhere)) yield* call(guarded(refreshSeries), services, shownBefore);
+      if (!change || heard.some(each => each.elsewhere)) yield* call(guarded(refreshSeries), services, runsBefore);
     }
   } finally {
     changes.close();

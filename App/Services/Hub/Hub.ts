@@ -37,7 +37,7 @@ export interface Hub {
    * It never disturbs a run: a device that is recording streams only what the run uses.
    */
   observe(measurementIds: readonly string[], rateHz: number): () => void;
-  /** The sensor's own last value, before calibration. NaN until it has one, and while the link is down. */
+  /** The sensor's own last value, before calibration. NaN until it has one, and while it is silent or its link is down. */
   latest(measurementId: string): number;
   /** The live value as it would be recorded: calibrated, in the input's unit, zeroed and signed. */
   reading(input: SensorInput): number;

@@ -1,12 +1,17 @@
 import type { Measurement } from '../../Models/Measurement';
 import type { Overload } from '../../Models/Overload';
-import type { SampleSink, Sensor } from '../../Sensors/Sensor';
+import type { Clock, Pacing, SampleSink, Sensor } from '../../Sensors/Sensor';
 import { OverloadWatch } from './OverloadWatch';
+
+const STALE_INTERVALS = 3;
+const LEAST_STALE_MS = 2000;
 
 interface Channel {
   latest: number;
+  /** A free-running sensor can fall silent with its link up, and its last value must not pass for live. */
+  staleAtMs: number;
   nextIndex: number;
-  holds: boolean;
+  pacing?: Pacing;
   watch: OverloadWatch;
 }
 
@@ -23,6 +28,7 @@ export class Station {
 
   constructor(
     readonly sensor: Sensor,
+    private readonly now: Clock,
     private readonly onOverloadChange: () => void,
   ) {}
 
@@ -31,7 +37,8 @@ export class Station {
   }
 
   latest(measurementId: string): number | undefined {
-    return this.channels.get(measurementId)?.latest;
+    const channel = this.channels.get(measurementId);
+    return channel && this.now() > channel.staleAtMs ? NaN : channel?.latest;
   }
 
   overloads(): Overload[] {
@@ -79,7 +86,7 @@ export class Station {
       const watch = this.channels.get(measurement.id)?.watch ?? new OverloadWatch(measurement, this.onOverloadChange);
       watch.measurement = measurement;
       if (!this.channels.has(measurement.id))
-        this.channels.set(measurement.id, { latest: NaN, nextIndex: 0, holds: false, watch });
+        this.channels.set(measurement.id, { latest: NaN, nextIndex: 0, staleAtMs: Infinity, watch });
     }
   }
 
@@ -90,7 +97,8 @@ export class Station {
         const channel = channelOf(id);
         if (!channel) return;
         channel.nextIndex = 0;
-        channel.holds = pacing.kind === 'onChange';
+        channel.pacing = pacing;
+        if (pacing.kind !== 'free') channel.staleAtMs = Infinity;
         stream.claimant?.begin(id, pacing);
       },
       batch: (id, startIndex, values) => {
@@ -106,7 +114,11 @@ export class Station {
       reading: (id, atMs, value) => {
         const channel = channelOf(id);
         if (!channel) return;
-        if (channel.holds) channel.watch.seeHeld(value, periodMs);
+        const { pacing } = channel;
+        if (pacing?.kind === 'free') {
+          channel.staleAtMs = atMs + Math.max(LEAST_STALE_MS, STALE_INTERVALS * (pacing.intervalMs ?? periodMs));
+        }
+        if (pacing?.kind === 'onChange') channel.watch.seeHeld(value, periodMs);
         else channel.watch.see(value);
         channel.latest = value;
         stream.claimant?.reading(id, atMs, value);

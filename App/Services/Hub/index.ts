@@ -1,6 +1,7 @@
 import { Emitter } from '../../Models/Emitter';
 import { type Measurement, rateCapHz, withoutClashes } from '../../Models/Measurement';
 import type { Calibration } from '../../Models/Run';
+import type { ClockPort } from '../../Platform/Clock/ClockPort';
 import type { SampleSink, Sensor, SensorEvent } from '../../Sensors/Sensor';
 import { correctionFor } from '../../Signal/Correction';
 import type { Claim, Hub, HubEvent } from './Hub';
@@ -17,7 +18,7 @@ function offeredOf(sensor: Sensor, ids: readonly string[]): Measurement[] {
   return sensor.measurements.filter(measurement => ids.includes(measurement.id));
 }
 
-export function createHub(): Hub {
+export function createHub({ ports }: { ports: { clock: ClockPort } }): Hub {
   const events = new Emitter<HubEvent>();
   const stations = new Map<Station, () => void>();
   let demands: Demand[] = [];
@@ -76,7 +77,7 @@ export function createHub(): Hub {
     attach: sensor => {
       const replaced = letGo(sensor.device.id);
       if (replaced) events.emit({ type: 'detached', sensor: replaced });
-      const station = new Station(sensor, tellOverloads);
+      const station = new Station(sensor, ports.clock.now, tellOverloads);
       stations.set(
         station,
         sensor.listen(event => hear(station, event)),

@@ -55,6 +55,7 @@ export class Tape {
 
   elapsedSeconds(): number {
     if (this.origin === null) return 0;
+    if (this.isFull()) return this.limit / this.rateHz;
     const seconds = (this.assignment.clock.now() - this.msAt(this.origin)) / 1000;
     return Math.max(0, Math.min(seconds, this.limit / this.rateHz));
   }
@@ -75,8 +76,9 @@ export class Tape {
   /** Shows a sensor's last silence as a gap. Samples that were only on their way at Stop are not missing. */
   finish(): void {
     const longest = Math.max(...this.tracks.map(track => track.series.length));
+    const end = this.overdue.quietMs >= STRAGGLER_MS ? this.limit : longest;
     for (const { series } of this.tracks) {
-      if (longest === this.limit || longest - series.length > Math.max(this.rateHz, 2)) series.skipTo(longest);
+      if (end === this.limit || end - series.length > Math.max(this.rateHz, 2)) this.markGap(series, end);
     }
   }
 
@@ -108,16 +110,22 @@ export class Tape {
   }
 
   private record({ feed, series }: Track, index: number, value: number): void {
-    if (index > series.length) {
-      const gapEnd = Math.min(index, this.limit);
-      if ((gapEnd - series.length) * this.tracks.length > MAX_GAP_VALUES)
-        return this.assignment.ended({ key: 'recording.longPause' });
-      series.skipTo(gapEnd);
+    if (index > series.length && !this.markGap(series, Math.min(index, this.limit))) {
+      this.assignment.ended({ key: 'recording.longPause' });
     }
     if (index === series.length && index < this.limit) recordValue(series, feed, value);
-    if (series.length === this.limit && this.tracks.every(track => track.series.length === this.limit)) {
-      this.assignment.ended(this.limitReason);
-    }
+    if (series.length === this.limit && this.isFull()) this.assignment.ended(this.limitReason);
+  }
+
+  private isFull(): boolean {
+    return this.tracks.every(track => track.series.length === this.limit);
+  }
+
+  /** False if the gap is too large to keep. */
+  private markGap(series: Series, end: number): boolean {
+    const fits = (end - series.length) * this.tracks.length <= MAX_GAP_VALUES;
+    if (fits) series.skipTo(end);
+    return fits;
   }
 
   private msAt(gridIndex: number): number {

@@ -87,9 +87,10 @@ export class Timeline implements SampleSink {
   }
 
   private deliver(measurementId: string, step: (lane: Lane) => void): void {
+    // First, so that a suspension is noticed before a held value is carried across it.
+    this.onDelivery();
     if (this.backlog) this.backlog.push(() => this.lanes.get(measurementId)?.forEach(step));
     else this.lanes.get(measurementId)?.forEach(step);
-    this.onDelivery();
   }
 
   /** The slowest stream sets the pace, so that no sample is invented. */

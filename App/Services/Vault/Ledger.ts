@@ -74,7 +74,6 @@ export async function storedExperiment(
   experimentId: string,
 ): Promise<{ experiment: Experiment; runCount: number }> {
   const experiment = await getRecord<Experiment>(reader, 'experiments', experimentId);
-  const summary = await getRecord<{ runCount: number }>(reader, 'summaries', experimentId);
-  if (!experiment || !summary) throw new Fault('storage.experimentGone');
-  return { experiment, runCount: summary.runCount };
+  if (!experiment) throw new Fault('storage.experimentGone');
+  return { experiment, runCount: (await reader.records('runs', experimentId)).length };
 }

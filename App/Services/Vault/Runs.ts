@@ -1,4 +1,4 @@
-import { Fault } from '../../Models/Fault';
+import { Fault, phraseOf } from '../../Models/Fault';
 import type { FitResult } from '../../Models/FitResult';
 import { checkRunLimit, type Run } from '../../Models/Run';
 import type { StorageChange, StorageReader } from '../../Platform/Storage/StoragePort';
@@ -53,6 +53,28 @@ export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | '
     return ledger.putExperiment(experiment, runCount);
   }
 
+  async function unlist(reader: StorageReader, run: Run, fewer: number): Promise<StorageChange[]> {
+    const { experiment, runCount } = await storedExperiment(reader, run.experimentId);
+    const hiddenRunIds = experiment.hiddenRunIds.filter(id => id !== run.id);
+    return ledger.putExperiment({ ...experiment, hiddenRunIds }, runCount - fewer);
+  }
+
+  function erase(runId: string, unlisting: boolean): Promise<Run> {
+    return ledger.write(async (reader, changes) => {
+      const run = await currentRun(reader, runId);
+      refuseIfRecording([run]);
+      const fits = await listRecords<FitResult>(reader, 'fits', run.experimentId);
+      changes.push(
+        { type: 'removeBlocks', runId },
+        removeRecord('runs', runId),
+        removeRecord('leases', runId),
+        ...fits.filter(fit => fit.runId === runId).map(fit => removeRecord('fits', fit.id)),
+        ...(unlisting ? await unlist(reader, run, 1) : []),
+      );
+      return run;
+    });
+  }
+
   return {
     addRun: async newRun => {
       const run = await ledger.write(async (reader, changes) => {
@@ -80,22 +102,17 @@ export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | '
     },
 
     removeRun: async runId => {
-      const { experimentId } = await ledger.write(async (reader, changes) => {
-        const run = await currentRun(reader, runId);
-        refuseIfRecording([run]);
-        const { experiment, runCount } = await storedExperiment(reader, run.experimentId);
-        const fits = await listRecords<FitResult>(reader, 'fits', experiment.id);
-        const hiddenRunIds = experiment.hiddenRunIds.filter(id => id !== runId);
-        changes.push(
-          { type: 'removeBlocks', runId },
-          removeRecord('runs', runId),
-          removeRecord('leases', runId),
-          ...fits.filter(fit => fit.runId === runId).map(fit => removeRecord('fits', fit.id)),
-          ...ledger.putExperiment({ ...experiment, hiddenRunIds }, runCount - 1),
-        );
-        return run;
+      const run = await erase(runId, true).catch(async (error: unknown) => {
+        if (phraseOf(error).key !== 'storage.full') throw error;
+        // A browser that is out of room refuses any transaction that writes, however much it deletes.
+        const erased = await erase(runId, false);
+        // If there is still no room, the experiment's next save corrects its count of runs.
+        await ledger
+          .write(async (reader, changes) => changes.push(...(await unlist(reader, erased, 0))))
+          .catch(() => undefined);
+        return erased;
       });
-      ledger.announce(experimentId);
+      ledger.announce(run.experimentId);
     },
 
     saveSamples: async (runId, { replacedIds, blocks }, last) => {

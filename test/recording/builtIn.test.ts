@@ -1,0 +1,110 @@
+import { steadyClock } from '../../App/Platform/Clock/SteadyClock';
+import { connectBuiltIn } from '../../App/Sensors/BuiltIn';
+import { timedByCount } from '../../App/Sensors/BuiltIn/AudioTiming';
+import { ramp } from '../storage/contents';
+import { newRig, pass } from './rig';
+
+async function recording(...deviceIds: string[]) {
+  const rig = newRig();
+  await rig.prepare(await Promise.all(deviceIds.map(id => connectBuiltIn(id, rig.ports))));
+  await rig.start();
+  return rig;
+}
+
+test('the accelerometer gives 100 samples a second of x, y, z and magnitude, and is then switched off', async () => {
+  const rig = await recording('ACCELR');
+  rig.ports.motion.accelerationAt = () => [2, -3, 6];
+  await pass(3000);
+  expect(rig.ports.background.notification).toBeNull();
+  await rig.stop();
+  const { run, values } = await rig.saved();
+  expect(Object.values(values)).toEqual([2, -3, 6, 7].map(value => new Array(300).fill(value)));
+  expect([run.rateHz, rig.ports.motion.streams, rig.ports.permissions.asked]).toEqual([100, 0, ['motion']]);
+});
+
+test('sound caps the rate at 20 Hz, reads −9.0 dB for a half-scale tone, and is finite in silence', async () => {
+  const rig = await recording('ACCELR', 'SOUNDL');
+  await pass(1000);
+  rig.ports.microphone.amplitude = 0;
+  await pass(1000);
+  await rig.stop();
+  const { run, values } = await rig.saved();
+  expect(values['SOUNDL:level'].map(level => level.toFixed(1))).toEqual(
+    ramp(40).map(index => (index < 20 ? '-9.0' : '-100.0')),
+  );
+  expect([run.rateHz, values['ACCELR:z'].length, rig.ports.microphone.streams]).toEqual([20, 40, 0]);
+});
+
+test.each([
+  ['ACCELR', 'motion', 'ACCELR:z', 100],
+  ['SOUNDL', 'microphone', 'SOUNDL:level', 20],
+] as const)('the time for which %s is suspended is a gap', async (deviceId, port, columnId, rateHz) => {
+  const rig = await recording(deviceId);
+  await pass(1000);
+  rig.ports[port].suspended = true;
+  await pass(10_000);
+  expect(rig.hub.latest(columnId)).toBeNaN();
+  rig.ports[port].suspended = false;
+  await pass(1000);
+  await rig.stop();
+  const gaps = (await rig.saved()).values[columnId].map(Number.isNaN);
+  expect(gaps).toEqual(ramp(12 * rateHz).map(index => index >= rateHz && index < 11 * rateHz));
+});
+
+test('a weekend asleep ends the run instead of filling the memory', async () => {
+  const rig = await recording('ACCELR');
+  await pass(1000);
+  jest.setSystemTime(Date.now() + 60 * 3_600_000);
+  await pass(200);
+  expect(rig.toast()).toBe('recording.longPause');
+  expect((await rig.saved()).values['ACCELR:x']).toHaveLength(100);
+});
+
+test('a denial or a missing sensor is named, and the other sensor still works', async () => {
+  const { ports } = newRig();
+  ports.permissions.answers.microphone = 'denied';
+  await expect(connectBuiltIn('SOUNDL', ports)).rejects.toThrow('builtIn.microphoneDenied');
+  await expect(connectBuiltIn('ACCELR', ports)).resolves.toMatchObject({ device: { transport: 'builtin' } });
+  ports.motion.present = false;
+  await expect(connectBuiltIn('ACCELR', ports)).rejects.toThrow('builtIn.noAccelerometer');
+});
+
+describe('audio windows', () => {
+  function stampsFor(arrivalsMs: number[]) {
+    const stamps: number[] = [];
+    let nowMs = 0;
+    const hear = timedByCount(
+      50,
+      () => nowMs,
+      stampMs => stamps.push(stampMs),
+    );
+    for (nowMs of arrivalsMs) hear(0);
+    return stamps;
+  }
+
+  test('that were held up by a busy app keep their true times', () => {
+    const arrivals = ramp(200).map(index => (index < 10 ? index * 50 : Math.max(index * 50, 4000 + index * 8)));
+    const stamps = stampsFor(arrivals);
+    expect(stamps.map(Math.round)).toEqual(ramp(200).map(index => index * 50));
+  });
+
+  test.each([1.0002, 0.9998])('follow an audio clock that runs at %d for hours, with no gap', speed => {
+    const arrivals = ramp(200_000).map(index => index * 50 * speed);
+    const stamps = stampsFor(arrivals);
+    expect(Math.abs(stamps.at(-1)! - arrivals.at(-1)!)).toBeLessThan(101);
+    expect(stamps.every((stamp, index) => index === 0 || stamp - stamps[index - 1] < 51)).toBe(true);
+  });
+});
+
+test('the clock counts sleep, and does not go back with the calendar', () => {
+  let awakeMs = 500;
+  const clock = steadyClock(() => awakeMs);
+  const after = (calendarMs: number) => {
+    jest.setSystemTime(Date.now() + calendarMs);
+    awakeMs += 10;
+    return clock.now();
+  };
+  expect([clock.now(), after(10), after(60_010), after(-3_600_000), after(10)]).toEqual([
+    500, 510, 60_520, 60_530, 60_540,
+  ]);
+});
