@@ -1,7 +1,6 @@
 import { palette, space } from '../../Theme';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../Models/Clamp';
 import type { NumberText } from '../../Signal/NumberText';
 import type { Extent } from '../../Signal/Samples';
 import { ticksOf } from '../../Signal/Ticks';

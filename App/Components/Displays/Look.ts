@@ -3,8 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useNumbers } from '../../Helpers/useNumbers';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../Models/Clamp';
 import type { NumberText } from '../../Signal/NumberText';
 import type { Size } from './Canvas/Scene';
 

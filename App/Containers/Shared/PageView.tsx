@@ -10,7 +10,7 @@ import { styles } from './PageViewStyle';
 
 import { GRID_COLUMNS, GRID_ROWS } from '../../../contracts/limits';
 import type { Page } from '../../Models/Page';
-import { isDisplayTile, type DisplayKind, type Tile } from '../../Models/Tile';
+import { inReadingOrder, isDisplayTile, type DisplayKind, type Tile } from '../../Models/Tile';
 import { selectExperiment } from '../../Stores/Workspace/Selectors';
 
 import { StateMessage } from '../../Components/StateMessage';
@@ -41,7 +41,7 @@ function placeOf({ x, y, w, h }: Tile): ViewStyle {
 export function PageView({ page, large }: Props): ReactElement {
   const { t } = useTranslation();
   const { isPhone, width } = useLayout();
-  const tiles = [...page.tiles].sort((a, b) => a.y - b.y || a.x - b.x);
+  const tiles = inReadingOrder(page.tiles);
   const stacked = isPhone || width < STACKED_BELOW;
   const [first] = tiles;
 

@@ -1,5 +1,4 @@
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../../Models/Clamp';
 import type { WheelTurn } from '../../../Platform/Drawing/DrawingPort';
 import type { Viewport } from './Viewport';
 

@@ -1,7 +1,6 @@
 import { palette, space } from '../../../Theme';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../../Models/Clamp';
 import {
   drawRule,
   drawUprightAxis,

@@ -1,7 +1,6 @@
 import { palette, space } from '../../../Theme';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../../Models/Clamp';
 import type { Box, Pen, Point } from '../Canvas/Scene';
 import type { Curve, GraphMarkup, GraphModel } from './GraphModel';
 import { toPixel, toValue } from './Scale';

@@ -1,7 +1,6 @@
 import { palette, space } from '../../../Theme';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../../Models/Clamp';
 import { DIGIT_WIDTH, drawRule, drawUprightAxis, fittedTitle, gutterFor, uprightTicks } from '../Axes';
 import type { Box, Pen, Size } from '../Canvas/Scene';
 import { toPixel } from '../Graph/Scale';

@@ -1,7 +1,8 @@
 import { palette } from '../../../Theme';
 
-import { clamp, polar2Canvas, toRad } from 'react-native-redash';
+import { polar2Canvas, toRad } from 'react-native-redash';
 
+import { clamp } from '../../../Models/Clamp';
 import { ticksOf } from '../../../Signal/Ticks';
 import { labelledTicks } from '../Axes';
 import type { Box, Pen, Point, Size } from '../Canvas/Scene';

@@ -3,7 +3,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { palette, size, space } from '../../../Theme';
 
-import { clamp } from 'react-native-redash';
+import { clamp } from '../../../Models/Clamp';
 
 import { StyleSheet, View } from 'react-native';
 

@@ -1,8 +1,7 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
-import { clamp } from 'react-native-redash';
-
+import { clamp } from '../../../Models/Clamp';
 import { LONGEST_TRACK, placeOf, scrolled } from './LongScroll';
 
 interface LongScroll {

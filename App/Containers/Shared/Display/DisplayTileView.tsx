@@ -12,7 +12,8 @@ import { styles } from '../PageViewStyle';
 
 import { knownColumns } from '../../../Models/Display';
 import type { Experiment } from '../../../Models/Experiment';
-import { DISPLAY_KINDS, type DisplayTile } from '../../../Models/Tile';
+import { openPageOf } from '../../../Models/Page';
+import { DISPLAY_KINDS, isDisplayTile, type DisplayTile } from '../../../Models/Tile';
 import { selectVisibleRuns } from '../../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../../Stores/Workspace/Slice';
 
@@ -57,10 +58,17 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
     onSelect: () => edit({ ...tile, kind }),
   }));
   const tools: { icon: IconName; label: string; onSelect: () => void }[] = [
-    { icon: 'function-variant', label: t('displays.analyse'), onSelect: () => routes.navigate('Analysis', place) },
     { icon: 'camera-outline', label: t('displays.snapshot'), onSelect: () => takeSnapshot(display.current) },
     { icon: 'tune-variant', label: t('displays.settings'), onSelect: () => setAdjusting(true) },
   ];
+  // The record bar's Analyse button serves a page's only display.
+  if (openPageOf(experiment).tiles.filter(isDisplayTile).length > 1) {
+    tools.unshift({
+      icon: 'function-variant',
+      label: t('displays.analyse'),
+      onSelect: () => routes.navigate('Analysis', place),
+    });
+  }
   const roomy = bar.width >= ROOM_FOR_TOOLS;
 
   return (

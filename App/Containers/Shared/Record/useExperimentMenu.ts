@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '../../Helpers/useLayout';
-import { useRoutes } from '../Root/ScreenProps';
+import { useLayout } from '../../../Helpers/useLayout';
+import { useRoutes } from '../../Root/ScreenProps';
 
-import type { Experiment } from '../../Models/Experiment';
+import type { Experiment } from '../../../Models/Experiment';
 
-import type { MenuItem } from '../../Components/PopupMenu';
+import type { MenuItem } from '../../../Components/PopupMenu';
 
 interface Tasks {
   rename: () => void;
@@ -45,6 +45,11 @@ export function useExperimentMenu(
       label: t('formula.add'),
       icon: 'calculator-variant-outline',
       onSelect: () => routes.navigate('Formula', { experimentId }),
+    },
+    {
+      label: t('journal.title'),
+      icon: 'notebook-outline',
+      onSelect: () => routes.navigate('Journal', { experimentId }),
     },
     {
       label: t('journal.addImage'),

@@ -1,0 +1,57 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../../Stores/Hooks';
+import { useExperimentMenu } from './Record/useExperimentMenu';
+
+import type { Experiment } from '../../Models/Experiment';
+import { openPageOf } from '../../Models/Page';
+import { isDisplayTile } from '../../Models/Tile';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+import { NameDialog } from '../../Components/NameDialog';
+import { CollectionView } from './CollectionView';
+import { PredictionSketch } from './PredictionSketch';
+import { Screen } from './Screen';
+
+interface Props {
+  experiment: Experiment;
+  above?: ReactNode;
+  below?: ReactNode;
+}
+
+/** The frame of Live Collection and the activity player: the open page, under the experiment's menu. */
+export function CollectionScreen({ experiment, above, below }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [task, setTask] = useState<'rename' | 'sketch' | null>(null);
+  const page = openPageOf(experiment);
+  const graph = page.tiles.filter(isDisplayTile).find(tile => tile.kind === 'graph');
+  const menu = useExperimentMenu(experiment, {
+    rename: () => setTask('rename'),
+    sketch: graph && (() => setTask('sketch')),
+  });
+  const finish = (): void => setTask(null);
+
+  return (
+    <Screen title={experiment.title} body="fill" menu={menu}>
+      {task === 'sketch' && graph ? (
+        <PredictionSketch tile={graph} onClose={finish} />
+      ) : (
+        <>
+          {above}
+          <CollectionView page={page} />
+          {below}
+        </>
+      )}
+      {task === 'rename' && (
+        <NameDialog
+          title={t('home.renameTitle')}
+          initial={experiment.title}
+          onSave={title => dispatch(workspaceActions.edited({ title }))}
+          onClose={finish}
+        />
+      )}
+    </Screen>
+  );
+}

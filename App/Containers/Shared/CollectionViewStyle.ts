@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+
+import { palette, size, space } from '../../Theme';
+
+export const styles = StyleSheet.create({
+  view: { flex: 1, overflow: 'hidden' },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  beside: { width: '36%', minWidth: size.sidePanel, borderStartWidth: 1, borderStartColor: palette.hairline },
+  below: { flex: 0.85, minHeight: 180, borderTopWidth: 1, borderTopColor: palette.hairline },
+  notes: { paddingHorizontal: space.m },
+});
