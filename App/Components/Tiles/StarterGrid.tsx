@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { size, space } from '../../Theme';
+
+import { STARTERS, type StarterName } from '../../Models/Starters';
+
+import { Tappable } from '../Tappable';
+import { Txt } from '../Txt';
+import { PageMiniature } from './PageMiniature';
+
+interface Props {
+  names: readonly StarterName[];
+  chosen?: StarterName;
+  onChoose: (name: StarterName) => void;
+}
+
+const NARROWEST = 104;
+const MOST_IN_A_ROW = 4;
+
+export function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [room, setRoom] = useState<number>(size.dialog);
+  const perRow = Math.max(1, Math.min(MOST_IN_A_ROW, Math.floor(room / NARROWEST)));
+  const width = Math.floor((room + space.s) / perRow) - space.s;
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('builder.layout')}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+      style={styles.grid}
+    >
+      {names.map(name => {
+        const tiles = STARTERS[name];
+        const label = t(tiles.length === 1 ? `tileKinds.${tiles[0].kind}` : `builder.starters.${name}`);
+        return (
+          <Tappable
+            key={name}
+            role="radio"
+            aria-label={label}
+            aria-checked={name === chosen}
+            onPress={() => onChoose(name)}
+            style={[styles.starter, { width }]}
+          >
+            <PageMiniature tiles={tiles} width={width} chosen={name === chosen} />
+            <Txt centred kind="small" tone={name === chosen ? 'accent' : 'ink'}>
+              {label}
+            </Txt>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, rowGap: space.m },
+  starter: { gap: space.xs },
+});
