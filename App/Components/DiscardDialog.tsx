@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Dialog } from './Dialog';
+
+export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      title={t('unsaved.title')}
+      message={t('unsaved.warning')}
+      cancelLabel={t('unsaved.keepEditing')}
+      onCancel={onKeep}
+      confirm={{ kind: 'danger', label: t('common.discard'), onPress: onDiscard }}
+    />
+  );
+}
