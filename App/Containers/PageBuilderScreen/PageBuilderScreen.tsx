@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
+import { usePageEditing } from '../Shared/PageEditor/usePageEditing';
+
+import { styles } from './PageBuilderScreenStyle';
+
+import { knownColumns } from '../../Models/Display';
+import type { Experiment } from '../../Models/Experiment';
+import { selectRuns } from '../../Stores/Workspace/Selectors';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+import { Button } from '../../Components/Button';
+import { ExperimentGate } from '../Shared/ExperimentGate';
+import { LeaveGuard } from '../Shared/LeaveGuard';
+import { PageEditor } from '../Shared/PageEditor/PageEditor';
+import { Screen } from '../Shared/Screen';
+import { TabletOnly } from '../Shared/TabletOnly';
+
+function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
+  const { t } = useTranslation();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const editing = usePageEditing(experiment.pages, experiment.pageIndex);
+  const runs = useAppSelector(selectRuns);
+  const columns = useMemo(() => knownColumns(experiment, runs), [experiment, runs]);
+  const [saved, setSaved] = useState(false);
+  const unsaved = editing.changed && !saved;
+
+  // Leaving waits for the render in which the guard has let go.
+  useEffect(() => {
+    if (saved) routes.goBack();
+  }, [saved, routes]);
+
+  function save(): void {
+    dispatch(workspaceActions.edited({ pages: editing.pages, pageIndex: editing.pageIndex }));
+    setSaved(true);
+  }
+
+  return (
+    <Screen title={t('builder.title')} body="fill">
+      <PageEditor editing={editing} columns={columns} setup={experiment.setup} guarded={unsaved}>
+        <Button label={t('common.save')} onPress={save} style={styles.save} />
+      </PageEditor>
+      <LeaveGuard unsaved={unsaved} />
+    </Screen>
+  );
+}
+
+export default function PageBuilderScreen({ route: { params } }: ScreenProps<'PageBuilder'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabletOnly title={t('builder.title')}>
+      <ExperimentGate {...params}>{experiment => <PageBuilder experiment={experiment} />}</ExperimentGate>
+    </TabletOnly>
+  );
+}
