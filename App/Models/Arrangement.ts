@@ -1,5 +1,6 @@
 import { fitsGrid, overlaps, type GridFrame } from '../../contracts/grid';
 import { GRID_COLUMNS, GRID_ROWS, MAX_TILES_PER_PAGE } from '../../contracts/limits';
+import { clamp } from './Clamp';
 import { newTile, type Tile, type TileKind } from './Tile';
 
 /** The part of a tile that is pulled: all of it, its first corner or its last. */
@@ -23,10 +24,6 @@ function frameOf({ x, y, w, h }: GridFrame): GridFrame {
 
 function area({ w, h }: GridFrame): number {
   return w * h;
-}
-
-function clamp(value: number, low: number, high: number): number {
-  return Math.max(low, Math.min(high, value));
 }
 
 function sharedArea(a: GridFrame, b: GridFrame): number {

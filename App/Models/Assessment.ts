@@ -1,6 +1,7 @@
 import type { Assessment } from '../../contracts/page';
 import { hasUsableOptions } from '../../contracts/references';
 import { mapTiles, type Page } from './Page';
+import { inReadingOrder } from './Tile';
 
 export type { Assessment } from '../../contracts/page';
 
@@ -18,7 +19,7 @@ export function verdictOf({ type, options, correctIndex, response }: Assessment)
 /** In the order that a student meets them. */
 export function assessmentsOf(pages: readonly Page[]): Assessment[] {
   return pages
-    .flatMap(page => [...page.tiles].sort((a, b) => a.y - b.y || a.x - b.x))
+    .flatMap(page => inReadingOrder(page.tiles))
     .flatMap(tile => (tile.kind === 'assessment' ? tile.config : []));
 }
 

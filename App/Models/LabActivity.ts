@@ -16,10 +16,6 @@ export const LEVELS = ['primary', 'middle', 'high'] as const;
 export type ActivitySource = (typeof ACTIVITY_SOURCES)[number];
 export type Subject = Activity['subject'];
 
-export interface LabActivity extends Activity {
-  source: ActivitySource;
-}
-
 /** The activities of one source, and why any of its entries cannot be used. */
 export interface Shelf {
   activities: Activity[];
@@ -58,7 +54,7 @@ export function displaysForStudents(pages: readonly Page[], columnIds: ReadonlyS
   return mapTiles(pages, tile => {
     if (!isDisplayTile(tile)) return tile;
     const { prediction: _prediction, axes, measurementIds, ...config } = tile.config;
-    const keptAxes = axes?.x !== undefined && columnIds.has(axes.x) ? { axes } : {};
+    const keptAxes = axes && (axes.x === undefined || columnIds.has(axes.x)) ? { axes } : {};
     const keptIds = measurementIds.filter(id => columnIds.has(id));
     return { ...tile, config: { ...config, ...keptAxes, measurementIds: keptIds } };
   });

@@ -24,6 +24,10 @@ export function isDisplayTile(tile: Tile): tile is DisplayTile {
   return isDisplayKind(tile.kind);
 }
 
+export function inReadingOrder(tiles: readonly Tile[]): Tile[] {
+  return [...tiles].sort((a, b) => a.y - b.y || a.x - b.x);
+}
+
 export function newTile(kind: TileKind, { x, y, w, h }: GridFrame): Tile {
   const placed = { id: newId(), x, y, w, h };
   switch (kind) {

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePhrase } from '../../Helpers/usePhrase';
+import type { ShelfState } from './useShelf';
+
+import { layout } from '../../Theme';
+
+import type { Phrase } from '../../Models/Fault';
+import type { ActivitySource } from '../../Models/LabActivity';
+
+import { StateMessage } from '../../Components/StateMessage';
+import { Txt } from '../../Components/Txt';
+
+interface Props {
+  source: ActivitySource;
+  shelf: ShelfState;
+  onClearFilter: () => void;
+}
+
+function Unavailable({ cause, onRetry }: { cause: Phrase; onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const phrase = usePhrase();
+  return (
+    <View style={[layout.fill, layout.centred]}>
+      <View>
+        <StateMessage
+          icon="cloud-off-outline"
+          text={t('library.unavailable')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      </View>
+      <Txt centred kind="small" tone="muted">
+        {phrase(cause)}
+      </Txt>
+    </View>
+  );
+}
+
+export function EmptyShelf({
+  source,
+  shelf: { activities, loading, failure, retry },
+  onClearFilter,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const phrase = usePhrase();
+  if (activities.length > 0) {
+    return (
+      <StateMessage
+        icon="magnify"
+        text={t('library.noMatch')}
+        action={{ kind: 'secondary', label: t('library.showAll'), onPress: onClearFilter }}
+      />
+    );
+  }
+  if (loading) return <StateMessage />;
+  if (!failure)
+    return (
+      <StateMessage
+        icon="flask-empty-outline"
+        text={t(source === 'mine' ? 'library.noneOfMine' : 'library.noneOnline')}
+      />
+    );
+  if (source === 'online') return <Unavailable cause={failure} onRetry={retry} />;
+  return (
+    <StateMessage
+      icon="alert-circle-outline"
+      text={phrase(failure)}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { layout } from '../../Theme';
+import { styles } from './LibraryScreenStyle';
+
+import { MAX_NAME_LENGTH } from '../../../contracts/limits';
+import type { ActivityFilter } from '../../Models/ActivitySearch';
+import { SUBJECTS, type Activity } from '../../Models/LabActivity';
+
+import { Select } from '../../Components/Select';
+import { TextField } from '../../Components/TextField';
+
+interface Props {
+  activities: readonly Activity[];
+  filter: ActivityFilter;
+  onChange: (filter: ActivityFilter) => void;
+}
+
+export function Filters({ activities, filter, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const quantities = new Set(activities.flatMap(activity => activity.needs.map(need => need.quantity)));
+  // A choice made on another tab still applies, so it stays on show.
+  if (filter.sensor && filter.sensor !== 'builtIn') quantities.add(filter.sensor);
+  const sensors = [...quantities]
+    .map(value => ({ value, label: t(`quantities.${value}`) }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  return (
+    <View style={layout.wrappingRow}>
+      <View style={styles.search}>
+        <TextField
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          inputMode="search"
+          autoCorrect={false}
+          maxLength={MAX_NAME_LENGTH}
+          value={filter.words}
+          onChangeText={words => onChange({ ...filter, words })}
+        />
+      </View>
+      <View style={styles.filter}>
+        <Select
+          hideLabel
+          label={t('library.subject')}
+          options={[
+            { value: null, label: t('library.allSubjects') },
+            ...SUBJECTS.map(value => ({ value, label: t(`library.subjects.${value}`) })),
+          ]}
+          value={filter.subject}
+          onChange={subject => onChange({ ...filter, subject })}
+        />
+      </View>
+      <View style={styles.filter}>
+        <Select<ActivityFilter['sensor']>
+          hideLabel
+          label={t('library.sensor')}
+          options={[
+            { value: null, label: t('library.allSensors') },
+            { value: 'builtIn', label: t('library.builtInOnly') },
+            ...sensors,
+          ]}
+          value={filter.sensor}
+          onChange={sensor => onChange({ ...filter, sensor })}
+        />
+      </View>
+    </View>
+  );
+}

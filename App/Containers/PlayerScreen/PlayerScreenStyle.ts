@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { layout, palette, size, space } from '../../Theme';
+
+export const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', gap: 2 },
+  ahead: { flex: 1, height: 3, backgroundColor: palette.hairline },
+  reached: { backgroundColor: palette.deepAccent },
+  foot: { ...layout.row, padding: space.s },
+  side: { ...layout.row, flex: 1 },
+  endSide: { justifyContent: 'flex-end' },
+  middle: { width: '28%' },
+  position: { ...layout.centred, minHeight: size.control, paddingHorizontal: space.xs },
+  roomyButton: { minWidth: 150 },
+});

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLayout } from '../../Helpers/useLayout';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useRoutes } from '../Root/ScreenProps';
+
+import { layout } from '../../Theme';
+import { styles } from './PlayerScreenStyle';
+
+import { assessmentsOf, verdictOf } from '../../Models/Assessment';
+import type { Experiment } from '../../Models/Experiment';
+import { openPageOf, type Page } from '../../Models/Page';
+import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
+import { workspaceActions } from '../../Stores/Workspace/Slice';
+
+import { Button } from '../../Components/Button';
+import { PopupMenu, type MenuItem } from '../../Components/PopupMenu';
+import { Txt } from '../../Components/Txt';
+
+/** The wizard's foot: Back, the place among the pages, which opens their list, and Next. */
+export function StepBar({ experiment }: { experiment: Experiment }): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  const routes = useRoutes();
+  const dispatch = useAppDispatch();
+  const lacksSensor = useAppSelector(state => selectUnboundInputs(state).length > 0);
+  const { id: experimentId, pages, inputs } = experiment;
+  const open = openPageOf(experiment);
+  const index = pages.indexOf(open);
+  const position = t('player.position', { number: index + 1, total: pages.length });
+  const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
+  const button = wide ? styles.roomyButton : layout.fill;
+
+  function entryFor(page: Page, at: number): MenuItem {
+    const count = assessmentsOf([page]).filter(assessment => verdictOf(assessment) === 'unanswered').length;
+    return {
+      label: page.title || t('builder.page', { number: at + 1 }),
+      hint: count > 0 ? t('player.unanswered', { count }) : undefined,
+      selected: page === open,
+      onSelect: () => turnTo(at),
+    };
+  }
+
+  return (
+    <View>
+      <View aria-hidden style={styles.progress}>
+        {pages.map((page, at) => (
+          <View key={page.id} style={[styles.ahead, at <= index && styles.reached]} />
+        ))}
+      </View>
+      <View style={styles.foot}>
+        <View style={styles.side}>
+          <Button
+            kind="secondary"
+            label={t('common.back')}
+            disabled={index === 0}
+            onPress={() => turnTo(index - 1)}
+            style={button}
+          />
+          {wide && inputs.length > 0 && (
+            <Button
+              kind="plain"
+              icon={lacksSensor ? 'connection' : 'access-point'}
+              label={t(lacksSensor ? 'player.connect' : 'live.sensors')}
+              onPress={() => routes.navigate('SensorConnect', { experimentId })}
+              style={layout.shrink}
+            />
+          )}
+        </View>
+        <View style={styles.middle}>
+          <PopupMenu
+            label={open.title ? `${position}: ${open.title}` : position}
+            items={pages.map(entryFor)}
+            triggerStyle={styles.position}
+          >
+            {!!open.title && (
+              <Txt kind="small" tone="accent" numberOfLines={1}>
+                {open.title}
+              </Txt>
+            )}
+            <Txt aria-live="polite" kind="strong">
+              {position}
+            </Txt>
+          </PopupMenu>
+        </View>
+        <View style={[styles.side, styles.endSide]}>
+          {index < pages.length - 1 ? (
+            <Button label={t('common.next')} onPress={() => turnTo(index + 1)} style={button} />
+          ) : (
+            <Button
+              label={t('player.finish')}
+              onPress={() => routes.navigate('JournalExport', { experimentId })}
+              style={button}
+            />
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

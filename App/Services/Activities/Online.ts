@@ -1,0 +1,63 @@
+import { byTitle, type Activity, type Shelf } from '../../Models/LabActivity';
+import type { MediaItem } from '../../Models/MediaItem';
+import type { Api } from '../Api/Api';
+import type { Media } from '../Media/Media';
+import type { Vault } from '../Vault/Vault';
+
+export interface OnlineNeeds {
+  vault: Pick<Vault, 'collection'>;
+  api: Pick<Api, 'listActivities' | 'downloadActivityMedia'>;
+  media: Pick<Media, 'get' | 'restore'>;
+}
+
+export interface OnlineCatalogue {
+  /** What the last download left on this device. */
+  cached(): Promise<Activity[]>;
+  /** Brings the cache into step with the server, on which only a higher version replaces a cached activity. */
+  download(signal?: AbortSignal): Promise<Shelf>;
+  /** Fetches the pictures and videos of a catalogue activity that are not here yet. Other activities have none to fetch. */
+  fetchMedia(activityId: string): Promise<void>;
+}
+
+interface Cached extends Activity {
+  media: MediaItem[];
+}
+
+function withoutMedia(records: Iterable<Cached>): Activity[] {
+  return byTitle([...records].map(({ media: _media, ...activity }) => activity));
+}
+
+export function onlineCatalogue(needs: OnlineNeeds): OnlineCatalogue {
+  const cache = needs.vault.collection<Cached>('catalogue');
+  return {
+    cached: async () => withoutMedia(await cache.list()),
+
+    async download(signal) {
+      const [entries, stored, { coverOf, vetShelf }] = await Promise.all([
+        needs.api.listActivities(signal),
+        cache.list(),
+        import('./Vetting'),
+      ]);
+      const { activities, refused } = vetShelf(entries);
+      const listed = new Map(entries.map(coverOf).map(({ id, media }) => [id, media]));
+      const current = new Map(stored.filter(({ id }) => listed.has(id)).map(record => [record.id, record]));
+      const fresh: Cached[] = [];
+      for (const activity of activities) {
+        if (activity.version <= (current.get(activity.id)?.version ?? 0)) continue;
+        const record = { ...activity, media: listed.get(activity.id) ?? [] };
+        current.set(activity.id, record);
+        fresh.push(record);
+      }
+      await cache.put(...fresh);
+      await cache.remove(...stored.map(({ id }) => id).filter(id => !listed.has(id)));
+      return { activities: withoutMedia(current.values()), refused };
+    },
+
+    async fetchMedia(activityId) {
+      for (const item of (await cache.get(activityId))?.media ?? []) {
+        if (await needs.media.get(item.id)) continue;
+        await needs.media.restore(item, await needs.api.downloadActivityMedia(activityId, item.id));
+      }
+    },
+  };
+}
