@@ -1,0 +1,83 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
+
+import { styles } from './HelpScreenStyle';
+
+import { MAX_NAME_LENGTH } from '../../../contracts/limits';
+import { HELP } from '../../Assets/Help';
+import { HELP_GROUPS, topicFinder, translatedTopic, type HelpTopic } from '../../Models/HelpTopic';
+
+import { Button } from '../../Components/Button';
+import { Notice } from '../../Components/Notice';
+import { StateMessage } from '../../Components/StateMessage';
+import { TextField } from '../../Components/TextField';
+import { RichText } from '../../Components/Tiles/RichText';
+import { Txt } from '../../Components/Txt';
+import { Screen } from '../Shared/Screen';
+import { TopicList } from './TopicList';
+
+function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
+  const { t } = useTranslation();
+  const [words, setWords] = useState('');
+  const searching = words.trim() !== '';
+  const find = useMemo(() => (searching ? topicFinder(topics) : null), [searching, topics]);
+  const found = find?.(words);
+  return (
+    <Screen title={t('help.title')} body="wide">
+      <TextField
+        hideLabel
+        label={t('help.search')}
+        placeholder={t('help.search')}
+        inputMode="search"
+        autoCorrect={false}
+        maxLength={MAX_NAME_LENGTH}
+        value={words}
+        onChangeText={setWords}
+      />
+      {found?.length === 0 && <StateMessage icon="magnify" text={t('help.noMatch')} />}
+      {found ? (
+        <TopicList topics={found} />
+      ) : (
+        <View style={styles.groups}>
+          {HELP_GROUPS.map(group => (
+            <View key={group} style={styles.group}>
+              <TopicList
+                label={t(`help.groups.${group}`)}
+                topics={topics.filter(topic => HELP[group].some(({ id }) => id === topic.id))}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+function Article({ topic, topics }: { topic: HelpTopic; topics: HelpTopic[] }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const routes = useRoutes();
+  return (
+    <Screen title={t('help.title')}>
+      <Txt role="heading" aria-level={2} kind="heading">
+        {topic.title}
+      </Txt>
+      {i18n.language !== 'en' && <Notice icon="translate" text={t('help.inEnglish')} />}
+      <RichText markdown={topic.markdown} />
+      <TopicList label={t('help.related')} topics={topics.filter(({ id }) => topic.related.includes(id))} />
+      <Button kind="secondary" icon="magnify" label={t('help.allTopics')} onPress={() => routes.push('Help')} />
+    </Screen>
+  );
+}
+
+export default function HelpScreen({ route }: ScreenProps<'Help'>): ReactElement {
+  const { t } = useTranslation();
+  const topics = useMemo(
+    () => Object.values(HELP).flatMap(group => group.map(source => translatedTopic(source, t))),
+    [t],
+  );
+  const topic = topics.find(({ id }) => id === route.params?.topic);
+  return topic ? <Article topic={topic} topics={topics} /> : <Contents topics={topics} />;
+}
