@@ -1,6 +1,24 @@
+import { I18nextProvider } from 'react-i18next';
+import { MenuProvider } from 'react-native-popup-menu';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { KymoApp } from '../../App/App';
 import { launch } from '../../App/Launch';
+import { translator } from '../../App/Localization';
 import { webPorts } from '../../App/Platform/Adapters.web';
 import { mount } from '../../web/mount';
+import { ApparatusPanel } from './ApparatusPanel';
+import { simulatedPorts } from './SimulatedPorts';
 
-mount(<KymoApp kymo={launch(webPorts)} />);
+const kymo = launch({ ...webPorts, ...simulatedPorts() });
+
+mount(
+  <SafeAreaProvider>
+    <MenuProvider skipInstanceCheck>
+      <KymoApp kymo={kymo} />
+      <I18nextProvider i18n={translator}>
+        <ApparatusPanel hub={kymo.services.hub} />
+      </I18nextProvider>
+    </MenuProvider>
+  </SafeAreaProvider>,
+);

@@ -1,6 +1,7 @@
 import type { Advertisement, Characteristic, GattLink } from '../../App/Platform/Bluetooth/BluetoothPort';
 import { SMALLEST_PACKET } from '../../App/Sensors/Wireless/Bytes';
 import { BATTERY_LEVEL, BATTERY_SERVICE } from '../../App/Sensors/Wireless/Gatt';
+import { sampleEvery } from './Sampling';
 
 /** A physical value at a moment, in milliseconds as `Date.now()` counts them. */
 export type Signal = (atMs: number) => number;
@@ -15,9 +16,6 @@ export interface Attribute {
   onSubscribed?(): void;
 }
 
-/** A usual connection interval. Whatever falls due within one leaves together. */
-const RADIO_EVENT_MS = 15;
-
 let made = 0;
 
 /** The device's end of a Bluetooth link. Each fake sensor is firmware on top of it. */
@@ -30,7 +28,7 @@ export class Peripheral {
   private inRange = true;
   private readonly attributes: Attribute[] = [];
   private central?: { onDropped(): void; listeners: Map<Attribute, (bytes: Uint8Array) => void> };
-  private readonly timers = new Map<unknown, ReturnType<typeof setInterval>>();
+  private readonly samplers = new Map<unknown, () => void>();
 
   constructor(name: string, services: readonly string[] = []) {
     this.advertisement = { address: `peripheral-${++made}`, name, services, rssi: -55 };
@@ -111,22 +109,16 @@ export class Peripheral {
   /** Calls `take` with the exact time of each sample, until `stopSampling(task)` or the end of the link. */
   sample(task: unknown, periodMs: number, take: (atMs: number) => void): void {
     this.stopSampling(task);
-    const startedAt = Date.now();
-    let taken = 0;
-    const timer = setInterval(() => {
-      const due = (Date.now() - startedAt) / periodMs;
-      while (taken <= due && this.timers.get(task) === timer) take(startedAt + taken++ * periodMs);
-    }, RADIO_EVENT_MS);
-    this.timers.set(task, timer);
+    this.samplers.set(task, sampleEvery(periodMs, take));
   }
 
   stopSampling(task: unknown): void {
-    clearInterval(this.timers.get(task));
-    this.timers.delete(task);
+    this.samplers.get(task)?.();
+    this.samplers.delete(task);
   }
 
   private reset(): void {
     this.central = undefined;
-    for (const task of this.timers.keys()) this.stopSampling(task);
+    for (const task of this.samplers.keys()) this.stopSampling(task);
   }
 }

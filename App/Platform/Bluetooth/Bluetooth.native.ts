@@ -138,7 +138,7 @@ async function connect(address: string, onDropped: () => void, signal: AbortSign
 
 function openSettings(state: RadioState): Promise<void> {
   // iOS has no public link to its Bluetooth page.
-  if (Platform.OS !== 'android' || state === 'denied') return Linking.openSettings();
+  if (Platform.OS !== 'android') return Linking.openSettings();
   const page = state === 'locationOff' ? 'LOCATION_SOURCE_SETTINGS' : 'BLUETOOTH_SETTINGS';
   return Linking.sendIntent(`android.settings.${page}`);
 }

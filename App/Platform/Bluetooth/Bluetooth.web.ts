@@ -1,9 +1,8 @@
 import { Fault } from '../../Models/Fault';
 import type { RadioState } from '../../Models/SensorDevice';
+import { takingTurns, type InTurn } from '../../Models/Turns';
 import type { Advertisement, BluetoothPort, Characteristic, ChooserFilter, GattLink } from './BluetoothPort';
 import type { WebBluetooth, WebCharacteristic, WebDevice, WebGattServer } from './WebBluetooth';
-
-type Queue = <Result>(operation: () => Promise<Result>) => Promise<Result>;
 
 /** A page may reach only the devices that the user has picked since it loaded. */
 const chosen = new Map<string, WebDevice>();
@@ -50,21 +49,11 @@ async function choose({
   }
 }
 
-/** Browsers refuse an operation on a device while another is under way. */
-function newQueue(): Queue {
-  let last: Promise<unknown> = Promise.resolve();
-  return operation => {
-    const result = last.then(operation, operation);
-    last = result;
-    return result;
-  };
-}
-
 function bytesOf(view: DataView): Uint8Array {
   return new Uint8Array(view.buffer, view.byteOffset, view.byteLength);
 }
 
-function characteristicOf(source: WebCharacteristic, queue: Queue): Characteristic {
+function characteristicOf(source: WebCharacteristic, queue: InTurn): Characteristic {
   const { properties } = source;
   return {
     service: source.service.uuid,
@@ -87,7 +76,8 @@ function characteristicOf(source: WebCharacteristic, queue: Queue): Characterist
 }
 
 async function discover(server: WebGattServer): Promise<Characteristic[]> {
-  const queue = newQueue();
+  // Browsers refuse an operation on a device while another is under way.
+  const queue = takingTurns();
   const found: WebCharacteristic[] = [];
   for (const service of await server.getPrimaryServices().catch(orNone)) {
     found.push(...(await service.getCharacteristics().catch(orNone)));

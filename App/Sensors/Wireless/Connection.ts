@@ -1,4 +1,5 @@
 import { Fault } from '../../Models/Fault';
+import { takingTurns } from '../../Models/Turns';
 import type { GattLink } from '../../Platform/Bluetooth/BluetoothPort';
 import { DRIVERS } from '../Drivers';
 import type { Channel, DriverContext, Session } from './Driver';
@@ -12,7 +13,7 @@ const OPENING_MS = 30_000;
 export class Connection {
   private readonly sessions = new Map<unknown, Session>();
   private streaming: Session[] = [];
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takingTurns();
   private batteryPct?: number;
 
   constructor(private readonly link: GattLink) {}
@@ -66,12 +67,6 @@ export class Connection {
 
   private async stopSessions(): Promise<void> {
     for (const session of this.streaming.splice(0)) await answeredWithin(PATIENCE_MS, session.stop());
-  }
-
-  private inTurn(task: () => Promise<void>): Promise<void> {
-    const turn = this.lastTurn.then(task, task);
-    this.lastTurn = turn;
-    return turn;
   }
 
   private async followBattery(context: DriverContext): Promise<void> {

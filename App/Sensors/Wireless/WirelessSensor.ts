@@ -42,19 +42,35 @@ export class WirelessSensor implements Sensor {
   private request?: StreamRequest;
   private feed?: Feed;
 
-  private constructor(
+  constructor(
     private readonly needs: WirelessNeeds,
     private readonly sighting: Sighting,
-    private labels: ChannelLabels,
+    private labels: ChannelLabels = {},
   ) {
     const { id, model, batteryPct } = sighting;
     this.device = { id, model, batteryPct, transport: 'ble', lastConnected: new Date().toISOString() };
   }
 
-  static async connect(needs: WirelessNeeds, sighting: Sighting, labels: ChannelLabels = {}): Promise<WirelessSensor> {
-    const sensor = new WirelessSensor(needs, sighting, labels);
-    await sensor.link();
-    return sensor;
+  /** `disconnect` gives the attempt up. */
+  async connect(): Promise<void> {
+    const attempt = (this.attempt = new AbortController());
+    const timer = setTimeout(() => attempt.abort(), REACHING_MS);
+    let connection: Connection | undefined;
+    const onDropped = (): void => (connection && connection === this.connection ? this.onDropped() : attempt.abort());
+    try {
+      connection = new Connection(await this.needs.bluetooth.connect(this.sighting.address, onDropped, attempt.signal));
+      clearTimeout(timer);
+      await connection.open({ clock: this.needs.clock, changed: () => this.onChanged() }, this.connection);
+      if (attempt.signal.aborted) throw new Fault('sensorLink.unreachable');
+    } catch (error) {
+      clearTimeout(timer);
+      await connection?.close();
+      throw asFault(error);
+    }
+    this.attempt = undefined;
+    this.connection = connection;
+    this.state = 'linked';
+    this.describe();
   }
 
   start(measurementIds: readonly string[], rateHz: number, sink: SampleSink): Promise<void> {
@@ -80,27 +96,6 @@ export class WirelessSensor implements Sensor {
 
   relabel(labels: ChannelLabels): void {
     this.labels = labels;
-    this.describe();
-  }
-
-  private async link(): Promise<void> {
-    const attempt = (this.attempt = new AbortController());
-    const timer = setTimeout(() => attempt.abort(), REACHING_MS);
-    let connection: Connection | undefined;
-    const onDropped = (): void => (connection && connection === this.connection ? this.onDropped() : attempt.abort());
-    try {
-      connection = new Connection(await this.needs.bluetooth.connect(this.sighting.address, onDropped, attempt.signal));
-      clearTimeout(timer);
-      await connection.open({ clock: this.needs.clock, changed: () => this.onChanged() }, this.connection);
-      if (attempt.signal.aborted) throw new Fault('sensorLink.unreachable');
-    } catch (error) {
-      clearTimeout(timer);
-      await connection?.close();
-      throw asFault(error);
-    }
-    this.attempt = undefined;
-    this.connection = connection;
-    this.state = 'linked';
     this.describe();
   }
 
@@ -155,7 +150,7 @@ export class WirelessSensor implements Sensor {
   }
 
   private async reconnect(): Promise<void> {
-    while (this.state === 'away') await this.link().catch(() => pause(RETRY_MS));
+    while (this.state === 'away') await this.connect().catch(() => pause(RETRY_MS));
     const { connection } = this;
     await this.stream();
     if (this.state !== 'linked' || connection !== this.connection) return;

@@ -58,3 +58,19 @@ export const selectUnboundInputs = createSelector([selectInputs, selectBoundInpu
 export const selectRateCapHz = createSelector([selectBoundInputs], bound =>
   rateCapHz(bound.map(binding => binding.measurement)),
 );
+
+/** The remembered sensors that the open experiment last used and that are not connected. */
+export const selectMissedSensors = createSelector(
+  [selectUnboundInputs, selectConnectedSensors, (state: RootState) => state.sensors.remembered],
+  (unbound, connected, remembered) =>
+    remembered.filter(
+      ({ address, measurementIds }) =>
+        !connected.some(sensor => sensor.address === address) &&
+        unbound.some(({ boundTo }) => boundTo !== null && measurementIds.includes(boundTo)),
+    ),
+);
+
+/** A run keeps the zero, sign and calibration that it started with, so they cannot change meanwhile. */
+export function selectIsRecordingHere({ recording, workspace }: RootState): boolean {
+  return recording.phase !== 'idle' && recording.experimentId === workspace.experiment?.id;
+}

@@ -1,7 +1,7 @@
 import type { Characteristic, GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
 import { piecesOf } from '../../Wireless/Bytes';
 import { answeredWithin, PATIENCE_MS, requireCharacteristic } from '../../Wireless/Gatt';
-import { commandFrame, COMMANDS, layoutOf, MEASUREMENT_MARK, SAMPLES_DROPPED } from './Frames';
+import { checksumOf, commandFrame, COMMANDS, layoutOf, MEASUREMENT_MARK, SAMPLES_DROPPED } from './Frames';
 
 export const GO_DIRECT_UUIDS = {
   service: 'd91714ef-28b9-4f91-ba16-f0d9a604f112',
@@ -14,6 +14,10 @@ const GREETING = [
   0xa5, 0x4a, 0x06, 0x49, 0x07, 0x48, 0x08, 0x47, 0x09, 0x46, 0x0a, 0x45, 0x0b, 0x44, 0x0c, 0x43, 0x0d, 0x42, 0x0e, 0x41,
 ];
 
+/** A device's record rises with each right checksum and falls with each wrong one. */
+const BEST_RECORD = 16;
+const TRUSTED_RECORD = 3;
+
 /** Commands, one at a time, and the frames that come back in pieces. */
 export class Conversation {
   onMeasurement?: (frame: Uint8Array) => void;
@@ -21,6 +25,7 @@ export class Conversation {
   private awaited?: { command: number; counter: number; resolve(reply: Uint8Array): void };
   private frame?: Uint8Array;
   private filled = 0;
+  private checksumRecord = 0;
 
   private constructor(private readonly commands: Characteristic) {}
 
@@ -38,7 +43,7 @@ export class Conversation {
     return answeredWithin(PATIENCE_MS, reply);
   }
 
-  /** Later pieces have no header and checksums cannot be relied on, so only a new start reveals a lost piece. */
+  /** Later pieces have no header, so a lost one shows when the next frame starts too soon. */
   private startsFrame(piece: Uint8Array): boolean {
     if (piece[0] === MEASUREMENT_MARK) {
       const isNote = Math.abs(piece[4] - SAMPLES_DROPPED) <= 1 && (!this.frame || piece[1] === piece.length);
@@ -48,6 +53,14 @@ export class Conversation {
     // A reply never interrupts another, whose text could hold these two bytes by chance.
     const withinReply = frame !== undefined && frame[0] !== MEASUREMENT_MARK && frame[5] === awaited?.counter;
     return awaited !== undefined && !withinReply && piece[4] === awaited.command && piece[5] === awaited.counter;
+  }
+
+  /** Vernier does not promise right checksums, so they count only on a device that has been sending them. */
+  private isDamaged(frame: Uint8Array): boolean {
+    const right = frame[3] === checksumOf(frame);
+    const trusted = this.checksumRecord >= TRUSTED_RECORD;
+    this.checksumRecord = Math.max(0, Math.min(BEST_RECORD, this.checksumRecord + (right ? 1 : -1)));
+    return trusted && !right;
   }
 
   private join(piece: Uint8Array): void {
@@ -62,8 +75,9 @@ export class Conversation {
     this.filled = end;
     if (end >= frame.length) this.frame = undefined;
     if (end !== frame.length) return;
+    const damaged = this.isDamaged(frame);
     if (frame[0] === MEASUREMENT_MARK) {
-      this.onMeasurement?.(frame);
+      if (!damaged) this.onMeasurement?.(frame);
     } else {
       this.awaited?.resolve(frame);
       this.awaited = undefined;

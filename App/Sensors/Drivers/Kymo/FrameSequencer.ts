@@ -43,7 +43,8 @@ export class FrameSequencer {
     if ((ahead < 0 && this.expected !== undefined) || this.early.has(sequence)) return;
 
     this.noteSize((frame.length - HEADER_BYTES) / 2);
-    if (ahead === 0) {
+    // A stream's first frame is known to be first only if it is number 0 and nothing came before it.
+    if (ahead === 0 && (this.expected !== undefined || this.early.size === 0)) {
       this.deliver(sequence, frame);
       if (this.early.size > 0) this.catchUp();
     } else {

@@ -39,7 +39,7 @@ export function field(name: string, unit: string, limits: Limits, decode: Decode
 }
 
 export function axes(name: string, unit: string, limits: Limits, decoderOf: (axis: number) => Decoder): Field[] {
-  return ['X', 'Y', 'Z'].map((letter, axis) => field(`${name} ${letter}`, unit, limits, decoderOf(axis)));
+  return ['x', 'y', 'z'].map((letter, axis) => field(`${name} ${letter}`, unit, limits, decoderOf(axis)));
 }
 
 export function secondary(...fields: Field[]): Field[] {

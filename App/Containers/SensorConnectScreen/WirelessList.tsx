@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+import { useNames } from '../../Helpers/useNames';
+import { useWirelessRows } from './useWirelessRows';
+
+import { layout } from '../../Theme';
+
+import type { Experiment } from '../../Models/Experiment';
+
+import { View } from 'react-native';
+import { TextField } from '../../Components/TextField';
+import { Txt } from '../../Components/Txt';
+import { RadioStatus } from './RadioStatus';
+import { SensorRow } from './SensorRow';
+
+const FILTER_FROM_ROWS = 7;
+
+/** A case shows "055-808" or a serial number of eight characters, and either should find its sensor. */
+function plain(text: string): string {
+  return text.toLowerCase().replace(/[\s-]/g, '');
+}
+
+export function WirelessList({ experiment }: { experiment: Experiment }): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const rows = useWirelessRows();
+  const [filter, setFilter] = useState('');
+  const matching = rows.filter(({ id, model, name }) =>
+    [id, name, names.measurement(model)].some(text => plain(text).includes(plain(filter))),
+  );
+  return (
+    <View style={layout.tightStack}>
+      <Txt role="heading" aria-level={2} kind="strong">
+        {t('sensorConnect.wireless')}
+      </Txt>
+      <RadioStatus />
+      {(rows.length >= FILTER_FROM_ROWS || filter !== '') && (
+        <TextField
+          hideLabel
+          label={t('sensorConnect.filter')}
+          placeholder={t('sensorConnect.filter')}
+          autoCorrect={false}
+          autoCapitalize="none"
+          value={filter}
+          onChangeText={setFilter}
+        />
+      )}
+      <View>
+        {matching.map(sighting => (
+          <SensorRow key={sighting.address} sighting={sighting} experiment={experiment} />
+        ))}
+      </View>
+      {filter !== '' && matching.length === 0 && <Txt tone="muted">{t('sensorConnect.noMatch')}</Txt>}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { PROBE_KINDS } from '../Catalogue/Catalogue';
+export { CHOOSER_FILTER, idFromAddress, isSensor, sightingOf } from './Recognition';
+export { WirelessSensor } from './WirelessSensor';
