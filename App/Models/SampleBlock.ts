@@ -25,6 +25,17 @@ export function typedValues(values: ArrayLike<number>): BlockValues {
   return values instanceof Float32Array || values instanceof Float64Array ? values : new Float64Array(values);
 }
 
+/** Visits the part [start, end) of each block that a range of a series covers. */
+export function eachBlockIn(
+  from: number,
+  to: number,
+  visit: (block: number, start: number, end: number) => void,
+): void {
+  for (let block = Math.max(0, from) >> BLOCK_BITS; from < to && block * BLOCK_SIZE < to; block++) {
+    visit(block, Math.max(0, from - block * BLOCK_SIZE), Math.min(BLOCK_SIZE, to - block * BLOCK_SIZE));
+  }
+}
+
 export function isFlagged(flags: Uint8Array | null | undefined, index: number): boolean {
   return !!flags && (flags[index >> 3] & (1 << (index & 7))) !== 0;
 }

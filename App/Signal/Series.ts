@@ -2,12 +2,12 @@ import type { Precision } from '../Models/Run';
 import {
   BLOCK_BITS,
   type BlockValues,
-  isFlagged,
+  eachBlockIn,
   newValues,
   type SampleBlock,
   typedValues,
-  withFlag,
 } from '../Models/SampleBlock';
+import { OverloadFlags } from './OverloadFlags';
 import type { Extent, Moments, Samples } from './Samples';
 import { pooled, type Spread, spreadOf } from './Spread';
 import { Tiers } from './Tiers';
@@ -19,6 +19,8 @@ const MASK = SIZE - 1;
 const GROUP_BITS = 4;
 const GROUP_SIZE = 1 << GROUP_BITS;
 
+type Block = Pick<SampleBlock, 'startIndex' | 'values' | 'overloadFlags'>;
+
 /**
  * A growing column of finite numbers and gaps, in blocks of 1024. Min/max tiers and each full
  * block's sums are built as values arrive, so a range's summary never reads the whole range.
@@ -28,7 +30,7 @@ export class Series implements Samples {
   revision = 0;
   private readonly blocks: BlockValues[] = [];
   private readonly spreads: Spread[] = [];
-  private readonly flags = new Map<number, { bits: Uint8Array; count: number }>();
+  private readonly flags = new OverloadFlags();
   private readonly tiers: Tiers;
 
   constructor(readonly precision: Precision) {
@@ -51,10 +53,18 @@ export class Series implements Samples {
       this.length += part.length;
       this.summarize();
     }
-    if (!overloadFlags) return;
-    for (let index = 0; index < source.length; index++) {
-      if (isFlagged(overloadFlags, index)) this.flagOverload(start + index);
-    }
+    this.flags.addAll(start, source.length, overloadFlags);
+  }
+
+  /** Puts a stored block in place of all from its start on. A full one is taken over, not copied. */
+  adopt({ startIndex, values, overloadFlags }: Block): void {
+    this.truncate(startIndex);
+    const fits = values.length === SIZE && values instanceof Float32Array === (this.precision === 'float32');
+    if (!fits || this.length !== this.blocks.length << BITS) return this.append(values, overloadFlags);
+    this.flags.addAll(this.length, SIZE, overloadFlags);
+    this.blocks.push(values);
+    this.length += SIZE;
+    this.summarize();
   }
 
   /** Appends a gap that ends at `length`. A series already that long stays as it is. */
@@ -63,24 +73,19 @@ export class Series implements Samples {
   }
 
   flagOverload(index: number): void {
-    const old = this.flags.get(index >> BITS);
-    if (isFlagged(old?.bits, index & MASK)) return;
-    this.flags.set(index >> BITS, { bits: withFlag(old?.bits, index & MASK), count: (old?.count ?? 0) + 1 });
+    this.flags.add(index);
   }
 
   isOverloaded(index: number): boolean {
-    return isFlagged(this.flags.get(index >> BITS)?.bits, index & MASK);
+    return this.flags.has(index);
   }
 
   truncate(length: number): void {
     if (length >= this.length) return;
-    const lastBlock = length >> BITS;
-    const keptFlags = this.overloadedIndices(lastBlock << BITS, length);
-    for (let block = lastBlock; block < this.blocks.length; block++) this.flags.delete(block);
-    keptFlags.forEach(index => this.flagOverload(index));
+    this.flags.truncate(length);
     this.length = length;
     this.blocks.length = (length + MASK) >> BITS;
-    this.spreads.length = lastBlock;
+    this.spreads.length = length >> BITS;
     this.tiers.groupCount = length >> GROUP_BITS;
     this.revision++;
   }
@@ -104,17 +109,17 @@ export class Series implements Samples {
     const count = Math.max(0, to - from);
     const target = into ? into.subarray(0, count) : new Float64Array(count);
     if (from < 0 || to > this.length) target.fill(NaN);
-    this.eachBlock(from, to, (block, start, end) => {
+    eachBlockIn(from, Math.min(to, this.length), (block, start, end) => {
       target.set(this.blocks[block].subarray(start, end), (block << BITS) + start - from);
     });
     return target;
   }
 
   /** A copy of the block that holds `index`. */
-  blockAt(index: number): Pick<SampleBlock, 'startIndex' | 'values' | 'overloadFlags'> {
+  blockAt(index: number): Block {
     const startIndex = index & ~MASK;
     const values = this.blocks[index >> BITS].slice(0, this.length - startIndex);
-    return { startIndex, values, overloadFlags: this.flags.get(index >> BITS)?.bits.slice() ?? null };
+    return { startIndex, values, overloadFlags: this.flags.copyOfBlock(index >> BITS) };
   }
 
   extent(from: number, to: number, bounds: Extent): Extent {
@@ -155,31 +160,11 @@ export class Series implements Samples {
   }
 
   overloadCount(from: number, to: number): number {
-    let total = 0;
-    if (this.flags.size === 0) return total;
-    this.eachBlock(from, to, (block, start, end) => {
-      if (end - start === SIZE) total += this.flags.get(block)?.count ?? 0;
-      else total += this.overloadedIndices((block << BITS) + start, (block << BITS) + end).length;
-    });
-    return total;
+    return this.flags.count(from, Math.min(to, this.length));
   }
 
   overloadedIndices(from: number, to: number): number[] {
-    const indices: number[] = [];
-    this.eachBlock(from, to, (block, start, end) => {
-      const bits = this.flags.get(block)?.bits;
-      for (let index = start; bits && index < end; index++) {
-        if (isFlagged(bits, index)) indices.push((block << BITS) + index);
-      }
-    });
-    return indices;
-  }
-
-  private eachBlock(from: number, to: number, visit: (block: number, start: number, end: number) => void): void {
-    const end = Math.min(to, this.length);
-    for (let index = Math.max(0, from); index < end; index = (index | MASK) + 1) {
-      visit(index >> BITS, index & MASK, Math.min(SIZE, end - (index & ~MASK)));
-    }
+    return this.flags.indices(from, Math.min(to, this.length));
   }
 
   private spreadsOf(from: number, to: number): Spread[] {
@@ -190,8 +175,8 @@ export class Series implements Samples {
     const addPart = (block: number, start: number, end: number): void => {
       parts.push(spreadOf(this.blocks[block], start, end));
     };
-    this.eachBlock(from, headEnd, addPart);
-    this.eachBlock(tailStart, to, addPart);
+    eachBlockIn(from, headEnd, addPart);
+    eachBlockIn(tailStart, to, addPart);
     return parts;
   }
 
@@ -216,12 +201,17 @@ export class Series implements Samples {
   }
 
   private summarize(): void {
-    const group = { min: Infinity, max: -Infinity };
-    for (let start = this.tiers.groupCount << GROUP_BITS; start + GROUP_SIZE <= this.length; start += GROUP_SIZE) {
-      this.scan(start, start + GROUP_SIZE, group);
-      this.tiers.add(group.min, group.max);
-      group.min = Infinity;
-      group.max = -Infinity;
+    const { tiers, length } = this;
+    const values = this.blocks[(length - 1) >> BITS];
+    for (let start = tiers.groupCount << GROUP_BITS; start + GROUP_SIZE <= length; start += GROUP_SIZE) {
+      let min = Infinity;
+      let max = -Infinity;
+      for (let index = start & MASK, end = index + GROUP_SIZE; index < end; index++) {
+        const value = values[index];
+        if (value < min) min = value;
+        if (value > max) max = value;
+      }
+      tiers.add(min, max);
     }
     const block = this.spreads.length;
     if (block < this.length >> BITS) this.spreads.push(spreadOf(this.blocks[block], 0, SIZE));

@@ -1,4 +1,4 @@
-import type { BlockValues } from '../Models/SampleBlock';
+import { BLOCK_SIZE, type BlockValues } from '../Models/SampleBlock';
 
 /**
  * Some values, as their sums about a pivot near their mean. Sums about zero would lose
@@ -13,27 +13,38 @@ export interface Spread {
   squares: number;
 }
 
-/** Leaves gaps out. */
-export function spreadOf(values: BlockValues, from: number, to: number): Spread {
-  let count = 0;
+/** Sums of float32 values have digits to spare, so the mean of a few is near enough for their pivot. */
+const PIVOT_SAMPLES = 32;
+
+function gaplessSpread(values: BlockValues, from: number, to: number): Spread {
+  const count = to - from;
+  const stride = values instanceof Float32Array ? Math.ceil(count / PIVOT_SAMPLES) : 1;
   let total = 0;
-  for (let index = from; index < to; index++) {
-    const value = values[index];
-    // Only NaN differs from itself, and without a JIT this test costs far less than a call.
-    if (value !== value) continue;
-    total += value;
-    count++;
-  }
-  const pivot = count > 0 ? total / count : 0;
+  for (let index = from; index < to; index += stride) total += values[index];
+  const pivot = count > 0 ? total / Math.ceil(count / stride) : 0;
   let sum = 0;
   let squares = 0;
   for (let index = from; index < to; index++) {
     const deviation = values[index] - pivot;
-    if (deviation !== deviation) continue;
     sum += deviation;
     squares += deviation * deviation;
   }
   return { count, pivot, sum, squares };
+}
+
+const present = new Float64Array(BLOCK_SIZE);
+
+/** For part of one block, with gaps left out. Gaps are rare, so it looks for them only when a sum shows one. */
+export function spreadOf(values: BlockValues, from: number, to: number): Spread {
+  const spread = gaplessSpread(values, from, to);
+  if (!Number.isNaN(spread.sum)) return spread;
+  let count = 0;
+  for (let index = from; index < to; index++) {
+    const value = values[index];
+    // Only NaN differs from itself, and without a JIT this test costs far less than a call.
+    if (value === value) present[count++] = value;
+  }
+  return gaplessSpread(present, 0, count);
 }
 
 /** The count, mean and Σ(x − mean)² of all the parts together. With no value, the mean is NaN. */

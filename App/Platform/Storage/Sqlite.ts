@@ -2,7 +2,7 @@ import type { BatchQueryCommand, NitroSQLiteConnection, SQLiteValue } from 'reac
 
 import { Fault } from '../../Models/Fault';
 import { takingTurns } from '../../Models/Turns';
-import type { StorageChange, StoragePort, StorageReader, StoredBlock, StoredRecord } from './StoragePort';
+import type { BlockContents, StorageChange, StoragePort, StorageReader, StoredRecord } from './StoragePort';
 
 export type SqliteConnection = Pick<NitroSQLiteConnection, 'executeAsync' | 'executeBatchAsync'>;
 
@@ -26,6 +26,7 @@ const SCHEMA_STEPS = [
 ];
 
 const OF_SERIES = 'FROM blocks WHERE runId = ? AND seriesId = ?';
+const SELECT_BLOCKS = `SELECT startIndex, count, flags, bytes ${OF_SERIES}`;
 // The library passes on SQLite's message and not its code.
 const DISK_FULL = 'database or disk is full';
 
@@ -64,9 +65,9 @@ function readerOf(database: SqliteConnection): StorageReader {
         ? rowsOf(database, 'SELECT * FROM records WHERE kind = ?', kind)
         : rowsOf(database, 'SELECT * FROM records WHERE owner = ? AND kind = ?', owner, kind),
     blocks: (...params) =>
-      rowsOf(database, `SELECT * ${OF_SERIES} AND startIndex >= ? ORDER BY startIndex LIMIT ?`, ...params),
+      rowsOf(database, `${SELECT_BLOCKS} AND startIndex >= ? ORDER BY startIndex LIMIT ?`, ...params),
     lastBlock: async (...params) =>
-      (await rowsOf<StoredBlock>(database, `SELECT * ${OF_SERIES} ORDER BY startIndex DESC LIMIT 1`, ...params))[0],
+      (await rowsOf<BlockContents>(database, `${SELECT_BLOCKS} ORDER BY startIndex DESC LIMIT 1`, ...params))[0],
   };
 }
 

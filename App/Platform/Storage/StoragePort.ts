@@ -6,14 +6,17 @@ export interface StoredRecord {
   json: string;
 }
 
-export interface StoredBlock {
-  runId: string;
-  seriesId: string;
+export interface BlockContents {
   startIndex: number;
   /** How many values `bytes` holds. */
   count: number;
   bytes: ArrayBuffer;
   flags: ArrayBuffer | null;
+}
+
+export interface StoredBlock extends BlockContents {
+  runId: string;
+  seriesId: string;
 }
 
 export type StorageChange =
@@ -29,8 +32,8 @@ export interface StorageReader {
   /** In no particular order. Without `owner`, every record of the kind. */
   records(kind: string, owner?: string): Promise<StoredRecord[]>;
   /** Up to `limit` blocks of a series, in order, the first starting at or after `fromIndex`. */
-  blocks(runId: string, seriesId: string, fromIndex: number, limit: number): Promise<StoredBlock[]>;
-  lastBlock(runId: string, seriesId: string): Promise<StoredBlock | undefined>;
+  blocks(runId: string, seriesId: string, fromIndex: number, limit: number): Promise<BlockContents[]>;
+  lastBlock(runId: string, seriesId: string): Promise<BlockContents | undefined>;
 }
 
 /** Records and sample blocks, in transactions. A full disk rejects with the fault `storage.full`. */

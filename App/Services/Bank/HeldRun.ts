@@ -20,10 +20,8 @@ function cursorAtEnd({ length, revision }: Series): Cursor {
 }
 
 /** Appends what a stored block holds beyond the series' end. */
-function extend(series: Series, { startIndex, values, overloadFlags }: SampleBlock): void {
-  if (startIndex + values.length <= series.length) return;
-  series.truncate(startIndex);
-  series.append(values, overloadFlags);
+function extend(series: Series, block: SampleBlock): void {
+  if (block.startIndex + block.values.length > series.length) series.adopt(block);
 }
 
 /** One run's series in memory, and their traffic with the disk. */

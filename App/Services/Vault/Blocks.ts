@@ -1,5 +1,5 @@
 import { BLOCK_SIZE, type SampleBlock } from '../../Models/SampleBlock';
-import type { StorageChange, StoredBlock } from '../../Platform/Storage/StoragePort';
+import type { BlockContents, StorageChange } from '../../Platform/Storage/StoragePort';
 import type { Ledger } from './Ledger';
 import type { Vault } from './Vault';
 
@@ -17,7 +17,7 @@ export function putBlock({ runId, measurementId, startIndex, values, overloadFla
   return { type: 'putBlock', block };
 }
 
-function decode({ runId, seriesId, startIndex, count, bytes, flags }: StoredBlock): SampleBlock {
+function decode(runId: string, seriesId: string, { startIndex, count, bytes, flags }: BlockContents): SampleBlock {
   const values =
     bytes.byteLength === count * Float32Array.BYTES_PER_ELEMENT ? new Float32Array(bytes) : new Float64Array(bytes);
   return { runId, measurementId: seriesId, startIndex, values, overloadFlags: flags && new Uint8Array(flags) };
@@ -28,7 +28,7 @@ export function blockReading(ledger: Ledger): Pick<Vault, 'readBlocks' | 'series
     readBlocks: async (runId, seriesId, visit, fromIndex = 0) => {
       for (let next = fromIndex - (fromIndex % BLOCK_SIZE); ; next += BLOCKS_PER_BATCH * BLOCK_SIZE) {
         const batch = await ledger.read(reader => reader.blocks(runId, seriesId, next, BLOCKS_PER_BATCH));
-        if (batch.length > 0) await visit(batch.map(decode));
+        if (batch.length > 0) await visit(batch.map(block => decode(runId, seriesId, block)));
         // A short block was the series' end when it was read, whatever has been recorded since.
         if (batch[BLOCKS_PER_BATCH - 1]?.count !== BLOCK_SIZE) return;
       }
