@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useLayout } from '../Helpers/useLayout';
+
 import { palette, size, space } from '../Theme';
 
 import { IconButton } from './IconButton';
@@ -16,15 +18,25 @@ interface Props {
   menu: readonly MenuItem[];
 }
 
+const HEADING_LETTER_WIDTH = 13.5;
+
 export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
   const { t } = useTranslation();
+  const cramped = title.length * HEADING_LETTER_WIDTH > useLayout().width - size.target * 3 - space.s;
   return (
     <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.ground}>
       <View style={styles.bar}>
         <View style={styles.start}>
           {onBack && <IconButton icon="chevron-left" label={t('common.goBack')} onPress={onBack} />}
         </View>
-        <Txt role="heading" kind="heading" centred numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Txt
+          role="heading"
+          kind={cramped ? 'strong' : 'heading'}
+          centred
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.title, cramped && styles.twoLines]}
+        >
           {title}
         </Txt>
         <View style={styles.end}>
@@ -41,5 +53,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
   start: { flexGrow: 1, flexBasis: 0, minWidth: size.target },
   title: { flexShrink: 1 },
+  twoLines: { lineHeight: 24 },
   end: { flexGrow: 1, flexBasis: 0, minWidth: size.target * 2, flexDirection: 'row', justifyContent: 'flex-end' },
 });

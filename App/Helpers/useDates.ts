@@ -1,9 +1,11 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { datesIn, type Dates } from '../Localization/Dates';
 
+// Making a formatter is slow, and every row of a list asks for one.
+const made: Record<string, Dates> = {};
+
 export function useDates(): Dates {
   const { language } = useTranslation().i18n;
-  return useMemo(() => datesIn(language), [language]);
+  return (made[language] ??= datesIn(language));
 }

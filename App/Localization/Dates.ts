@@ -6,8 +6,11 @@ export interface Dates {
 const DAY = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
 export function datesIn(language: string): Dates {
-  const day = new Intl.DateTimeFormat(language, DAY);
-  const dayAndTime = new Intl.DateTimeFormat(language, { ...DAY, hour: 'numeric', minute: '2-digit' });
+  // The device knows the region, so it decides for its own language.
+  const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  const locale = deviceLocale.startsWith(`${language}-`) ? deviceLocale : language;
+  const day = new Intl.DateTimeFormat(locale, DAY);
+  const dayAndTime = new Intl.DateTimeFormat(locale, { ...DAY, hour: 'numeric', minute: '2-digit' });
   return {
     day: instant => day.format(new Date(instant)),
     dayAndTime: instant => dayAndTime.format(new Date(instant)),
