@@ -48,6 +48,9 @@ export function AccountPage({ title, children }: { title: string; children: Reac
           </>
         ) : (
           <>
+            {isUnencrypted(serverAddress) && (
+              <Notice tone="caution" icon="lock-open-variant-outline" text={t('account.unencrypted')} />
+            )}
             {children}
             <Row
               icon="server-network"
@@ -55,9 +58,6 @@ export function AccountPage({ title, children }: { title: string; children: Reac
               subtitle={serverAddress}
               onPress={() => setChoosing(true)}
             />
-            {isUnencrypted(serverAddress) && (
-              <Notice tone="caution" icon="lock-open-variant-outline" text={t('account.unencrypted')} />
-            )}
           </>
         )}
       </View>

@@ -66,8 +66,6 @@ async function exchange(call: Call<unknown>, responseType: 'text' | 'arraybuffer
       headers: {
         ...(call.token ? { Authorization: `Bearer ${call.token}` } : {}),
         ...(sendsBytes ? { 'Content-Type': 'application/octet-stream' } : {}),
-        // On phones axios would otherwise label a form as URL-encoded, which Android refuses to send.
-        ...(call.body instanceof FormData ? { 'Content-Type': 'multipart/form-data' } : {}),
       },
       responseType,
       validateStatus: null,
