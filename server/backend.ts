@@ -38,7 +38,7 @@ export async function openBackend(
     throw error;
   });
   // Several servers share nothing but their database, so that is where their files go.
-  const shelf = settings.databaseUrl ? databaseShelf(db) : folderShelf(join(settings.dataFolder, 'files'));
+  const shelf = settings.databaseUrl ? databaseShelf(db) : folderShelf(db, join(settings.dataFolder, 'files'));
   return {
     settings,
     db,

@@ -16,8 +16,8 @@ async function sqlite(folder: string): Promise<Dialect> {
   // Lets the command manage accounts while a server is running.
   database.pragma('journal_mode = WAL');
   database.pragma('foreign_keys = ON');
-  // A replaced file is deleted as soon as its row is, so the row's change must outlast a power cut.
-  database.pragma('synchronous = FULL');
+  // Waiting for the disk at every join would hold up live samples. Uploads wait for it themselves.
+  database.pragma('synchronous = NORMAL');
   return new SqliteDialect({ database });
 }
 

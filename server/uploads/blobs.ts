@@ -42,6 +42,7 @@ export class Blobs {
       throw error;
     }
     for (const id of ids) await this.db.updateTable('blobs').set({ keepUntil: 0 }).where('id', '=', id).execute();
+    await this.shelf.settle();
     return result;
   }
 
@@ -60,6 +61,8 @@ export class Blobs {
       .where('uploads.blobId', 'is', null)
       .where('activityMedia.blobId', 'is', null)
       .execute();
+    // Otherwise a power cut could bring back a record whose bytes are gone.
+    if (loose.length > 0) await this.shelf.settle();
     await this.remove(loose.map(blob => blob.id));
   }
 

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
+import { sql } from 'kysely';
+
 import type { Database } from '../database/tables';
 
 export type ByteSource = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
@@ -13,11 +15,13 @@ export interface Shelf {
   write(id: string, source: ByteSource): Promise<void>;
   read(id: string, start: number, end: number): Promise<Readable>;
   remove(id: string): Promise<void>;
+  /** Makes the records written so far outlast a power cut. */
+  settle(): Promise<void>;
 }
 
 const CHUNK_BYTES = 512 * 1024;
 
-export function folderShelf(folder: string): Shelf {
+export function folderShelf(db: Database, folder: string): Shelf {
   return {
     async write(id, source) {
       await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -26,6 +30,7 @@ export function folderShelf(folder: string): Shelf {
     read: async (id, start, end) =>
       (await open(join(folder, id))).createReadStream({ start, end, highWaterMark: CHUNK_BYTES }),
     remove: id => rm(join(folder, id), { force: true }),
+    settle: async () => void (await sql`pragma wal_checkpoint`.execute(db)),
   };
 }
 
@@ -66,6 +71,8 @@ export function databaseShelf(db: Database): Shelf {
       if (end > start) await flush();
     },
     read: async (id, start, end) => Readable.from(chunksOf(id, start, end), { objectMode: false }),
+    // PostgreSQL does so at each commit.
+    settle: () => Promise.resolve(),
     async remove(id) {
       await db.deleteFrom('blobChunks').where('blobId', '=', id).execute();
     },
