@@ -20,6 +20,12 @@ export type ImportChoices = { [Kind in QuestionKind]?: Answer<Kind> } & {
   timeUnits?: Record<string, TimeUnit>;
 };
 
+export interface ImportDetails {
+  title: string;
+  /** The units that the user corrected, by column key. */
+  units: Record<string, string>;
+}
+
 export interface Question {
   kind: QuestionKind;
   phrase: Phrase;
@@ -29,6 +35,13 @@ export interface NamedColumn {
   key: string;
   name: string;
   unit: string;
+}
+
+/** The most columns that the preview offers to correct. */
+export const MAX_CORRECTABLE = 128;
+
+export function distinctColumns<Column extends NamedColumn>(columns: readonly Column[]): Column[] {
+  return [...new Map(columns.map(column => [column.key, column])).values()];
 }
 
 export interface PreviewColumn extends NamedColumn {

@@ -1,9 +1,10 @@
 import type { Activity } from '../../../contracts/activity';
-import type { ImportChoices, ImportPreview } from '../../Models/DataImport';
+import type { ImportChoices, ImportDetails, ImportPreview } from '../../Models/DataImport';
 import type { Experiment } from '../../Models/Experiment';
 import type { DecimalMark } from '../../Models/Language';
 import type { Run } from '../../Models/Run';
 import type { DocumentFile, ReadableFile } from '../../Platform/Documents/DocumentsPort';
+import type { ColumnData } from '../../Signal/ColumnData';
 import type { UnitChoices } from '../../Signal/Units';
 import type { WorkControl } from '../../Signal/Work';
 import type { Media } from '../Media/Media';
@@ -12,12 +13,6 @@ import type { Vault } from '../Vault/Vault';
 export interface Stores {
   vault: Vault;
   media: Pick<Media, 'get' | 'read' | 'restore'>;
-}
-
-export interface ImportDetails {
-  title: string;
-  /** The units that the user corrected, by column key. */
-  units: Record<string, string>;
 }
 
 /** One way to understand a table. Nothing is stored until `store`, which makes a new experiment of it. */
@@ -41,6 +36,11 @@ export interface CsvLocale {
   time: string;
   measurement(name: string): string;
   run(run: Run): string;
+}
+
+export interface RunColumns {
+  run: Run;
+  columns: readonly ColumnData[];
 }
 
 export interface CsvRequest {

@@ -1,31 +1,33 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Activity } from '../../../contracts/activity';
-import type { Phrase } from '../../Models/Fault';
+import type { CloudFile } from '../../../contracts/api';
+import { jobReducers, type FileJob } from '../FileJob';
 
-/** Also the last part of its translation key. */
-export type ExportStage = 'writing' | 'sharing';
+export const RESOLUTIONS = ['keepBoth', 'replace'] as const;
+export type Resolution = (typeof RESOLUTIONS)[number];
 
 interface ExportState {
   /** The file being made or handed over, if any. */
-  job: { stage: ExportStage; share: number; failure: Phrase | null } | null;
+  job: FileJob | null;
+  /** The newer cloud copy that an upload is waiting to hear about. */
+  conflict: CloudFile | null;
 }
 
-const initialState: ExportState = { job: null };
+const initialState: ExportState = { job: null, conflict: null };
 
 export const exportSlice = createSlice({
   name: 'export',
   initialState,
   reducers: {
-    stageBegan(state, { payload }: PayloadAction<ExportStage>): void {
-      state.job = { stage: payload, share: 0, failure: null };
+    ...jobReducers,
+    conflictFound(state, { payload }: PayloadAction<CloudFile>): void {
+      state.conflict = payload;
     },
-    progressed(state, { payload }: PayloadAction<number>): void {
-      if (state.job) state.job.share = payload;
+    conflictResolved(state, _resolution: PayloadAction<Resolution>): void {
+      state.conflict = null;
     },
-    failed(state, { payload }: PayloadAction<Phrase>): void {
-      if (state.job) state.job.failure = payload;
-    },
+    /** Also cancels a job that is under way. */
     ended: (): ExportState => initialState,
   },
 });
@@ -38,6 +40,4 @@ export const exportActions = {
   experimentRequested: createAction<{ experimentId: string }>('export/experimentRequested'),
   /** An activity and its media as a `.kymo` file, from any screen. */
   activityRequested: createAction<Activity>('export/activityRequested'),
-  retried: createAction('export/retried'),
-  cancelled: createAction('export/cancelled'),
 };

@@ -1,5 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
 import { shapeOf, tidy, type CellShape } from './Cell';
+import { readHeading } from './Heading';
+import { timeClaimOf } from './TimeWords';
 import { isKnownUnit } from './UnitNames';
 
 export interface Header {
@@ -68,6 +70,18 @@ function isUnitsRow(cells: readonly string[]): boolean {
   return units.length > 0 && units.length >= filled.length / 2 && filled.every(cell => shapeOf(cell) === 'text');
 }
 
+function hasLabel(cells: readonly string[]): boolean {
+  return cells.map(readHeading).some(heading => isKnownUnit(heading.unit) || timeClaimOf(heading) === 'plain');
+}
+
+/** Whether a row of text is a first row that went wrong, such as "error, error" or "about 20", under the real header. */
+function isMishap(cells: readonly string[], above: readonly string[]): boolean {
+  if (cells.length > above.length || hasLabel(cells)) return false;
+  return (
+    hasLabel(above) || (cells.length > 1 && new Set(cells).size === 1) || cells.every(cell => /\d[.,]\d/.test(cell))
+  );
+}
+
 /** Finds the header among a table's first rows, past any titles and export details. Null if they hold no values. */
 export function findHeader(rows: readonly string[][]): Header | null {
   const covers = coversOf(shapesOfHead(rows));
@@ -83,18 +97,25 @@ export function findHeader(rows: readonly string[][]): Header | null {
   const body = firstNames < 0 ? -1 : covers.findIndex((cover, row) => row > firstNames && isBody(cover));
   // Text under a good part of the values is a remark among them, not their header.
   if (body < 0 || covers.slice(0, firstNames).filter(isBody).length > usual.length / 2) {
-    // Names can be numbers, as in "Time, 10, 20, 30".
     const first = Math.max(
       0,
       covers.findIndex(cover => cover.value > 0 && (cover.gap === 0 || isBody(cover))),
     );
-    const named = (covers[first]?.text ?? 0) > 0;
-    return { names: named ? textAt(first) : [], units: [], groups: [], bodyStart: named ? first + 1 : first };
+    // Names can be numbers, as in "Time, 10, 20, 30", or be too few for the values.
+    if (covers[first].text > 0) return { names: textAt(first), units: [], groups: [], bodyStart: first + 1 };
+    const above = textAt(first - 1);
+    return {
+      names: above.filter(Boolean).length > 1 || hasLabel(above) ? above : [],
+      units: [],
+      groups: [],
+      bodyStart: first,
+    };
   }
 
   let names = body;
   while (!isNames(names)) names--;
   if (isNames(names - 1) && isUnitsRow(textAt(names))) names--;
+  else while (isNames(names - 1) && isMishap(textAt(names), textAt(names - 1))) names--;
   const units = isUnitsRow(textAt(names + 1)) ? textAt(names + 1) : [];
   const bodyStart = names + (units.length > 0 ? 2 : 1);
   // Logger Pro's text export has a row of symbols between the names and the units.

@@ -1,5 +1,13 @@
 import { MAX_COLUMNS, MAX_RUNS } from '../../../../contracts/limits';
-import type { ImportChoices, ImportPreview, NamedColumn, PreviewColumn, PreviewRun } from '../../../Models/DataImport';
+import {
+  distinctColumns,
+  MAX_CORRECTABLE,
+  type ImportChoices,
+  type ImportPreview,
+  type NamedColumn,
+  type PreviewColumn,
+  type PreviewRun,
+} from '../../../Models/DataImport';
 import type { Phrase } from '../../../Models/Fault';
 import type { Work } from '../../../Signal/Work';
 import { Findings } from './Findings';
@@ -38,10 +46,6 @@ function refusalOf(runs: readonly TableRun[]): Phrase | null {
   return endless?.clock ? { key: 'fileFaults.notTime', values: { column: endless.clock.field.name } } : null;
 }
 
-function distinct<Column extends NamedColumn>(columns: readonly Column[]): Column[] {
-  return [...new Map(columns.map(column => [column.key, column])).values()];
-}
-
 function named({ key, name, unit }: NamedColumn): NamedColumn {
   return { key, name, unit };
 }
@@ -56,13 +60,13 @@ export function* interpret(
   let candidates: NamedColumn[] = [];
   for (const sheet of sheets) {
     const { runs, fields } = yield* runsOf(sheet, findings);
-    candidates = distinct([...candidates, ...fields.map(named)]).slice(0, 2 * MAX_COLUMNS);
+    candidates = distinctColumns([...candidates, ...fields.map(named)]).slice(0, MAX_CORRECTABLE);
     if (runs.length > 0) files.push({ path: sheet.path, runs });
   }
 
   const gathered = gatherRuns(files);
   const clocks = gathered.flatMap(run => run.columns.flatMap(column => column.clock ?? []));
-  const times = distinct(clocks.map(({ field, unit }) => ({ ...named(field), timeUnit: unit })));
+  const times = distinctColumns(clocks.map(({ field, unit }) => ({ ...named(field), timeUnit: unit })));
   const refusal = refusalOf(gathered);
   const runs = refusal ? [] : gathered.map(withDistinctNames);
   const summaries: PreviewRun[] = [];

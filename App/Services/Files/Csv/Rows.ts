@@ -31,6 +31,7 @@ export async function readRows(stream: ByteStream, take: TakeRows): Promise<stri
     if (delimiter === undefined) {
       const head = text.split('\n', HEAD_LINES);
       if (!last && head.length < HEAD_LINES && waiting.length < HEAD_LENGTH) return;
+      if (head.some(line => line.length > MAX_ROW_LENGTH)) throw new Fault('fileFaults.notText');
       delimiter = findDelimiter(head);
     }
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });

@@ -1,3 +1,5 @@
+import { MAX_RUNS } from '../../../../contracts/limits';
+import { groupBy } from './GroupBy';
 import { readHeading, type Heading } from './Heading';
 import { besideTimeWord, timeClaimOf } from './TimeWords';
 
@@ -21,8 +23,12 @@ function byPrefix(texts: readonly string[]): Reading {
   });
 }
 
+/** One label more than the limit on runs is enough to refuse the table. */
 function longestFirst(labels: readonly string[]): string[] {
-  return [...new Set(labels)].filter(Boolean).sort((a, b) => b.length - a.length);
+  return [...new Set(labels)]
+    .filter(Boolean)
+    .slice(0, MAX_RUNS + 1)
+    .sort((a, b) => b.length - a.length);
 }
 
 /** "Force (N) Run 1", and beside it "pH Run 1" */
@@ -74,27 +80,31 @@ function isMeasured(heading: Heading): boolean {
 
 /** Runs measure the same thing again. "Left: Force" beside "Right: Angle" is one run. */
 function repeatsAcrossRuns(reading: Reading): boolean {
-  const runOfName = new Map<string, string | number>();
-  return filledIn(reading)
-    .filter(isMeasured)
-    .some(({ name, run }) => run !== (runOfName.get(name) ?? runOfName.set(name, run).get(name)));
+  const alike = groupBy(filledIn(reading).filter(isMeasured), ({ name, unit }) => `${name}\n${unit}`);
+  return [...alike.values()].some(headings => headings.some(({ run }) => run !== headings[0].run));
 }
 
-/** Labels that were written into the headings also name runs when they are on the time, or on every column. */
-function namesRuns(reading: Reading): boolean {
-  const named = reading.filter(heading => heading.name !== '');
-  const onTime = named.some(heading => heading.run !== undefined && timeClaimOf(heading) !== null);
-  const onAll = named.length > 1 && named.every(({ run }) => run !== undefined && run === named[0]?.run);
-  const onValues = named.some(heading => heading.run !== undefined && timeClaimOf(heading) === null);
-  return (onTime && onValues) || onAll || repeatsAcrossRuns(reading);
+/** A label that is on a time column and on values names their run. */
+function labelsTime(reading: Reading): boolean {
+  const labelled = reading.filter(({ run }) => run !== undefined);
+  return labelled.some(isMeasured) && labelled.some(heading => timeClaimOf(heading) === 'plain');
+}
+
+/** Without time, labels name runs if every column has one, and they are not just a part of each column's name. */
+function labelsAll(reading: Reading): boolean {
+  const named = reading.filter(({ name }) => name !== '');
+  const labels = new Set(named.map(({ run }) => run));
+  return !labels.has(undefined) && (repeatsAcrossRuns(reading) || labels.size < named.length);
 }
 
 /** Reads a header's cells, and tells which run each belongs to when runs stand side by side. */
 export function labelRuns(texts: readonly string[], groups: readonly string[]): LabelledHeading[] {
   const plain = texts.map(readHeading);
-  const startsWithTime = plain[0] !== undefined && timeClaimOf(plain[0]) !== null;
+  const written = [byPrefix(texts), bySuffix(texts)];
+  const startsWithTime = plain.length > 0 && timeClaimOf(plain[0]) !== null;
   return filledIn(
-    [byPrefix(texts), bySuffix(texts)].find(namesRuns) ??
+    written.find(labelsTime) ??
+      written.find(labelsAll) ??
       [byTimeName(plain), byGroupRow(plain, groups), startsWithTime ? byRepetition(plain) : []].find(
         repeatsAcrossRuns,
       ) ??

@@ -1,12 +1,14 @@
-import { MAX_COLUMNS } from '../../../../contracts/limits';
+import { MAX_COLUMNS, MAX_RUNS } from '../../../../contracts/limits';
 import { Fault } from '../../../Models/Fault';
 import type { ByteStream } from '../ByteStream';
 import { MAX_TABLE_CELLS } from '../Limits';
 import { excerpt, shapeOf } from './Cell';
 import { ColumnReader, type ColumnKind, type Example } from './ColumnReader';
+import { groupBy } from './GroupBy';
 import { findHeader, headingText, type Header } from './Header';
 import { readRows } from './Rows';
 import { labelRuns, type LabelledHeading } from './RunLabels';
+import { timeClaimOf } from './TimeWords';
 import { standardUnit } from './UnitNames';
 
 export interface SheetColumn extends LabelledHeading {
@@ -45,6 +47,20 @@ const SUMMARY =
   /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
 const FIRST_CAPACITY = 256;
 
+/** Refuses at once what no choice of time columns could bring within the limits. */
+function refuseSprawl(columns: readonly SheetColumn[]): void {
+  const runs = [
+    ...groupBy(
+      columns.filter(({ cells }) => cells.valueCount > 0),
+      ({ run }) => run,
+    ).values(),
+  ];
+  if (runs.filter(run => run.some(column => timeClaimOf(column) !== 'plain')).length > MAX_RUNS) {
+    throw new Fault('fileFaults.tooManyRuns', { limit: MAX_RUNS });
+  }
+  if (runs.some(run => run.length > 3 * MAX_COLUMNS)) throw new Fault('fileFaults.tooWide', { limit: MAX_COLUMNS });
+}
+
 class SheetBuilder {
   /** A forecast from the share of the file that has been read. */
   expectedRows = 0;
@@ -52,12 +68,16 @@ class SheetBuilder {
   private headings: LabelledHeading[] = [];
   private readonly readers: ColumnReader[] = [];
   private readonly repeats: number[] = [];
+  /** The rows above the values, by their first cell. They come again where one table stands under another. */
+  private readonly preamble: Map<string, string>;
   private summary?: Example;
 
   constructor(
     private readonly header: Header,
+    above: readonly string[][],
     private readonly allowance: Allowance,
   ) {
+    this.preamble = new Map(above.map(cells => [cells[0], String(cells)]));
     this.widen(header.names);
   }
 
@@ -79,6 +99,7 @@ class SheetBuilder {
       const { name = '', run = '' } = this.headings[index] ?? {};
       return { name, run, unit: cells.unit, kind: cells.close(), cells };
     });
+    refuseSprawl(columns);
     const { header, repeats, summary } = this;
     return { path, firstRow: header.bodyStart + 1, columns, commaSeparated, repeats, summary };
   }
@@ -92,7 +113,8 @@ class SheetBuilder {
     }
     const { names } = this.header;
     const again = names.length > 0 && names.every((name, index) => cells[index]?.includes(name));
-    if (!again || cells.some(cell => shapeOf(cell) === 'value')) return true;
+    if (!again) return !this.preamble.has(cells[0]) || this.preamble.get(cells[0]) !== String(cells);
+    if (cells.some(cell => shapeOf(cell) === 'value')) return true;
     // A logger that starts again writes its header again, with any columns that it has gained.
     this.repeats.push(row);
     if (cells.length > this.readers.length) this.widen(cells.map(headingText));
@@ -137,8 +159,7 @@ export async function readSheet(
   const delimiter = await readRows(stream, async (rows, bytesRead) => {
     if (builder === undefined) {
       const header = findHeader(rows);
-      builder = header && new SheetBuilder(header, allowance);
-      rows.splice(0, header?.bodyStart ?? 0);
+      builder = header && new SheetBuilder(header, rows.splice(0, header.bodyStart), allowance);
     }
     if (builder) {
       builder.expectedRows = ((builder.row + rows.length) * size) / bytesRead;

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
+import type { ImportDetails } from '../../../Models/DataImport';
 import { newExperiment, type Experiment } from '../../../Models/Experiment';
 import { newId } from '../../../Models/Id';
 import { mapTiles } from '../../../Models/Page';
@@ -6,7 +7,6 @@ import type { Run, RunColumn } from '../../../Models/Run';
 import { isDisplayTile } from '../../../Models/Tile';
 import { pacer, type WorkControl } from '../../../Signal/Work';
 import type { Vault } from '../../Vault/Vault';
-import type { ImportDetails } from '../Files';
 import { isInstant, type Clock } from './Clocks';
 import type { TableRun } from './SheetRuns';
 import { quantityOfImported, standardUnit } from './UnitNames';

@@ -61,7 +61,10 @@ function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[]
     if (times.has(fields[index - 1])) clusters[clusters.length - 1].push(field);
     else clusters.push([field]);
   });
-  return clusters.map(mostExact);
+  const picked = clusters.map(mostExact);
+  // A date at the far end of the row is not the time of the columns beside it.
+  const best = picked.length > 0 && sortOf(mostExact(picked));
+  return picked.filter(field => sortOf(field) === best || (field.kind === 'number' && sortOf(field) !== 'instant'));
 }
 
 /** Gives each column of values the nearest time column before it, in its own run if that has one. */

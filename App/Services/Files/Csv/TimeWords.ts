@@ -41,7 +41,10 @@ export function timeClaimOf({ name, unit }: Heading): 'plain' | 'partly' | 'unit
   const inTime = timeUnitOf(unit) !== undefined;
   if (!inTime && !unit.includes(':') && isKnownUnit(unit)) return null;
   const words = inWords(name);
-  const core = words.replace(QUALIFIERS, '').trim();
+  const core = words
+    .replace(/\(.*\)$/, '')
+    .replace(QUALIFIERS, '')
+    .trim();
   if (PLAIN_NAME.test(core) || (core === 't' && inTime)) return 'plain';
   const bareUnit = core.length > 1 && timeUnitOf(core) !== undefined;
   if (TIME_WORD.test(words) || core === 't' || bareUnit || /^(?:elapsed|epoch)$/i.test(words)) return 'partly';

@@ -1,19 +1,12 @@
 import Papa from 'papaparse';
 
-import type { Run } from '../../../Models/Run';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
-import type { ColumnData } from '../../../Signal/ColumnData';
 import type { Samples } from '../../../Signal/Samples';
 import { pacer, type WorkControl } from '../../../Signal/Work';
-import type { CsvLocale } from '../Files';
+import type { CsvLocale, RunColumns } from '../Files';
 import { shapeOf } from './Cell';
 import { groupBy } from './GroupBy';
 import { readHeading } from './Heading';
-
-export interface RunColumns {
-  run: Run;
-  columns: readonly ColumnData[];
-}
 
 interface CsvColumn {
   heading: string;

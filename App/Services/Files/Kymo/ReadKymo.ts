@@ -1,16 +1,11 @@
 import {
-  envelopeSchema,
-  KYMO_VERSION,
   MANIFEST_PATH,
-  manifestSchema,
   MAX_KYMO_BYTES,
-  MAX_MANIFEST_BYTES,
   mediaPathOf,
   type ExperimentManifest,
   type Manifest,
 } from '../../../../contracts/kymoFile';
 import { underNewIds } from '../../../Models/ExperimentCopy';
-import { Fault } from '../../../Models/Fault';
 import { storedSeriesOf, type Run } from '../../../Models/Run';
 import { pacer, type WorkControl } from '../../../Signal/Work';
 import type { Stage } from '../../Vault/Vault';
@@ -18,28 +13,11 @@ import { bytesOf, tallied } from '../ByteStream';
 import type { Opened, Stores } from '../Files';
 import { refuseAbove } from '../Limits';
 import type { ZipEntry } from '../Zip/ZipReader';
-import { invalid, readValues, soundness, VALUE_BYTES } from './SeriesBytes';
+import { invalid, readManifest } from './Manifest';
+import { readValues, soundness, VALUE_BYTES } from './SeriesBytes';
 
 /** Hands out an entry once only, so that a small file cannot ask for its bytes many times over. */
 type Claim = (path: string) => ZipEntry;
-
-function parseJson(bytes: Uint8Array): unknown {
-  try {
-    return JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    throw invalid(MANIFEST_PATH);
-  }
-}
-
-async function readManifest({ size, stream }: ZipEntry): Promise<Manifest> {
-  refuseAbove(size, MAX_MANIFEST_BYTES, 'fileFaults.unpacksTooLarge');
-  const json = parseJson(await bytesOf(stream));
-  const version = envelopeSchema.safeParse(json).data?.version ?? KYMO_VERSION;
-  if (version > KYMO_VERSION) throw new Fault('fileFaults.newer');
-  const { data, error } = manifestSchema.safeParse(json);
-  if (error) throw invalid(error.issues[0].path.join('.') || MANIFEST_PATH);
-  return data;
-}
 
 async function restoreMedia({ media }: Stores, manifest: Manifest, claim: Claim): Promise<void> {
   let file: { path: string; bytes: Uint8Array } | undefined;

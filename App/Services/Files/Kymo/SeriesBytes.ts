@@ -1,4 +1,3 @@
-import { Fault } from '../../../Models/Fault';
 import type { Precision } from '../../../Models/Run';
 import { newValues, type BlockValues } from '../../../Models/SampleBlock';
 import type { ByteStream } from '../ByteStream';
@@ -8,10 +7,6 @@ export const VALUE_BYTES: Record<Precision, number> = { float32: 4, float64: 8 }
 
 /** A multiple of eight, so that each batch starts on a byte of the overload flags. */
 const BATCH_VALUES = 1 << 15;
-
-export function invalid(part: string): Fault {
-  return new Fault('fileFaults.invalid', { part });
-}
 
 /** Hands over a series' bytes as values, with the index of the first. The values are reused for the next batch. */
 export async function readValues(

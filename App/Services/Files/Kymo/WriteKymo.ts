@@ -23,6 +23,7 @@ import { fileOf, joinBytes, streamOf, tallied, type ByteStream } from '../ByteSt
 import type { Stores } from '../Files';
 import { refuseAbove } from '../Limits';
 import { writeZip, type AddEntry } from '../Zip/ZipWriter';
+import { checkedManifest } from './Manifest';
 import { VALUE_BYTES } from './SeriesBytes';
 
 const ENVELOPE = { format: 'kymo', version: KYMO_VERSION } as const;
@@ -75,7 +76,8 @@ function writeParts(stores: Stores, append: Append, parts: Parts, control?: Work
   return writeZip(append, MAX_KYMO_BYTES, async add => {
     const manifest = await parts.describe((path, stream, packing) => add(path, paced(stream), packing));
     for (const [path, item] of files) await add(path, paced(whole(await stores.media.read(item))));
-    const json = strToU8(JSON.stringify(manifest));
+    // A file that would not open must fail now, while the work is still here.
+    const json = strToU8(JSON.stringify(checkedManifest(manifest)));
     refuseAbove(json.length, MAX_MANIFEST_BYTES, 'fileFaults.tooLarge');
     await add(MANIFEST_PATH, paced(whole(json)), 'deflated');
   });

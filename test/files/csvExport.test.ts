@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+
+import { showLanguage, translator } from '../../App/Localization';
+import { namesIn } from '../../App/Localization/Names';
+import { newExperiment, type Formula } from '../../App/Models/Experiment';
+import { newId } from '../../App/Models/Id';
+import { LANGUAGE_CODES, LANGUAGES, type DecimalMark } from '../../App/Models/Language';
+import { storedSeriesOf, type Run, type RunColumn } from '../../App/Models/Run';
+import type { UnitChoices } from '../../App/Signal/Units';
+import type { FakeDocument } from '../fakes/documents';
+import { runOf } from '../storage/contents';
+import { imported, newDevice, notesOn } from './device';
+
+type Recorded = [Partial<Run>, Record<string, number[]>];
+
+const device = newDevice();
+const typed = (id: string, unit = '', timeId?: string): RunColumn => ({
+  id,
+  name: id,
+  unit,
+  quantity: 'other',
+  origin: 'typed',
+  timeId,
+});
+
+async function exported(
+  recorded: Recorded[],
+  { decimalMark = '.' as DecimalMark, units = {} as UnitChoices, formulas = [] as Formula[] } = {},
+) {
+  const experiment = { ...newExperiment(newId(), 'Springs: a/b?', new Date()), formulas };
+  const runs = recorded.map(([changes], index) => runOf(experiment.id, { number: index + 1, ...changes }));
+  await device.vault.stage(async stage => {
+    for (const [index, run] of runs.entries()) {
+      for (const series of storedSeriesOf(run)) await stage.append(run.id, series, recorded[index][1][series.id]);
+    }
+    return { experiment, runs };
+  });
+  const locale = { ...namesIn(translator.t), time: translator.t('common.time'), decimalMark };
+  const file = (await device.files.writeCsv({ experiment, runs, units, locale })) as FakeDocument;
+  expect(file.name).toBe('Springs a b.csv');
+  expect(runs.map(run => device.bank.peek(run.id))).toEqual(runs.map(() => undefined));
+  return Buffer.from(file.bytes).toString();
+}
+
+afterEach(() => showLanguage('en'));
+
+test('a run has names and units in its header, time from 0, and empty gaps', async () => {
+  const run: Recorded = [{}, { force: [9.81, NaN, -0.1] }];
+  expect(await exported([run])).toBe('\ufeff"Time (s)","Force (N)"\r\n0,9.81\r\n0.01,\r\n0.02,-0.1\r\n');
+  expect(await exported([run], { decimalMark: ',' })).toBe(
+    '\ufeff"Time (s)";"Force (N)"\r\n0;9,81\r\n0,01;\r\n0,02;-0,1\r\n',
+  );
+});
+
+test('it follows the units in Settings, and includes calculated columns', async () => {
+  const columns: RunColumn[] = [{ id: 't', name: 'Water', unit: '°C', quantity: 'temperature', origin: 'sensor' }];
+  const twice: Formula = {
+    id: 'f',
+    name: 'Twice',
+    unit: '',
+    quantity: 'other',
+    expression: '2 * T',
+    inputs: [{ symbol: 'T', columnId: 't', unit: '°C' }],
+  };
+  expect(await exported([[{ columns }, { t: [100, 22.5] }]], { units: { temperature: '°F' }, formulas: [twice] })).toBe(
+    '\ufeff"Time (s)","Water (°F)","Twice"\r\n0,212,200\r\n0.01,72.5,45\r\n',
+  );
+});
+
+test('text is never a formula, and reads back as it was typed', async () => {
+  const names = ['=1+1', '+A1', '-x', '@SUM', 'say "a", b; c', 'Ratio (left)', '20', 'a/s'];
+  const text = await exported([
+    [{ mode: 'table', columns: names.map(name => typed(name)) }, Object.fromEntries(names.map(name => [name, [1]]))],
+  ]);
+  expect(text).toContain(`"'=1+1","'+A1","'-x","'@SUM"`);
+  expect(await imported(text)).toEqual(['[]', ...names.map(name => `${name}: 1`)]);
+  const named = await exported([
+    [{ name: '\t=cmd()' }, { force: [1] }],
+    [{}, { force: [2] }],
+  ]);
+  expect(named).toContain(`"'=cmd(): Time (s)"`);
+});
+
+test.each(LANGUAGE_CODES)('runs of every kind import back in %s', async language => {
+  await showLanguage(language);
+  const text = await exported(
+    [
+      [{ name: 'Fast', columns: [typed('Level', 'dB(A)')] }, { Level: [1.234, NaN, 2.345] }],
+      [
+        { name: 'Kept', mode: 'keep', columns: [typed('V', 'mL', 'kept'), typed('Fall time', 's', 'kept')] },
+        { kept: [3.5, 9], V: [20, 10], 'Fall time': [1, 2] },
+      ],
+      [{ name: 'Typed', mode: 'table', columns: [typed('V', 'mL')] }, { V: [5, 6.5] }],
+    ],
+    { decimalMark: LANGUAGES[language][1] },
+  );
+  expect(await imported(text)).toEqual([
+    ...['[Typed]', 'V (mL): 5 6.5'],
+    ...['[Fast]', 'Level (dB(A)): 0=1.234 0.01=NaN 0.02=2.345'],
+    ...['[Kept]', 'V (mL): 3.5=20 9=10', 'Fall time (s): 3.5=1 9=2'],
+  ]);
+  expect(await notesOn(text)).toEqual([]);
+});
+
+test('runs with the same name stay apart', async () => {
+  const text = await exported([
+    [{ name: 'Try: a' }, { force: [1] }],
+    [{ name: 'Try: a' }, { force: [2] }],
+  ]);
+  expect(await imported(text)).toEqual(['[Try a #1]', 'Force (N): 0=1', '[Try a #2]', 'Force (N): 0=2']);
+});
+
+test('every float32 reading and float64 value reads back exactly, with no question asked', async () => {
+  const finite = { noNaN: true, noDefaultInfinity: true };
+  const thousandths = fc.integer({ min: 1001, max: 999_999 }).map(whole => whole / 1000);
+  const rows = fc.array(
+    fc.oneof(fc.tuple(fc.float(finite), fc.double(finite)), fc.tuple(thousandths.map(Math.fround), thousandths)),
+    { minLength: 1, maxLength: 6 },
+  );
+  await fc.assert(
+    fc.asyncProperty(rows, fc.constantFrom<DecimalMark>('.', ','), async (pairs, decimalMark) => {
+      const series = { force: pairs.map(([reading]) => reading + 0), x: pairs.map(([, value]) => value + 0) };
+      const columns = [...runOf('').columns, typed('x')];
+      const [, force, x] = await imported(await exported([[{ columns, rateHz: 1 }, series]], { decimalMark }));
+      const valuesIn = (line: string) => [...line.matchAll(/=(\S+)/g)].map(match => Number(match[1]));
+      expect({ force: valuesIn(force).map(Math.fround), x: valuesIn(x) }).toEqual(series);
+    }),
+  );
+});
