@@ -35,3 +35,8 @@ export function chosenColumns<Known extends Column>(
 export function marksOf(config: DisplayConfig, mode: Run['mode']): 'line' | 'points' {
   return config.marks ?? (mode === 'continuous' ? 'line' : 'points');
 }
+
+/** A participant, a typed table and data that came with no sensor have nothing to start. */
+export function records({ sourceSessionCode, setup, inputs, nextRunNumber }: Experiment): boolean {
+  return !sourceSessionCode && setup.mode !== 'table' && (inputs.length > 0 || nextRunNumber === 1);
+}

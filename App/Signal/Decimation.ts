@@ -1,5 +1,5 @@
 import type { Extent, Samples } from './Samples';
-import { lowerBoundNear } from './Search';
+import { lowerBound, lowerBoundNear } from './Search';
 
 /** The samples under one pixel column. With no value in it, min > max. */
 export interface Bucket extends Extent {
@@ -30,23 +30,20 @@ export class Decimator {
     const { x, y } = this;
     const length = Math.min(x.length, y.length);
     const basis = `${width}|${x.revision}|${y.revision}`;
-    const known = basis === this.basis && length >= this.length ? this.buckets : [];
-    const buckets: Bucket[] = [];
+    const passed = firstKey - this.firstKey;
+    const reusable = basis === this.basis && length >= this.length && passed >= 0;
+    const buckets = reusable ? this.buckets.slice(passed, passed + count) : [];
+    while (buckets.length > 0 && buckets[buckets.length - 1].to >= this.length) buckets.pop();
 
-    let from = lowerBoundNear(x, firstKey * width, known[0]?.from ?? 0, 0, length);
+    let from = buckets.at(-1)?.to ?? lowerBound(x, firstKey * width, 0, length);
     const end = lowerBoundNear(x, (firstKey + count) * width, length, from, length);
     const anyGap = y.gapCount(from, end) > 0;
-    let usualSize = Math.round((end - from) / count);
-    for (let key = firstKey; key < firstKey + count && from < end; key++) {
-      const place = key - this.firstKey;
-      let bucket = place >= 0 && place < known.length ? known[place] : null;
-      if (!bucket || bucket.to >= this.length) {
-        const to = lowerBoundNear(x, (key + 1) * width, from + usualSize, from, end);
-        bucket = this.bucketOf(from, to, anyGap);
-        usualSize = to - from;
-      }
-      buckets.push(bucket);
-      from = bucket.to;
+    let usualSize = 0;
+    for (let key = firstKey + buckets.length; key < firstKey + count && from < end; key++) {
+      const to = lowerBoundNear(x, (key + 1) * width, from + usualSize, from, end);
+      buckets.push(this.bucketOf(from, to, anyGap));
+      usualSize = to - from;
+      from = to;
     }
 
     Object.assign(this, { buckets, firstKey, basis, length });

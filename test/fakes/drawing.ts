@@ -5,6 +5,7 @@ export function fakeDrawing(): DrawingPort & { desks: Set<DeskListener> } {
   return {
     desks,
     ready: () => Promise.resolve(),
+    inSoftware: () => false,
     watchDesk(_view, listener) {
       desks.add(listener);
       return () => void desks.delete(listener);

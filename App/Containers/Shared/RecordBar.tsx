@@ -11,6 +11,7 @@ import { useObserving } from './useObserving';
 import { layout } from '../../Theme';
 import { styles } from './RecordBarStyle';
 
+import { records } from '../../Models/Display';
 import type { Experiment } from '../../Models/Experiment';
 import { recordingActions } from '../../Stores/Recording/Slice';
 import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
@@ -37,17 +38,17 @@ export function RecordBar({ experiment, withReadings, large, children }: Props):
   useObserving();
   const { width, height, wide, board } = useLayout();
   const focused = useIsFocused();
-  const sensing = experiment.setup.mode !== 'table';
-  const records = sensing && !experiment.sourceSessionCode;
+  const recordable = records(experiment);
+  const timed = recordable || (!!experiment.sourceSessionCode && experiment.setup.mode === 'continuous');
   const oneLine = width >= ONE_LINE_FROM;
   const readingsInLine = oneLine && (board || height < SHORT_BELOW || (wide && experiment.inputs.length <= 2));
 
-  const readings = records && withReadings && focused && experiment.inputs.length > 0 && (
+  const readings = recordable && withReadings && focused && experiment.inputs.length > 0 && (
     <LiveReadings experiment={experiment} />
   );
   const tools = (
     <View style={styles.tools}>
-      {records && <MarkerButton />}
+      {recordable && <MarkerButton />}
       <RunSelector />
       {children}
     </View>
@@ -56,15 +57,15 @@ export function RecordBar({ experiment, withReadings, large, children }: Props):
   return (
     <View style={styles.bar}>
       {!readingsInLine && readings}
-      {(sensing || oneLine) && (
+      {(timed || oneLine) && (
         <View style={styles.line}>
-          {records && (
+          {recordable && (
             <StartStop
               experiment={experiment}
               style={!oneLine ? layout.fill : large && wide ? styles.largeStart : styles.start}
             />
           )}
-          {sensing && <Elapsed experiment={experiment} large={large && wide} />}
+          {timed && <Elapsed experiment={experiment} large={large && wide} />}
           {oneLine && <View style={layout.fill}>{readingsInLine && readings}</View>}
           {oneLine && tools}
         </View>

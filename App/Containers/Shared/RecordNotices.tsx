@@ -13,6 +13,7 @@ import { useRunColumns } from './useRunColumns';
 
 import { space } from '../../Theme';
 
+import { records } from '../../Models/Display';
 import type { Experiment } from '../../Models/Experiment';
 import type { Column } from '../../Models/Run';
 import { convert, shownUnit } from '../../Signal/Units';
@@ -24,12 +25,14 @@ import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
 import { missingIn } from './Record/RunFacts';
 
 import { Notice } from '../../Components/Notice';
+import { ReconnectNotice } from './ReconnectNotice';
 
 type Banner = Parameters<typeof Notice>[0] & { id: string };
 
 const COUNT_EVERY_MS = 1000;
 
-function useSensorBanners({ id: experimentId, inputs, setup, sourceSessionCode }: Experiment): Banner[] {
+function useSensorBanners(experiment: Experiment): Banner[] {
+  const { id: experimentId, inputs, setup } = experiment;
   const { t } = useTranslation();
   const names = useNames();
   const numbers = useNumbers();
@@ -38,9 +41,8 @@ function useSensorBanners({ id: experimentId, inputs, setup, sourceSessionCode }
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const recording = useAppSelector(selectRecording);
-  const unbound = useAppSelector(selectUnboundInputs);
   const { phase, busyExperimentId } = useRecordingHere(experimentId);
-  if (sourceSessionCode || setup.mode === 'table') return [];
+  if (!records(experiment)) return [];
 
   function amount(value: number, column: Column): string {
     const unit = shownUnit(column, units);
@@ -65,30 +67,23 @@ function useSensorBanners({ id: experimentId, inputs, setup, sourceSessionCode }
     });
   }
 
-  const needsSensor = phase === 'idle' && (inputs.length === 0 || unbound.length > 0);
-  const connect = { label: t('live.connect'), onPress: () => routes.navigate('SensorConnect', { experimentId }) };
   if (recording.notice && recording.experimentId === experimentId) {
-    const dismiss = { label: t('common.close'), onPress: () => void dispatch(recordingActions.noticeDismissed()) };
-    banners.push({
-      id: 'ended',
-      tone: 'caution',
-      text: phrase(recording.notice),
-      action: needsSensor ? connect : dismiss,
-    });
-  } else if (busyExperimentId) {
-    const open = {
+    const action = { label: t('common.close'), onPress: () => void dispatch(recordingActions.noticeDismissed()) };
+    banners.push({ id: 'ended', tone: 'caution', text: phrase(recording.notice), action });
+  }
+  if (busyExperimentId) {
+    const action = {
       label: t('common.open'),
       onPress: () => routes.push('LiveCollection', { experimentId: busyExperimentId }),
     };
-    banners.push({ id: 'busy', text: t('recording.busy'), action: open });
-  } else if (needsSensor) {
-    const measurements = unbound.map(input => names.measurement(input.name)).join(', ');
-    banners.push({
-      id: 'needed',
-      icon: 'connection',
-      text: measurements ? t('live.sensorNeeded', { measurements }) : t('displays.hints.connect'),
-      action: connect,
-    });
+    banners.push({ id: 'busy', text: t('recording.busy'), action });
+  }
+  if (inputs.length === 0) {
+    const action = {
+      label: t('sensorConnect.chooseSensors'),
+      onPress: () => routes.navigate('SensorConnect', { experimentId }),
+    };
+    banners.push({ id: 'needed', icon: 'power-plug-off-outline', text: t('displays.hints.connect'), action });
   }
 
   const { start } = setup;
@@ -128,12 +123,14 @@ function useDataBanners(): Banner[] {
 /** Banners for overload, the link, a sensor that is needed, the armed state and missing samples. */
 export function RecordNotices({ experiment }: { experiment: Experiment }): ReactElement | null {
   const banners = [...useSensorBanners(experiment), ...useDataBanners()];
-  if (banners.length === 0) return null;
+  const lacksSensor = useAppSelector(selectUnboundInputs).length > 0 && records(experiment);
+  if (banners.length === 0 && !lacksSensor) return null;
   return (
     <ScrollView style={styles.list} contentContainerStyle={styles.banners}>
       {banners.map(({ id, ...banner }) => (
         <Notice key={id} {...banner} />
       ))}
+      <ReconnectNotice />
     </ScrollView>
   );
 }

@@ -6,12 +6,14 @@ import { drawInSoftware, hasFastWebGl } from './SoftwareSurface.web';
 const PIXELS_PER_WHEEL_LINE = 32;
 
 let loading: Promise<void> | undefined;
+let inSoftware = false;
 
 async function loadCanvasKit(): Promise<void> {
   // Skia's own loader remembers a failed download for good, so Retry could never work through it.
   const { default: startCanvasKit } = await import('canvaskit-wasm/bin/full/canvaskit');
   const kit = await startCanvasKit({ locateFile: () => wasmUrl });
-  if (!hasFastWebGl()) drawInSoftware(kit);
+  inSoftware = !hasFastWebGl();
+  if (inSoftware) drawInSoftware(kit);
   Object.assign(globalThis, { CanvasKit: kit });
 }
 
@@ -50,5 +52,6 @@ export const drawing: DrawingPort = {
     });
     return loading;
   },
+  inSoftware: () => inSoftware,
   watchDesk,
 };

@@ -19,6 +19,8 @@ export interface DeskListener {
 export interface DrawingPort {
   /** Resolves once Skia may be imported. After a failure it can be called again. */
   ready(): Promise<void>;
+  /** Whether Skia, once ready, has to draw without a graphics processor. */
+  inSoftware(): boolean;
   /** Reports the mouse wheel over a mounted View and keys pressed on it. Returns the function that stops. */
   watchDesk(view: unknown, listener: DeskListener): () => void;
 }

@@ -1,9 +1,24 @@
-import { PaintStyle, Skia, StrokeCap, StrokeJoin, TileMode, type SkPaint } from '@shopify/react-native-skia';
+import {
+  PaintStyle,
+  Skia,
+  StrokeCap,
+  StrokeJoin,
+  type SkPaint,
+  type SkRuntimeEffect,
+} from '@shopify/react-native-skia';
 
 import type { Stroke } from './Scene';
 
 const MOST_KEPT = 500;
 
+const FADING_EDGES = `
+  layout(color) uniform float4 ink;
+  uniform float fringe;
+  half4 main(float2 place) {
+    return half4(float4(ink.rgb, 1) * ink.a * saturate(min(place.y, 1 - place.y) / fringe));
+  }`;
+
+let fadingEdges: SkRuntimeEffect | null = null;
 const paints = new Map<string, SkPaint>();
 
 /** A canvas copies a paint as it draws, so the paints can be shared and dropped at any time. */
@@ -38,17 +53,10 @@ export function paintOf(ink: string | Stroke): SkPaint {
 /** Triangles are not anti-aliased, so this fades the outer `fringe`, a share of a ribbon's width, at each side. */
 export function ribbonPaint(color: string, fringe: number): SkPaint {
   return kept(`ribbon|${color}|${fringe}`, paint => {
-    const solid = Skia.Color(color);
-    const clear = Float32Array.of(solid[0], solid[1], solid[2], 0);
-    const stops = [0, fringe, 1 - fringe, 1];
-    const fade = Skia.Shader.MakeLinearGradient(
-      { x: 0, y: 0 },
-      { x: 0, y: 1 },
-      [clear, solid, solid, clear],
-      stops,
-      TileMode.Clamp,
-    );
-    paint.setShader(fade);
-    fade.dispose();
+    fadingEdges ??= Skia.RuntimeEffect.Make(FADING_EDGES);
+    const fade = fadingEdges?.makeShader([...Skia.Color(color), fringe]);
+    paint.setColor(Skia.Color(color));
+    if (fade) paint.setShader(fade);
+    fade?.dispose();
   });
 }

@@ -62,8 +62,8 @@ export interface Pen {
   /** The nearest edge of a device pixel, where a thin line is crisp. */
   snap(position: number): number;
   clipped(box: Box, draw: () => void): void;
-  /** Calls `draw` only if the frame before did not use this key, and otherwise repeats what it drew. */
-  reused(key: object, draw: (pen: Pen) => void): void;
+  /** Repeats what the frame before drew under this key, or else calls `draw`. A part with text needs a string key. */
+  reused(key: object | string, draw: (pen: Pen) => void): void;
 }
 
 /** Something that draws itself, on the screen and in a snapshot alike. */

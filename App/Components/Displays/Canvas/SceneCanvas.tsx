@@ -23,7 +23,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 interface Props {
   scene: Scene;
-  ports: Pick<DisplayPorts, 'fonts'>;
+  ports: DisplayPorts;
   /** False frees the canvas, of which browsers allow only 16. */
   active?: boolean;
   ref?: Ref<DisplayHandle>;
@@ -41,15 +41,24 @@ export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactE
 
   return (
     <View testID="canvas" style={layout.fill} onLayout={onLayout}>
-      {active && measured && <Surface scene={scene} size={size} lettering={lettering} />}
+      {active && measured && (
+        <Surface scene={scene} size={size} lettering={lettering} inSoftware={ports.drawing.inSoftware()} />
+      )}
     </View>
   );
 }
 
-function Surface({ scene, size, lettering }: { scene: Scene; size: Size; lettering: Lettering }): ReactElement {
+interface SurfaceProps {
+  scene: Scene;
+  size: Size;
+  lettering: Lettering;
+  inSoftware: boolean;
+}
+
+function Surface({ scene, size, lettering, inSoftware }: SurfaceProps): ReactElement {
   const { scale } = useWindowDimensions();
   const [projector] = useState(() => new Projector());
-  const easel = useMemo(() => new Easel(lettering, scale), [lettering, scale]);
+  const easel = useMemo(() => new Easel(lettering, scale, inSoftware), [lettering, scale, inSoftware]);
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);
 
   useEffect(() => projector.run(scene, easel, size), [projector, scene, easel, size]);

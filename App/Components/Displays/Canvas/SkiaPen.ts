@@ -18,6 +18,8 @@ import { Strip } from './Strip';
 const ANCHOR_SHARES = { left: 0, center: 0.5, right: 1 };
 const LINE_HEIGHT = 1.36;
 const OVERSCAN = 16;
+/** In line widths. */
+const LONE_POINT_RADIUS = 0.65;
 
 function record(size: Size, draw: (canvas: SkCanvas) => void): SkPicture {
   const recorder = Skia.PictureRecorder();
@@ -31,12 +33,14 @@ function record(size: Size, draw: (canvas: SkCanvas) => void): SkPicture {
 
 /** Turns scenes into pictures, and keeps from one frame to the next the parts that a scene reuses. */
 export class Easel {
-  private previous = new Map<object, SkPicture>();
-  private current = new Map<object, SkPicture>();
+  private previous = new Map<object | string, SkPicture>();
+  private current = new Map<object | string, SkPicture>();
 
   constructor(
     readonly lettering: Lettering,
     readonly density: number,
+    /** Without a graphics processor, Skia strokes a path faster than it shades triangles. */
+    readonly inSoftware = false,
   ) {}
 
   /** The caller disposes of the picture. */
@@ -50,7 +54,7 @@ export class Easel {
     }
   }
 
-  part(key: object, size: Size, draw: (pen: Pen) => void): SkPicture {
+  part(key: object | string, size: Size, draw: (pen: Pen) => void): SkPicture {
     const known = this.current.get(key) ?? this.previous.get(key);
     const picture = known ?? record(size, canvas => draw(new SkiaPen(canvas, size, this)));
     this.previous.delete(key);
@@ -82,19 +86,18 @@ class SkiaPen implements Pen {
   polyline(points: ArrayLike<number>, stroke: Stroke): void {
     const { width, height } = this.size;
     const reach = { x: -OVERSCAN, y: -OVERSCAN, width: width + 2 * OVERSCAN, height: height + 2 * OVERSCAN };
-    const lines = piecesInside(points, reach).map(straightened);
-    if (stroke.dashed) return this.path(lines, paintOf(stroke));
+    const pieces = piecesInside(points, reach).map(straightened);
+    const lone = pieces.filter(piece => piece.length === 2).map(([x, y]) => ({ x, y }));
+    const lines = pieces.filter(piece => piece.length > 2);
+    this.dots(lone, stroke.width * LONE_POINT_RADIUS, stroke.color);
+    if (lines.length === 0) return;
+    if (stroke.dashed || this.easel.inSoftware) return this.path(lines, paintOf(stroke));
 
     const pixel = 1 / this.density;
     const ribbonWidth = Math.max(stroke.width, pixel) + pixel;
     const strip = new Strip();
-    const lone: Point[] = [];
-    for (const line of lines) {
-      if (line.length > 2) strip.ribbon(line, ribbonWidth / 2);
-      else lone.push({ x: line[0], y: line[1] });
-    }
+    for (const line of lines) strip.ribbon(line, ribbonWidth / 2);
     this.mesh(strip.vertices, strip.texture(), ribbonPaint(stroke.color, pixel / ribbonWidth));
-    this.dots(lone, stroke.width, stroke.color);
   }
 
   band(edges: readonly number[], { color, width }: Stroke): void {
@@ -150,8 +153,10 @@ class SkiaPen implements Pen {
     this.canvas.restore();
   }
 
-  reused(key: object, draw: (pen: Pen) => void): void {
-    this.canvas.drawPicture(this.easel.part(key, this.size, draw));
+  reused(key: object | string, draw: (pen: Pen) => void): void {
+    this.canvas.drawPicture(
+      this.easel.part(typeof key === 'string' ? `${this.easel.lettering.version} ${key}` : key, this.size, draw),
+    );
   }
 
   private mesh(vertices: Point[], texture: Point[] | null, paint: SkPaint): void {

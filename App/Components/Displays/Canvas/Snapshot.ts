@@ -40,7 +40,7 @@ export async function snapshotOf(
   caption: readonly string[] = [],
 ): Promise<Snapshot> {
   const density = Math.min(MOST_DENSITY, Math.ceil(WANTED_PIXELS_WIDE / size.width));
-  const easel = new Easel(lettering, density);
+  const easel = new Easel(lettering, density, true);
   const owned: { dispose(): void }[] = [{ dispose: () => easel.clear() }];
   const draw = (pen: Pen): void => {
     pen.clipped({ x: 0, y: 0, ...size }, () => scene.draw(pen, size));

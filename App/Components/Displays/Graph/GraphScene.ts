@@ -129,13 +129,14 @@ export class GraphScene implements Scene {
       lanes.forEach(lane => drawRule(pen, { ...lane, x: pixel, width: 0 }));
       pen.text(label, clamp(pixel, half, size.width - half - 2), foot + textSize, labelLook, 'center');
     }
-    axes.forEach((axis, index) =>
-      drawUprightAxis(pen, axis, laneOf(frame, index), axis.side === 'left' ? 0 : size.width, textSize),
-    );
-    lanes.forEach(lane => drawRule(pen, { ...lane, y: lane.y + lane.height, height: 0 }, palette.outline));
-
     const title = fittedTitle(pen, this.parts.model.xAxis, plot.width, textSize);
-    pen.text(title, plot.x + plot.width / 2, foot + textSize * 2.4, titleLook(textSize, plot.width), 'center');
+    pen.reused(JSON.stringify([axes, plot, size, textSize, title]), steady => {
+      axes.forEach((axis, index) =>
+        drawUprightAxis(steady, axis, laneOf(frame, index), axis.side === 'left' ? 0 : size.width, textSize),
+      );
+      lanes.forEach(lane => drawRule(steady, { ...lane, y: lane.y + lane.height, height: 0 }, palette.outline));
+      steady.text(title, plot.x + plot.width / 2, foot + textSize * 2.4, titleLook(textSize, plot.width), 'center');
+    });
   }
 }
 

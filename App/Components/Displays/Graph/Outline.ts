@@ -1,7 +1,8 @@
-import type { Bucket, Decimator } from '../../../Signal/Decimation';
+import type { Decimator } from '../../../Signal/Decimation';
 import type { Extent } from '../../../Signal/Samples';
 import { lowerBound } from '../../../Signal/Search';
 import type { Point } from '../Canvas/Scene';
+import { BandWriter } from './BandWriter';
 import type { Trace } from './GraphModel';
 import { toPixel, type Scale } from './Scale';
 
@@ -16,7 +17,9 @@ export interface Outline {
 }
 
 /** A swing that passes the line by less than this is hidden by the line's own width. */
-const HIDDEN_SWING = 0.5;
+const HIDDEN_SWING = 0.9;
+/** A band gives way to the line only after this many calm columns, since each change costs more than it saves. */
+const CALM_COLUMNS = 4;
 
 export function emptyOutline(): Outline {
   return { line: [], band: [], dots: [], gaps: [] };
@@ -58,7 +61,10 @@ export function exactOutline(trace: Trace, xScale: Scale, yScale: Scale, withDot
   return outline;
 }
 
-/** A line through each pixel column's first sample, and a band from its least to its greatest, so that no spike is lost. */
+/**
+ * A line through each pixel column's first sample. Where the samples swing further than
+ * that line shows, a band from their least to their greatest takes over, so no spike is lost.
+ */
 export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scale, yScale: Scale): Outline {
   const columns = xScale.to - xScale.from;
   // Rounded, so that a view that only slides keeps exactly the same width.
@@ -68,49 +74,43 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
   const outline = emptyOutline();
   if (buckets.length === 0) return outline;
 
-  const { line, band } = outline;
+  const { line } = outline;
+  const band = new BandWriter(outline.band);
   const addRow = (row: number): void =>
     void line.push(toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row)));
   const firstEdge = toPixel(xScale, firstKey * width);
-  let lastTop = NaN;
-  let lastBottom = NaN;
-  const closeBand = (edge: number): void => {
-    if (!Number.isNaN(lastTop)) band.push(edge + 0.25, lastTop, lastBottom, NaN, NaN, NaN);
-    lastTop = NaN;
-  };
+  // Phones run this loop with no JIT, where a call costs more than the sum in it.
+  const { min: floor, from: foot, to: head } = yScale;
+  const rise = (head - foot) / (yScale.max - floor);
+  let lastSwing = -Infinity;
 
   addRow(buckets[0].from - 1);
   for (let column = 0; column < buckets.length; column++) {
     const bucket = buckets[column];
     const edge = firstEdge + column;
-    if (bucket.from === bucket.to) {
-      closeBand(edge);
-      continue;
-    }
-    const next: Bucket | undefined = buckets[column + 1];
-    const entry = toPixel(yScale, bucket.entryY);
-    line.push(toPixel(xScale, bucket.entryX), entry);
-    const runsOn = next !== undefined && next.from < next.to && !bucket.hasGap && !next.hasGap;
-    if (!runsOn) addRow(bucket.to - 1);
-    if (bucket.hasGap) addGap(outline, edge, edge + 1);
+    if (bucket.from === bucket.to) continue;
+    const next = column + 1 < buckets.length ? buckets[column + 1] : null;
+    const runsOn = next !== null && next.from < next.to && !bucket.hasGap && !next.hasGap;
+    const entry = foot + (bucket.entryY - floor) * rise;
+    const exit = foot + ((runsOn ? next.entryY : trace.y.at(bucket.to - 1)) - floor) * rise;
+    const top = foot + (bucket.max - floor) * rise;
+    const bottom = foot + (bucket.min - floor) * rise;
 
-    const exit = runsOn ? toPixel(yScale, next.entryY) : line[line.length - 1];
-    const top = toPixel(yScale, bucket.max);
-    const bottom = toPixel(yScale, bucket.min);
     const shownByLine = top >= Math.min(entry, exit) - HIDDEN_SWING && bottom <= Math.max(entry, exit) + HIDDEN_SWING;
-    if (shownByLine || top > yScale.from || bottom < yScale.to) {
-      closeBand(edge);
-      continue;
+    if (!shownByLine) lastSwing = column;
+    const banded = column - lastSwing <= CALM_COLUMNS && top <= foot && bottom >= head;
+    if (!banded || !band.open) line.push(toPixel(xScale, bucket.entryX), entry);
+    if (banded) {
+      if (!band.open) line.push(NaN, NaN);
+      band.column(edge, Math.max(exit < top ? exit : top, head - 1), Math.min(exit > bottom ? exit : bottom, foot + 1));
+    } else {
+      band.close(edge);
     }
-    const cutTop = Math.max(top, yScale.to - 1);
-    const cutBottom = Math.min(bottom, yScale.from + 1);
-    // An edge takes the reach of both its columns, so that a spike is a whole pixel wide at its tip.
-    if (Number.isNaN(lastTop)) band.push(edge - 0.25, cutTop, cutBottom);
-    else band.push(edge, Math.min(cutTop, lastTop), Math.max(cutBottom, lastBottom));
-    lastTop = cutTop;
-    lastBottom = cutBottom;
+    if (runsOn) continue;
+    band.close(edge + 1);
+    addRow(bucket.to - 1);
+    if (bucket.hasGap) addGap(outline, edge, edge + 1);
   }
-  closeBand(firstEdge + buckets.length);
   addRow(buckets[buckets.length - 1].to);
   return outline;
 }

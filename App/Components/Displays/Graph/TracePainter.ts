@@ -19,6 +19,14 @@ function sizeOf({ line, dots }: Outline): number {
   return line.length / 2 + dots.length;
 }
 
+function drawGaps(pen: Pen, gaps: readonly number[], xScale: Scale, foot: number, height: number): void {
+  for (let index = 0; index < gaps.length; index += 2) {
+    const [left, right] = [Math.max(xScale.from, gaps[index]), Math.min(xScale.to, gaps[index + 1])];
+    if (left <= right)
+      pen.rect({ x: left, y: foot - height, width: Math.max(2, right - left), height }, palette.caution);
+  }
+}
+
 /** Draws one trace, and works out again only what a new view or new samples change. */
 export class TracePainter {
   /** Rows are left for the next frame. */
@@ -40,26 +48,22 @@ export class TracePainter {
     const radius = lineWidth * (trace.marks === 'line' ? 1.5 : to - from > FEW_POINTS ? 0.9 : 2);
     const view = `${keyOf(xScale)} ${keyOf(yScale)} ${trace.x.revision} ${trace.y.revision} ${radius}`;
     if (view !== this.view || to < this.end) this.scatter = null;
-    if (view !== this.view || to !== this.end || this.unfinished) this.outline(xScale, yScale, lineWidth);
+    const changed = view !== this.view || to !== this.end || this.unfinished;
+    if (changed) this.outline(xScale, yScale, lineWidth);
     this.view = view;
     this.end = to;
 
     const stroke = { color: trace.color, width: lineWidth };
     for (const part of this.parts) {
-      pen.reused(part, partPen => {
+      const draw = (partPen: Pen): void => {
         partPen.band(part.band, stroke);
         partPen.polyline(part.line, stroke);
         partPen.dots(part.dots, radius, trace.color);
-        for (let index = 0; index < part.gaps.length; index += 2) {
-          const [left, right] = [Math.max(xScale.from, part.gaps[index]), Math.min(xScale.to, part.gaps[index + 1])];
-          const height = lineWidth * 2;
-          if (left <= right)
-            partPen.rect(
-              { x: left, y: yScale.from - height, width: Math.max(2, right - left), height },
-              palette.caution,
-            );
-        }
-      });
+        drawGaps(partPen, part.gaps, xScale, yScale.from, lineWidth * 2);
+      };
+      // What has just changed will most likely change again, so it is not worth keeping.
+      if (changed && part === this.parts.at(-1)) draw(pen);
+      else pen.reused(part, draw);
     }
   }
 
@@ -69,7 +73,6 @@ export class TracePainter {
     const row = lengthOf(trace) - 1;
     const [x, y] = [toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row))];
     if (!(x >= xScale.from && x <= xScale.to + 1 && y >= yScale.to && y <= yScale.from)) return;
-    pen.circle(x, y, lineWidth * 2.75, palette.page);
     pen.circle(x, y, lineWidth * 2, trace.color);
   }
 

@@ -22,6 +22,8 @@ const READABLE_MS = 200;
 /** What each sensor reads now, whether or not a run is going. */
 export function LiveReadings({ experiment }: { experiment: Experiment }): ReactElement {
   const { t } = useTranslation();
+  const numbers = useNumbers();
+  const { wide } = useLayout();
   const { known, names } = useDisplayData(experiment);
   const { inputs } = experiment;
   const live = useLiveValue(inputs);
@@ -29,6 +31,13 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
     const sensed = known.filter(column => inputs.some(input => input.id === column.id));
     return sharingScales(liveReadings({ known, names }, sensed, live));
   }, [known, names, inputs, live]);
+  const texts = useTicker(
+    () =>
+      read()
+        .map(reading => readingText(reading, numbers))
+        .join(' '),
+    READABLE_MS,
+  ).split(' ');
 
   return (
     <ScrollView
@@ -44,23 +53,19 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
           <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
             {name}
           </Txt>
-          <Value unit={unit} read={() => read()[index]} />
+          <Txt
+            figures
+            kind={wide ? 'heading' : 'strong'}
+            numberOfLines={1}
+            style={wide ? styles.wideValue : styles.value}
+          >
+            {texts[index]}{' '}
+            <Txt kind="small" tone="muted" style={styles.unit}>
+              {unit}
+            </Txt>
+          </Txt>
         </View>
       ))}
     </ScrollView>
-  );
-}
-
-function Value({ unit, read }: { unit: string; read: () => Reading }): ReactElement {
-  const numbers = useNumbers();
-  const { wide } = useLayout();
-  const text = useTicker(() => readingText(read(), numbers), READABLE_MS);
-  return (
-    <Txt figures kind={wide ? 'heading' : 'strong'} numberOfLines={1} style={wide ? styles.wideValue : styles.value}>
-      {text}{' '}
-      <Txt kind="small" tone="muted" style={styles.unit}>
-        {unit}
-      </Txt>
-    </Txt>
   );
 }
