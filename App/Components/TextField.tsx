@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 
 import { lettering, palette, size } from '../Theme';
 
@@ -10,6 +10,12 @@ export interface TextFieldProps extends FieldTexts, TextInputProps {
 }
 
 export function TextField({ label, hideLabel, hint, error, style, ...input }: TextFieldProps): ReactElement {
+  // react-native-web selects after a timer, which on a busy page swallows the first key typed.
+  function selectAtOnce(event: FocusEvent): void {
+    (event.target as unknown as HTMLInputElement).select();
+    input.onFocus?.(event);
+  }
+
   return (
     <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <TextInput
@@ -17,6 +23,7 @@ export function TextField({ label, hideLabel, hint, error, style, ...input }: Te
         aria-invalid={!!error}
         placeholderTextColor={palette.muted}
         {...input}
+        {...(Platform.OS === 'web' && input.selectTextOnFocus && { selectTextOnFocus: false, onFocus: selectAtOnce })}
         style={[
           lettering.body,
           fieldStyles.box,
