@@ -59,16 +59,23 @@ export function overloadsDuring(base: Timed, column: ColumnData, from: number, t
   );
 }
 
-/** A column's values row by row with those of `base`, another column of its run. */
+const alignments = new WeakMap<Samples, WeakMap<Samples, Samples>>();
+
+/** A column's values row by row with those of `base`, another column of its run. Graphs and fits share one copy. */
 export function alignedTo(column: ColumnData, base: ColumnData): Samples {
   if (column.clock === base.clock) return column.values;
-  const aligned = new Derived(onClockOf(base, column, recipeOf(column.values)));
-  aligned.fillTo(Infinity);
-  return following(
-    aligned.series,
-    () => aligned.fillTo(Infinity),
+  const byTime = alignments.get(column.values) ?? new WeakMap<Samples, Samples>();
+  const known = byTime.get(base.time);
+  if (known) return known;
+  const derived = new Derived(onClockOf(base, column, recipeOf(column.values)));
+  derived.fillTo(Infinity);
+  const aligned = following(
+    derived.series,
+    () => derived.fillTo(Infinity),
     (from, to) => overloadsDuring(base, column, from, to),
   );
+  alignments.set(column.values, byTime.set(base.time, aligned));
+  return aligned;
 }
 
 /** A typed table has no time, only row numbers. */

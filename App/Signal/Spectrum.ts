@@ -1,3 +1,4 @@
+import { clamp } from '../Models/Clamp';
 import { Fault } from '../Models/Fault';
 import { fourierMagnitudes } from './Fourier';
 import { type BoundedPoints, distinctCount, pointsIn, type Range } from './Points';
@@ -7,18 +8,21 @@ import { inSteps, stage } from './Stages';
 import { evenTime } from './Views';
 import type { Work } from './Work';
 
-export const MIN_SPECTRUM_POINTS = 8;
-export const MAX_SPECTRUM_CELLS = 2 ** 22;
+const MIN_SPECTRUM_POINTS = 8;
+const MAX_SPECTRUM_CELLS = 2 ** 22;
 /** Short signals are padded further, which draws their peaks smoothly at little cost. */
 const SMOOTH_CELLS = 4096;
 const SPACING_SAMPLE = 2048;
 const UNEVEN_REFINEMENT = 4;
+const MAX_CELLS_PER_POINT = 256;
 
 export interface Periodogram {
   /** The amplitude of a sine wave at each frequency, in the unit of y. */
   amplitudes: Float64Array;
   /** Cycles per unit of x from one amplitude to the next. */
   frequencyStep: number;
+  /** The usual step between points. */
+  spacing: number;
 }
 
 export interface Peak {
@@ -36,8 +40,8 @@ export interface Spectrum {
   resolution: number;
 }
 
-/** The step of an even grid that the points can be moved onto with little harm. */
-function gridStep({ x, xExtent }: BoundedPoints): number {
+/** The usual step between points, and into how many cells to cut it so that moving them onto a grid does little harm. */
+function spacingOf({ x, xExtent }: BoundedPoints): [step: number, cells: number] {
   const width = xExtent.max - xExtent.min;
   const sample = x.slice(0, SPACING_SAMPLE).sort();
   const steps = sample
@@ -45,11 +49,11 @@ function gridStep({ x, xExtent }: BoundedPoints): number {
     .filter(step => step > 0)
     .sort();
   const average = width / (x.length - 1);
-  if (steps.length === 0) return average;
+  if (steps.length === 0) return [average, 1];
   const median = steps[(steps.length - 1) >> 1];
   const isEven = steps.every(step => Math.abs(step / median - Math.max(1, Math.round(step / median))) < 0.01);
-  if (isEven) return width / Math.round(width / median);
-  return Math.max(Math.min(median, average), average / 16) / UNEVEN_REFINEMENT;
+  if (isEven) return [width / Math.round(width / median), 1];
+  return [clamp(median, average / 16, average), UNEVEN_REFINEMENT];
 }
 
 function powerOfTwoFrom(least: number): number {
@@ -60,7 +64,9 @@ function powerOfTwoFrom(least: number): number {
 export function* periodogramOf(points: BoundedPoints, taper?: (place: number) => number): Work<Periodogram> {
   const { x, y, xExtent } = points;
   const width = xExtent.max - xExtent.min;
-  const step = Math.max(gridStep(points), width / (MAX_SPECTRUM_CELLS - 1));
+  const [spacing, refinement] = spacingOf(points);
+  const mostCells = Math.min(MAX_SPECTRUM_CELLS, MAX_CELLS_PER_POINT * x.length);
+  const step = Math.max(spacing / refinement, width / (mostCells - 1));
   const cells = Math.round(width / step) + 1;
   const padded = Math.max(1.5 * cells, Math.min(8 * cells, SMOOTH_CELLS));
   const signal = new Float64Array(Math.min(MAX_SPECTRUM_CELLS, powerOfTwoFrom(padded)));
@@ -84,7 +90,7 @@ export function* periodogramOf(points: BoundedPoints, taper?: (place: number) =>
   yield* stage(inSteps(0, x.length, weigh), 0, 0.05);
   yield* stage(inSteps(0, x.length, place), 0.05, 0.1);
   const amplitudes = yield* stage(fourierMagnitudes(signal), 0.1, 1);
-  return { amplitudes, frequencyStep: 1 / (step * signal.length) };
+  return { amplitudes, frequencyStep: 1 / (step * signal.length), spacing };
 }
 
 /** The top of the bell through a bin and its neighbours, which lies between bins. */
@@ -123,10 +129,12 @@ export function* spectrumOf(xs: Samples, ys: Samples, range: Range): Work<Spectr
     throw new Fault('fit.tooFew', { count: MIN_SPECTRUM_POINTS });
   }
   if (points.x.length > MAX_SPECTRUM_CELLS) throw new Fault('spectrum.tooMany');
-  const periodogram = yield* stage(periodogramOf(points, hann), 0.1, 0.9);
-  const { amplitudes, frequencyStep } = periodogram;
+  const whole = yield* stage(periodogramOf(points, hann), 0.1, 0.9);
+  const { frequencyStep, spacing } = whole;
+  // Above half the sample rate there are only echoes of what lies below it.
+  const amplitudes = whole.amplitudes.subarray(0, Math.round(0.5 / spacing / frequencyStep) + 1);
   if (points.yExtent.min === points.yExtent.max) amplitudes.fill(0);
-  const peaks = yield* stage(peaksOf(periodogram, 1), 0.9, 0.95);
+  const peaks = yield* stage(peaksOf({ ...whole, amplitudes }, 1), 0.9, 0.95);
   const y = new Series('float32');
   yield* stage(
     inSteps(0, amplitudes.length, (start, end) => y.append(amplitudes.subarray(start, end))),

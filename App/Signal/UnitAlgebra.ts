@@ -16,9 +16,14 @@ function factorsOf(unit: string): Factor[] {
   return factors.length === sides.flat().length ? factors.filter(([name]) => name !== '1') : [[`(${unit})`, 1]];
 }
 
+export function raised(power: number): string {
+  return String(power)
+    .replace('-', '⁻')
+    .replace(/\d/g, digit => RAISED_DIGITS[Number(digit)]);
+}
+
 function written([unit, power]: Factor): string {
-  const size = Math.abs(power);
-  return size === 1 ? unit : unit + String(size).replace(/\d/g, digit => RAISED_DIGITS[Number(digit)]);
+  return Math.abs(power) === 1 ? unit : unit + raised(Math.abs(power));
 }
 
 /**

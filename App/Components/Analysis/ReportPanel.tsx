@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { layout, lettering } from '../../Theme';
+import { useLayout } from '../../Helpers/useLayout';
+
+import { layout, lettering, space } from '../../Theme';
 
 import { Direction } from '../Direction';
 import { Panel } from '../Panel';
@@ -22,50 +24,50 @@ export interface Report {
   lines: ReportLine[];
 }
 
-interface Props {
-  report: Report;
-  /** For reading from the back of a room. */
-  large?: boolean;
-  children?: ReactNode;
-}
-
-export function ReportPanel({ report: { title, form, equation, lines }, large, children }: Props): ReactElement {
-  const enlarged = large && styles.large;
+/** Its type is small under a phone's graph, and large enough for the back of a room on a whiteboard. */
+export function ReportPanel({ report, children }: { report: Report; children?: ReactNode }): ReactElement {
+  const { title, form, equation, lines } = report;
+  const { isPhone, board } = useLayout();
+  const sized = [isPhone && lettering.small, board && styles.large];
+  const aside = board ? 'body' : 'small';
   return (
     <Panel label={title}>
-      {!!equation && (
-        <Direction mirrored={false}>
-          <Txt figures kind={large ? 'body' : 'small'} tone="muted">
-            {form}
-          </Txt>
-          <Txt figures selectable kind="strong" style={enlarged}>
-            {equation}
-          </Txt>
-        </Direction>
-      )}
-      {lines.map(({ name, value, note }, index) => (
-        <View
-          key={index}
-          accessible
-          role="group"
-          aria-label={`${name}: ${value}${note ? `, ${note}` : ''}`}
-          style={styles.line}
-        >
-          <Txt tone="muted" style={[styles.name, enlarged]}>
-            {name}
-            {!!note && <Txt kind={large ? 'body' : 'small'} tone="muted">{`  ${note}`}</Txt>}
-          </Txt>
-          <Txt figures selectable style={[layout.shrink, enlarged]}>
-            {value}
-          </Txt>
-        </View>
-      ))}
-      {children}
+      <View style={isPhone ? styles.close : layout.tightStack}>
+        {!!equation && (
+          <Direction mirrored={false}>
+            <Txt figures kind={aside} tone="muted">
+              {form}
+            </Txt>
+            <Txt figures selectable kind="strong" style={sized}>
+              {equation}
+            </Txt>
+          </Direction>
+        )}
+        {lines.map(({ name, value, note }, index) => (
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={`${name}: ${value}${note ? `, ${note}` : ''}`}
+            style={styles.line}
+          >
+            <Txt tone="muted" style={[styles.name, sized]}>
+              {name}
+              {!!note && <Txt kind={aside} tone="accent">{`  ${note}`}</Txt>}
+            </Txt>
+            <Txt figures selectable style={[layout.shrink, sized]}>
+              {value}
+            </Txt>
+          </View>
+        ))}
+        {children}
+      </View>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
+  close: { gap: space.xs, marginVertical: -space.s },
   line: { ...layout.wrappingRow, rowGap: 0, justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexShrink: 1 },
   large: { fontSize: lettering.heading.fontSize },

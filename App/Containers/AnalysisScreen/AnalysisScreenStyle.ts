@@ -8,8 +8,8 @@ export const styles = StyleSheet.create({
   chip: { ...layout.row, gap: 0, minHeight: size.target, paddingStart: space.xs, borderRadius: radius.control },
 
   beside: { flexDirection: 'row' },
-  oneGraph: { flex: 4 },
-  twoGraphs: { flex: 8 },
+  oneGraph: { flex: 6 },
+  twoGraphs: { flex: 11 },
   mainGraph: { flex: 4 },
   secondGraph: { flex: 3 },
   below: { flex: 5, borderTopWidth: 1, borderTopColor: palette.hairline },
@@ -28,7 +28,7 @@ export const styles = StyleSheet.create({
   },
   toolOn: { backgroundColor: palette.accent },
 
-  rangeFields: { ...layout.row, alignItems: 'flex-start' },
-  rangeField: { flex: 1 },
-  selectAll: { ...layout.centred, alignSelf: 'flex-end', minHeight: size.control },
+  rangeFields: { ...layout.wrappingRow, alignItems: 'flex-start' },
+  rangeField: { flexGrow: 1, flexBasis: 2 * size.control },
+  selectAll: { alignSelf: 'flex-end' },
 });

@@ -29,7 +29,7 @@ interface Props {
 const TANGENT_LENGTH = 0.15;
 const ZERO_LINE: GraphMarkup = { curves: [{ yAt: () => 0, from: -Infinity, to: Infinity, dashed: true }] };
 
-function useMarkup({ range, curve, plot, cursor: { cursors, tangent } }: Analysis): GraphMarkup {
+function useMarkup({ range, extent, curve, plot, cursor: { cursors, tangent } }: Analysis): GraphMarkup {
   const length = plot && tangent ? TANGENT_LENGTH * (plot.x.max - plot.x.min) : 0;
   return useMemo(() => {
     const curves: Curve[] = curve ? [curve] : [];
@@ -38,8 +38,8 @@ function useMarkup({ range, curve, plot, cursor: { cursors, tangent } }: Analysi
       const yAt = (place: number): number => y + tangent.slope * (place - x);
       curves.push({ yAt, from: x - length, to: x + length, dashed: true, color: palette.deepAccent });
     }
-    return { band: range ?? undefined, curves, cursors };
-  }, [range, curve, cursors, tangent, length]);
+    return { band: range ?? extent ?? undefined, curves, cursors };
+  }, [range, extent, curve, cursors, tangent, length]);
 }
 
 function useSecondModel({ subject, secondGraph, plot, spectrum, residuals }: Analysis): GraphModel | null {
@@ -81,13 +81,11 @@ export function Graphs({ analysis, marks, mainRef, secondRef }: Props): ReactEle
     [peak],
   );
   const model = useMemo((): GraphModel => {
-    const { x, y, runName, colour, plotted } = subject;
+    const { x, y, colour, plotted } = subject;
     return {
       xAxis: { name: x.name, unit: x.unit },
       yAxes: [{ name: y.name, unit: y.unit }],
-      traces: [
-        { label: runName, color: colour, x: x.values, y: y.values, ascending: plotted.xId === null, marks, axis: 0 },
-      ],
+      traces: [{ label: '', color: colour, x: x.values, y: y.values, ascending: plotted.xId === null, marks, axis: 0 }],
     };
   }, [subject, marks]);
 

@@ -33,6 +33,10 @@ export function Handles({ analysis, plot }: { analysis: Analysis; plot: Plot }):
   const shownLeft = (value: number): number => clamp(leftOf(plot, value), plot.left, plot.left + plot.width);
   const bounds = { min: Math.min(whole.from, range.from), max: Math.max(whole.to, range.to) };
 
+  // One handle is high and one low, clear of the data's trend, so that both can be held however narrow the range is.
+  const [run, rise] = [x, y].map(({ values }) => values.at(values.length - 1) - values.at(0));
+  const highEnd = run * rise < -0.5 * Math.abs(run) * (plot.y.max - plot.y.min) ? 'to' : 'from';
+
   function moveEnd(end: keyof Range, left: number): void {
     const wanted = xAt(plot, left);
     const value =
@@ -49,8 +53,7 @@ export function Handles({ analysis, plot }: { analysis: Analysis; plot: Plot }):
           look="knob"
           label={voice.t(end === 'from' ? 'analysis.rangeStart' : 'analysis.rangeEnd')}
           left={shownLeft(range[end])}
-          // One high and one low, so that both can be held however narrow the range is.
-          top={end === 'from' ? plot.top + INSET : plot.top + plot.height - INSET}
+          top={end === highEnd ? plot.top + INSET : plot.top + plot.height - INSET}
           value={{ ...bounds, now: range[end], text: placeText(voice, range[end], x.unit) }}
           onDrag={left => moveEnd(end, left)}
           onStep={steps => moveEnd(end, shownLeft(range[end]) + (steps * plot.width) / STEPS_ACROSS)}

@@ -9,7 +9,7 @@ import { styles } from './AnalysisScreenStyle';
 import type { Range } from '../../Signal/Points';
 import type { Analysis } from './useAnalysis';
 
-import { IconButton } from '../../Components/IconButton';
+import { Button } from '../../Components/Button';
 import { NumberField } from '../../Components/NumberField';
 
 type Limits = Record<keyof Range, number | null>;
@@ -55,9 +55,7 @@ export function RangeFields({ analysis: { subject, range, extent, select } }: { 
           />
         </View>
       ))}
-      <View style={styles.selectAll}>
-        <IconButton icon="select-all" label={t('analysis.selectAll')} onPress={selectAll} />
-      </View>
+      <Button kind="plain" label={t('analysis.selectAll')} onPress={selectAll} style={styles.selectAll} />
     </View>
   );
 }

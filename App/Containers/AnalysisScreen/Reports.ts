@@ -26,6 +26,8 @@ export interface Voice {
 
 const PLACE_DIGITS = 7;
 const READING_DIGITS = 5;
+const MAX_DECIMALS = 7;
+const NO_BREAK = '\u00a0';
 
 export function amount({ numbers }: Voice, value: number | null | undefined, unit: string, digits?: number): string {
   const text = numbers.format(value, { digits });
@@ -36,12 +38,12 @@ export function placeText(voice: Voice, x: number | null, unit: string): string 
   return amount(voice, x, unit, PLACE_DIGITS);
 }
 
-export function rangeReport(voice: Voice, { x }: Subject, { from, to }: Range): Report {
+export function rangeReport(voice: Voice, { x, runName }: Subject, { from, to }: Range): Report {
   const lines = [
     { name: voice.t('analysis.from'), value: placeText(voice, from, x.unit) },
     { name: voice.t('analysis.to'), value: placeText(voice, to, x.unit) },
   ];
-  return { title: x.name, lines };
+  return { title: runName, lines };
 }
 
 export function statisticsReport(voice: Voice, { x, y }: Subject, statistics: Statistics): Report {
@@ -63,10 +65,15 @@ export function statisticsReport(voice: Voice, { x, y }: Subject, statistics: St
   };
 }
 
+/** The error has two digits, and the value ends at the same decimal place. */
 function findingLine(voice: Voice, name: string, { value, error, unit }: Finding): ReportLine {
   const digits = digitsToShow(value, error);
   if (!error) return { name, value: amount(voice, value, unit, digits) };
-  return { name, value: `${amount(voice, value, '', digits)} ± ${amount(voice, error, unit, 2)}` };
+  const decimals = Math.max(0, 1 - Math.floor(Math.log10(error)));
+  const isPlain = decimals <= MAX_DECIMALS && Math.max(Math.abs(value), error) < 1e9;
+  const valueText = voice.numbers.format(value, isPlain ? { decimals } : { digits });
+  const errorText = voice.numbers.format(error, isPlain ? { decimals } : { digits: 2 });
+  return { name, value: `${valueText} ± ${errorText} ${unit}`.trim() };
 }
 
 export function fitReport(voice: Voice, fit: FitResult): Report {
@@ -81,7 +88,11 @@ export function fitReport(voice: Voice, fit: FitResult): Report {
     lines: [
       ...consequencesOf(fit).map(finding => findingLine(voice, t(`fit.${finding.name}`), finding)),
       ...parametersOf(fit).map((finding, index) => findingLine(voice, meanings.at(index) ?? finding.name, finding)),
-      { name: 'R²', value: amount(voice, fit.r2, '', r2Digits), note: t('cursor.over', { count: fit.count }) },
+      {
+        name: 'R²',
+        value: amount(voice, fit.r2 && Number(fit.r2.toFixed(r2Digits)), '', r2Digits),
+        note: t('cursor.over', { count: fit.count }),
+      },
     ],
   };
 }
@@ -126,6 +137,8 @@ export function spectrumReport(voice: Voice, { x, y }: Subject, { peak, resoluti
 
 /** A report as lines to print under a snapshot. */
 export function captionOf({ title, equation, lines }: Report): string[] {
-  const figures = lines.map(({ name, value, note }) => `${name}: ${value}${note ? ` (${note})` : ''}`).join(';  ');
+  const figures = lines
+    .map(({ name, value, note }) => `${name}: ${value}${note ? ` (${note})` : ''}`.replace(/ /g, NO_BREAK))
+    .join(';  ');
   return equation ? [`${title} – ${equation}`, figures] : [`${title} – ${figures}`];
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLayout } from '../../Helpers/useLayout';
 import { usePhrase } from '../../Helpers/usePhrase';
 
 import type { Findings } from './Findings';
@@ -19,7 +18,6 @@ import { CalculationNotice } from '../Shared/CalculationNotice';
 export function Results({ analysis, findings }: { analysis: Analysis; findings: Findings }): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
-  const large = useLayout().board;
   const { statistics, spectrum, residuals, fit, cursor, secondGraph, showSecondGraph } = analysis;
   const { fitting } = fit;
   const graphShare = spectrum.share ?? residuals.share;
@@ -44,9 +42,9 @@ export function Results({ analysis, findings }: { analysis: Analysis; findings: 
           </Txt>
         </Panel>
       )}
-      {findings.spectrum && <ReportPanel large={large} report={findings.spectrum} />}
+      {findings.spectrum && <ReportPanel report={findings.spectrum} />}
       {findings.cursors.map((report, index) => (
-        <ReportPanel key={index} large={large} report={report}>
+        <ReportPanel key={index} report={report}>
           {index === 0 && (
             <Toggle
               label={t('cursor.second')}
@@ -57,7 +55,7 @@ export function Results({ analysis, findings }: { analysis: Analysis; findings: 
         </ReportPanel>
       ))}
       {findings.fit && (
-        <ReportPanel large={large} report={findings.fit}>
+        <ReportPanel report={findings.fit}>
           <Toggle
             label={t('fit.residuals')}
             value={secondGraph === 'residuals'}
@@ -66,7 +64,7 @@ export function Results({ analysis, findings }: { analysis: Analysis; findings: 
         </ReportPanel>
       )}
       {statistics.share !== undefined && <WorkProgress share={statistics.share} />}
-      {findings.statistics && <ReportPanel large={large} report={findings.statistics} />}
+      {findings.statistics && <ReportPanel report={findings.statistics} />}
     </>
   );
 }

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePhrase } from '../../Helpers/usePhrase';
+
 import { layout, palette, size } from '../../Theme';
 import { styles } from './AnalysisScreenStyle';
 
-import { usePhrase } from '../../Helpers/usePhrase';
 import { FIT_TYPES } from '../../Models/FitResult';
 import { FORM_TEXTS } from '../../Signal/Fits/Findings';
 import { obstacleTo } from '../../Signal/Fits/Rules';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useAppSelector } from '../../Stores/Hooks';
 
@@ -41,6 +41,13 @@ function fitToRestore(fits: readonly FitResult[], run: Run, shownIds: readonly s
     .at(-1);
 }
 
+/** The first column, unless another in its unit varies far more, as one of an accelerometer's axes often does. */
+function liveliest(columns: readonly ColumnData[], spreads: ReadonlyMap<string, number>): ColumnData | undefined {
+  const rivals = columns.filter(column => column.unit === columns[0].unit);
+  const spreadOf = ({ id }: ColumnData): number => spreads.get(id) ?? 0;
+  return rivals.find(column => rivals.every(rival => spreadOf(rival) <= 4 * spreadOf(column)));
+}
+
 /** The axes: what the user chose, or else those of a saved fit, of the display, or of a typed column against a reading. */
 export function usePlotChoice(
   experiment: Experiment,
@@ -63,7 +70,11 @@ export function usePlotChoice(
 
   const named = (id: string | undefined): ColumnData | undefined => columns.find(column => column.id === id);
   const x = choices.xId === null ? undefined : (named(choices.xId) ?? named(xColumnIdOf(config, experiment.setup)));
-  const y = named(choices.yId) ?? chosenColumns(config, columns, x?.id).at(0) ?? x;
+  const spreads = useMemo(
+    () => new Map(columns.map(({ id, values }) => [id, values.moments(0, values.length).m2])),
+    [columns],
+  );
+  const y = named(choices.yId) ?? liveliest(chosenColumns(config, columns, x?.id), spreads) ?? x;
   // Both axes are pinned by any choice, so that changing one never moves the other.
   const choose = (next: Choices): void => setChoices({ ...choices, yId: y?.id, xId: x?.id ?? null, ...next });
 

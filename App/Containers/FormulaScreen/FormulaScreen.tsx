@@ -2,11 +2,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCaret } from '../../Helpers/useCaret';
 import { useLayout } from '../../Helpers/useLayout';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { type ScreenProps, useRoutes } from '../Root/ScreenProps';
-import { useCaret } from './useCaret';
 import { useFormulaDraft } from './useFormulaDraft';
 
 import { layout, lettering } from '../../Theme';
@@ -26,7 +26,7 @@ import { LeaveGuard } from '../Shared/LeaveGuard';
 import { Screen } from '../Shared/Screen';
 import { WaitingScreen } from '../Shared/WaitingScreen';
 import { DeleteDialog } from './DeleteDialog';
-import { ColumnKeys, FunctionKeys } from './Keypad';
+import { ColumnKeys, FunctionKeys, type Insert, withKeyTyped } from './Keypad';
 import { Preview } from './Preview';
 
 interface Props {
@@ -54,7 +54,8 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
   }
 
   const { formula, fault, ...draft } = useFormulaDraft(experiment, useAppSelector(selectRuns), saved, save);
-  const [expressionField, insert] = useCaret(formula.expression, text => draft.type('expression', text));
+  const [expressionField, rewrite] = useCaret(formula.expression, text => draft.type('expression', text));
+  const insert: Insert = (before, after) => rewrite(selected => withKeyTyped(selected, before, after));
   // A formula is unfinished for most of the time that it is typed, so its fault is only a hint until Save is pressed.
   const advice = fault && formula.expression ? phrase(fault) : t('formula.hint');
   const menu: MenuItem[] = saved

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Selected } from '../../Helpers/useCaret';
 import { useNames } from '../../Helpers/useNames';
 
 import { layout } from '../../Theme';
@@ -18,6 +19,14 @@ import { Txt } from '../../Components/Txt';
 
 /** Puts `before` and `after` on either side of the caret. */
 export type Insert = (before: string, after?: string) => void;
+
+/** A function's brackets go around what is selected. Any other key replaces it. */
+export function withKeyTyped({ text, start, end }: Selected, before: string, after = ''): Selected {
+  const head = text.slice(0, start);
+  const runsTogether = /\p{L}\d*$/u.test(head) && /^\p{L}/u.test(before);
+  const upToCaret = head + (runsTogether ? ' ' : '') + before + (after ? text.slice(start, end) : '');
+  return { text: upToCaret + after + text.slice(end), start: upToCaret.length, end: upToCaret.length };
+}
 
 const SIGNS = ['+', '−', '×', '/', '^', '(', ')', 'π'];
 

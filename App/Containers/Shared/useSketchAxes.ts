@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useDisplayData } from './Display/useDisplayData';
 import { useLiveValue } from './Display/useLiveValue';
@@ -33,17 +34,25 @@ export function useSketchAxes(
   config: DisplayConfig,
   ranges: DisplayConfig['ranges'],
 ): GraphModel {
+  const { t } = useTranslation();
   const data = useDisplayData(experiment);
   const live = useLiveValue(experiment.inputs);
-  const [reading] = useState(
-    () => chosenColumns(config, data.known, xColumnIdOf(config, data.setup)).map(live).at(0) ?? NaN,
-  );
+  const [reading] = useState(() => {
+    const columns = chosenColumns(config, data.known, xColumnIdOf(config, data.setup));
+    const readings = columns.filter(column => column.unit === columns[0].unit).map(live);
+    return (
+      readings
+        .filter(Number.isFinite)
+        .sort((a, b) => Math.abs(b) - Math.abs(a))
+        .at(0) ?? NaN
+    );
+  });
 
   return useMemo(() => {
     const { model } = graphOf(
       data,
       { ...config, ranges },
-      { fits: [], quantityName: ({ name }) => data.names.measurement(name) },
+      { fits: [], quantityName: ({ quantity }) => t(`quantities.${quantity}`) },
     );
     const { xAxis } = model;
     const yAxis = model.yAxes.at(0) ?? { name: '', unit: '' };
@@ -61,5 +70,5 @@ export function useSketchAxes(
       ) ??
       aroundReading(reading);
     return { xAxis: { ...xAxis, range: across }, yAxes: [{ ...yAxis, range: up }], traces };
-  }, [data, config, ranges, reading]);
+  }, [t, data, config, ranges, reading]);
 }

@@ -1,6 +1,6 @@
 import { FIT_PARAMETERS, type FitResult, type FitType } from '../../Models/FitResult';
 import type { NumberText } from '../NumberText';
-import { frequencyUnit, unitProduct } from '../UnitAlgebra';
+import { frequencyUnit, raised, unitProduct } from '../UnitAlgebra';
 
 export interface Finding<Name extends string = string> {
   name: Name;
@@ -73,13 +73,18 @@ export function digitsToShow(value: number | null, detail: number | null): numbe
 
 /** The fit's form with its numbers in place, such as "y = 2·x − 1". */
 export function equationOf(fit: FitResult, numbers: NumberText): string {
+  // Beside e^, the e of 2e-7 would be misread.
+  const written = (value: number, digits: number): string =>
+    numbers.format(value, { digits }).replace(/e(-?\d+)/, (_, power: string) => `×10${raised(Number(power))}`);
   const texts = new Map(
-    parametersOf(fit).map(({ name, value, error }) => [
-      name,
-      numbers.format(value, { digits: digitsToShow(value, error) }),
-    ]),
+    parametersOf(fit).map(({ name, value, error }) => [name, written(value, digitsToShow(value, error))]),
   );
-  texts.set('x', fit.origin === 0 ? 'x' : `(x − ${numbers.format(fit.origin, { digits: 12 })})`);
+  texts.set(
+    'x',
+    fit.origin === 0
+      ? 'x'
+      : `(x − ${written(fit.origin, digitsToShow(fit.origin, (fit.rangeEnd - fit.rangeStart) / 1e5))})`,
+  );
   const filled = FORM_TEXTS[fit.type].replace(/[A-Za-z]+/g, word => texts.get(word) ?? word);
   return `y = ${filled.replace(/\+ -/g, '− ').replace(/− -/g, '+ ').replace(/-/g, '−')}`;
 }

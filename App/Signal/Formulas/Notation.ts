@@ -68,8 +68,9 @@ export const SYMBOL_MARK = '$';
 function written(token: Token, before: Token | undefined): string {
   if (token.kind === 'symbol') return SYMBOL_MARK + token.text;
   if (token.kind === 'open' && before?.kind !== 'function') return `${GROUP}(`;
+  if (token.kind === 'separator') return ',';
   if (token.kind !== 'suffix') return token.text;
-  return token.text === '°' ? `* ${Math.PI / 180}` : `^ ${token.text.replace('⁻', '-').normalize('NFKC')}`;
+  return token.text === '°' ? `* ${SYMBOL_MARK}°` : `^ ${token.text.replace('⁻', '-').normalize('NFKC')}`;
 }
 
 /** Writes a formula out for the parser, with decimal points and every product's sign, or names what is unclear. */

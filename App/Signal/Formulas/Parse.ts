@@ -19,7 +19,7 @@ import { plainForm, tokensOf } from './Tokens';
 export type Input = Formula['inputs'][number];
 
 export type Term =
-  | { kind: 'number'; value: number }
+  | { kind: 'number'; value: number; isAngle?: boolean }
   | { kind: 'time' }
   | { kind: 'input'; input: Input }
   | { kind: 'operation'; name: OperationName; of: Term[] }
@@ -29,25 +29,30 @@ export type Term =
 const POWER_PRECEDENCE = 11;
 jsep.addBinaryOp('^', POWER_PRECEDENCE, true);
 
-function constant(value: number): Term {
+function constant(value: number, isAngle = false): Term {
   if (!Number.isFinite(value)) throw new Fault('formulaFault.noValue');
-  return { kind: 'number', value };
+  return { kind: 'number', value, isAngle };
 }
 
 function operation(name: OperationName, ...of: Term[]): Term {
-  const values = of.flatMap(term => (term.kind === 'number' ? [term.value] : []));
-  return values.length === of.length
-    ? constant(OPERATIONS[name](values[0], values[1]))
-    : { kind: 'operation', name, of };
+  const term: Term = { kind: 'operation', name, of };
+  const values = of.flatMap(part => (part.kind === 'number' ? [part.value] : []));
+  return values.length < of.length ? term : constant(OPERATIONS[name](values[0], values[1]), isInDegrees(term));
 }
 
-/** A column in degrees stays so through sums and small multiples, such as 90 − 2θ, but not through θ·π/180. */
+function isSmall(multiple: number): boolean {
+  return Math.abs(multiple) >= 0.1 && Math.abs(multiple) <= 10;
+}
+
+/** An angle in degrees stays so through sums and small multiples, such as 90 − 2θ, but not through θ·π/180. */
 function isInDegrees(term: Term): boolean {
+  if (term.kind === 'number') return term.isAngle === true;
   if (term.kind === 'input') return term.input.unit === '°';
   if (term.kind === 'smooth') return isInDegrees(term.of[0]);
   if (term.kind !== 'operation' || !term.of.some(isInDegrees)) return false;
   if (term.name !== '*' && term.name !== '/') return ['+', '-', 'abs', 'min', 'max'].includes(term.name);
-  return term.of.some(factor => factor.kind === 'number' && Math.abs(Math.log10(Math.abs(factor.value))) <= 1);
+  const isConstant = term.of.every(factor => factor.kind === 'number');
+  return term.of.some(factor => factor.kind === 'number' && (isSmall(factor.value) || (factor.isAngle && !isConstant)));
 }
 
 function call(name: FunctionName, values: Term[]): Term {
@@ -84,6 +89,7 @@ function call(name: FunctionName, values: Term[]): Term {
 function symbolTerm(symbol: string, inputs: readonly Input[]): Term {
   const input = inputs.find(candidate => plainForm(candidate.symbol) === symbol);
   if (input) return { kind: 'input', input };
+  if (symbol === '°') return { kind: 'number', value: 1, isAngle: true };
   const value = CONSTANTS.get(symbol);
   return value === undefined ? { kind: 'time' } : constant(value);
 }

@@ -59,6 +59,7 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
           key={column.id}
           ref={field => void (fields.current[index] = field)}
           autoFocus={index === 0}
+          selectTextOnFocus={false}
           label={names.column(column)}
           hint={
             row > 0

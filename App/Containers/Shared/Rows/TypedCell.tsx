@@ -43,6 +43,7 @@ export function TypedCell({ label, saved, onSave, onType, onEnter, ref }: Props)
     <NumberField
       ref={ref}
       hideLabel
+      selectTextOnFocus={stored !== null}
       label={label}
       value={draft ? draft.value : stored}
       onChange={type}

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { settingsActions } from '../../App/Stores/Settings/Slice';
+import { choose, startApp, tap, typeInto } from '../support/app';
+
+async function typeCell(label, value) {
+  await typeInto(label, String(value));
+  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
+}
+
+/** `columns` maps a heading such as "Mass (kg)" to its values. */
+async function typeTable(columns) {
+  const app = await startApp();
+  await tap('New Experiment');
+  await tap(/^Type a table/);
+  const headings = Object.keys(columns);
+  if (headings.length === 1) await tap('Remove column 2');
+  for (const [index, heading] of headings.entries()) {
+    const [name, unit = ''] = heading.split(/ \(|\)/);
+    await typeInto(`Name of column ${index + 1}`, name);
+    await typeInto(`Unit of column ${index + 1}`, unit);
+  }
+  await tap('Next');
+  for (const heading of headings) {
+    for (const [row, value] of columns[heading].entries()) await typeCell(`${heading}, row ${row + 1}`, value);
+  }
+  return app;
+}
+
+async function expectLines(...lines) {
+  for (const line of lines) expect(await screen.findByLabelText(line)).toBeOnTheScreen();
+}
+
+test('check 3: statistics of 2, 4, 4, 4, 5, 5, 7, 9', async () => {
+  await typeTable({ Score: [2, 4, 4, 4, 5, 5, 7, 9] });
+  await tap('Analyse');
+  await typeCell('From', 8);
+  await expectLines('Count: 1', 'Standard deviation: —');
+
+  await tap('Select all');
+  await expectLines('Minimum: 2, at 1', 'Maximum: 9, at 8', 'Mean: 5', 'Count: 8', 'Standard deviation: 2.138');
+});
+
+test('check 4: linear fit of (0, 1), (1, 3), (2, 5)', async () => {
+  await typeTable({ x: [0, 1, 2], y: [1, 3, 5] });
+  await tap('Analyse');
+  await choose('Fit', /^Exponential/);
+  expect(await screen.findByText('Fit did not converge.')).toBeOnTheScreen();
+
+  await choose('Fit', /^Linear/);
+  await expectLines('Slope: 2', 'Intercept: 1', 'R²: 1, from 3 points');
+  expect(screen.getByText('y = 2·x + 1')).toBeOnTheScreen();
+
+  await tap('Fit');
+  expect(await screen.findByRole('menuitem', { name: 'Logarithmic fit, Needs positive x values.' })).toBeDisabled();
+});
+
+test('a saved fit follows the shown unit, a corrected cell and a changed formula', async () => {
+  const { store } = await typeTable({ 'T (°C)': [0, 50, 100], 'P (kPa)': [100, 150, 700] });
+  await tap('Analyse');
+  await choose(/^Vertical axis/, 'Calculated column');
+  await typeInto('Formula', '2P +');
+  await tap('Save');
+  expect(await screen.findByRole('alert')).toHaveTextContent('A value is missing next to “+”.');
+  await typeInto('Formula', '2P');
+  await tap('Save');
+  await screen.findByRole('button', { name: 'Vertical axis: 2P' });
+  await choose('Fit', /^Linear/);
+  await expectLines(/^Slope: 12 ± .* kPa\/°C$/);
+
+  await tap('Go back');
+  await typeCell('P (kPa), row 3', 200);
+  await tap('Analyse');
+  await expectLines('Slope: 2 kPa/°C', 'Intercept: 200 kPa');
+
+  await choose('Menu', 'Edit the formula of 2P');
+  await typeInto('Formula', '0,5 × P');
+  await tap('Save');
+  await expectLines('Slope: 0.5 kPa/°C', 'Intercept: 50 kPa');
+
+  act(() => void store.dispatch(settingsActions.unitChosen({ quantity: 'temperature', unit: 'K' })));
+  await expectLines('Slope: 0.5 kPa/K', 'Intercept: -86.575 kPa');
+});

@@ -1,0 +1,131 @@
+import fc from 'fast-check';
+
+import { createCalculated } from '../../App/Services/Calculated';
+import { alignedTo } from '../../App/Signal/Align';
+import { Sheet } from '../../App/Signal/Formulas/Sheet';
+import { column, formula, near, upTo, valuesOf } from './support';
+
+const columnsOf = (formulas, stored) => new Sheet(() => undefined).columnsOf(formulas, stored);
+const worked = (expression, ...stored) =>
+  valuesOf(columnsOf([formula('result', expression, stored)], stored)[0].values);
+
+test('a derivative is exact for a parabola on uneven steps, and one-sided at ends and gaps', () => {
+  const x = column('x', [0, 1, 3, 4, 5, 6, 7]);
+  expect(worked('derivative(y, x)', x, column('y', [0, 1, 9, 16, NaN, 36, NaN]))).toEqual(
+    near([1, 2, 6, 7, NaN, NaN, NaN]),
+  );
+  expect(worked('derivative(y)', column('y', [0, 1, 2], { rateHz: 50 }))).toEqual(near([50, 50, 50]));
+  expect(worked('derivative(y, x)', column('x', [0, 1, 1, 2]), column('y', [0, 2, 5, 8]))).toEqual([2, 2, 3, 3]);
+});
+
+test('an integral starts at zero and goes on after a gap', () => {
+  expect(worked('integral(y)', column('y', [2, 4, NaN, 10, 12]))).toEqual([0, 3, NaN, 3, 14]);
+});
+
+test('smoothing is centred, keeps a trend at the ends, and keeps gaps', () => {
+  expect(worked('smooth(y, 3)', column('y', [0, 0, 9, 0, NaN, 4, 6]))).toEqual([0, 3, 3, 4.5, NaN, 5, 6]);
+  expect(worked('smooth(y, 5)', column('y', upTo(6)))).toEqual(upTo(6));
+});
+
+test('a row with no value is a gap', () => {
+  expect(worked('1/y + sqrt(y)', column('y', [0, -1, NaN, 1]))).toEqual([NaN, NaN, NaN, 2]);
+});
+
+test('reads each input in the unit that the formula was written with', () => {
+  const kelvin = formula('result', '1/T', [{ id: 'T', unit: 'K' }]);
+  expect(valuesOf(columnsOf([kelvin], [column('T', [26.85], { unit: '°C' })])[0].values)).toEqual(near([1 / 300]));
+});
+
+test('pairs columns on different clocks by time, and invents nothing past their ends', () => {
+  const fast = column('a', [1, 1, 1, 1, 1], { times: [0, 1, 2, 3, 4] });
+  const slow = column('b', [10, 30], { times: [1, 3] });
+  expect(worked('a + b', slow, fast)).toEqual([NaN, 11, 21, 31]);
+  expect(valuesOf(alignedTo(slow, fast))).toEqual([NaN, 10, 20, 30]);
+});
+
+test('is overloaded where a column behind it is', () => {
+  const y = column('y', [1, 2, 3]);
+  y.values.flagOverload(2);
+  const [, { values }] = columnsOf([formula('a', '2y', [y]), formula('b', '2a', [{ id: 'a' }])], [y]);
+  expect([values.overloadCount(0, 2), values.overloadCount(0, 3)]).toEqual([0, 1]);
+});
+
+test('live values equal those worked out afterwards, however samples and corrections arrive', () => {
+  const formulas = [
+    formula('c', 'integral(derivative(b)) + smooth(a, 4)', [{ id: 'a' }, { id: 'b' }]),
+    formula('a', 'derivative(smooth(y, 5))', [{ id: 'y' }]),
+    formula('b', 'integral(a*y) + t + s', [{ id: 'a' }, { id: 'y' }, { id: 's' }]),
+  ];
+  const value = fc.oneof({ weight: 12, arbitrary: fc.integer({ min: -9, max: 9 }) }, fc.constant(NaN));
+  const event = fc.record({
+    batch: fc.array(value, { maxLength: 7 }),
+    slow: fc.option(value),
+    correct: fc.option(fc.nat(30), { freq: 2 }),
+  });
+  fc.assert(
+    fc.property(fc.array(event, { maxLength: 12 }), events => {
+      const stored = [column('y', upTo(13)), column('s', [1], { times: [0] })];
+      const [y, slow] = stored;
+      const live = columnsOf(formulas, stored);
+      for (const { batch, slow: reading, correct } of events) {
+        y.values.append(batch);
+        if (reading !== null)
+          [slow.time, slow.values].forEach((series, index) => series.push([4.5 * series.length, reading][index]));
+        if (correct !== null && correct < 5) y.values.set(correct, 7);
+        valuesOf(live[0].values);
+      }
+      const afterwards = columnsOf(formulas, stored);
+      live.forEach(({ values }, index) => expect(valuesOf(values)).toEqual(near(valuesOf(afterwards[index].values))));
+    }),
+  );
+});
+
+describe('over a long run', () => {
+  const ROWS = 40_000;
+  const series = new Map();
+  const y = column(
+    'y',
+    upTo(ROWS, () => 2),
+  );
+  const formulas = [formula('a', 'integral(y)', [y]), formula('b', 'derivative(smooth(a, 9))', [{ id: 'a' }])];
+  const service = () => createCalculated({ bank: { peek: () => series } });
+  const until = (calculated, state) =>
+    new Promise(resolve => calculated.listen(() => calculated.progress().state === state && resolve()));
+
+  test('values fill in the background, with no seam between slices', async () => {
+    const calculated = service();
+    const [total, slope] = await calculated.columnsOf('run', formulas, [y]);
+    expect(total.values.length).toBe(0);
+    await until(calculated, 'idle');
+    expect(total.values.at(ROWS - 1)).toBe(2 * (ROWS - 1));
+    expect(slope.values.moments(0, ROWS)).toMatchObject({ count: ROWS, min: 2, max: 2 });
+  });
+
+  test('the work can be cancelled and resumed', async () => {
+    const calculated = service();
+    const [, slope] = await calculated.columnsOf('run', formulas, [y]);
+    calculated.cancel();
+    await until(calculated, 'cancelled');
+    expect(slope.values.length).toBeLessThan(ROWS);
+    calculated.resume();
+    await until(calculated, 'idle');
+    expect(slope.values.length).toBe(ROWS);
+  });
+
+  test('unchanged formulas keep their values', async () => {
+    const calculated = service();
+    const before = await calculated.columnsOf('run', formulas, [y]);
+    await calculated.complete('run');
+    const after = await calculated.columnsOf(
+      'run',
+      [
+        { ...formulas[0], name: 'Renamed' },
+        { ...formulas[1], expression: '2a' },
+      ],
+      [y],
+    );
+    await calculated.complete('run');
+    expect(after[0].values).toBe(before[0].values);
+    expect([after[0].name, after[1].values.at(10)]).toEqual(['Renamed', 40]);
+  });
+});
