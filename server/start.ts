@@ -59,6 +59,11 @@ async function addRoutes(app: FastifyInstance, backend: Backend, options: Server
     });
     done();
   });
+  // Many HTTP clients label every request as JSON, also those with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
   // Any origin may call: there are no cookies, so another site's page has no token to use.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(rateLimit, { global: false, cache: 100_000 });

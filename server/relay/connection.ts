@@ -58,6 +58,8 @@ export class Connection {
     this.door = door;
     this.helloTimer = setTimeout(() => socket.terminate(), HELLO_MS);
     socket.on('message', (frame: Buffer, isBinary) => this.enqueue(frame, isBinary));
+    // Each ping queues a pong, which would pile up for a client that does not read.
+    socket.on('ping', frame => this.isTooFast(frame) && socket.terminate());
     this.ended = new Promise<void>(resolve => socket.once('close', () => resolve())).then(() => this.end());
   }
 
@@ -81,15 +83,20 @@ export class Connection {
   private async read(frame: Buffer): Promise<void> {
     const role = this.seat?.role ?? 'guest';
     if (role === 'guest' && frame.length > MAX_GUEST_FRAME_BYTES) return this.refuse('tooLarge');
+    if (this.isTooFast(frame)) return this.refuse('tooFast');
+    const json: unknown = JSON.parse(frame.toString());
+    return this.place
+      ? carryOut(this.door.backend, this.place, RIGHTS[role].schema.parse(json), frame)
+      : this.admit(json);
+  }
+
+  private isTooFast(frame: Buffer): boolean {
     const now = this.door.backend.now();
     if (now - this.window.start >= RATE_WINDOW_MS) this.window = { start: now, frames: 0, bytes: 0 };
     this.window.frames += 1;
     this.window.bytes += frame.length;
-    const { schema, frames, bytes } = RIGHTS[role];
-    if (this.window.frames > frames || this.window.bytes > bytes) return this.refuse('tooFast');
-
-    const json: unknown = JSON.parse(frame.toString());
-    return this.place ? carryOut(this.door.backend, this.place, schema.parse(json), frame) : this.admit(json);
+    const { frames, bytes } = RIGHTS[this.seat?.role ?? 'guest'];
+    return this.window.frames > frames || this.window.bytes > bytes;
   }
 
   private async admit(json: unknown): Promise<void> {

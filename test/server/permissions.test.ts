@@ -111,6 +111,9 @@ test('floods, oversized frames and too much kept state end only the connection t
   expect((await flooding.next('closed')).reason).toBe('tooFast');
   expect((await bulky.next('closed')).reason).toBe('tooLarge');
   expect(await huge.ended).toBe(1009);
+  const pinging = await joinSession(server, code);
+  for (let n = 0; n < 100; n++) pinging.socket.ping();
+  expect(await pinging.ended).toBe(1006);
   for (let n = 0; n < 202; n++) host.send(cellsFrame(randomUUID(), []));
   expect((await host.next('closed')).reason).toBe('tooLarge');
   await witness.next('participants', ({ state }) => state === 'open');

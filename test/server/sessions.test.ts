@@ -24,7 +24,7 @@ sessionChecks(() => [server, server]);
 
 test('a code has no look-alikes, is read as people type it, and expires after four hours', async () => {
   const { token } = await server.newAccount();
-  const { json } = await server.call('POST /sessions', token);
+  const { json } = await server.call('POST /sessions', token, undefined, { 'content-type': 'application/json' });
   expect(json).toEqual({ code: expect.stringMatching(/^[^01258BILOSZa-z]{6}$/), state: 'open' });
   const guest = await joinSession(server, `${json.code.slice(0, 3).toLowerCase()}-${json.code.slice(3)}`);
   server.skip(SESSION_LIFE_MS);

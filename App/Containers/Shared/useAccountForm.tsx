@@ -20,6 +20,11 @@ const RULES = { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH, digits: MAIL
 
 type FieldKind = keyof typeof KEYPADS;
 
+/** The field's name in the request. */
+function nameOf(kind: FieldKind): Exclude<FieldKind, 'newPassword'> {
+  return kind === 'newPassword' ? 'password' : kind;
+}
+
 interface Options<Values> {
   /** The server's own schema for the request. */
   schema: ZodType<Values>;
@@ -47,7 +52,7 @@ export function useAccountForm<Values>({ schema, kinds, email = '', onSubmit }: 
   const fields = (
     <>
       {kinds.map((kind, index) => {
-        const name = kind === 'newPassword' ? 'password' : kind;
+        const name = nameOf(kind);
         const isLast = index === kinds.length - 1;
         return (
           <TextField
