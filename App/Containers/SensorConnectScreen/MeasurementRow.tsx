@@ -17,7 +17,7 @@ import type { Measurement } from '../../Models/Measurement';
 import type { SensorDevice } from '../../Models/SensorDevice';
 import { withMeasurement, withoutInputs } from '../../Signal/Binding';
 import { NO_VALUE } from '../../Signal/NumberText';
-import { selectCalibrations, selectMeasurements } from '../../Stores/Sensors/Selectors';
+import { selectCalibrations, selectIsRecordingHere, selectMeasurements } from '../../Stores/Sensors/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 import { View } from 'react-native';
@@ -64,6 +64,7 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
   const dispatch = useAppDispatch();
   const connected = useAppSelector(selectMeasurements);
   const calibration = useAppSelector(selectCalibrations)[measurement.id];
+  const running = useAppSelector(selectIsRecordingHere);
   const [labelling, setLabelling] = useState(false);
 
   const { id, socket, bareId } = measurement;
@@ -81,12 +82,20 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
 
   return (
     <View style={styles.offered}>
-      <Tappable role="checkbox" aria-checked={input !== undefined} onPress={toggle} style={styles.tick}>
+      <Tappable
+        role="checkbox"
+        aria-checked={input !== undefined}
+        disabled={running}
+        onPress={toggle}
+        style={styles.tick}
+      >
         <Icon name={input ? 'checkbox-marked' : 'checkbox-blank-outline'} colour={palette.deepAccent} />
         <View style={layout.fill}>
           <View style={styles.nameAndValue}>
-            <Txt style={layout.shrink}>{name}</Txt>
-            <LiveValue measurement={measurement} input={input ?? inputFor(measurement)} />
+            <Txt style={styles.name}>{name}</Txt>
+            <View style={styles.value}>
+              <LiveValue measurement={measurement} input={input ?? inputFor(measurement)} />
+            </View>
           </View>
           {notes.length > 0 && (
             <Txt kind="small" tone="muted">
@@ -99,6 +108,7 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
         <IconButton
           small
           icon="pencil-outline"
+          disabled={running}
           label={t('channelLabel.open', { name })}
           onPress={() => setLabelling(true)}
         />

@@ -11,6 +11,7 @@ import type { Measurement } from '../../Models/Measurement';
 import { candidatesFor, isRequired, withBinding, withoutInputs } from '../../Signal/Binding';
 import {
   selectConnectedSensors,
+  selectIsRecordingHere,
   selectMeasurements,
   selectMissedSensors,
   selectUnboundInputs,
@@ -80,8 +81,9 @@ export function NeedsPanel({ experiment }: { experiment: Experiment }): ReactEle
   const dispatch = useAppDispatch();
   const unbound = useAppSelector(selectUnboundInputs);
   const missed = useAppSelector(selectMissedSensors);
+  const running = useAppSelector(selectIsRecordingHere);
   const needs = experiment.inputs.filter(input => unbound.includes(input) || isRequired(experiment, input));
-  if (needs.length === 0) return null;
+  if (running || needs.length === 0) return null;
   return (
     <Panel label={t('sensorConnect.needs')}>
       {needs.map(input => (

@@ -70,7 +70,7 @@ function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'n
   );
   return (
     <Screen title={t('sensorConnect.title')} body={wide ? 'wide' : 'page'} footer={footer}>
-      {running && <Notice text={t('setup.nextRun')} />}
+      {running && <Notice text={t('sensorConnect.recording')} />}
       <Txt tone="muted">{t('sensorConnect.instruction')}</Txt>
       <View style={wide ? styles.sideBySide : layout.stack}>
         <View style={[layout.stack, wide && layout.fill]}>

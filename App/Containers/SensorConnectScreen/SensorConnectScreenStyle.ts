@@ -11,7 +11,10 @@ export const styles = StyleSheet.create({
   aside: { paddingVertical: space.s },
   offered: { ...layout.row, ...layout.ruled, gap: 0, paddingStart: space.s, backgroundColor: palette.tint },
   tick: { ...layout.row, flex: 1, minHeight: size.control, paddingVertical: space.xs },
-  nameAndValue: { ...layout.wrappingRow, rowGap: 0, justifyContent: 'space-between' },
+  nameAndValue: { ...layout.wrappingRow, rowGap: 0, justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexShrink: 1 },
+  // Wide enough for most readings, so that the line does not wrap and unwrap as they change.
+  value: { minWidth: 108, alignItems: 'flex-end' },
   toolSlot: { width: size.target },
   note: { padding: space.m, backgroundColor: palette.tint },
 });

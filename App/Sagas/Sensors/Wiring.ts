@@ -3,16 +3,16 @@ import { put, select, type SagaGenerator } from 'typed-redux-saga';
 import type { Experiment } from '../../Models/Experiment';
 import type { Measurement } from '../../Models/Measurement';
 import { withMeasurement, withNeedsFilled, withoutInputs, withSensor, type Wiring } from '../../Signal/Binding';
-import { selectMeasurements, selectSensors } from '../../Stores/Sensors/Selectors';
+import { selectIsRecordingHere, selectMeasurements, selectSensors } from '../../Stores/Sensors/Selectors';
 import { selectExperiment } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 type Rewiring = (experiment: Experiment, connected: Measurement[]) => Partial<Wiring>;
 
-/** An experiment received from a shared session is recorded by its host, so this device's sensors stay out of it. */
+/** A run keeps the sensors that it started with, and an experiment from a shared session has only its host's. */
 function* rewire(change: Rewiring): SagaGenerator<void> {
   const experiment = yield* select(selectExperiment);
-  if (!experiment || experiment.sourceSessionCode) return;
+  if (!experiment || experiment.sourceSessionCode || (yield* select(selectIsRecordingHere))) return;
   const { inputs, setup } = experiment;
   const wiring = { inputs, setup, ...change(experiment, yield* select(selectMeasurements)) };
   if (JSON.stringify(wiring) !== JSON.stringify({ inputs, setup })) yield* put(workspaceActions.edited(wiring));

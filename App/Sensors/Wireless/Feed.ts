@@ -1,8 +1,16 @@
 import type { Clock, Pacing, SampleSink } from '../Sensor';
 import { PATIENCE_MS } from './Gatt';
-import { SampleCounter, type BatchOutlet } from './SampleCounter';
+import { JITTER_MS, SampleCounter, type BatchOutlet } from './SampleCounter';
 
 const WATCH_TICK_MS = 500;
+
+const LATENESS_KEPT = 0.25;
+
+/** A radio delivers in bunches, so most of a slight lateness is the radio's and not the board's. */
+function evenedOut(arrivedMs: number, dueMs: number): number {
+  const lateMs = arrivedMs - dueMs;
+  return lateMs > 0 && lateMs <= JITTER_MS ? dueMs + LATENESS_KEPT * lateMs : arrivedMs;
+}
 
 /** One stream's way from the drivers to a sink. It falls silent once closed, and notices a silent device. */
 export class Feed {
@@ -51,12 +59,23 @@ export class Feed {
     return this.periodic(key, periodMs, outlet => new SampleCounter(periodMs, this.clock, outlet));
   }
 
-  /** For readings that come about every `intervalMs` or, without it, only when they change. */
-  readings(key: string, intervalMs?: number): (value: number, atMs?: number) => void {
+  /**
+   * For packets that come about every `intervalMs` or, without it, only when a value changes.
+   * Several values in one packet were taken over the time since the packet before.
+   */
+  readings(key: string, intervalMs?: number): (...values: number[]) => void {
     const id = this.begin(key, intervalMs ? { kind: 'free', intervalMs } : { kind: 'onChange' }, intervalMs);
-    return (value, atMs = this.clock()) => {
+    const spacingMs = intervalMs ?? 0;
+    let lastMs = -Infinity;
+    return (...values) => {
       this.quietMs = 0;
-      if (!this.closed) this.sink.reading(id, atMs, finiteOrGap(value));
+      if (this.closed) return;
+      const atMs = intervalMs ? evenedOut(this.clock(), lastMs + intervalMs) : this.clock();
+      const stepMs = Math.min(atMs - lastMs, spacingMs) / values.length;
+      values.forEach((value, place) =>
+        this.sink.reading(id, atMs - (values.length - 1 - place) * stepMs, finiteOrGap(value)),
+      );
+      lastMs = atMs;
     };
   }
 

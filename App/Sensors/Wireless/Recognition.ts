@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import type { Sighting } from '../../Models/SensorDevice';
 import type { Advertisement, ChooserFilter } from '../../Platform/Bluetooth/BluetoothPort';
 import { DRIVERS } from '../Drivers';
@@ -74,7 +75,8 @@ function identityIn(name: string): Identity {
 }
 
 export function sightingOf(advertisement: Advertisement): Sighting {
-  const { address, name, rssi, serviceData } = advertisement;
+  const { address, rssi, serviceData } = advertisement;
+  const name = advertisement.name.slice(0, MAX_NAME_LENGTH);
   return {
     address,
     name,

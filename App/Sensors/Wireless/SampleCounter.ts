@@ -3,7 +3,7 @@ import type { Clock } from '../Sensor';
 export type BatchOutlet = (startIndex: number, values: ArrayLike<number>) => void;
 
 /** Radios and busy screens delay packets by this much without losing any. */
-const JITTER_MS = 120;
+export const JITTER_MS = 120;
 /** How long late packets are given to catch up. */
 const SETTLE_MS = 400;
 /** How much slower than stated a device's clock may run, as a share. */

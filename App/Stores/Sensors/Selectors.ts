@@ -70,7 +70,7 @@ export const selectMissedSensors = createSelector(
     ),
 );
 
-/** A run keeps the zero, sign and calibration that it started with, so they cannot change meanwhile. */
+/** A run keeps the sensors, zero, sign and calibration that it started with, so they cannot change meanwhile. */
 export function selectIsRecordingHere({ recording, workspace }: RootState): boolean {
   return recording.phase !== 'idle' && recording.experimentId === workspace.experiment?.id;
 }

@@ -1,5 +1,5 @@
 import type { Characteristic, GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
-import { piecesOf } from '../../Wireless/Bytes';
+import { piecesOf, SMALLEST_PACKET } from '../../Wireless/Bytes';
 import { answeredWithin, PATIENCE_MS, requireCharacteristic } from '../../Wireless/Gatt';
 import { checksumOf, commandFrame, COMMANDS, layoutOf, MEASUREMENT_MARK, SAMPLES_DROPPED } from './Frames';
 
@@ -43,7 +43,7 @@ export class Conversation {
     return answeredWithin(PATIENCE_MS, reply);
   }
 
-  /** Later pieces have no header, so a lost one shows when the next frame starts too soon. */
+  /** Later pieces have no header, so a lost one shows when the last piece, or the next frame, comes too soon. */
   private startsFrame(piece: Uint8Array): boolean {
     if (piece[0] === MEASUREMENT_MARK) {
       const isNote = Math.abs(piece[4] - SAMPLES_DROPPED) <= 1 && (!this.frame || piece[1] === piece.length);
@@ -73,7 +73,8 @@ export class Conversation {
     const end = this.filled + piece.length;
     if (end <= frame.length) frame.set(piece, this.filled);
     this.filled = end;
-    if (end >= frame.length) this.frame = undefined;
+    const isLastPiece = piece.length === frame.length % SMALLEST_PACKET;
+    if (end >= frame.length || isLastPiece) this.frame = undefined;
     if (end !== frame.length) return;
     const damaged = this.isDamaged(frame);
     if (frame[0] === MEASUREMENT_MARK) {

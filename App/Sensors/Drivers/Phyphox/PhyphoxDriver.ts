@@ -25,12 +25,11 @@ function samplesOf({ offset, stride }: Output, packetBytes: number): number {
 class PhyphoxSession implements Session {
   private readonly survey: PaceSurvey;
   private packetBytes = 0;
-  private lastPacketAt = -Infinity;
-  private lanes: { output: Output; report(value: number, atMs: number): void }[] = [];
+  private lanes: { output: Output; report(...values: number[]): void }[] = [];
 
   constructor(
     private readonly outputs: readonly Output[],
-    private readonly clock: Clock,
+    clock: Clock,
   ) {
     this.survey = new PaceSurvey(clock);
   }
@@ -72,18 +71,13 @@ class PhyphoxSession implements Session {
     if (packet.length === 0 || packet.length % 4 !== 0) return;
     if (!this.survey.knows(PACKETS)) this.packetBytes = Math.max(this.packetBytes, packet.length);
     this.survey.heard(PACKETS);
-
-    // The samples of one packet were taken over the time since the packet before it.
-    const now = this.clock();
-    const spanMs = Math.min(now - this.lastPacketAt, this.survey.intervalMs(PACKETS));
-    this.lastPacketAt = now;
     const view = viewOf(packet);
     for (const { output, report } of this.lanes) {
-      const count = samplesOf(output, packet.length);
-      for (let sample = 0; sample < count; sample++) {
-        const value = view.getFloat32(output.offset + sample * output.stride, true);
-        report(value, now - (spanMs * (count - 1 - sample)) / count);
-      }
+      const length = samplesOf(output, packet.length);
+      const values = Array.from({ length }, (_, sample) =>
+        view.getFloat32(output.offset + sample * output.stride, true),
+      );
+      if (length > 0) report(...values);
     }
   }
 }
