@@ -15,8 +15,10 @@ interface Props {
   children: ReactNode;
 }
 
+const CAPTION_SCALE = 0.9;
+
 export function Captioned({ caption, stacked, large, children }: Props): ReactElement {
-  const type = useProseType(large);
+  const type = useProseType(large, CAPTION_SCALE);
   return (
     <View style={[styles.frame, !stacked && layout.fill]}>
       <View style={stacked ? styles.stackedPicture : layout.fill}>{children}</View>

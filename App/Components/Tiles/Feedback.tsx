@@ -26,7 +26,7 @@ interface Props {
 export function Feedback({ verdict, feedback = '', type }: Props): ReactElement {
   const { t } = useTranslation();
   const look = LOOKS[verdict];
-  const small = proseType(type.fontSize * 0.92);
+  const small = proseType(type.fontSize * 0.86);
   const judgement = verdict === 'given' ? '' : `${t(`assessment.${verdict}`)} `;
   useAnnouncement(judgement + feedback);
   return (

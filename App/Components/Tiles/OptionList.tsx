@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, palette, radius, size, space } from '../../Theme';
@@ -6,7 +7,9 @@ import { layout, palette, radius, size, space } from '../../Theme';
 import type { Assessment } from '../../Models/Assessment';
 import type { ProseType } from './Prose';
 
+import { fieldStyles } from '../FieldFrame';
 import { Icon } from '../Icon';
+import { PopupMenu } from '../PopupMenu';
 import { Tappable } from '../Tappable';
 import { Txt } from '../Txt';
 
@@ -49,6 +52,28 @@ export function OptionList({ assessment: { prompt, options, response }, type, on
         );
       })}
     </View>
+  );
+}
+
+export function OptionMenu({
+  assessment: { prompt, options, response },
+  type,
+  onChoose,
+}: Required<Props>): ReactElement {
+  const { t } = useTranslation();
+  const face = response ?? t('common.choose');
+  const items = options.map(option => ({
+    label: option,
+    selected: option === response,
+    onSelect: () => onChoose(option),
+  }));
+  return (
+    <PopupMenu label={`${prompt} ${face}`} items={items} triggerStyle={[layout.row, fieldStyles.box]}>
+      <Txt tone={response ? 'ink' : 'muted'} style={[layout.fill, type]}>
+        {face}
+      </Txt>
+      <Icon name="chevron-down" size={type.lineHeight} />
+    </PopupMenu>
   );
 }
 

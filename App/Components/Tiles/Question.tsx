@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { readsRightToLeft, useProseType } from './Prose';
+import { startsRightToLeft, useProseType } from './Prose';
 
 import { lettering, palette, space } from '../../Theme';
 
@@ -12,10 +12,9 @@ import { verdictOf, type Assessment } from '../../Models/Assessment';
 import { Direction } from '../Direction';
 import { fieldStyles } from '../FieldFrame';
 import { Notice } from '../Notice';
-import { Select } from '../Select';
 import { Txt } from '../Txt';
 import { Feedback } from './Feedback';
-import { OptionList } from './OptionList';
+import { OptionList, OptionMenu } from './OptionList';
 import { TileScroll } from './TileScroll';
 
 interface Props {
@@ -42,15 +41,7 @@ export function Question({ assessment, onAnswer, stacked, large }: Props): React
 
   function answerField(): ReactElement | null {
     if (assessment.type === 'dropdown' && onAnswer) {
-      return (
-        <Select
-          hideLabel
-          label={prompt}
-          options={options.map(value => ({ value, label: value }))}
-          value={response}
-          onChange={choose}
-        />
-      );
+      return <OptionMenu assessment={assessment} type={type} onChoose={choose} />;
     }
     if (assessment.type !== 'text')
       return <OptionList assessment={assessment} type={type} onChoose={onAnswer && choose} />;
@@ -73,7 +64,7 @@ export function Question({ assessment, onAnswer, stacked, large }: Props): React
 
   return (
     <TileScroll stacked={stacked} followEnd={stage === 'answered'}>
-      <Direction mirrored={readsRightToLeft(prompt)} style={styles.question}>
+      <Direction mirrored={startsRightToLeft(prompt)} style={styles.question}>
         <Txt kind="strong" style={[type, styles.prompt]}>
           {prompt}
         </Txt>

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
-import { proseType, readsRightToLeft, useProseType, type ProseType } from './Prose';
+import { proseType, startsRightToLeft, useProseType, type ProseType } from './Prose';
 
 import { layout, palette, radius, space } from '../../Theme';
 
@@ -10,7 +10,7 @@ import { blocksOf, type Block, type Span } from './Markdown';
 import { Direction } from '../Direction';
 import { Txt } from '../Txt';
 
-const HEADING_SCALES = [1, 1.6, 1.35, 1.1];
+const HEADING_SCALES = [1, 1.6, 1.25, 1.05];
 const SCRIPT_SCALE = 0.72;
 // Downward shifts, as shares of the type size. A phone stands an inline view on the baseline, which lifts its text.
 const SCRIPT_SHIFTS = Platform.select({ web: { sub: 0.2, sup: -0.38 }, default: { sub: 0.4, sup: -0.18 } });
@@ -62,11 +62,19 @@ function Passage({ block, type, first }: { block: Block; type: ProseType; first:
 }
 
 /** Markdown with headings, lists, quotes, bold, italics, H~2~O and m^2^. Anything else stays plain text. */
-export function RichText({ markdown, large }: { markdown: string; large?: boolean }): ReactElement {
-  const type = useProseType(large);
+export function RichText({
+  markdown,
+  large,
+  scale,
+}: {
+  markdown: string;
+  large?: boolean;
+  scale?: number;
+}): ReactElement {
+  const type = useProseType(large, scale);
   const blocks = useMemo(() => blocksOf(markdown), [markdown]);
   return (
-    <Direction mirrored={readsRightToLeft(markdown)}>
+    <Direction mirrored={startsRightToLeft(markdown)}>
       {blocks.map((block, index) => (
         <Passage key={index} block={block} type={type} first={index === 0} />
       ))}

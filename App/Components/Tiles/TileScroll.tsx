@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 
 import { space } from '../../Theme';
 
@@ -8,14 +8,17 @@ interface Props {
   stacked?: boolean;
   /** Keeps the end in view as the content grows. */
   followEnd?: boolean;
+  onRoom?: (room: LayoutRectangle) => void;
+  onContentHeight?: (height: number) => void;
   children: ReactNode;
 }
 
-export function TileScroll({ stacked, followEnd, children }: Props): ReactElement {
+export function TileScroll({ stacked, followEnd, onRoom, onContentHeight, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   if (stacked) return <View style={styles.content}>{children}</View>;
 
-  function onResize(): void {
+  function onResize(_width: number, height: number): void {
+    onContentHeight?.(height);
     if (followEnd) scroller.current?.scrollToEnd();
     scroller.current?.flashScrollIndicators();
   }
@@ -27,6 +30,7 @@ export function TileScroll({ stacked, followEnd, children }: Props): ReactElemen
       persistentScrollbar
       nestedScrollEnabled
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => onRoom?.(nativeEvent.layout)}
       onContentSizeChange={onResize}
       contentContainerStyle={styles.content}
     >

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
-import { useAppDispatch } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { layout, palette } from '../../Theme';
@@ -14,6 +14,7 @@ import { needsOnlyPhone, type Activity, type Subject } from '../../Models/LabAct
 import { exportActions } from '../../Stores/Export/Slice';
 import { libraryActions } from '../../Stores/Library/Slice';
 
+import { Button } from '../../Components/Button';
 import { Icon, type IconName } from '../../Components/Icon';
 import { PopupMenu, type MenuItem } from '../../Components/PopupMenu';
 import { Tappable } from '../../Components/Tappable';
@@ -40,6 +41,10 @@ export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Pro
   const dispatch = useAppDispatch();
   const { isPhone, wide } = useLayout();
   const { id: activityId, title, question, subject, level, minutes, needs } = activity;
+
+  const experimentId = useAppSelector(
+    state => state.experiments.recent?.find(({ labActivityId }) => labActivityId === activityId)?.id,
+  );
 
   const menu: MenuItem[] = [
     {
@@ -69,24 +74,35 @@ export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Pro
   ];
 
   return (
-    <View style={[styles.row, wide && styles.halfRow]}>
-      <Tappable onPress={() => dispatch(libraryActions.openRequested(activity))} style={styles.opener}>
-        <View style={styles.emblem}>
-          <Icon name={EMBLEMS[subject]} colour={palette.deepAccent} />
-        </View>
-        <View style={layout.fill}>
-          <Txt kind="strong">{title}</Txt>
-          {!!question && (
-            <Txt kind="small" tone="muted" numberOfLines={3}>
-              {question}
+    <View style={[layout.ruled, wide && styles.halfRow]}>
+      <View style={styles.row}>
+        <Tappable onPress={() => dispatch(libraryActions.openRequested(activity))} style={styles.opener}>
+          <View style={styles.emblem}>
+            <Icon name={EMBLEMS[subject]} colour={palette.deepAccent} />
+          </View>
+          <View style={layout.fill}>
+            <Txt kind="strong">{title}</Txt>
+            {!!question && (
+              <Txt kind="small" tone="muted" numberOfLines={3}>
+                {question}
+              </Txt>
+            )}
+            <Txt kind="small" tone="accent" style={styles.facts}>
+              {facts.join(' · ')}
             </Txt>
-          )}
-          <Txt kind="small" tone="accent" style={styles.facts}>
-            {facts.join(' · ')}
-          </Txt>
-        </View>
-      </Tappable>
-      <PopupMenu label={t('common.optionsFor', { name: title })} items={menu} />
+          </View>
+        </Tappable>
+        <PopupMenu label={t('common.optionsFor', { name: title })} items={menu} />
+      </View>
+      {experimentId && (
+        <Button
+          kind="plain"
+          icon="history"
+          label={t('library.resume')}
+          onPress={() => routes.navigate('Player', { experimentId })}
+          style={styles.resume}
+        />
+      )}
     </View>
   );
 });

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useAppSelector } from '../../Stores/Hooks';
 import type { ShelfState } from './useShelf';
 
 import { layout } from '../../Theme';
@@ -10,8 +11,10 @@ import { layout } from '../../Theme';
 import type { Phrase } from '../../Models/Fault';
 import type { ActivitySource } from '../../Models/LabActivity';
 
+import { Button } from '../../Components/Button';
 import { StateMessage } from '../../Components/StateMessage';
 import { Txt } from '../../Components/Txt';
+import { ServerDialog } from '../Shared/ServerDialog';
 
 interface Props {
   source: ActivitySource;
@@ -19,9 +22,16 @@ interface Props {
   onClearFilter: () => void;
 }
 
-function Unavailable({ cause, onRetry }: { cause: Phrase; onRetry: () => void }): ReactElement {
+interface UnavailableProps {
+  cause: Phrase;
+  onRetry: () => void;
+}
+
+function Unavailable({ cause, onRetry }: UnavailableProps): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
+  const lacksServer = useAppSelector(state => state.account.serverAddress === null);
+  const [choosing, setChoosing] = useState(false);
   return (
     <View style={[layout.fill, layout.centred]}>
       <View>
@@ -32,8 +42,10 @@ function Unavailable({ cause, onRetry }: { cause: Phrase; onRetry: () => void })
         />
       </View>
       <Txt centred kind="small" tone="muted">
-        {phrase(cause)}
+        {lacksServer ? t('serverChoice.purpose') : phrase(cause)}
       </Txt>
+      {lacksServer && <Button kind="plain" label={t('serverChoice.choose')} onPress={() => setChoosing(true)} />}
+      {choosing && <ServerDialog onClose={() => setChoosing(false)} />}
     </View>
   );
 }

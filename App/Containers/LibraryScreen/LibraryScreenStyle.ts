@@ -10,7 +10,8 @@ export const styles = StyleSheet.create({
   search: { flexGrow: 3, flexBasis: 260 },
   filter: { flexGrow: 1, flexBasis: 150 },
   action: { flexGrow: 1 },
-  row: { ...layout.row, ...layout.ruled, gap: 0 },
+  row: { ...layout.row, gap: 0 },
+  resume: { alignSelf: 'flex-start', minHeight: size.target, marginStart: size.target + space.s },
   halfRow: { flex: 1, maxWidth: '48.5%' },
   opener: { flex: 1, flexDirection: 'row', alignSelf: 'stretch', gap: space.m, paddingVertical: space.s + space.xs },
   emblem: {

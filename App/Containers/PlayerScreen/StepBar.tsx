@@ -22,7 +22,7 @@ import { Txt } from '../../Components/Txt';
 /** The wizard's foot: Back, the place among the pages, which opens their list, and Next. */
 export function StepBar({ experiment }: { experiment: Experiment }): ReactElement {
   const { t } = useTranslation();
-  const { wide } = useLayout();
+  const { isPhone, wide } = useLayout();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const lacksSensor = useAppSelector(state => selectUnboundInputs(state).length > 0);
@@ -30,6 +30,7 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
   const open = openPageOf(experiment);
   const index = pages.indexOf(open);
   const position = t('player.position', { number: index + 1, total: pages.length });
+  const title = isPhone ? '' : open.title;
   const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
   const button = wide ? styles.roomyButton : layout.fill;
 
@@ -70,14 +71,10 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
           )}
         </View>
         <View style={styles.middle}>
-          <PopupMenu
-            label={open.title ? `${position}: ${open.title}` : position}
-            items={pages.map(entryFor)}
-            triggerStyle={styles.position}
-          >
-            {!!open.title && (
+          <PopupMenu label={`${title} ${position}`.trim()} items={pages.map(entryFor)} triggerStyle={styles.position}>
+            {!!title && (
               <Txt kind="small" tone="accent" numberOfLines={1}>
-                {open.title}
+                {title}
               </Txt>
             )}
             <Txt aria-live="polite" kind="strong">

@@ -11,11 +11,10 @@ import { StateMessage } from '../../Components/StateMessage';
 import { TILE_ICONS } from '../../Components/TileIcons';
 import { Captioned } from '../../Components/Tiles/Captioned';
 import { Question } from '../../Components/Tiles/Question';
-import { TileScroll } from '../../Components/Tiles/TileScroll';
 import { MediaView } from './MediaView';
 
 const Diagram = lazy(() => import('../../Components/Tiles/Diagram'));
-const RichText = lazy(async () => ({ default: (await import('../../Components/Tiles/RichText')).RichText }));
+const TextBody = lazy(() => import('../../Components/Tiles/TextBody'));
 
 interface Look {
   /** Takes its natural height, for a phone's stack. Otherwise it fills its parent and scrolls. */
@@ -49,11 +48,7 @@ function Content({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement
     case 'assessment':
       return <SavedQuestion {...look} tile={tile} />;
     case 'text':
-      return (
-        <TileScroll stacked={look.stacked}>
-          <RichText markdown={tile.config.markdown} large={look.large} />
-        </TileScroll>
-      );
+      return <TextBody key={tile.config.markdown} {...look} markdown={tile.config.markdown} />;
     default:
       return (
         <Captioned {...look} caption={tile.config.caption}>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -39,6 +39,7 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
   const { t } = useTranslation();
   const [chosenId, choose] = useState<string>();
   const [dialog, setDialog] = useState<'tile' | 'layout' | null>(null);
+  const table = useRef<View>(null);
   const { id: pageId, tiles } = openPageOf(editing);
   const selected = tiles.find(tile => tile.id === chosenId) ?? tiles.at(0);
   const setTiles = (next: Tile[]): void => editing.editPage({ tiles: next });
@@ -53,6 +54,12 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
   function edit(tileId: string): void {
     choose(tileId);
     setDialog('tile');
+  }
+
+  function remove(tileId: string): void {
+    // The focus would be lost with the tile, and the keys for undo with it.
+    table.current?.focus();
+    setTiles(tiles.filter(tile => tile.id !== tileId));
   }
 
   function onKey(event: KeyPress): void {
@@ -84,7 +91,7 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
           {starters}
         </ScrollView>
       ) : (
-        <View {...hearing(onKey)} style={styles.table}>
+        <View ref={table} tabIndex={-1} {...hearing(onKey)} style={styles.table}>
           <GridCanvas
             key={pageId}
             tiles={tiles}
@@ -93,7 +100,7 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
             onArrange={setTiles}
             onSelect={choose}
             onEdit={edit}
-            onDelete={id => setTiles(tiles.filter(tile => tile.id !== id))}
+            onDelete={remove}
           />
         </View>
       )}

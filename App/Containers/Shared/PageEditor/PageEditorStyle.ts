@@ -61,8 +61,8 @@ export const styles = StyleSheet.create({
   },
   tileTools: {
     position: 'absolute',
-    end: space.s,
-    top: space.s,
+    start: space.s,
+    bottom: space.s,
     flexDirection: 'row',
     borderRadius: radius.panel,
     backgroundColor: palette.accent,

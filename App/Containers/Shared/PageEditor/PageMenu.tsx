@@ -64,7 +64,11 @@ export function PageMenu({
 
   return (
     <View style={styles.pageName}>
-      <PopupMenu label={t('common.optionsFor', { name })} items={items} triggerStyle={styles.pageTrigger}>
+      <PopupMenu
+        label={t('common.optionsFor', { name: `${name} ${page.title}`.trim() })}
+        items={items}
+        triggerStyle={styles.pageTrigger}
+      >
         <Txt kind="strong">{name}</Txt>
         {!!page.title && (
           <Txt numberOfLines={1} style={layout.shrink}>

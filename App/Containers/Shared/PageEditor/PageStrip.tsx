@@ -24,7 +24,7 @@ export function PageStrip({ editing: { pages, pageIndex, turnTo, setPages } }: {
 
   // Platforms disagree on where offsets start in a mirrored row, so there it is left to the user.
   useEffect(() => {
-    if (!mirrored) scroller.current?.scrollTo({ x: Math.max(0, pageIndex - 3) * (THUMB_WIDTH + space.s) });
+    if (!mirrored) scroller.current?.scrollTo({ x: Math.max(0, pageIndex - 1) * (THUMB_WIDTH + space.s) });
   }, [mirrored, pageIndex]);
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../../Helpers/useLayout';
 import type { PageEditing } from './usePageEditing';
 
 import { size } from '../../../Theme';
@@ -27,6 +28,7 @@ interface Props {
 
 export function Toolbar({ editing, onAdd, onLayout }: Props): ReactElement {
   const { t } = useTranslation();
+  const { wide } = useLayout();
   const { undo, redo } = editing;
   const used = openPageOf(editing).tiles.length;
   const kinds = TILE_KINDS.map(kind => ({
@@ -37,9 +39,11 @@ export function Toolbar({ editing, onAdd, onLayout }: Props): ReactElement {
   return (
     <View style={styles.toolbar}>
       <PageMenu editing={editing} />
-      <Txt kind="small" tone="muted">
-        {t('builder.tilesUsed', { used, limit: MAX_TILES_PER_PAGE })}
-      </Txt>
+      {(wide || used >= MAX_TILES_PER_PAGE) && (
+        <Txt kind="small" tone="muted">
+          {t('builder.tilesUsed', { used, limit: MAX_TILES_PER_PAGE })}
+        </Txt>
+      )}
       <IconButton icon="undo" label={t('common.undo')} disabled={!undo} onPress={() => undo?.()} />
       <IconButton icon="redo" label={t('common.redo')} disabled={!redo} onPress={() => redo?.()} />
       <Button
