@@ -1,3 +1,5 @@
+import { END } from 'redux-saga';
+
 import { newId } from '../../App/Models/Id';
 import { experimentsActions } from '../../App/Stores/Experiments/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
@@ -84,6 +86,14 @@ test('the recent list follows duplicates and deletions, which also release media
   await rig.act(experimentsActions.deleteRequested({ experimentId }));
   expect(rig.state()).toMatchObject({ experiments: { recent: [{ title: 'Copy' }] }, workspace: { experiment: null } });
   expect(rig.media.sweep).toHaveBeenCalledTimes(1);
+});
+
+test('the sagas read nothing more once the store has ended', async () => {
+  const rig = newRig();
+  await rig.prepare([]);
+  const open = jest.spyOn(rig.vault, 'open').mockReturnValue(new Promise(() => undefined));
+  await rig.act({ ...END });
+  expect(open).not.toHaveBeenCalled();
 });
 
 test("two tabs record in one experiment at once, and each shows the other's run and edits", async () => {

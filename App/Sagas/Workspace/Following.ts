@@ -75,11 +75,13 @@ export function* followStore(services: Services, unsaved: Unsaved): SagaGenerato
   const changes = channelOf<VaultChange>(listener => services.vault.listen(listener));
   try {
     for (;;) {
-      const { change, opened } = yield* race({
+      const { change, opened, due } = yield* race({
         change: take(changes),
         opened: take(workspaceActions.opened),
         ...((yield* isRecordedElsewhere()) && { due: delay(LOOK_AGAIN_MS) }),
       });
+      // Nothing wins only when the store has ended.
+      if (!change && !opened && !due) return;
       const { experiment } = yield* select(selectWorkspace);
       const heard = change
         ? [change, ...(yield* flush(changes))].filter(each => each.experimentId === experiment?.id)

@@ -9,6 +9,9 @@ export type Report = (stampMs: number, values: readonly number[]) => void;
 /** Switches the hardware on, and gives the function that switches it off. */
 export type Hardware = (report: Report) => Promise<() => void>;
 
+/** Lets the shortest delay follow a hardware clock that runs a little slow. */
+const DRIFT_PER_READING_MS = 0.02;
+
 interface Stream {
   ids: readonly string[];
   sink: SampleSink;
@@ -21,6 +24,8 @@ export class BuiltInSensor implements Sensor {
   private readonly inTurn = takingTurns();
   private stream: Stream | null = null;
   private switchOff: (() => void) | null = null;
+  /** The least that arrival has trailed a stamp. A busy screen, as at the tap on Start, delays single readings by far more. */
+  private leastLagMs = Infinity;
 
   constructor(
     readonly device: SensorDevice,
@@ -55,15 +60,17 @@ export class BuiltInSensor implements Sensor {
       } else {
         this.switchOff?.();
         this.switchOff = null;
+        this.leastLagMs = Infinity;
       }
     });
   }
 
   private pass(stampMs: number, values: readonly number[]): void {
+    this.leastLagMs = Math.min(this.leastLagMs + DRIFT_PER_READING_MS, this.now() - stampMs);
     if (!this.stream) return;
     const { ids, sink } = this.stream;
     const first = this.stream.offsetMs === undefined;
-    const atMs = stampMs + (this.stream.offsetMs ??= this.now() - stampMs);
+    const atMs = stampMs + (this.stream.offsetMs ??= this.leastLagMs);
     this.measurements.forEach(({ id, maxRateHz }, index) => {
       if (!ids.includes(id)) return;
       if (first) sink.begin(id, { kind: 'free', intervalMs: 1000 / maxRateHz });

@@ -1,10 +1,11 @@
 import type { Measurement } from '../../Models/Measurement';
 import type { AudioListener, MicrophonePort } from '../../Platform/Microphone/MicrophonePort';
 import type { Clock } from '../Sensor';
-import { timedByCount } from './AudioTiming';
+import { SampleCounter } from '../Wireless/SampleCounter';
 import type { Hardware } from './BuiltInSensor';
 
 const RATE_HZ = 20;
+const WINDOW_MS = 1000 / RATE_HZ;
 /** Just under what 16-bit audio can hold, so that silence is a number. */
 const SILENCE_DB = -100;
 /** The level of the loudest tone that is not clipped. */
@@ -43,7 +44,12 @@ function levelMeter(report: (decibels: number) => void): AudioListener {
   };
 }
 
+/** Audio has no timestamps, so its windows are timed by counting. */
 export function soundHardware(microphone: MicrophonePort, now: Clock): Hardware {
-  return report =>
-    microphone.start(levelMeter(timedByCount(1000 / RATE_HZ, now, (stampMs, level) => report(stampMs, [level]))));
+  return report => {
+    const counter = new SampleCounter(WINDOW_MS, now, (startIndex, levels) => {
+      for (let index = 0; index < levels.length; index++) report((startIndex + index) * WINDOW_MS, [levels[index]]);
+    });
+    return microphone.start(levelMeter(level => counter.push([level])));
+  };
 }

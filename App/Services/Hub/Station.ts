@@ -116,7 +116,7 @@ export class Station {
         if (!channel) return;
         const { pacing } = channel;
         if (pacing?.kind === 'free') {
-          channel.staleAtMs = atMs + Math.max(LEAST_STALE_MS, STALE_INTERVALS * (pacing.intervalMs ?? periodMs));
+          channel.staleAtMs = this.now() + Math.max(LEAST_STALE_MS, STALE_INTERVALS * (pacing.intervalMs ?? periodMs));
         }
         if (pacing?.kind === 'onChange') channel.watch.seeHeld(value, periodMs);
         else channel.watch.see(value);

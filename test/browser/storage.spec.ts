@@ -1,0 +1,45 @@
+import { expect, test } from '@playwright/test';
+
+import { DEMO_URL } from '../support/addresses';
+import { deviceOf } from '../support/sizes';
+import { elapsedSeconds, recordUntil, setUpWith, storedColumn } from './recordingSteps';
+import { choose, control, tap } from './steps';
+
+test.use(deviceOf('phone'));
+
+test('a second tab leaves a recording alone, and keeps all but its last second when its tab is killed', async ({
+  page,
+  context,
+}) => {
+  await setUpWith(page, 'Accelerometer');
+  await recordUntil(page, 1);
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await expect(control(second, 'Runs: Run 1')).toBeVisible();
+  await expect(control(page, 'Stop')).toBeVisible();
+  const seconds = await elapsedSeconds(page);
+  await page.close();
+
+  expect((await storedColumn(second, 'ACCELR:z')).length).toBeGreaterThan((seconds - 1) * 100);
+  await tap(second, 'Reconnect');
+  await recordUntil(second, 0.5);
+  await tap(second, 'Stop');
+  await tap(second, /^Runs/);
+  await expect(second.getByRole('checkbox', { name: /^Run [12] \d+ samples/ })).toHaveCount(2);
+});
+
+test('a full quota stops the run and keeps it, and the run can still be deleted', async ({ page, context }) => {
+  const session = await context.newCDPSession(page);
+  await setUpWith(page, 'Accelerometer');
+  await recordUntil(page, 1);
+  await session.send('Storage.overrideQuotaForOrigin', { origin: new URL(DEMO_URL).origin, quotaSize: 1 });
+  // Chromium looks at the quota again only after half a minute.
+  await expect(page.getByText("This device's storage is full, so the run stopped.")).toBeVisible({ timeout: 45_000 });
+  await page.reload();
+  await tap(page, 'Runs: Run 1');
+  expect((await storedColumn(page, 'ACCELR:z')).length).toBeGreaterThan(0);
+  await expect(page.getByRole('checkbox', { name: /^Run 1 \d+ samples/ })).toBeVisible();
+  await choose(page, 'Options for Run 1', 'Delete');
+  await tap(page, 'Delete');
+  await expect.poll(() => storedColumn(page, 'ACCELR:z')).toEqual([]);
+});
