@@ -80,6 +80,25 @@ test('counts x from the start of a range that is far from zero', () => {
   });
 });
 
+test('fits a power over a narrow range far from zero', () => {
+  const late = upTo(30, row => 3600 + row / 10);
+  expect(
+    fit(
+      'power',
+      late,
+      late.map(value => 5e7 / value ** 2),
+    ).params[1],
+  ).toBeCloseTo(-2, 6);
+});
+
+test.each([0.5, 1.4, 2.2, 17])('finds a sine of %d cycles across a long gap', cycles => {
+  const times = upTo(1000, row => row / 1000);
+  for (const phase of [0, 1, 2]) {
+    const y = times.map(time => (time > 0.3 && time < 0.7 ? NaN : Math.sin(2 * Math.PI * cycles * time + phase)));
+    expect(fit('sine', times, y).params[1]).toBeCloseTo(2 * Math.PI * cycles, 6);
+  }
+});
+
 test('uses only the range, and leaves gaps out', () => {
   expect(fit('linear', [0, 1, 2, 3, NaN, 4], [50, 3, NaN, 7, 1, 50], { from: 1, to: 3 })).toMatchObject({
     count: 2,

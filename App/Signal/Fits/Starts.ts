@@ -13,6 +13,7 @@ const OUTLINE_ITERATIONS = 6;
 const FEW_POINTS = 200;
 /** A rival start is tried unless its squared error is this many times the best start's. */
 const RIVALRY = 1.5;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** The mean point of each of a few even stretches of x: the course of the data, with most of its noise gone. */
 function* outlineOf({ x, y, xExtent }: BoundedPoints): Work<Points> {
@@ -44,11 +45,14 @@ function* shortlist(families: number[][][], outline: Trials, limits: Limits, poi
     descents.push(yield* stage(descend(outline, limits, shape, isFew ? 0 : OUTLINE_ITERATIONS, 0), 1, 1));
   }
   const trials = descents.map(descent => descent.trial).sort((a, b) => a.squaredError - b.squaredError || 0);
+  const starts = trials
+    .filter(trial => isFew || trial.squaredError <= RIVALRY * trials[0].squaredError)
+    .map(trial => trial.shape);
+  const isAlike = (a: readonly number[], b: readonly number[]): boolean =>
+    limits.reach(a).every((reach, part) => Math.abs(a[part] - b[part]) < reach / 100);
   return {
     ...limits,
-    starts: trials
-      .filter(trial => isFew || trial.squaredError <= RIVALRY * trials[0].squaredError)
-      .map(trial => trial.shape),
+    starts: starts.filter((start, index) => !starts.slice(0, index).some(better => isAlike(better, start))),
     iterations: descents.reduce((sum, descent) => sum + descent.iterations, 0),
   };
 }
@@ -65,22 +69,33 @@ function* growthSearch(type: FitType, points: BoundedPoints, origin: number, wid
   return yield* shortlist(families, trialsOn(outline, FORMS[type], origin), limits, points);
 }
 
-function* sineSearch(points: BoundedPoints): Work<Search> {
+/** A few of the points, picked by the golden ratio so that no frequency aliases on them. */
+function scatterOf({ x, y }: Points): Points {
+  const rows = Array.from({ length: 2 * OUTLINE_POINTS }, (_, pick) =>
+    Math.floor(((pick * GOLDEN_RATIO) % 1) * x.length),
+  );
+  return { x: Float64Array.from(rows, row => x[row]), y: Float64Array.from(rows, row => y[row]) };
+}
+
+function* sineSearch(points: BoundedPoints, origin: number): Work<Search> {
   const periodogram = yield* stage(periodogramOf(points), 0, 0.95);
-  const isFew = points.x.length <= FEW_POINTS;
-  const peaks = yield* stage(peaksOf(periodogram, isFew ? 7 : 4), 0.95, 1);
+  const peaks = yield* stage(peaksOf(periodogram, 7), 0.95, 1);
   const oneCycle = (2 * Math.PI) / (points.xExtent.max - points.xExtent.min);
   const nyquist = 2 * Math.PI * periodogram.frequencyStep * (periodogram.amplitudes.length - 1);
-  const rates = peaks
-    .filter(peak => peak.amplitude >= (isFew ? 0.5 : 0.75) * peaks[0].amplitude)
-    .map(peak => Math.min(2 * Math.PI * peak.frequency, nyquist - oneCycle / 4));
-  return {
-    starts: (isFew ? [oneCycle / 2, ...rates] : rates).map(rate => [rate]),
-    iterations: 0,
-    lowest: [oneCycle / 100],
-    highest: [nyquist],
-    reach: () => [oneCycle / 2],
-  };
+  const limits: Limits = { lowest: [oneCycle / 100], highest: [nyquist], reach: () => [oneCycle / 2] };
+  const starts = peaks
+    .filter(peak => peak.amplitude >= 0.5 * peaks[0].amplitude)
+    .map(peak => [Math.min(2 * Math.PI * peak.frequency, nyquist - oneCycle / 4)]);
+  const isFew = points.x.length <= FEW_POINTS;
+  if (!isFew && starts.length === 1) return { ...limits, starts, iterations: 0 };
+
+  // A long gap splits a peak into several, and a slow wave may leave no peak of its own.
+  const slowWaves = Array.from({ length: 12 }, (_, index) => [(oneCycle * (index + 1)) / 4]).filter(
+    ([rate]) => rate < nyquist,
+  );
+  const trials = trialsOn(isFew ? points : scatterOf(points), FORMS.sine, origin);
+  const search = yield* shortlist([slowWaves, ...starts.map(start => [start])], trials, limits, points);
+  return isFew ? search : { ...search, starts: [...starts.slice(0, 1), ...search.starts.slice(0, 3)] };
 }
 
 function* gaussianSearch(points: BoundedPoints): Work<Search> {
@@ -89,10 +104,9 @@ function* gaussianSearch(points: BoundedPoints): Work<Search> {
   const span = max - min;
   const centres = [Math.max(...outline.y), Math.min(...outline.y)].map(top => outline.x[outline.y.indexOf(top)]);
   const families = centres.map(centre => [100, 30, 12, 5, 2].map(share => [centre, span / share]));
-  if (points.x.length <= FEW_POINTS) {
-    const tenths = Array.from({ length: 11 }, (_, tenth) => min + (span * tenth) / 10);
-    families.push(...[20, 8, 3].map(share => tenths.map(centre => [centre, span / share])));
-  }
+  const tenths = Array.from({ length: 11 }, (_, tenth) => min + (span * tenth) / 10);
+  const shares = points.x.length <= FEW_POINTS ? [20, 8, 3] : [8];
+  families.push(...shares.map(share => tenths.map(centre => [centre, span / share])));
   const limits: Limits = {
     lowest: [min - 20 * span, span * 1e-9],
     highest: [max + 20 * span, 20 * span],
@@ -108,9 +122,10 @@ export function searchFor(type: FitType, points: BoundedPoints, origin: number):
     case 'exponential':
       return growthSearch(type, points, origin, max - min);
     case 'power':
-      return growthSearch(type, points, origin, Math.log(max / min));
+      // Over a narrow range, even one e-fold would take an exponent that overflows.
+      return growthSearch(type, points, origin, Math.max(1, Math.log(max / min)));
     case 'sine':
-      return sineSearch(points);
+      return sineSearch(points, origin);
     case 'gaussian':
       return gaussianSearch(points);
     default:

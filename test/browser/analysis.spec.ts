@@ -1,0 +1,35 @@
+import { expect, test } from '@playwright/test';
+
+import { deviceOf } from '../support/sizes';
+import { choose, control, tap } from './steps';
+
+test.use(deviceOf('phone'));
+
+test('a table is typed, sketched on and read with cursors by keyboard', async ({ page }) => {
+  await page.goto('/');
+  await tap(page, 'New Experiment');
+  await tap(page, /^Type a table/);
+  await control(page, 'Name of column 1', 'textbox').fill('Side');
+  await control(page, 'Name of column 2', 'textbox').fill('Tiles');
+  await tap(page, 'Next');
+  await tap(page, 'Side, row 1', 'textbox');
+  await page.keyboard.type('1\n1\n1,5\n2.25\n3\n9\n', { delay: 30 });
+
+  await choose(page, 'Menu', 'Sketch a prediction');
+  await control(page, /^Sketch pad/, 'application').focus();
+  for (const key of ['ArrowUp', 'Enter', 'ArrowRight', 'Enter', 'Tab']) await page.keyboard.press(key);
+  await tap(page, 'Done');
+  await choose(page, 'Menu', 'Sketch a prediction');
+  await tap(page, 'Undo');
+  await expect(control(page, 'Undo')).toBeDisabled();
+  await tap(page, 'Done');
+
+  await tap(page, 'Analyse');
+  await control(page, 'Cursor', 'switch').press('Space');
+  await expect(control(page, 'Slope: 3, from 3 points', 'group')).toBeVisible();
+  await control(page, 'Second cursor', 'switch').press('Space');
+  await control(page, 'Cursor A', 'slider').press('ArrowLeft');
+  await expect(control(page, 'Δ Tiles: 8', 'group')).toBeVisible();
+  await control(page, 'Start of range', 'slider').press('PageUp');
+  await expect(control(page, 'Mean: 5.625', 'group')).toBeVisible();
+});
