@@ -1,5 +1,5 @@
 import { MAX_PART_VALUES } from './sessionLimits';
-import type { SeriesLength, SharedBatch } from './sessionMessages';
+import type { SeriesTally, SharedBatch } from './sessionMessages';
 
 export type FloatArray = Float32Array | Float64Array;
 type FloatArrayClass = Float32ArrayConstructor | Float64ArrayConstructor;
@@ -52,7 +52,7 @@ export interface RunPart {
 }
 
 /** How a stopped run is cut for upload. Both ends work it out from the lengths in `run-stopped`. */
-export function partsOf(series: readonly SeriesLength[]): RunPart[] {
+export function partsOf(series: readonly Omit<SeriesTally, 'gaps'>[]): RunPart[] {
   const parts: RunPart[] = [];
   for (const { measurementId, length } of series) {
     for (let startIndex = 0; startIndex < length; startIndex += MAX_PART_VALUES) {

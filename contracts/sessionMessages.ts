@@ -62,8 +62,9 @@ export const layoutSchema = experimentSchema
   });
 export type SharedLayout = z.infer<typeof layoutSchema>;
 
-const seriesLengthSchema = z.object({ measurementId: keyField, length: indexField });
-export type SeriesLength = z.infer<typeof seriesLengthSchema>;
+/** A copy of a series is whole if it is as long and has as many gaps. */
+const seriesTallySchema = z.object({ measurementId: keyField, length: indexField, gaps: indexField });
+export type SeriesTally = z.infer<typeof seriesTallySchema>;
 
 const readingSchema = z.strictObject({
   measurementId: keyField,
@@ -80,8 +81,8 @@ const published = [
   z.object({
     type: z.literal('run-stopped'),
     run: runSchema,
-    series: z.array(seriesLengthSchema).max(MAX_SERIES),
-    /** Whether all of the run's parts can be fetched. */
+    series: z.array(seriesTallySchema).max(MAX_SERIES),
+    /** Whether all of the run's parts can be fetched. Until then `series` may be empty. */
     stored: z.boolean(),
   }),
   z.object({ type: z.literal('run-deleted'), runId: uuidField }),

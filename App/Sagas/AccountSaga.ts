@@ -73,7 +73,9 @@ function* leave(key: string): SagaGenerator<void> {
   yield* put(uiActions.toasted({ tone: 'info', phrase: { key } }));
 }
 
-function* signOut(api: Api): SagaGenerator<void> {
+function* signOut({ api, session }: Services): SagaGenerator<void> {
+  // Afterwards nobody here could close it.
+  if ((yield* select((state: RootState) => state.session.current))?.role === 'host') yield* guarded(session.end)();
   yield* call(api.signOut);
   yield* leave('account.signedOut');
 }
@@ -101,7 +103,8 @@ function* deleteUpload(api: Api, id: string): SagaGenerator<void> {
   yield* loadStorage(api);
 }
 
-export function* accountSaga({ api }: Services): SagaGenerator<void> {
+export function* accountSaga(services: Services): SagaGenerator<void> {
+  const { api } = services;
   const refusals = eventChannel<true>(emit => api.onSignedOut(() => emit(true)));
   yield* takeEvery(refusals, askToSignIn);
   yield* takeLeading(accountActions.serverChosen, asJob('server', api, chooseServer));
@@ -112,6 +115,6 @@ export function* accountSaga({ api }: Services): SagaGenerator<void> {
   yield* takeLatest(accountActions.storageRequested, asJob('storage', api, loadStorage));
   yield* takeEvery(accountActions.uploadDeletionRequested, asJob('storage', api, deleteUpload));
   yield* takeLeading(accountActions.deletionRequested, asJob('deletion', api, deleteAccount));
-  yield* takeLeading(accountActions.signOutRequested, guarded(signOut), api);
+  yield* takeLeading(accountActions.signOutRequested, guarded(signOut), services);
   yield* guarded(point)(api, yield* select((state: RootState) => state.account.chosenAddress));
 }

@@ -40,7 +40,7 @@ test('a sign-in outlives a relaunch, and is forgotten when the server changes', 
   expect(await relaunched.pointAt(null)).toEqual({ id: FIXED_GRANT.userId, email: TEST_LOGIN.email });
   expect(relaunched.token()).toBe(FIXED_GRANT.token);
   expect(await relaunched.pointAt(server.address)).toBeNull();
-  expect([relaunched.token(), await keychain.read()]).toEqual([null, null]);
+  expect([relaunched.token(), await keychain.read('account')]).toEqual([null, null]);
 });
 
 test('a refused token is cleared and announced once, and a wrong password is neither', async () => {

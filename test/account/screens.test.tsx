@@ -32,13 +32,13 @@ test('a phone asks for its server, signs in, and returns to a sign-in that can b
   await tap('Sign in');
   await screen.findByRole('button', { name: 'Sign out' });
   const token = services.api.token()!;
-  expect(await ports.keychain.read()).toContain(token);
+  expect(await ports.keychain.read('account')).toContain(token);
   expect(JSON.stringify(store.getState())).not.toContain(token);
 
   await server.call('POST /auth/logout', token);
   await tap('Online storage');
   await screen.findByLabelText('Password');
-  expect(await ports.keychain.read()).toBeNull();
+  expect(await ports.keychain.read('account')).toBeNull();
   await tap('Go back');
   await screen.findByRole('button', { name: 'Change server' });
 });
@@ -51,12 +51,12 @@ test('the keychain adapter keeps its secret on this device only, with no prompt'
     resetGenericPasswordForOptions: async ({ service }: { service: string }) => entries.delete(service),
   };
   const { keychain } = await import('../../App/Platform/Keychain/Keychain.native');
-  await keychain.write('secret');
-  expect(await keychain.read()).toBe('secret');
+  await keychain.write('account', 'secret');
+  expect(await keychain.read('account')).toBe('secret');
   expect(NativeModules.RNKeychainManager.setGenericPasswordForOptions.mock.calls[0][0]).toMatchObject({
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
     storage: 'KeystoreAESGCM_NoAuth',
   });
-  await keychain.clear();
-  expect(await keychain.read()).toBeNull();
+  await keychain.clear('account');
+  expect(await keychain.read('account')).toBeNull();
 });

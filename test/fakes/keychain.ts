@@ -1,10 +1,10 @@
 import type { KeychainPort } from '../../App/Platform/Keychain/KeychainPort';
 
 export function fakeKeychain(): KeychainPort {
-  let kept: string | null = null;
+  const kept = new Map<string, string>();
   return {
-    read: async () => kept,
-    write: async secret => void (kept = secret),
-    clear: async () => void (kept = null),
+    read: async name => kept.get(name) ?? null,
+    write: async (name, secret) => void kept.set(name, secret),
+    clear: async name => void kept.delete(name),
   };
 }

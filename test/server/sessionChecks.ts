@@ -12,7 +12,7 @@ export function sessionChecks(servers: () => [hosts: TestServer, guests: TestSer
     host.send(layoutMessage());
     host.send({ type: 'run-started', run });
     host.send(forceFrame(run, 0, values));
-    host.send({ type: 'run-stopped', run, series: [{ measurementId: 'force', length: 6 }], stored: false });
+    host.send({ type: 'run-stopped', run, series: [{ measurementId: 'force', length: 6, gaps: 1 }], stored: false });
     host.send({ type: 'close' });
     await guest.ended;
     const order = guest.received.map(({ type }) => type).filter(type => type !== 'pulse' && type !== 'participants');
@@ -27,7 +27,7 @@ export function sessionChecks(servers: () => [hosts: TestServer, guests: TestSer
     const { code, host } = await hostSession(hosts);
     const [first, deleted, kept] = [sharedRun(1), sharedRun(2), sharedRun(3)];
     const values = Float32Array.from({ length: 70_000 }, (_, index) => Math.sin(index));
-    const series = [{ measurementId: 'force', length: values.length }];
+    const series = [{ measurementId: 'force', length: values.length, gaps: 0 }];
     const path = `/sessions/${code}/runs/${first.id}/parts`;
     for (const { part, startIndex, count } of partsOf(series)) {
       const bytes = encodePart({

@@ -1,22 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
-import { MARK_SIZE, styles } from './AccountPageStyle';
-
 import { isUnencrypted } from '../../Models/Account';
 import { accountActions } from '../../Stores/Account/Slice';
 
-import { View } from 'react-native';
-import { KymoMark } from '../../Assets/Images/KymoMark';
-import { Button } from '../../Components/Button';
 import { Notice } from '../../Components/Notice';
-import { Row } from '../../Components/Row';
-import { Txt } from '../../Components/Txt';
 import { Screen } from './Screen';
-import { ServerDialog } from './ServerDialog';
+import { ServerGate } from './ServerGate';
 
 /** The frame of the screens that end in a sign-in. It asks for a server if there is none, and leaves once signed in. */
 export function AccountPage({ title, children }: { title: string; children: ReactNode }): ReactElement {
@@ -25,7 +18,6 @@ export function AccountPage({ title, children }: { title: string; children: Reac
   const routes = useRoutes();
   const isFocused = useIsFocused();
   const { serverAddress, sendsMail, user } = useAppSelector(state => state.account);
-  const [isChoosing, setChoosing] = useState(false);
 
   useEffect(() => () => void dispatch(accountActions.formsCleared()), [dispatch]);
   useEffect(() => {
@@ -37,31 +29,12 @@ export function AccountPage({ title, children }: { title: string; children: Reac
 
   return (
     <Screen title={title}>
-      <View style={styles.column}>
-        <View style={styles.mark}>
-          <KymoMark size={MARK_SIZE} />
-        </View>
-        {serverAddress === null ? (
-          <>
-            <Txt centred>{t('serverChoice.purpose')}</Txt>
-            <Button label={t('serverChoice.choose')} onPress={() => setChoosing(true)} />
-          </>
-        ) : (
-          <>
-            {isUnencrypted(serverAddress) && (
-              <Notice tone="caution" icon="lock-open-variant-outline" text={t('account.unencrypted')} />
-            )}
-            {children}
-            <Row
-              icon="server-network"
-              title={t('serverChoice.title')}
-              subtitle={serverAddress}
-              onPress={() => setChoosing(true)}
-            />
-          </>
+      <ServerGate>
+        {isUnencrypted(serverAddress ?? '') && (
+          <Notice tone="caution" icon="lock-open-variant-outline" text={t('account.unencrypted')} />
         )}
-      </View>
-      {isChoosing && <ServerDialog onClose={() => setChoosing(false)} />}
+        {children}
+      </ServerGate>
     </Screen>
   );
 }

@@ -8,22 +8,21 @@ import {
 
 import type { KeychainPort } from './KeychainPort';
 
-const service = 'kymo.account';
-
 export const keychain: KeychainPort = {
-  async read() {
-    const entry = await getGenericPassword({ service });
+  async read(name) {
+    // Android cannot decrypt an entry that was restored from another device.
+    const entry = await getGenericPassword({ service: `kymo.${name}` }).catch(() => null);
     return entry ? entry.password : null;
   },
-  async write(secret) {
-    await setGenericPassword(service, secret, {
-      service,
+  async write(name, secret) {
+    await setGenericPassword(name, secret, {
+      service: `kymo.${name}`,
       // Readable while a run goes on under a locked screen, and never copied to another device by a backup.
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
   },
-  async clear() {
-    await resetGenericPassword({ service });
+  async clear(name) {
+    await resetGenericPassword({ service: `kymo.${name}` });
   },
 };

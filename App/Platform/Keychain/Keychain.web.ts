@@ -1,10 +1,8 @@
 import type { KeychainPort } from './KeychainPort';
 
-const KEY = 'kymo.account';
-
-/** School computers are shared, so a sign-in lasts only as long as its tab. */
+/** School computers are shared, so a secret lasts only as long as its tab. */
 export const keychain: KeychainPort = {
-  read: async () => sessionStorage.getItem(KEY),
-  write: async secret => sessionStorage.setItem(KEY, secret),
-  clear: async () => sessionStorage.removeItem(KEY),
+  read: async name => sessionStorage.getItem(`kymo.${name}`),
+  write: async (name, secret) => sessionStorage.setItem(`kymo.${name}`, secret),
+  clear: async name => sessionStorage.removeItem(`kymo.${name}`),
 };

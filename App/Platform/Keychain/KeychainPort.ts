@@ -1,6 +1,9 @@
-/** Holds the one secret of the app: the signed-in user's token. */
+/** The signed-in user's token, and the place in a live session. */
+export type SecretName = 'account' | 'session';
+
 export interface KeychainPort {
-  read(): Promise<string | null>;
-  write(secret: string): Promise<void>;
-  clear(): Promise<void>;
+  /** Null if there is none, or if it can no longer be read. */
+  read(name: SecretName): Promise<string | null>;
+  write(name: SecretName, secret: string): Promise<void>;
+  clear(name: SecretName): Promise<void>;
 }

@@ -42,19 +42,19 @@ export class Credentials {
 
   async pointAt(address: string | null): Promise<User | null> {
     this.chosenAddress = address;
-    this.pass ??= await this.readPass();
+    this.pass ??= JSON.parse((await this.ports.keychain.read('account')) ?? 'null') as Pass | null;
     if (this.pass && this.token() === null) await this.forget();
     return this.pass?.user ?? null;
   }
 
   async keep(pass: Pass): Promise<void> {
-    await this.ports.keychain.write(JSON.stringify(pass));
+    await this.ports.keychain.write('account', JSON.stringify(pass));
     this.pass = pass;
   }
 
   async forget(): Promise<void> {
     this.pass = null;
-    await this.ports.keychain.clear();
+    await this.ports.keychain.clear('account');
   }
 
   /** A late refusal of an earlier token must not end a newer sign-in. */
@@ -67,14 +67,5 @@ export class Credentials {
   onRefused(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
-  }
-
-  private async readPass(): Promise<Pass | null> {
-    try {
-      return JSON.parse((await this.ports.keychain.read()) ?? 'null') as Pass | null;
-    } catch {
-      // Android cannot decrypt an entry restored from another device. Signing in again replaces it.
-      return null;
-    }
   }
 }

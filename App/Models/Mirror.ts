@@ -1,0 +1,57 @@
+import { MAX_COLUMNS, MAX_RUNS } from '../../contracts/limits';
+import type { SharedLayout } from '../../contracts/sessionMessages';
+
+import type { Experiment, ExperimentEdit } from './Experiment';
+import { mapTiles, type Page } from './Page';
+import { isDisplayTile, type Tile } from './Tile';
+
+/** The fields of `next` that differ from `before`. Without `before`, all of them. */
+export function changedFields<Fields extends object>(before: Fields | undefined, next: Fields): Partial<Fields> {
+  const changes = Object.entries(next).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Fields]),
+  );
+  return Object.fromEntries(changes) as Partial<Fields>;
+}
+
+function tilesById(pages: readonly Page[] = []): Map<string, Tile> {
+  return new Map(pages.flatMap(page => page.tiles).map(tile => [tile.id, tile]));
+}
+
+function mirroredTile(own: Tile | undefined, before: Tile | undefined, next: Tile): Tile {
+  if (own?.kind === 'assessment' && next.kind === 'assessment') {
+    return { ...next, config: { ...next.config, response: own.config.response } };
+  }
+  if (!own || !isDisplayTile(own) || !isDisplayTile(next)) return next;
+  const sketched = JSON.stringify(own.config.prediction);
+  const isHostsSketch = before && isDisplayTile(before) && JSON.stringify(before.config.prediction) === sketched;
+  const tile = { ...own, ...changedFields<Tile>(before, next) } as typeof next;
+  return sketched && !isHostsSketch ? { ...tile, config: { ...tile.config, prediction: own.config.prediction } } : tile;
+}
+
+/**
+ * Brings a participant's copy up to the host's layout. Only what the host has changed since `before` is touched,
+ * and the participant's own answers, predictions and formulas always stay.
+ */
+export function mirrorEdit(own: Experiment, before: SharedLayout | undefined, next: SharedLayout): ExperimentEdit {
+  const { pages, inputs, formulas, hiddenRunIds, media: _media, ...plain } = changedFields(before, next);
+  const edit: ExperimentEdit = plain;
+  if (inputs) edit.inputs = inputs.map(need => ({ ...need, boundTo: null, zero: 0, reversed: false }));
+  if (pages) {
+    const [ownTiles, oldTiles] = [tilesById(own.pages), tilesById(before?.pages)];
+    const merged = mapTiles(pages, tile => mirroredTile(ownTiles.get(tile.id), oldTiles.get(tile.id), tile));
+    edit.pages = merged.map(page => ({ ...page, experimentId: own.id }));
+    edit.pageIndex = Math.min(edit.pageIndex ?? own.pageIndex, pages.length - 1);
+  }
+  if (formulas) {
+    const hostsIds = [...formulas, ...(before?.formulas ?? [])].map(formula => formula.id);
+    const added = own.formulas.filter(formula => !hostsIds.includes(formula.id));
+    edit.formulas = [...formulas.slice(0, MAX_COLUMNS - added.length), ...added];
+  }
+  if (hiddenRunIds) {
+    const toggled = (id: string): boolean => hiddenRunIds.includes(id) !== !!before?.hiddenRunIds.includes(id);
+    edit.hiddenRunIds = [...own.hiddenRunIds.filter(id => !toggled(id)), ...hiddenRunIds.filter(toggled)].slice(
+      -MAX_RUNS,
+    );
+  }
+  return edit;
+}

@@ -1,0 +1,145 @@
+import { TICK_MS } from '../../../contracts/sessionLimits';
+import { layoutSchema, type ServerMessage } from '../../../contracts/sessionMessages';
+import type { Experiment } from '../../Models/Experiment';
+import type { MediaItem } from '../../Models/MediaItem';
+import { mediaIdsOf } from '../../Models/Page';
+import { takingTurns } from '../../Models/Turns';
+import type { WorkControl } from '../../Signal/Work';
+
+import { HostedRun } from './HostedRun';
+import type { Role, Venue } from './Session';
+
+const TICKS_PER_READING = 4;
+/** However fast a large layout is edited, it takes no more of the connection than this. */
+const LAYOUT_BYTES_PER_TICK = 25_000;
+
+/** Sends an experiment as it is stored. It follows the vault and no screen, and never holds up a recording. */
+export class Host implements Role {
+  private readonly runs = new Map<string, HostedRun>();
+  private readonly uploads = new Map<string, { item: MediaItem; uploadId: string }>();
+  private readonly inTurn = takingTurns();
+  private readonly timer = setInterval(() => this.tick(), TICK_MS);
+  private readonly stops: (() => void)[];
+  private experiment: Experiment | null = null;
+  private overloadedIds: string[] = [];
+  private ticks = 0;
+  private layout = { due: '', sent: '', notBefore: 0 };
+  private isSyncDue = false;
+  private changedElsewhere = false;
+  private isStopped = false;
+
+  constructor(private readonly venue: Venue) {
+    const { vault, hub } = venue.needs;
+    this.stops = [
+      vault.listen(({ experimentId, elsewhere }) => {
+        if (experimentId !== venue.ticket.experimentId) return;
+        this.changedElsewhere ||= elsewhere;
+        this.syncSoon();
+      }),
+      hub.listen(event => {
+        if (event.type === 'overloads') this.overloadedIds = event.overloads.map(({ measurement }) => measurement.id);
+      }),
+    ];
+  }
+
+  async hear(message: ServerMessage): Promise<void> {
+    if (message.type !== 'live') return;
+    // At once, so that no tick sends new samples ahead of those that must go again.
+    this.runs.forEach(run => run.forgetSent());
+    await this.inTurn(() => {
+      this.layout = { due: '', sent: '', notBefore: 0 };
+      this.runs.forEach(run => run.forgetSent());
+      return this.sync(message.runIds);
+    });
+  }
+
+  flush(): void {
+    this.layout.notBefore = 0;
+    this.tick();
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    clearInterval(this.timer);
+    this.stops.forEach(stop => stop());
+    await this.inTurn(async () => this.runs.forEach(run => run.drop()));
+  }
+
+  private syncSoon(): void {
+    if (this.isSyncDue) return;
+    this.isSyncDue = true;
+    this.inTurn(() => this.sync([])).catch(this.venue.report);
+  }
+
+  private async sync(serversRunIds: string[]): Promise<void> {
+    const { venue, changedElsewhere } = this;
+    this.isSyncDue = this.changedElsewhere = false;
+    const stored = await venue.needs.vault.open(venue.ticket.experimentId);
+    if (this.isStopped) return;
+    if (!stored) return void venue.end().catch(venue.report);
+    this.describe(stored.experiment);
+
+    for (const runId of new Set([...serversRunIds, ...this.runs.keys()])) {
+      if (stored.runs.some(run => run.id === runId)) continue;
+      this.runs.get(runId)?.drop();
+      this.runs.delete(runId);
+      venue.send({ type: 'run-deleted', runId });
+    }
+    for (const run of stored.runs) {
+      const hosted = this.runs.get(run.id) ?? new HostedRun(venue, run);
+      this.runs.set(run.id, hosted);
+      await hosted.update(run, changedElsewhere);
+    }
+  }
+
+  private describe(experiment: Experiment): void {
+    this.experiment = experiment;
+    const mediaIds = mediaIdsOf(experiment.pages);
+    const layout = layoutSchema.parse({ ...experiment, media: mediaIds.flatMap(id => this.uploads.get(id) ?? []) });
+    this.layout.due = JSON.stringify({ type: 'layout', layout });
+    this.sendLayout();
+    for (const id of mediaIds) {
+      if (!this.uploads.has(id)) this.venue.transfers.add('media', id, control => this.upload(id, control));
+    }
+  }
+
+  private sendLayout(): void {
+    const { due, sent, notBefore } = this.layout;
+    if (due === sent || this.ticks < notBefore) return;
+    this.venue.send(due);
+    this.layout = { due, sent: due, notBefore: this.ticks + due.length / LAYOUT_BYTES_PER_TICK };
+  }
+
+  private async upload(id: string, control: WorkControl): Promise<void> {
+    const { api, media, ports } = this.venue.needs;
+    const item = await media.get(id);
+    if (!item) return;
+    const label = { name: item.localUri, type: 'application/octet-stream' };
+    const file = await ports.documents.write(label.name, label.type, async append => append(await media.read(item)));
+    const uploaded = await api.uploadMedia(
+      { ...label, body: file.formFile },
+      { ...control, sessionCode: this.venue.ticket.code },
+    );
+    this.uploads.set(id, { item, uploadId: uploaded.id });
+    this.syncSoon();
+  }
+
+  private tick(): void {
+    this.ticks++;
+    if (!this.venue.isClear()) return;
+    this.sendLayout();
+    this.runs.forEach(run => run.tick());
+    if (this.ticks % TICKS_PER_READING === 0) this.sendReadings();
+  }
+
+  private sendReadings(): void {
+    const readings = (this.experiment?.inputs ?? [])
+      .map(input => ({
+        measurementId: input.id,
+        value: this.venue.needs.hub.reading(input),
+        overloaded: this.overloadedIds.some(id => id === input.boundTo),
+      }))
+      .filter(({ value }) => Number.isFinite(value));
+    if (readings.length > 0) this.venue.send({ type: 'readings', readings });
+  }
+}

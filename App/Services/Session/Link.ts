@@ -1,0 +1,85 @@
+import { SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
+import { type ServerMessage, serverMessageSchema } from '../../../contracts/sessionMessages';
+import { takingTurns } from '../../Models/Turns';
+import type { OpenSocket, SocketPort } from '../../Platform/Socket/SocketPort';
+
+const FIRST_RETRY_MS = 250;
+const LAST_RETRY_MS = 4000;
+/** A new connection that says nothing for this long is tried afresh. */
+const GREETING_MS = 10_000;
+
+export interface LinkListener {
+  /** The next message waits for it. It must not reject. */
+  onMessage: (message: ServerMessage) => Promise<void>;
+  onDrop: () => void;
+}
+
+function messageOf(text: string): ServerMessage {
+  try {
+    return serverMessageSchema.parse(JSON.parse(text));
+  } catch {
+    // The server passes on only what its own schemas accept, so they must differ from ours.
+    return { type: 'closed', reason: 'outdated' };
+  }
+}
+
+/** A session's socket, opened again with backoff whenever it drops, until the server or `stop` ends it. */
+export class Link {
+  socket: OpenSocket | null = null;
+  private readonly inTurn = takingTurns();
+  private timer?: ReturnType<typeof setTimeout>;
+  private retryMs = FIRST_RETRY_MS;
+
+  constructor(
+    private readonly sockets: SocketPort,
+    private readonly address: string,
+    private readonly token: string,
+    private readonly listener: LinkListener,
+  ) {}
+
+  connect(): void {
+    this.stop();
+    const socket = this.sockets.open(this.address, {
+      onOpen: () => socket.send(JSON.stringify({ type: 'hello', token: this.token, protocol: SESSION_PROTOCOL })),
+      onText: text => this.receive(socket, messageOf(text)),
+      onClose: () => this.retry(),
+    });
+    this.socket = socket;
+    this.after(GREETING_MS, () => this.retry());
+  }
+
+  stop(): void {
+    clearTimeout(this.timer);
+    this.socket?.close();
+    this.socket = null;
+  }
+
+  /** Runs once every message received so far has been handled. */
+  afterMessages(task: () => Promise<void>): Promise<void> {
+    return this.inTurn(task);
+  }
+
+  private receive(socket: OpenSocket, message: ServerMessage): void {
+    if (message.type === 'closed') this.stop();
+    else this.after(SILENCE_MS, () => this.retry());
+    // Only a connection that has lasted until a pulse counts as a success.
+    if (message.type === 'pulse') this.retryMs = FIRST_RETRY_MS;
+    // A pulse waits its turn, so that the server also learns when it is this device that is slow.
+    void this.inTurn(async () =>
+      message.type === 'pulse' ? socket.send(JSON.stringify(message)) : this.listener.onMessage(message),
+    );
+  }
+
+  private retry(): void {
+    this.stop();
+    // Spread out, so that a class does not return to a restarted server at one moment.
+    this.after(this.retryMs * (0.5 + Math.random() / 2), () => this.connect());
+    this.retryMs = Math.min(2 * this.retryMs, LAST_RETRY_MS);
+    void this.inTurn(async () => this.listener.onDrop());
+  }
+
+  private after(ms: number, task: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(task, ms);
+  }
+}

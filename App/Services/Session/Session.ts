@@ -1,0 +1,72 @@
+import type { GuestMessage, HostMessage, ServerMessage } from '../../../contracts/sessionMessages';
+import type { LiveSession } from '../../Models/Session';
+import type { Ports } from '../../Platform/Ports';
+import type { Api } from '../Api';
+import type { Bank } from '../Bank';
+import type { Hub } from '../Hub';
+import type { Media } from '../Media/Media';
+import type { Vault } from '../Vault';
+
+import type { Transfers } from './Transfers';
+
+export interface SessionNeeds {
+  ports: Pick<Ports, 'clock' | 'documents' | 'keychain' | 'socket'>;
+  api: Api;
+  bank: Bank;
+  hub: Hub;
+  media: Media;
+  vault: Vault;
+}
+
+export type SessionEvent = { type: 'changed'; session: LiveSession } | { type: 'seriesEdited' | 'skipped' };
+
+export type HostCommand = Extract<HostMessage, { type: 'lock' | 'remove' }>;
+
+/** The one live session that the app is in. Starting another leaves a joined one, and is refused while hosting. */
+export interface Session {
+  host(experimentId: string): Promise<void>;
+  /** Gives the id of the copy, which has `title` until the host's arrives. */
+  join(request: { code: string; name: string; title: string }): Promise<string>;
+  /** Once the server is known: returns to a session there that a reload interrupted, and ends one anywhere else. */
+  resume(): Promise<void>;
+  /** Closes the session as its host, or leaves it as a guest. */
+  end(): Promise<void>;
+  command(command: HostCommand): void;
+  /** Fetches the incomplete runs, and tries again whatever has failed. */
+  repair(): void;
+  /** The host's live value of a column of a guest's copy, or NaN. */
+  reading(experimentId: string, columnId: string): number;
+  listen(listener: (event: SessionEvent) => void): () => void;
+}
+
+/** All that is needed to connect again. */
+export interface Ticket extends Pick<LiveSession, 'role' | 'code' | 'experimentId'> {
+  address: string;
+  token: string;
+  expiresAt: number;
+}
+
+/** What a role is given to work with. */
+export interface Venue {
+  needs: SessionNeeds;
+  ticket: Ticket;
+  transfers: Transfers;
+  send: (message: HostMessage | GuestMessage | string) => void;
+  /** False while there is no connection, or it cannot keep up. */
+  isClear: () => boolean;
+  show: (change: Partial<LiveSession>) => void;
+  tell: (event: SessionEvent) => void;
+  report: (error: unknown) => void;
+  end: () => Promise<void>;
+}
+
+/** The host's or a guest's part in a session. */
+export interface Role {
+  /** Is given one message at a time. */
+  hear(message: ServerMessage): Promise<void>;
+  /** Sends what is still due, before the session is ended. */
+  flush?(): void;
+  repair?(): void;
+  reading?(columnId: string): number;
+  stop(): Promise<void>;
+}
