@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { newExperiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
-import type { ExperimentManifest } from '../../contracts/kymoFile';
+import { mediaPathOf, type ExperimentManifest } from '../../contracts/kymoFile';
 import { exampleActivity } from '../activities/examples';
 import { fakeDocument, type FakeDocument } from '../fakes/documents';
 import { fakeStorage } from '../fakes/storage';
@@ -173,8 +173,8 @@ describe('a bad file names its fault and changes nothing', () => {
       '“runs/1/1.float32”',
     ],
     [
-      'a missing picture',
-      () => edited(({ media }, entries) => delete entries[`media/${media[1].localUri}`]),
+      'the last of its media missing',
+      () => edited(({ media }, entries) => Reflect.deleteProperty(entries, media.map(mediaPathOf).sort().pop()!)),
       '“media/',
     ],
     ['more bytes than it states', () => claimingSize(160_008), 'damaged'],

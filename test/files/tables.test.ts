@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
+import { phraseOf } from '../../App/Models/Fault';
 import { fakeStorage } from '../fakes/storage';
 import { imported, newDevice, notesOn, readTable, refusalOf } from './device';
 
@@ -77,6 +78,38 @@ describe('cells as people write them', () => {
     );
   });
 
+  test('a long table of plain numbers reads the same as with every cell quoted, whatever odd row it has', async () => {
+    const oddRow = fc.array(
+      fc.constantFrom('7', '-0', '1e999', '-1e999', '', '+1', '.5', '007', '1.500', '1,500', '2,25', '1e', '--'),
+      { maxLength: 7 },
+    );
+    const property = fc.asyncProperty(
+      fc.constantFrom(',.', ';.', ';,', '\t,'),
+      oddRow,
+      fc.nat(299),
+      async ([delimiter, mark], odd, at) => {
+        const rows = Array.from({ length: 300 }, (_, row) =>
+          [row / 4, row * 3, row / 8 - 9].map(value => String(value).replace('.', mark)),
+        );
+        rows[at] = odd.filter(cell => !cell.includes(delimiter));
+        const read = (quote: string) =>
+          imported(
+            [['a', 'b', 'c'], ...rows]
+              .map(row => `${row.map(cell => quote + cell + quote).join(delimiter)}\n`)
+              .join(''),
+          ).catch(phraseOf);
+        expect(await read('')).toEqual(await read('"'));
+      },
+    );
+    await fc.assert(property, {
+      examples: [
+        [',.', ['7', '7', '7', '1e999', '7', '7', '7'], 250],
+        [';,', ['7', '1.500', '7'], 250],
+        [';,', ['7', '7', '2,25'], 250],
+      ],
+    });
+  });
+
   test('characters, line ends and quoted line breaks survive the edges of the pieces that a long file is read in', async () => {
     const rows = Array.from(
       { length: 60_000 },
@@ -151,6 +184,8 @@ describe('what is left out or assumed is named', () => {
     ['Time (s),F\n0,1\n,2\n2,3\n', 'Row 3 has no time in “Time”, so it is left out. Rows like this: 1.'],
     ['Name,Mass (kg)\nAnn,20\nBo,30\nTotal,50\n', 'Row 4 is marked “Total”.'],
     ['Name,Mass (kg)\nAnn,20\n', '“Name” holds text, so it is left out.'],
+    ['Date,F\n2025-01-02,1\n2025-01-02,2\n', '“Date” holds dates or clock times.'],
+    ['Time of day,F\n9,1\n10,2\n', '“Time of day” has no unit'],
     ['time,F\n0,1\n100,2\n', '“time” has no unit, so it is read as seconds.'],
     [Buffer.from('Time (s),T (°C)\n0,1\n', 'latin1'), 'save the file as CSV (UTF-8)'],
   ])('%j', async (content, note) => expect((await notesOn(content)).join('\n')).toContain(note));

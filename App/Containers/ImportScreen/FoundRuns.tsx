@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
 
@@ -44,8 +45,9 @@ function FoundColumn({ name, unit, count, seconds, firstValues }: Omit<PreviewCo
 export const FoundRuns = memo(function FoundRuns({ runs, units }: Props): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
+  const { wide } = useLayout();
   const [all, setAll] = useState(false);
-  const shown = all ? runs : runs.slice(0, FIRST_RUNS);
+  const shown = all ? runs : runs.slice(0, wide ? FIRST_RUNS : 1);
   return (
     <>
       {shown.map(({ name, columns }, index) => (

@@ -12,7 +12,7 @@ import type { Vault } from '../Vault/Vault';
 
 export interface Stores {
   vault: Vault;
-  media: Pick<Media, 'get' | 'read' | 'restore'>;
+  media: Pick<Media, 'get' | 'read' | 'restore' | 'settle' | 'sweep'>;
 }
 
 /** One way to understand a table. Nothing is stored until `store`, which makes a new experiment of it. */

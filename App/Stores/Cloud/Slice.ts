@@ -46,7 +46,7 @@ export const cloudSlice = createSlice({
       .addCase(accountActions.signedOut, forgetList)
       .addCase(accountActions.pointed, forgetList)
       .addCase(experimentsActions.deleteRequested, (state, { payload }) => {
-        delete state.copies[payload.experimentId];
+        state.copies[payload.experimentId] = undefined;
       }),
 });
 

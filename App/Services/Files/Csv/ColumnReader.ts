@@ -60,6 +60,16 @@ export class ColumnReader {
     }
   }
 
+  /** Whether values that were read with a decimal mark are what the column's own cells would have given. */
+  agreesWith(mark: DecimalMark, values: Float64Array): boolean {
+    return this.valueCount > 0 && (this.mark ? this.mark === mark : values.every(Number.isInteger));
+  }
+
+  addAll(values: Float64Array, row: number): void {
+    this.extend(row, values.length);
+    this.values.set(values, row);
+  }
+
   /** Settles whether the column holds numbers or dates. Cells of the rarer sort count as text. */
   close(): ColumnKind {
     const { dates } = this;
@@ -115,14 +125,19 @@ export class ColumnReader {
   }
 
   private put(row: number, value: number): void {
-    if (row >= this.values.length) {
-      const longer = this.allocate(row, this.values.length);
+    this.extend(row, 1);
+    this.values[row] = value;
+  }
+
+  /** Makes room for `count` values from `row` on, with gaps up to there. */
+  private extend(row: number, count: number): void {
+    if (row + count > this.values.length) {
+      const longer = this.allocate(row + count - 1, this.values.length);
       longer.set(this.values);
       this.values = longer;
     }
     if (row > this.length) this.values.fill(NaN, this.length, row);
-    this.values[row] = value;
-    this.length = row + 1;
-    this.valueCount++;
+    this.length = row + count;
+    this.valueCount += count;
   }
 }

@@ -2,12 +2,15 @@ import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../../contracts/limits';
 import type { NamedColumn } from '../../../Models/DataImport';
 import type { ColumnKind, Example } from './ColumnReader';
 import type { Findings } from './Findings';
-import type { Sheet, SheetColumn } from './Sheet';
+import type { Sheet } from './Sheet';
+import type { SheetColumn } from './SheetBuilder';
 
 /** A column that holds values. */
 export interface Field extends NamedColumn {
   run: string | number;
   kind: ColumnKind;
+  /** It has several values, all the same. */
+  constant: boolean;
   /** Its values by row. What is doubtful in them is asked about only now, so a column that is not used asks nothing. */
   read(): Float64Array;
 }
@@ -26,6 +29,11 @@ function letters(index: number): string {
 function agreed<Value>(shown: readonly (Value | undefined)[]): Value | undefined {
   const distinct = [...new Set(shown)].filter(value => value !== undefined);
   return distinct.length === 1 ? distinct[0] : undefined;
+}
+
+function isConstant(values: Float64Array): boolean {
+  const last = values[values.length - 1];
+  return values.every(value => value === last || Number.isNaN(value));
 }
 
 export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, findings: Findings): Field[] {
@@ -59,6 +67,7 @@ export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, 
     }
     if (examples.text)
       findings.note('importNotes.textCells', { ...quoted(examples.text), column: named.name, cells: textCount });
-    return valueCount > 0 ? { ...named, run: column.run, kind: column.kind, read: () => read(column) } : [];
+    const constant = valueCount > 1 && isConstant(column.cells.read(undefined));
+    return valueCount > 0 ? { ...named, run: column.run, kind: column.kind, constant, read: () => read(column) } : [];
   });
 }

@@ -8,8 +8,8 @@ export interface Heading {
 
 /** The last bracket, which may hold one more as in "(dB(A))", and whatever follows it. */
 const BRACKETED = /^(.*?)(?:\(((?:[^()]|\([^()]*\))*)\)|\[([^[\]]*)\])([^()[\]]*)$/;
-/** "t / s" and "t in s", as school books head their tables, and "time_ms", as programs do. */
-const SPELLED_OUT = /^(.+?)(?: ?\/ ?| in |_|, )([^\s_]+)$/;
+/** "t / s", "t in s" and "t, s", as school books head their tables. */
+const SPELLED_OUT = /^(.+?)(?: ?\/ ?| in |, )(\S+)$/;
 
 /** Splits "Force (N)" into its name and its unit. */
 export function readHeading(text: string): Heading {

@@ -102,5 +102,9 @@ export function* runsOf(sheet: Sheet, findings: Findings): Work<{ runs: TableRun
     }
     done++;
   }
+  if (!runs.some(run => run.columns[0].clock)) {
+    for (const { kind, name } of fields)
+      if (kind !== 'number') findings.note('importNotes.dateColumn', { column: name });
+  }
   return { runs, fields };
 }

@@ -28,7 +28,7 @@ function rises(field: Field): boolean {
 }
 
 /**
- * "Time (s)" and dates are always the time. "Fall time (s)" may be a result, so it has to rise, and
+ * "Time (s)" and dates are the time, unless they never change. "Fall time (s)" may be a result, so it has to rise, and
  * beside another time column to cover much the same span. "Period (s)" must also be the first column.
  */
 function recognise(fields: readonly Field[]): Field[] {
@@ -54,7 +54,7 @@ function mostExact(neighbours: readonly Field[]): Field {
 function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[] {
   const chosen = fields.filter(field => field.key === timeKey);
   if (chosen.length > 0) return chosen;
-  const times = new Set(recognise(fields));
+  const times = new Set(recognise(fields.filter(field => !field.constant)));
   const clusters: Field[][] = [];
   fields.forEach((field, index) => {
     if (!times.has(field)) return;

@@ -17,7 +17,13 @@ function inWords(name: string): string {
   return name
     .replace(/([a-z])([A-Z\d])/g, '$1 $2')
     .replace(/[\s_./#-]+/g, ' ')
+    .replace(/ of day$/i, '')
     .trim();
+}
+
+/** A lone letter is more often part of a name, as in "h max". */
+function spellsUnit(word: string, index: number): boolean {
+  return (word.length > 1 || (index > 0 && word === 's')) && timeUnitOf(word) !== undefined;
 }
 
 export function namesDate(name: string): boolean {
@@ -29,8 +35,7 @@ export function statedTimeUnit({ name, unit }: Heading): TimeUnit | undefined {
   // Science Journal counts milliseconds under this name, and does not say so.
   if (/^relative_time$/i.test(name) && !unit) return 'ms';
   const words = inWords(name).split(' ');
-  const spelled = words.filter((word, index) => word.length > 1 || (index > 0 && word === 's'));
-  return [unit, ...spelled].map(timeUnitOf).find(Boolean);
+  return [unit, ...words.filter(spellsUnit)].map(timeUnitOf).find(Boolean);
 }
 
 /**
@@ -41,14 +46,16 @@ export function timeClaimOf({ name, unit }: Heading): 'plain' | 'partly' | 'unit
   const inTime = timeUnitOf(unit) !== undefined;
   if (!inTime && !unit.includes(':') && isKnownUnit(unit)) return null;
   const words = inWords(name);
-  const core = words
+  const parts = words
     .replace(/\(.*\)$/, '')
     .replace(QUALIFIERS, '')
-    .trim();
-  if (PLAIN_NAME.test(core) || (core === 't' && inTime)) return 'plain';
-  const bareUnit = core.length > 1 && timeUnitOf(core) !== undefined;
-  if (TIME_WORD.test(words) || core === 't' || bareUnit || /^(?:elapsed|epoch)$/i.test(words)) return 'partly';
-  return inTime ? 'unit' : null;
+    .trim()
+    .split(' ');
+  const core = parts.filter((word, index) => !spellsUnit(word, index)).join(' ');
+  const hasUnit = inTime || parts.some(spellsUnit);
+  if (PLAIN_NAME.test(core) || (core === 't' && hasUnit)) return 'plain';
+  if (TIME_WORD.test(words) || core === 't' || (core === '' && /elapsed|epoch/i.test(words))) return 'partly';
+  return inTime || (core === '' && hasUnit) ? 'unit' : null;
 }
 
 /** What is left of "Trial 2 time" without its word for time. Null if it has none. */

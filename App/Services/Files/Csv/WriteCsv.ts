@@ -7,6 +7,7 @@ import type { CsvLocale, RunColumns } from '../Files';
 import { shapeOf } from './Cell';
 import { groupBy } from './GroupBy';
 import { readHeading } from './Heading';
+import { readNumber } from './NumberCell';
 
 interface CsvColumn {
   heading: string;
@@ -39,6 +40,11 @@ function asRead(value: number): number {
 
 function exactly(value: number): number {
   return value;
+}
+
+/** "1,234" may be thousands to a reader that has not seen the file's decimal mark yet. "1,2340" cannot. */
+function beyondDoubt(number: string): string {
+  return readNumber(number)?.doubtful ? `${number}0` : number;
 }
 
 function headingOf(name: string, unit: string): string {
@@ -81,19 +87,14 @@ function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
   );
 }
 
-/** Numbers need no quoting, so the rows are joined directly, which is several times faster than Papa.unparse. */
-function rowsText(columns: readonly CsvColumn[], from: number, to: number, delimiter: string): string {
-  const parts = columns.map(({ values, length }) => values.read(from, Math.max(from, Math.min(to, length))));
-  let text = '';
-  for (let row = 0; row < to - from; row++) {
-    for (let index = 0; index < columns.length; index++) {
-      if (index > 0) text += delimiter;
-      const value = row < parts[index].length ? parts[index][row] : NaN;
-      if (Number.isFinite(value)) text += columns[index].tidy(value);
-    }
-    text += LINE_END;
+/** Lines of commas and points. Numbers need no quoting, and JSON writes them natively, far faster than a cell at a time. */
+function rowsText(columns: readonly CsvColumn[], from: number, to: number): string {
+  const rows = Array.from({ length: to - from }, (): number[] => []);
+  for (const { values, length, tidy } of columns) {
+    const part = values.read(from, Math.max(from, Math.min(to, length)));
+    for (let row = 0; row < rows.length; row++) rows[row].push(row < part.length ? tidy(part[row]) : NaN);
   }
-  return text;
+  return JSON.stringify(rows).slice(2, -2).replaceAll('],[', LINE_END).replaceAll('null', '') + LINE_END;
 }
 
 /** Writes runs side by side, with the separator that spreadsheets expect beside the locale's decimal mark. */
@@ -112,9 +113,14 @@ export async function writeCsv(
   const rows = columns.reduce((most, { length }) => Math.max(most, length), 0);
   const batch = Math.ceil(BATCH_CELLS / columns.length);
   const pause = pacer(control);
+  let markUnseen = commas;
   for (let from = 0; from < rows; from += batch) {
-    const lines = rowsText(columns, from, Math.min(from + batch, rows), delimiter);
-    text += commas ? lines.replace(/\./g, ',') : lines;
+    let lines = rowsText(columns, from, Math.min(from + batch, rows));
+    if (markUnseen && lines.includes('.')) {
+      lines = lines.replace(/\d+\.[\de+-]+/, beyondDoubt);
+      markUnseen = false;
+    }
+    text += commas ? lines.replaceAll(',', delimiter).replaceAll('.', ',') : lines;
     if (text.length >= APPEND_LENGTH) {
       await append(text);
       text = '';

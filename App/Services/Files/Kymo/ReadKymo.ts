@@ -32,6 +32,11 @@ async function restoreMedia({ media }: Stores, manifest: Manifest, claim: Claim)
   }
 }
 
+async function discardMedia({ media }: Stores, items: Manifest['media']): Promise<void> {
+  for (const { id } of items) await media.settle(id);
+  if (items.length > 0) await media.sweep();
+}
+
 async function stageRun(stage: Stage, run: Run, listings: ExperimentManifest['series'], claim: Claim): Promise<void> {
   for (const series of storedSeriesOf(run)) {
     const listing = listings.find(({ id }) => id === series.id);
@@ -54,20 +59,7 @@ function ended(run: Run): Run {
   return run.state === 'imported' ? run : { ...run, state: 'stopped' };
 }
 
-/** Stores a `.kymo` file's experiment under new ids, all or nothing, or gives its activity with the media stored. */
-export async function readKymo(stores: Stores, entries: readonly ZipEntry[], control?: WorkControl): Promise<Opened> {
-  const total = entries.reduce((bytes, entry) => bytes + entry.size, 0);
-  refuseAbove(total, MAX_KYMO_BYTES, 'fileFaults.unpacksTooLarge');
-  const paced = tallied(total, pacer(control));
-  const unclaimed = new Map(entries.map(entry => [entry.path, entry]));
-  const claim: Claim = path => {
-    const entry = unclaimed.get(path);
-    if (!entry) throw invalid(path);
-    unclaimed.delete(path);
-    return { ...entry, stream: paced(entry.stream) };
-  };
-
-  const manifest = await readManifest(claim(MANIFEST_PATH));
+async function store(stores: Stores, manifest: Manifest, claim: Claim): Promise<Opened> {
   if (manifest.kind === 'activity') {
     await restoreMedia(stores, manifest, claim);
     return { kind: 'activity', activity: manifest.activity };
@@ -82,9 +74,33 @@ export async function readKymo(stores: Stores, entries: readonly ZipEntry[], con
         claim,
       );
     }
-    // Media goes last. If it fails, what was stored of it is unused, and is swept.
     await restoreMedia(stores, manifest, claim);
     return copy;
   });
   return { kind: 'experiment', experiment: copy.experiment };
+}
+
+/** Stores a `.kymo` file's experiment under new ids, all or nothing, or gives its activity with the media stored. */
+export async function readKymo(stores: Stores, entries: readonly ZipEntry[], control?: WorkControl): Promise<Opened> {
+  const total = entries.reduce((bytes, entry) => bytes + entry.size, 0);
+  refuseAbove(total, MAX_KYMO_BYTES, 'fileFaults.unpacksTooLarge');
+  const paced = tallied(total, pacer(control));
+  const unclaimed = new Map(entries.map(entry => [entry.path, entry]));
+  const claim: Claim = path => {
+    const entry = unclaimed.get(path);
+    if (!entry) throw invalid(path);
+    unclaimed.delete(path);
+    return { ...entry, stream: paced(entry.stream) };
+  };
+
+  const manifest = await readManifest(claim(MANIFEST_PATH));
+  const known = await Promise.all(manifest.media.map(({ id }) => stores.media.get(id)));
+  try {
+    return await store(stores, manifest, claim);
+  } catch (error) {
+    const added = manifest.media.filter((_item, index) => !known[index]);
+    // If this fails too, a later sweep removes them.
+    await discardMedia(stores, added).catch(() => undefined);
+    throw error;
+  }
 }

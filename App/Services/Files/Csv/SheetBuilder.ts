@@ -1,0 +1,122 @@
+import { MAX_COLUMNS } from '../../../../contracts/limits';
+import { Fault } from '../../../Models/Fault';
+import { MAX_TABLE_CELLS } from '../Limits';
+import { excerpt, shapeOf } from './Cell';
+import { ColumnReader, type ColumnKind, type Example } from './ColumnReader';
+import { headingText, type Header } from './Header';
+import { readNumberGrid } from './NumberGrid';
+import { labelRuns, type LabelledHeading } from './RunLabels';
+import { standardUnit } from './UnitNames';
+
+export interface SheetColumn extends LabelledHeading {
+  kind: ColumnKind;
+  cells: ColumnReader;
+}
+
+/** What the tables of one import may still take. */
+export interface Allowance {
+  cells: number;
+  columns: number;
+}
+
+const REMARK = /^\s*(?:#(?:\s|$)|```)/;
+const SUMMARY =
+  /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
+const FIRST_CAPACITY = 256;
+
+/** Sorts the rows under a header into columns, passing over those that are not data. */
+export class SheetBuilder {
+  /** The share of the file before the rows being added, from which the number of rows is forecast. */
+  shareRead = 0;
+  private row = 0;
+  private headings: LabelledHeading[] = [];
+  private readonly readers: ColumnReader[] = [];
+  readonly repeats: number[] = [];
+  /** The rows above the values, by their first cell. They come again where one table stands under another. */
+  private readonly preamble: Map<string, string>;
+  summary?: Example;
+
+  constructor(
+    private readonly header: Header,
+    above: readonly string[][],
+    private readonly allowance: Allowance,
+  ) {
+    this.preamble = new Map(above.map(cells => [cells[0], String(cells)]));
+    this.widen(header.names);
+  }
+
+  addRows(rows: readonly string[][]): void {
+    const { readers } = this;
+    for (const cells of rows) {
+      const row = this.row++;
+      const first = cells[0];
+      const plain = first !== '' && readers[0]?.addPlain(first, row);
+      if (!plain && !this.isData(cells, row)) continue;
+      if (cells.length > readers.length) this.takeExtra(cells, row);
+      const width = Math.min(cells.length, readers.length);
+      for (let index = plain ? 1 : 0; index < width; index++) readers[index].add(cells[index], row);
+    }
+  }
+
+  /** Takes lines of plain numbers whole, once the columns have shown their decimal mark. Gives the rows taken. */
+  addLines(lines: string, delimiter: string): number {
+    const { readers } = this;
+    const mark = readers.find(reader => reader.mark)?.mark ?? 'point';
+    const columns = readNumberGrid(lines, delimiter, mark, readers.length);
+    if (!columns?.every((values, index) => readers[index].agreesWith(mark, values))) return 0;
+    columns.forEach((values, index) => readers[index].addAll(values, this.row));
+    this.row += columns[0].length;
+    return columns[0].length;
+  }
+
+  columns(): SheetColumn[] {
+    return this.readers.map((cells, index) => {
+      const { name = '', run = '' } = this.headings[index] ?? {};
+      return { name, run, unit: cells.unit, kind: cells.close(), cells };
+    });
+  }
+
+  private isData(cells: readonly string[], row: number): boolean {
+    const label = cells.find(cell => cell !== '');
+    if (label === undefined || REMARK.test(label)) return false;
+    if (SUMMARY.test(label)) {
+      this.summary ??= { row, text: excerpt(label) };
+      return false;
+    }
+    const { names } = this.header;
+    const again = names.length > 0 && names.every((name, index) => cells[index]?.includes(name));
+    if (!again) return !this.preamble.has(cells[0]) || this.preamble.get(cells[0]) !== String(cells);
+    if (cells.some(cell => shapeOf(cell) === 'value')) return true;
+    // A logger that starts again writes its header again, with any columns that it has gained.
+    this.repeats.push(row);
+    if (cells.length > this.readers.length) this.widen(cells.map(headingText));
+    return false;
+  }
+
+  /** Values past the header's end mean that a separator is also inside the cells, so no cell can be trusted. */
+  private takeExtra(cells: readonly string[], row: number): void {
+    if (!cells.slice(this.readers.length).some(cell => shapeOf(cell) === 'value')) return;
+    if (this.header.names.length > 0) throw new Fault('fileFaults.ragged', { row: this.header.bodyStart + row + 1 });
+    this.widen(cells.map(() => ''));
+  }
+
+  private widen(names: readonly string[]): void {
+    this.allowance.columns -= names.length - this.readers.length;
+    if (this.allowance.columns < 0) throw new Fault('fileFaults.tooWide', { limit: MAX_COLUMNS });
+    if (names.some(Boolean)) this.headings = labelRuns(names, this.header.groups);
+    for (let index = this.readers.length; index < names.length; index++) {
+      const unit = this.headings[index]?.unit || standardUnit(this.header.units[index] ?? '');
+      this.readers.push(new ColumnReader(unit, (row, length) => this.allocate(row, length)));
+    }
+  }
+
+  /** Grows fast towards the forecast and slowly past it, so that a long column is neither copied often nor half empty. */
+  private allocate(row: number, length: number): Float64Array {
+    const forecast = Math.min(Math.max(FIRST_CAPACITY, length * 16), ((row + 1) / this.shareRead) * 1.02);
+    const wanted = Math.ceil(Math.max(row + 1, forecast, length * 1.25));
+    const granted = Math.min(wanted, length + this.allowance.cells);
+    if (granted <= row) throw new Fault('fileFaults.tooManyValues', { millions: MAX_TABLE_CELLS / 1e6 });
+    this.allowance.cells -= granted - length;
+    return new Float64Array(granted);
+  }
+}
