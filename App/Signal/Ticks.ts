@@ -1,5 +1,5 @@
 import type { NumberStyle } from './NumberText';
-import type { Extent } from './Samples';
+import type { Extent, Samples } from './Samples';
 
 export interface Ticks {
   values: number[];
@@ -35,6 +35,10 @@ export function isEmpty({ min, max }: Extent): boolean {
 
 export function noExtent(): Extent {
   return { min: Infinity, max: -Infinity };
+}
+
+export function reachOf(values: Samples): Extent {
+  return values.extent(0, values.length, noExtent());
 }
 
 export function unionOf(extents: readonly Extent[]): Extent {

@@ -31,5 +31,5 @@ export function textSizeIn({ width, height }: Size, { large, fontScale }: Look):
 }
 
 export function lineWidthIn(size: Size, look: Look): number {
-  return look.large ? Math.max(3, Math.round(textSizeIn(size, look) / 6)) : 2;
+  return look.large ? Math.max(3, Math.round(textSizeIn(size, look) / 6)) : size.width > 1400 ? 2.5 : 2;
 }

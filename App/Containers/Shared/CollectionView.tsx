@@ -70,7 +70,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
       {collects && (
         <View style={styles.notes}>
           <CalculationNotice />
-          <AdjustmentNote />
+          {!large && <AdjustmentNote />}
         </View>
       )}
       {(collects || !!tools) && (

@@ -1,5 +1,5 @@
-/** A band is not anti-aliased, so an edge may stray this far unseen. */
-const TOLERANCE = 0.5;
+/** A thin band's edge may stray half a pixel, and from this height a whole one, which the pen's margin covers. */
+const THICK_FROM = 6;
 /** Makes a lone column as wide as a line. */
 const OVERHANG = 0.5;
 
@@ -40,13 +40,14 @@ export class BandWriter {
 
   private edge(x: number, top: number, bottom: number): void {
     const { edges } = this;
+    const tolerance = bottom - top < THICK_FROM ? 0.5 : 1;
     const run = x - edges[edges.length - 3];
     const topRise = top - edges[edges.length - 2];
     const bottomRise = bottom - edges[edges.length - 1];
-    const topLeast = Math.max(this.topLeast, (topRise - TOLERANCE) / run);
-    const topMost = Math.min(this.topMost, (topRise + TOLERANCE) / run);
-    const bottomLeast = Math.max(this.bottomLeast, (bottomRise - TOLERANCE) / run);
-    const bottomMost = Math.min(this.bottomMost, (bottomRise + TOLERANCE) / run);
+    const topLeast = Math.max(this.topLeast, (topRise - tolerance) / run);
+    const topMost = Math.min(this.topMost, (topRise + tolerance) / run);
+    const bottomLeast = Math.max(this.bottomLeast, (bottomRise - tolerance) / run);
+    const bottomMost = Math.min(this.bottomMost, (bottomRise + tolerance) / run);
     if (topLeast > topMost || bottomLeast > bottomMost) {
       this.settle();
       return this.edge(x, top, bottom);

@@ -12,10 +12,10 @@ import {
   type UprightAxis,
 } from '../Axes';
 import type { Box, Pen, Scene, Size } from '../Canvas/Scene';
+import { drawLegend } from '../Legend';
 import { lineWidthIn, textSizeIn, type Look } from '../Look';
 import { autoX, autoY, followedRange } from './Autoscale';
 import type { GraphMarkup, GraphModel } from './GraphModel';
-import { drawLegend } from './Legend';
 import { drawMarkers, drawOverTraces, drawUnderTraces, laneOf, type Frame } from './Markup';
 import { lengthOf } from './Outline';
 import { toPixel } from './Scale';
@@ -57,13 +57,8 @@ export class GraphScene implements Scene {
   draw(pen: Pen, size: Size): void {
     const { model, markup, viewport, look } = this.parts;
     const textSize = textSizeIn(size, look);
-    const legendBox = {
-      x: space.m,
-      y: space.xs,
-      width: size.width - space.l,
-      height: Math.min(size.height / 6, textSize * 4.8),
-    };
-    const legendHeight = drawLegend(pen, model.traces, legendBox, textSize);
+
+    const legendHeight = drawLegend(pen, model.traces, size, textSize);
     const { frame, axes } = this.arrange(pen, size, space.xs + legendHeight + Math.round(textSize * 0.6));
     viewport.drawnWith({ x: frame.x, y: frame.y });
     this.frameCount++;
@@ -71,12 +66,12 @@ export class GraphScene implements Scene {
     this.drawAxes(pen, size, frame, axes);
     drawUnderTraces(pen, frame, markup);
     for (const painter of this.painters) {
-      const { axis, marks, growing } = painter.trace;
+      const { axis, marks } = painter.trace;
       // A dot on the plot's edge stays whole.
       const room = grown(laneOf(frame, axis), marks === 'points' ? frame.lineWidth * 2 : 1);
       pen.clipped(room, () => painter.draw(pen, frame.x, frame.y[axis], frame.lineWidth));
-      if (growing) painter.drawHead(pen, frame.x, frame.y[axis], frame.lineWidth);
     }
+    for (const painter of this.painters) painter.drawHead(pen, frame.x, frame.y[painter.trace.axis], frame.lineWidth);
     drawMarkers(pen, frame, model.markers);
     drawOverTraces(pen, frame, markup);
     if (model.hint && !markup.strokes?.length && model.traces.every(trace => lengthOf(trace) === 0))
@@ -97,7 +92,11 @@ export class GraphScene implements Scene {
       const range = viewport.rangeOf(index, () => autoY(model, markup, index, xRange), look.still);
       const laneTop = top + Math.floor(index / 2) * (laneHeight + laneGap);
       const colors =
-        yAxes.length > 1 ? model.traces.filter(trace => trace.axis === index).map(trace => trace.color) : [];
+        yAxes.length > 1
+          ? model.traces
+              .filter(trace => trace.axis === index && trace.group === model.traces[0].group)
+              .map(trace => trace.color)
+          : [];
       const keys = colors.slice(0, MOST_AXIS_KEYS);
       return {
         scale: { min: range.min, max: range.max, from: laneTop + laneHeight, to: laneTop },

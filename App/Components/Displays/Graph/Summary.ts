@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { NumberText } from '../../../Signal/NumberText';
-import { isEmpty, noExtent } from '../../../Signal/Ticks';
+import { isEmpty, reachOf } from '../../../Signal/Ticks';
 import { titleOf } from '../Axes';
 import type { GraphModel } from './GraphModel';
 import { lengthOf } from './Outline';
@@ -22,7 +22,7 @@ export function summaryOf(model: GraphModel, zoomed: Scales | null, t: TFunction
   );
   const reaches = traces.slice(0, MOST_SPOKEN).flatMap(trace => {
     const length = lengthOf(trace);
-    const extent = trace.y.extent(0, length, noExtent());
+    const extent = reachOf(trace.y);
     if (isEmpty(extent)) return [];
     const [first, last, min, max] = [trace.y.at(0), trace.y.at(length - 1), extent.min, extent.max].map(value =>
       format(value),

@@ -12,7 +12,9 @@ const DOTTED_FROM = 12;
 /** With more points than this in each pixel column, dots merge into the same band as a line. */
 const SOLID_FROM = 40;
 const FEW_POINTS = 400;
-const SCATTER_MS = 6;
+/** How long a frame may work on a scatter, as the view moves and once it rests. */
+const SCATTER_MS = { moving: 6, resting: 40 };
+const MANY_ROWS = 50_000;
 const SMALL_PART = 500;
 
 function sizeOf({ line, dots }: Outline): number {
@@ -70,6 +72,7 @@ export class TracePainter {
   /** Marks where a growing trace is being written. */
   drawHead(pen: Pen, xScale: Scale, yScale: Scale, lineWidth: number): void {
     const { trace } = this;
+    if (!trace.growing) return;
     const row = lengthOf(trace) - 1;
     const [x, y] = [toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row))];
     if (!(x >= xScale.from && x <= xScale.to + 1 && y >= yScale.to && y <= yScale.from)) return;
@@ -98,9 +101,16 @@ export class TracePainter {
   }
 
   private scatterRows(xScale: Scale, yScale: Scale, from: number, to: number): void {
+    const deadline = Date.now() + (this.scatter ? SCATTER_MS.resting : SCATTER_MS.moving);
     if (!this.scatter) this.parts = [];
-    this.scatter ??= new Scatter(this.trace, xScale, yScale, this.trace.marks === 'points' ? 2 : 1, from);
-    const added = this.scatter.advance(to, Date.now() + SCATTER_MS);
+    this.scatter ??= new Scatter(
+      this.trace,
+      xScale,
+      yScale,
+      this.trace.marks === 'points' || to - from > MANY_ROWS ? 2 : 1,
+      from,
+    );
+    const added = this.scatter.advance(to, deadline);
     this.unfinished = this.scatter.cursor < to;
     if (sizeOf(added) === 0) return;
 

@@ -9,7 +9,7 @@ import type { Box, Pen, Point, Size } from '../Canvas/Scene';
 import { toPixel } from '../Graph/Scale';
 import { textSizeIn, type Look } from '../Look';
 import { drawCaption, drawFigure } from './Digits';
-import { cellsFor, scaleOf, type Reading } from './Reading';
+import { cellsFor, restOf, scaleOf, type Reading } from './Reading';
 
 /** Degrees clockwise from three o'clock. */
 const SWEEP = { from: 160, to: 380 };
@@ -54,10 +54,10 @@ function drawMeter(pen: Pen, cell: Box, reading: Reading, textSize: number, { nu
   }
 
   if (!Number.isNaN(reading.value)) {
-    const [rest, angle] = [angleOf(0), angleOf(reading.value)];
+    const [rest, angle] = [angleOf(restOf(reading)), angleOf(reading.value)];
     pen.arc(hub, radius, rest, angle - rest, { color: reading.color, width: rim });
     const needle = [at(angle - 0.4, 0.88), at(angle + 0.4, 0.88), at(angle + 168, 0.14), at(angle - 168, 0.14)];
-    const pinned = reading.value < scale.min || reading.value > scale.max;
+    const pinned = reading.range && (reading.value < scale.min || reading.value > scale.max);
     pen.polygon(
       needle.flatMap(({ x, y }) => [x, y]),
       pinned ? palette.danger : palette.ink,

@@ -1,6 +1,6 @@
 import type { NumberText } from '../../../Signal/NumberText';
 import type { Extent } from '../../../Signal/Samples';
-import { isDrawable, isEmpty, rangeAround, steadyStyle, unionOf } from '../../../Signal/Ticks';
+import { isDrawable, isEmpty, rangeAround, steadyStyle } from '../../../Signal/Ticks';
 import { withMinusSign } from '../Axes';
 import type { Box, Size } from '../Canvas/Scene';
 
@@ -19,6 +19,8 @@ export interface Reading {
 }
 
 const READING_DIGITS = 4;
+const HEADROOM = 1.1;
+const NOISE_SHARE = 0.015;
 
 export function readingText({ value, seen }: Reading, numbers: NumberText): string {
   return withMinusSign(numbers.format(value, steadyStyle(seen, READING_DIGITS)));
@@ -32,14 +34,14 @@ export function captionOf({ name, source }: Pick<Reading, 'name' | 'source'>): s
 export function scaleOf({ range, seen }: Reading): Extent {
   if (range && isDrawable(range)) return range;
   if (isEmpty(seen)) return rangeAround(seen, 0);
-  return rangeAround(
-    unionOf([
-      { min: seen.min * 1.1, max: seen.max * 1.1 },
-      { min: 0, max: 0 },
-    ]),
-    0,
-    7,
-  );
+  // Noise about zero does not earn the scale a negative part.
+  const min = seen.min > -seen.max * NOISE_SHARE ? 0 : seen.min * HEADROOM;
+  return rangeAround({ min, max: Math.max(0, seen.max * HEADROOM) }, 0, 7);
+}
+
+/** Where a bar or an arc grows from. Decibels below full scale are negative, yet louder must look larger. */
+export function restOf(reading: Reading): number {
+  return reading.unit === 'dB' ? scaleOf(reading).min : 0;
 }
 
 /** Cuts a display into the grid that gives each of `count` faces, of the given width to height, the most room. */

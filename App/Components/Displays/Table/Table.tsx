@@ -43,11 +43,10 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
   const metrics = metricsOf(columns, size, look);
   const reachOf = (rows: number): number => Math.max(0, rows * metrics.rowHeight - metrics.bodyHeight);
   const rowCount = rowCountOf(columns);
-  const reach = reachOf(rowCount);
   const growing = columns.filter(column => column.growing);
-  const { scroller, trackLength, top, onScroll, jumpTo } = useLongScroll(
-    reach,
-    growing.length > 0 && reach > 0 ? reachOf(rowCountOf(growing)) : null,
+  const { scroller, trackLength, top, reach, onScroll, jumpTo } = useLongScroll(
+    reachOf(rowCount),
+    growing.length > 0 && reachOf(rowCount) > 0 ? reachOf(rowCountOf(growing)) : null,
   );
   const shown = windowOf(columns, { left, top, width: size.width }, metrics, look.numbers);
 

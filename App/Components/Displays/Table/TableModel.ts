@@ -1,6 +1,5 @@
 import type { NumberStyle, NumberText } from '../../../Signal/NumberText';
 import type { Samples } from '../../../Signal/Samples';
-import { noExtent, steadyStyle } from '../../../Signal/Ticks';
 import { withMinusSign } from '../Axes';
 import type { Size } from '../Canvas/Scene';
 import { textSizeIn, type Look } from '../Look';
@@ -12,8 +11,8 @@ export interface TableColumn {
   /** Time has no colour, and starts a run's columns. */
   color?: string;
   values: Samples;
-  /** Without it, the decimal places follow the column's largest value. */
-  style?: NumberStyle;
+  /** Asked each time, since the decimal places may follow the largest value so far. */
+  style(): NumberStyle;
   /** It is being recorded, so the table follows its end. */
   growing?: boolean;
 }
@@ -37,7 +36,6 @@ export interface TableWindow {
 }
 
 export const RAIL_WIDTH = 20;
-const SENSOR_DIGITS = 5;
 
 export function rowCountOf(columns: readonly TableColumn[]): number {
   return columns.reduce((most, column) => Math.max(most, column.values.length), 0);
@@ -56,7 +54,7 @@ export function metricsOf(columns: readonly TableColumn[], size: Size, look: Loo
 }
 
 function cellsOf({ values, style }: TableColumn, from: number, to: number, numbers: NumberText): string[] {
-  const written = style ?? steadyStyle(values.extent(0, values.length, noExtent()), SENSOR_DIGITS);
+  const written = style();
   const cells = from < values.length ? values.read(from, Math.min(to, values.length)) : [];
   return Array.from(cells, value => withMinusSign(numbers.format(value, written)));
 }

@@ -8,6 +8,7 @@ interface LongScroll {
   scroller: RefObject<ScrollView | null>;
   trackLength: number;
   top: number;
+  reach: number;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   jumpTo: (top: number) => void;
 }
@@ -18,13 +19,16 @@ const AT_END_WITHIN = 2;
  * While `followedTop` is set, the view stays there until the user scrolls back, and again once they reach the end.
  * Meanwhile the scroller rests at the end of a track of fixed length, so that new rows never fight a finger.
  */
-export function useLongScroll(reach: number, followedTop: number | null): LongScroll {
+export function useLongScroll(wholeReach: number, followedTop: number | null): LongScroll {
   const scroller = useRef<ScrollView>(null);
   const place = useRef({ track: 0, top: 0 });
   const [top, setTop] = useState(0);
-  const [strayed, setStrayed] = useState(false);
+  // The end holds still while the user looks back, or at 1000 Hz they could never catch it again.
+  const [heldReach, setHeldReach] = useState<number | null>(null);
+  const reach = heldReach ?? wholeReach;
+  const strayed = heldReach !== null;
   const live = followedTop !== null;
-  if (!live && strayed) setStrayed(false);
+  if (!live && strayed) setHeldReach(null);
   if (live && !strayed && top !== followedTop) setTop(followedTop);
 
   const shownTop = Math.min(top, reach);
@@ -45,13 +49,14 @@ export function useLongScroll(reach: number, followedTop: number | null): LongSc
     place.current = next;
     if (next.track !== scrollerAt) scroller.current?.scrollTo({ y: next.track, animated: false });
     setTop(next.top);
-    setStrayed(live && next.top < reach - AT_END_WITHIN);
+    setHeldReach(live && next.top < reach - AT_END_WITHIN ? reach : null);
   }
 
   return {
     scroller,
     trackLength,
     top: shownTop,
+    reach,
     onScroll({ nativeEvent }) {
       const track = clamp(nativeEvent.contentOffset.y, 0, trackLength);
       if (!following) return settle(scrolled(place.current, track, reach), track);

@@ -25,6 +25,8 @@ export interface DisplayData {
   names: Names;
   /** What to say while there is nothing to show. */
   hint: string;
+  /** A small part of a sensor's range, so that a sensor at rest is not shown to the last digit of its noise. */
+  leastReachOf(columnId: string): Extent;
   /** The name of a run's own x-axis: time, or the row in a typed table. */
   clockOf(mode: Run['mode']): { name: string; unit: string };
 }

@@ -2,8 +2,7 @@ import { chosenColumns, xColumnIdOf } from '../../../Models/Display';
 import type { Column } from '../../../Models/Run';
 import type { DisplayConfig } from '../../../Models/Tile';
 import type { NumberText } from '../../../Signal/NumberText';
-import type { Extent, Samples } from '../../../Signal/Samples';
-import { noExtent, unionOf } from '../../../Signal/Ticks';
+import { reachOf, unionOf } from '../../../Signal/Ticks';
 import { columnColour, columnsIn, seriesColour, valueRangeIn, type DisplayData } from './DisplayData';
 
 import type { Reading } from '../../../Components/Displays/Readout/Reading';
@@ -15,21 +14,13 @@ export type LiveValue = (column: Column) => number;
 
 const MOST_BARS = 60;
 
-function reachOf(values: Samples): Extent {
-  return values.extent(0, values.length, noExtent());
-}
-
-export function liveReadings(
-  data: Pick<DisplayData, 'known' | 'names'>,
-  chosen: readonly Column[],
-  live: LiveValue,
-): Read {
+export function liveReadings(data: DisplayData, chosen: readonly Column[], live: LiveValue): Read {
   const faces = chosen.map(column => ({
     name: data.names.measurement(column.name),
     unit: column.unit,
     source: '',
     color: columnColour(data, column.id),
-    seen: noExtent(),
+    seen: data.leastReachOf(column.id),
   }));
   return () =>
     faces.map((face, index) => {
@@ -47,13 +38,18 @@ function lastReadings(data: DisplayData, chosen: readonly Column[], runCount: nu
         unit,
         name: data.names.measurement(name),
         source: named ? data.names.run(shown.run) : '',
-        color: seriesColour(data, chosen, runIndex, id),
+        color: seriesColour(data, chosen, chosen.length > 1 ? 0 : runIndex, id),
+        seen: data.leastReachOf(id),
       },
     })),
   );
   const oldestFirst = series.reverse().flat();
   return () =>
-    oldestFirst.map(({ face, values }) => ({ ...face, value: values.at(values.length - 1), seen: reachOf(values) }));
+    oldestFirst.map(({ face, values }) => ({
+      ...face,
+      value: values.at(values.length - 1),
+      seen: unionOf([face.seen, reachOf(values)]),
+    }));
 }
 
 /** A bar for each kept or typed row of the newest run, named by its x value. */

@@ -3,6 +3,7 @@ import type { Run } from '../../../Models/Run';
 import type { DisplayConfig } from '../../../Models/Tile';
 import type { ColumnData } from '../../../Signal/ColumnData';
 import type { NumberStyle } from '../../../Signal/NumberText';
+import { reachOf, steadyStyle, unionOf } from '../../../Signal/Ticks';
 import { seriesOf } from '../../../Signal/Views';
 import { columnColour, columnsIn, seriesColour, type DisplayData } from './DisplayData';
 
@@ -10,6 +11,7 @@ import type { TableColumn } from '../../../Components/Displays/Table/TableModel'
 
 /** Typed and imported values are shown as they were given. */
 const AS_GIVEN = { digits: 9 };
+const READING_DIGITS = 5;
 
 function timeStyle(run: Run, { id }: ColumnData): NumberStyle {
   if (run.mode === 'table') return { decimals: 0 };
@@ -17,6 +19,15 @@ function timeStyle(run: Run, { id }: ColumnData): NumberStyle {
   if (run.columns.find(column => column.id === id)?.timeId) return AS_GIVEN;
   const fewest = Math.max(0, Math.ceil(Math.log10(run.rateHz)));
   return { decimals: [fewest, fewest + 1].find(places => Number.isInteger(10 ** places / run.rateHz)) ?? fewest + 2 };
+}
+
+/** A run's readings in one unit share their decimal places. */
+function valueStyle(data: DisplayData, { id, origin, unit }: ColumnData, others: readonly ColumnData[]): NumberStyle {
+  if (origin !== 'sensor') return origin === 'calculated' ? { digits: READING_DIGITS } : AS_GIVEN;
+  const reaches = others
+    .filter(other => other.origin === 'sensor' && other.unit === unit)
+    .map(other => reachOf(other.values));
+  return steadyStyle(unionOf([data.leastReachOf(id), ...reaches]), READING_DIGITS);
 }
 
 /** Runs stand side by side, and each clock of a run has a time column of its own. */
@@ -30,6 +41,7 @@ export function tableOf(data: DisplayData, config: DisplayConfig): TableColumn[]
       ...heading,
       source: '',
       values,
+      style: () => AS_GIVEN,
     }));
   }
 
@@ -45,19 +57,14 @@ export function tableOf(data: DisplayData, config: DisplayConfig): TableColumn[]
           ...shared,
           title: names.column(data.clockOf(run.mode)),
           values: longest.time,
-          style: timeStyle(run, longest),
+          style: () => timeStyle(run, longest),
         },
         ...timed.map(column => ({
           ...shared,
           title: names.column(column),
           values: column.values,
           color: seriesColour(data, chosen, runIndex, column.id),
-          style:
-            column.origin === 'typed' || column.origin === 'file'
-              ? AS_GIVEN
-              : column.origin === 'calculated'
-                ? { digits: 5 }
-                : undefined,
+          style: () => valueStyle(data, column, columns),
         })),
       ];
     });

@@ -7,12 +7,18 @@ import { useRunColumns } from '../useRunColumns';
 
 import { knownColumns } from '../../../Models/Display';
 import type { Experiment } from '../../../Models/Experiment';
+import { NO_LIMIT, type Measurement } from '../../../Models/Measurement';
+import type { Column } from '../../../Models/Run';
 import type { ColumnData } from '../../../Signal/ColumnData';
-import { shownUnit } from '../../../Signal/Units';
+import type { Extent } from '../../../Signal/Samples';
+import { noExtent } from '../../../Signal/Ticks';
+import { conversionBetween, shownUnit } from '../../../Signal/Units';
+import { selectBoundInputs } from '../../../Stores/Sensors/Selectors';
 import { selectUnits } from '../../../Stores/Settings/Selectors';
 import { selectVisibleRuns } from '../../../Stores/Workspace/Selectors';
 import type { DisplayData } from './DisplayData';
 
+const LEAST_SHARE_OF_RANGE = 0.02;
 const WATCH_EVERY_MS = 250;
 /** Longer than the wait for the next sample at the slowest rate. */
 const QUIET_MS = 2000;
@@ -35,6 +41,12 @@ function useFedRunId(columns: readonly ColumnData[], fed: boolean): string | nul
   return runId;
 }
 
+function leastReach(limits?: Pick<Measurement, 'unit' | 'maxValid'>, shown?: Column): Extent {
+  const conversion = limits && shown && conversionBetween(limits.unit, shown.unit);
+  if (!conversion || !(limits.maxValid > 0 && limits.maxValid < NO_LIMIT)) return noExtent();
+  return { min: 0, max: limits.maxValid * conversion.scale * LEAST_SHARE_OF_RANGE };
+}
+
 type Hint = 'start' | 'keep' | 'type' | 'host' | 'armed' | 'waiting' | 'hidden' | 'connect';
 
 function useHint({ id, setup, inputs, hiddenRunIds, sourceSessionCode }: Experiment): Hint {
@@ -53,6 +65,7 @@ export function useDisplayData(experiment: Experiment): DisplayData {
   const names = useNames();
   const units = useAppSelector(selectUnits);
   const visible = useAppSelector(selectVisibleRuns);
+  const bound = useAppSelector(selectBoundInputs);
   const { columns, loading } = useRunColumns(visible);
   const fedRunId = useFedRunId(columns, experiment.sourceSessionCode !== undefined);
   const hint = useHint(experiment);
@@ -63,14 +76,24 @@ export function useDisplayData(experiment: Experiment): DisplayData {
       columns: columns.filter(column => column.runId === run.id),
       growing: run.mode === 'continuous' && (run.state === 'recording' || run.id === fedRunId),
     }));
+    const known = knownColumns(experiment, visible).map(column => ({ ...column, unit: shownUnit(column, units) }));
+    const limits = [
+      ...bound.map(({ input, measurement }) => ({ ...measurement, id: input.id })),
+      ...(visible.at(-1)?.columns ?? []).flatMap(({ id, unit, sensor }) => (sensor ? { ...sensor, id, unit } : [])),
+    ];
     return {
       names,
+      known,
+      leastReachOf: columnId =>
+        leastReach(
+          limits.find(({ id }) => id === columnId),
+          known.find(({ id }) => id === columnId),
+        ),
       setup: experiment.setup,
-      known: knownColumns(experiment, visible).map(column => ({ ...column, unit: shownUnit(column, units) })),
       runs: runs.filter(shown => shown.columns.length > 0).reverse(),
       hint: loading ? t('common.loading') : t(`displays.hints.${hint}`),
       clockOf: mode =>
         mode === 'table' ? { name: t('displays.row'), unit: '' } : { name: t('common.time'), unit: 's' },
     };
-  }, [t, names, experiment, units, visible, columns, loading, fedRunId, hint]);
+  }, [t, names, experiment, units, visible, bound, columns, loading, fedRunId, hint]);
 }

@@ -13,7 +13,7 @@ import { styles } from '../RecordBarStyle';
 import type { Experiment } from '../../../Models/Experiment';
 import { liveReadings, sharingScales } from '../Display/ReadingsOfData';
 
-import { readingText, type Reading } from '../../../Components/Displays/Readout/Reading';
+import { readingText } from '../../../Components/Displays/Readout/Reading';
 import { Txt } from '../../../Components/Txt';
 
 /** Any faster, and the last digits blur. */
@@ -24,13 +24,13 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
   const { t } = useTranslation();
   const numbers = useNumbers();
   const { wide } = useLayout();
-  const { known, names } = useDisplayData(experiment);
+  const data = useDisplayData(experiment);
   const { inputs } = experiment;
   const live = useLiveValue(inputs);
   const read = useMemo(() => {
-    const sensed = known.filter(column => inputs.some(input => input.id === column.id));
-    return sharingScales(liveReadings({ known, names }, sensed, live));
-  }, [known, names, inputs, live]);
+    const sensed = data.known.filter(column => inputs.some(input => input.id === column.id));
+    return sharingScales(liveReadings(data, sensed, live));
+  }, [data, inputs, live]);
   const texts = useTicker(
     () =>
       read()

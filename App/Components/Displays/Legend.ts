@@ -1,21 +1,23 @@
-import { palette } from '../../../Theme';
+import { palette, space } from '../../Theme';
 
-import type { Box, Pen } from '../Canvas/Scene';
-import type { Trace } from './GraphModel';
+import type { Pen, Size } from './Canvas/Scene';
+import type { Trace } from './Graph/GraphModel';
+
+type Key = Pick<Trace, 'label' | 'group' | 'color' | 'marks'>;
 
 interface Entry {
   label: string;
   /** A heading has none. */
-  keys: readonly Trace[];
+  keys: readonly Key[];
 }
 
 const MOST_KEYS = 4;
 /** More than any legend has room for. */
 const MOST_GROUPS_KEYED = 60;
 
-function entriesOf(traces: readonly Trace[]): Entry[] {
+function entriesOf(traces: readonly Key[]): Entry[] {
   const [first, ...later] = new Set(traces.map(trace => trace.group));
-  const membersOf = (group?: string): Trace[] => traces.filter(trace => trace.group === group);
+  const membersOf = (group?: string): Key[] => traces.filter(trace => trace.group === group);
   return [
     { label: first ?? '', keys: [] },
     ...membersOf(first).map(trace => ({ label: trace.label, keys: [trace] })),
@@ -26,7 +28,7 @@ function entriesOf(traces: readonly Trace[]): Entry[] {
   ].filter(entry => entry.label);
 }
 
-function drawKeys(pen: Pen, keys: readonly Trace[], x: number, y: number, size: number): void {
+function drawKeys(pen: Pen, keys: readonly Key[], x: number, y: number, size: number): void {
   const [{ marks, color }] = keys;
   if (keys.length === 1 && marks === 'points') return pen.circle(x + size / 2, y, size / 3, color);
   const height = keys.length === 1 ? size / 3.5 : size / 6;
@@ -36,8 +38,14 @@ function drawKeys(pen: Pen, keys: readonly Trace[], x: number, y: number, size: 
   });
 }
 
-/** Draws as many entries as fit in the box, in rows, then a count of the rest. Returns the height used. */
-export function drawLegend(pen: Pen, traces: readonly Trace[], box: Box, size: number): number {
+/** Draws as many entries as fit in a few rows at the top, then a count of the rest. Returns the height used. */
+export function drawLegend(pen: Pen, traces: readonly Key[], display: Size, size: number): number {
+  const box = {
+    x: space.m,
+    y: space.xs,
+    width: display.width - space.l,
+    height: Math.min(display.height / 5, size * 4.8),
+  };
   const entries = entriesOf(traces);
   if (entries.length === 0) return 0;
   const rowHeight = Math.round(size * 1.45);
