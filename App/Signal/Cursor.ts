@@ -1,11 +1,7 @@
 import { clamp } from '../Models/Clamp';
-import { FORMS } from './Fits/Forms';
-import { trialsOn } from './Fits/Trial';
 import type { Samples } from './Samples';
-import { finishNow } from './Work';
 
 const SEARCHED_ROWS = 4096;
-const MAX_TANGENT_REACH = 2000;
 
 /**
  * The row with the least `distance`, or null if every row is a gap.
@@ -35,33 +31,4 @@ export function steppedRow(xs: Samples, ys: Samples, row: number, steps: number)
     if (!Number.isNaN(xs.at(next) + ys.at(next))) return next;
   }
   return row;
-}
-
-export interface Tangent {
-  slope: number;
-  /** How many points it was taken from. */
-  count: number;
-}
-
-/**
- * The slope at a row of the parabola fitted to its neighbours: those within `reach` along x, and at least one on
- * either side. On dense, noisy data two neighbours alone would give the slope of the noise.
- */
-export function tangentAt(xs: Samples, ys: Samples, row: number, reach: number): Tangent | null {
-  const centre = xs.at(row);
-  function lastNeighbour(direction: number): number {
-    let taken = 0;
-    for (; taken < MAX_TANGENT_REACH; taken++) {
-      const next = row + direction * (taken + 1);
-      if (Number.isNaN(xs.at(next) + ys.at(next)) || (taken > 0 && Math.abs(xs.at(next) - centre) > reach)) break;
-    }
-    return row + direction * taken;
-  }
-  const [from, to] = [lastNeighbour(-1), lastNeighbour(1) + 1];
-  const points = { x: xs.read(from, to), y: ys.read(from, to) };
-  const distinct = new Set(points.x).size;
-  if (distinct < 2) return null;
-  const { params } = finishNow(trialsOn(points, distinct > 2 ? FORMS.quadratic : FORMS.linear, centre)([]));
-  const isLevel = points.y.every(value => value === points.y[0]);
-  return { slope: isLevel ? 0 : params[params.length - 2], count: to - from };
 }

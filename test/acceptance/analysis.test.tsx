@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { choose, startApp, tap, typeInto } from '../support/app';
@@ -93,6 +93,8 @@ test('a fit keeps its units where new ones do not allow it, and goes when its ro
   await tap('Go back');
   await tap('Remove row 1');
   await tap('Remove');
-  await waitFor(() => expect(store.getState().workspace.fits).toEqual([]));
+  await screen.findByText(/^A fit no longer suited/);
+  await waitForElementToBeRemoved(() => screen.getByText(/^A fit no longer suited/), { interval: 500 });
+  expect(store.getState().workspace.fits).toEqual([]);
   expect(screen.getByLabelText('P (kPa), row 1')).toHaveDisplayValue('60');
 });

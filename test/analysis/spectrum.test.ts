@@ -1,7 +1,8 @@
-import { nearestRow, steppedRow, tangentAt } from '../../App/Signal/Cursor';
+import { nearestRow, steppedRow } from '../../App/Signal/Cursor';
 import { fourierMagnitudes } from '../../App/Signal/Fourier';
 import { WHOLE_RANGE } from '../../App/Signal/Points';
 import { spectrumOf } from '../../App/Signal/Spectrum';
+import { tangentAt } from '../../App/Signal/Tangent';
 import { seriesOf } from '../../App/Signal/Views';
 import { finishNow } from '../../App/Signal/Work';
 import { randomFrom } from './classroomCases';
@@ -65,6 +66,16 @@ describe('a cursor', () => {
   test('reads the slope on uneven steps, and none at a lone point', () => {
     expect(tangentAt(x, y, 1, 0)).toEqual({ slope: expect.closeTo(2, 9), count: 3 });
     expect(tangentAt(x, y, 4, 0)).toBeNull();
+  });
+
+  test('does not smooth an oscillation away, however far it may look', () => {
+    const random = randomFrom(6);
+    const times = upTo(6000, row => row / 100);
+    const swing = seriesOf(times.map(time => Math.sin(2 * Math.PI * time) + 0.01 * random.normal()));
+    for (const row of [3000, 3010, 3025, 3040, 3050]) {
+      const { slope } = tangentAt(seriesOf(times), swing, row, 2);
+      expect(Math.abs(slope - 2 * Math.PI * Math.cos(2 * Math.PI * times[row]))).toBeLessThan(0.4);
+    }
   });
 
   test('reads the slope of the trend through noise', () => {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { nearestRow, type Tangent, tangentAt } from '../../Signal/Cursor';
+import { nearestRow } from '../../Signal/Cursor';
+import { type Tangent, tangentAt } from '../../Signal/Tangent';
 import type { Subject } from './Subject';
 
 import { leftOf, topOf } from '../../Components/Analysis/PlotPlaces';
@@ -27,8 +28,8 @@ export interface CursorTool {
 
 const LABELS = ['A', 'B'];
 const FIRST_PLACES = [0.4, 0.7];
-/** The tangent follows the curve as it is seen: this share of the plot's width on either side. */
-const TANGENT_REACH = 0.01;
+/** The tangent looks no further than this share of the plot's width to either side. */
+const TANGENT_REACH = 0.03;
 
 export function useCursors({ plotted, x: { values: xs }, y: { values: ys } }: Subject, plot: Plot | null): CursorTool {
   const [rows, setRows] = useState<number[]>([]);
