@@ -12,6 +12,16 @@ const READING_LIFE_MS = 5000;
 
 type Readings = Extract<ServerMessage, { type: 'readings' }>['readings'];
 
+/** A plain-HTTP address has no offline copy of the app, and these are needed once the server has gone. */
+function loadToolsAhead(): void {
+  void Promise.allSettled([
+    import('../../Signal/Fits/RunFit'),
+    import('../../Signal/Formulas/Sheet'),
+    import('../Files/Csv/WriteCsv'),
+    import('../Files/Kymo/WriteKymo'),
+  ]);
+}
+
 /** Writes what the host shares into the participant's own experiment, which the screens show like any other. */
 export class Guest implements Role {
   /** By the host's run id. */
@@ -27,6 +37,7 @@ export class Guest implements Role {
   private readingTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly venue: Venue) {
+    loadToolsAhead();
     this.stopListening = venue.needs.vault.listen(({ experimentId }) => {
       if (experimentId !== venue.ticket.experimentId || this.isCatchingUp) return;
       this.leaveIfDeleted().catch(venue.report);

@@ -1,0 +1,202 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { newExperiment } from '../../App/Models/Experiment';
+import { recordingActions } from '../../App/Stores/Recording/Slice';
+import { sessionActions } from '../../App/Stores/Session/Slice';
+import { workspaceActions } from '../../App/Stores/Workspace/Slice';
+import { MAX_LAG_MS, PULSE_MS } from '../../contracts/sessionLimits';
+import { storeRamps } from '../storage/contents';
+import { eventually } from '../support/server';
+import { forceFrame, hostSession, sharedRun } from '../support/sessionPeer';
+import {
+  attachDynamometer,
+  beginRun,
+  expectSameValues,
+  school,
+  startDevice,
+  startGuest,
+  startHost,
+  storeLab,
+} from './classroom';
+
+test("a run arrives live and bit for bit, with its gaps and overloads, also in another tab of the host's browser", async () => {
+  const host = await startHost();
+  const guests = [
+    await startGuest(host.session().code),
+    await startGuest(host.session().code, { storage: host.ports.storage }),
+  ];
+  const run = await beginRun(host);
+  run.force.append([-0, NaN, 1e-40, 950]);
+  run.force.flagOverload(3);
+  for (const guest of guests) await eventually(() => guest.shown()?.length === 4);
+  run.record(400);
+  await run.stop();
+  for (const guest of guests) {
+    await expectSameValues(guest, host);
+    expect(guest.shown()!.overloadedIndices(0, 404)).toEqual([3]);
+    expect(await guest.stored()).toMatchObject({
+      experiment: { title: 'Impulse' },
+      runs: [{ number: 1, state: 'imported' }],
+    });
+    expect(guest.session().incompleteRunIds).toEqual([]);
+  }
+  expect((await host.stored()).runs).toMatchObject([{ state: 'stopped' }]);
+});
+
+test('a late joiner sees the live run before the earlier ones arrive, and fetches its start after Stop', async () => {
+  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [70_000, 0, 10])).experiment);
+  const guest = await startDevice();
+  const { api } = guest.services;
+  const download = api.downloadRunPart;
+  let release = () => {};
+  const slowNetwork = new Promise<void>(resolve => (release = resolve));
+  api.downloadRunPart = (...args) => slowNetwork.then(() => download(...args));
+
+  const run = await beginRun(host);
+  run.record(2000);
+  await guest.open(await guest.services.session.join({ code: host.session().code, name: 'Late', title: '' }));
+  await eventually(() => guest.shown()?.length === 2000);
+  expect(guest.shown()!.gapCount(0, 2000)).toBe(1500);
+  release();
+  await run.stop();
+  await eventually(() => guest.session().incompleteRunIds.length === 1);
+  guest.dispatch(sessionActions.repairRequested());
+  await expectSameValues(guest, host);
+  expect((await guest.stored()).runs.map(({ number }) => number)).toEqual([1, 2, 3, 4]);
+  await eventually(() => guest.session().incompleteRunIds.length === 0);
+});
+
+test('a participant more than 5 s behind skips to live with a marked gap', async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  const run = await beginRun(host);
+  run.record(10);
+  await eventually(() => guest.shown()?.length === 10);
+  guest.ports.socket.latest.pause();
+  for (const ms of [PULSE_MS, MAX_LAG_MS + 1]) {
+    school.server.skip(ms);
+    await new Promise(resolve =>
+      host.ports.socket.latest.on('message', text => String(text).includes('pulse') && resolve(0)),
+    );
+    await sleep(30);
+  }
+  const witness = await startGuest(host.session().code);
+  run.record(300);
+  await eventually(() => witness.shown()?.length === 310);
+  guest.ports.socket.latest.resume();
+  await eventually(() => guest.state().ui.toast?.phrase.key === 'session.skipped');
+  run.record(10);
+  await eventually(() => guest.shown()?.length === 320);
+  expect([guest.shown()!.gapCount(0, 320), guest.shown()!.at(319)]).toEqual([300, run.force.at(319)]);
+});
+
+test('the host records on through a server restart, and nothing is lost', async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  const first = await beginRun(host);
+  first.record(100);
+  await eventually(() => guest.shown()?.length === 100);
+  await school.server.stop();
+  await eventually(() => !host.session().connected && !guest.session().connected);
+  first.record(300);
+  await school.server.restart();
+  await eventually(() => guest.shown()?.length === 400);
+  await first.stop();
+  await expectSameValues(guest, host);
+
+  await school.server.stop();
+  const unseen = await beginRun(host);
+  unseen.record(900);
+  await unseen.stop();
+  await school.server.restart();
+  await expectSameValues(guest, host);
+  expect(host.session().participants).toHaveLength(1);
+});
+
+test('after a reload, host and guest return to the same session, seat and copy', async () => {
+  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [50])).experiment);
+  const guest = await startGuest(host.session().code);
+  await expectSameValues(guest, host);
+  const again = [];
+  for (const { ports, session } of [host, guest]) {
+    const { code, experimentId } = session();
+    const device = await startDevice({ storage: ports.storage, keychain: ports.keychain });
+    await eventually(() => device.session()?.connected);
+    expect(device.session()).toMatchObject({ code, experimentId });
+    await device.open(experimentId);
+    again.push(device);
+  }
+  const run = await beginRun(again[0]);
+  run.record(20);
+  await run.stop();
+  await expectSameValues(again[1], again[0]);
+  expect(again[0].session().participants).toHaveLength(1);
+});
+
+test('live readings, overloads, kept points, typed cells and their corrections are mirrored', async () => {
+  let dynamometer!: ReturnType<typeof attachDynamometer>;
+  const host = await startHost(device => {
+    dynamometer = attachDynamometer(device);
+    const typedColumns = [{ id: 'length', name: 'Length', unit: 'm', quantity: 'length' as const }];
+    return storeLab(device, {
+      inputs: [dynamometer.input],
+      setup: { ...newExperiment('', '', new Date()).setup, mode: 'keep', typedColumns },
+    });
+  });
+  const guest = await startGuest(host.session().code);
+  host.dispatch(recordingActions.viewerJoined());
+  for (const [row, level] of [2.5, 4, 950].entries()) {
+    dynamometer.level = level;
+    await eventually(() => guest.services.session.reading(guest.session().experimentId, 'force') === level);
+    host.dispatch(recordingActions.keepRequested());
+    await eventually(() => guest.shown()?.length === row + 1);
+  }
+  await eventually(() => guest.session().overloadedIds.includes('force'));
+  const runId = host.state().recording.runId!;
+  for (const value of [7, 0.1 + 0.2])
+    host.dispatch(workspaceActions.cellTyped({ runId, columnId: 'length', row: 1, value }));
+  host.dispatch(workspaceActions.rowDeleteRequested({ runId, row: 0 }));
+  host.dispatch(recordingActions.stopRequested());
+  await eventually(async () => host.state().recording.phase === 'idle' && (await host.values())[0].force.length === 2);
+  await expectSameValues(guest, host);
+  expect((await guest.values())[0]).toMatchObject({ force: [4, 950], length: [0.1 + 0.2, NaN] });
+
+  guest.dispatch(
+    workspaceActions.cellTyped({ runId: (await guest.stored()).runs[0].id, columnId: 'length', row: 0, value: 1 }),
+  );
+  await eventually(() => guest.state().ui.toast?.phrase.key === 'recording.analysisOnly');
+});
+
+test('a guest keeps a run that the host deletes, and may delete its own copy of one in progress', async () => {
+  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [5])).experiment);
+  const guest = await startGuest(host.session().code);
+  await expectSameValues(guest, host);
+  const [{ id: runId }] = (await host.stored()).runs;
+  const run = await beginRun(host);
+  run.record(10);
+  await eventually(() => guest.shown()?.length === 10);
+  await guest.services.vault.removeRun((await guest.stored()).runs[1].id);
+  run.record(10);
+  await run.stop();
+  host.dispatch(workspaceActions.runRenameRequested({ runId, name: 'Soft' }));
+  await eventually(() => guest.state().workspace.runs[0].name === 'Soft' && !host.session().transferring);
+  host.dispatch(workspaceActions.runDeleteRequested(runId));
+  await eventually(() => guest.state().workspace.experiment!.hiddenRunIds.length === 1);
+  expect(await guest.values()).toEqual([{ force: [0, 1, 2, 3, 4] }]);
+  expect(guest.session()).toMatchObject({ problem: null, incompleteRunIds: [] });
+});
+
+test("a misbehaving host cannot put infinities or a run of the wrong size into a guest's copy", async () => {
+  const { code, host } = await hostSession(school.server);
+  const guest = await startGuest(code);
+  const run = sharedRun();
+  host.send(forceFrame(run, 0, [9]));
+  host.send({ type: 'run-started', run });
+  host.send(forceFrame(run, 0, [1, Infinity]));
+  await school.server.call(`PUT /sessions/${code}/runs/${run.id}/parts/0`, host.token, Uint8Array.of(1, 2, 3));
+  host.send({ type: 'run-stopped', run, series: [{ measurementId: 'force', length: 3, gaps: 0 }], stored: true });
+  await eventually(() => guest.session().incompleteRunIds.length === 1);
+  guest.dispatch(sessionActions.repairRequested());
+  expect(await eventually(() => guest.session().problem)).toEqual({ key: 'session.damaged' });
+  expect(await guest.values()).toEqual([{ force: [1, NaN] }]);
+});
