@@ -52,12 +52,15 @@ export const PAPER = {
   width: 595,
   height: 842,
   margin: 48,
-  maxPictureHeight: 290,
+  maxPictureHeight: 400,
   title: 22,
   heading: 15,
   body: 11,
   small: 9,
 } as const;
+
+/** In pixels: about 250 an inch at the largest size that a page gives a picture. */
+export const PRINT_BOX = { width: 1720, height: 1380 };
 
 export const PRINT_COLOURS = {
   text: '#10201D',

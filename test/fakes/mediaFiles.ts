@@ -1,5 +1,5 @@
 import { applyPatches } from '../../App/Models/BytePatch';
-import type { PickedMedia } from '../../App/Models/MediaItem';
+import { mimeOfFile, type PickedMedia } from '../../App/Models/MediaItem';
 import type { MediaFilesPort } from '../../App/Platform/MediaFiles/MediaFilesPort';
 
 const waiting = new Map<string, Uint8Array>();
@@ -20,7 +20,10 @@ export function fakeMediaFiles() {
   const port: MediaFilesPort = {
     write: async (name, bytes) => void files.set(name, copyOf(bytes)),
     read: async name => copyOf(files.get(name)),
-    uriOf: async name => (files.has(name) ? `file:///media/${name}` : null),
+    async uriOf(name) {
+      const bytes = files.get(name);
+      return bytes ? `data:${mimeOfFile(name)};base64,${Buffer.from(bytes).toString('base64')}` : null;
+    },
     list: async () => [...files.keys()],
     remove: async name => void files.delete(name),
     readPicked: async ({ uri }, start, end) => copyOf(waiting.get(uri)?.subarray(start, end)),

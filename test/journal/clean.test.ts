@@ -72,6 +72,12 @@ test('a JPEG keeps its pixels, and of its EXIF only the orientation', async () =
   expect(Buffer.from((await cleaned(located)).bytes)).toEqual(expected);
 });
 
+test('stray bytes between a JPEG’s segments are skipped', async () => {
+  const located = sample('located.jpg');
+  const untidy = Buffer.concat([located.subarray(0, 20), Buffer.of(0, 0, 0xff), located.subarray(20)]);
+  expect(await cleaned(untidy)).toEqual(await cleaned(located));
+});
+
 test('the orientation is read in either byte order', () => {
   expect(orientationIn(Buffer.from('49492a00080000000100120103000100000008000000', 'hex'))).toBe(8);
   expect(orientationIn(orientationSegment(3).subarray(4))).toBe(3);

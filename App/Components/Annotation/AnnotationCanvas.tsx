@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -15,19 +14,19 @@ import type { DisplayPorts, Pen } from '../Displays/Canvas/Scene';
 import type { Board } from './Board';
 import { drawCursor, drawHandle, drawMarks, type Sheet } from './DrawMarks';
 import { framingOf, gazePlacing, keptInside, MAX_ZOOM, toImage, toView, WHOLE_IMAGE } from './Framing';
-import { drawPhoto } from './Photo';
 
 import { SceneCanvas } from '../Displays/Canvas/SceneCanvas';
 import { IconButton } from '../IconButton';
 import { Txt } from '../Txt';
+import { Backdrop } from './Backdrop';
 
 interface Props extends Pick<Board, 'drafting' | 'image' | 'act'>, Pick<Sheet, 'labelOf'> {
-  photo: SkImage;
+  uri: string;
   ports: DisplayPorts;
 }
 
 /** A photo to draw and measure on. It fills its parent. */
-export function AnnotationCanvas({ photo, image, drafting, act, labelOf, ports }: Props): ReactElement {
+export function AnnotationCanvas({ uri, image, drafting, act, labelOf, ports }: Props): ReactElement {
   const { t } = useTranslation();
   const surface = useRef<View>(null);
   const { size: view, onLayout } = useMeasuredSize();
@@ -54,7 +53,6 @@ export function AnnotationCanvas({ photo, image, drafting, act, labelOf, ports }
   }
 
   function draw(pen: Pen): void {
-    drawPhoto(pen.canvas, photo, image, framing);
     drawMarks(pen, marksInView(drafting), { image, framing, zoom, labelOf });
     const { tool, marks, placed } = drafting;
     const shapes = tool === 'move' ? marks : [{ kind: tool, points: placed }];
@@ -75,6 +73,7 @@ export function AnnotationCanvas({ photo, image, drafting, act, labelOf, ports }
         style={styles.surface}
         {...fingers}
       >
+        <Backdrop uri={uri} image={image} framing={framing} />
         <SceneCanvas scene={{ stamp: () => 0, draw }} ports={ports} />
       </View>
       {cursor && (

@@ -23,7 +23,7 @@ export interface Sheet {
 
 /** Sizes are in units, of which the image's longer side has this many. */
 const UNITS = 600;
-const LINE = 2.5;
+const LINE = 3;
 const EDGE = 1.5;
 const HEAD = 14;
 const TICK = 6;
@@ -83,16 +83,19 @@ function drawLabel(pen: Pen, text: string, mark: Annotation, unit: number, { ima
 export function drawMarks(pen: Pen, marks: readonly Annotation[], sheet: Sheet): void {
   const drawingUnit = (Math.max(sheet.image.width, sheet.image.height) * sheet.framing.scale) / UNITS;
   const measuringUnit = Math.max(LEAST_MEASURING_UNIT, drawingUnit / sheet.zoom);
-  for (const mark of marks) {
-    const unit = ['scale', 'distance', 'angle'].includes(mark.kind) ? measuringUnit : drawingUnit;
-    const inView = { ...mark, points: mark.points.map(point => toView(point, sheet.framing)) };
-    const lines = linesOf(inView, unit).map(line => line.flat());
-    for (const line of lines)
-      pen.polyline(line, { color: `${INKS[mark.ink].contrast}B0`, width: (LINE + EDGE) * unit });
-    for (const line of lines) pen.polyline(line, { color: INKS[mark.ink].colour, width: LINE * unit });
-    const label = sheet.labelOf(mark);
-    if (label) drawLabel(pen, label, inView, unit, sheet);
+  const placed = marks.map(mark => ({
+    mark: { ...mark, points: mark.points.map(point => toView(point, sheet.framing)) },
+    unit: ['scale', 'distance', 'angle'].includes(mark.kind) ? measuringUnit : drawingUnit,
+    label: sheet.labelOf(mark),
+  }));
+  for (const { mark, unit } of placed) {
+    const { colour, contrast } = INKS[mark.ink];
+    const lines = linesOf(mark, unit).map(line => line.flat());
+    for (const line of lines) pen.polyline(line, { color: `${contrast}B0`, width: (LINE + EDGE) * unit });
+    for (const line of lines) pen.polyline(line, { color: colour, width: LINE * unit });
   }
+  // Last, so that no line hides a figure.
+  for (const { mark, unit, label } of placed) if (label) drawLabel(pen, label, mark, unit, sheet);
 }
 
 export function drawHandle(pen: Pen, [x, y]: ImagePoint): void {

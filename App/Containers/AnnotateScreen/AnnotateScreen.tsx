@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,17 +5,14 @@ import { View } from 'react-native';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
-import { useServices } from '../Root/ServicesContext';
 import { useJournal } from '../Shared/useJournal';
+import { useMediaItem } from '../Shared/useMediaItem';
 
 import { styles } from './AnnotateScreenStyle';
 
-import { loadPhoto } from '../../Components/Annotation/Photo';
-import { Fault, phraseOf, type Phrase } from '../../Models/Fault';
 import { originalIdOf } from '../../Models/JournalEntry';
 import type { MediaItem } from '../../Models/MediaItem';
 import type { RouteParams } from '../../Models/Route';
-import type { Media } from '../../Services/Media/Media';
 import { journalActions } from '../../Stores/Journal/Slice';
 
 import { StateMessage } from '../../Components/StateMessage';
@@ -29,33 +25,14 @@ import { Annotator } from './Annotator';
 
 type Params = RouteParams['Annotate'];
 
-interface Opened {
-  original: MediaItem;
-  photo: SkImage;
-}
-
-async function openPhoto(media: Media, mediaId: string): Promise<Opened> {
-  const original = await media.get(mediaId);
-  if (original?.type !== 'photo') throw new Fault('media.missing');
-  return { original, photo: await loadPhoto(await media.uriOf(original), original) };
-}
-
 function PhotoGate({ mediaId, ...params }: Params & { mediaId: string }): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
-  const { media } = useServices();
-  const [outcome, setOutcome] = useState<Opened | Phrase | null>(null);
-
-  useEffect(() => {
-    const opening = openPhoto(media, mediaId).catch(phraseOf);
-    void opening.then(setOutcome);
-    return () => void opening.then(opened => 'photo' in opened && opened.photo.dispose());
-  }, [media, mediaId]);
-
-  if (outcome && 'photo' in outcome) return <Annotator {...params} {...outcome} />;
+  const found = useMediaItem(mediaId);
+  if (found && 'item' in found) return <Annotator {...params} original={found.item} uri={found.uri} />;
   return (
     <Screen title={t('annotate.title')}>
-      {outcome ? <StateMessage icon="image-off-outline" text={phrase(outcome)} /> : <StateMessage />}
+      {found ? <StateMessage icon="image-off-outline" text={phrase(found)} /> : <StateMessage />}
     </Screen>
   );
 }
@@ -69,7 +46,7 @@ function Annotate(params: Params): ReactElement {
   // Chosen once: saving gives the entry another original while this screen is still closing.
   const [mediaId, setMediaId] = useState<string>();
   const entry = journal.entries?.find(({ id }) => id === entryId);
-  if (!mediaId && entry?.mediaUri) setMediaId(originalIdOf(entry));
+  if (!mediaId && entry?.item?.type === 'photo') setMediaId(originalIdOf(entry));
 
   // On iOS a stroke towards the end of the line would otherwise swipe the screen away.
   useEffect(() => routes.setOptions({ gestureEnabled: false }), [routes]);

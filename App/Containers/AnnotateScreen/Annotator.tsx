@@ -1,4 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
@@ -13,7 +12,7 @@ import { useMarkLabel } from './useMarkLabel';
 import { layout } from '../../Theme';
 import { styles } from './AnnotateScreenStyle';
 
-import { finishedPicture } from '../../Components/Annotation/Photo';
+import { finishedPicture } from '../../Components/Annotation/FinishedPicture';
 import { letteringFor } from '../../Components/Displays/Canvas/Lettering';
 import { phraseOf } from '../../Models/Fault';
 import type { MediaItem } from '../../Models/MediaItem';
@@ -31,9 +30,9 @@ import { MarkDialog } from './MarkDialog';
 import { MarkList } from './MarkList';
 import { ToolChoice, ToolStrip } from './Tools';
 
-type Props = RouteParams['Annotate'] & { original: MediaItem; photo: SkImage };
+type Props = RouteParams['Annotate'] & { original: MediaItem; uri: string };
 
-export function Annotator({ experimentId, entryId, original, photo }: Props): ReactElement {
+export function Annotator({ experimentId, entryId, original, uri }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
@@ -54,7 +53,7 @@ export function Annotator({ experimentId, entryId, original, photo }: Props): Re
     try {
       const lettering = letteringFor(ports.fonts, i18n.language);
       const finished =
-        marks.length > 0 ? await finishedPicture(photo, marks, { image: original, labelOf }, lettering) : null;
+        marks.length > 0 ? await finishedPicture(uri, marks, { image: original, labelOf }, lettering) : null;
       dispatch(journalActions.imageAnnotated({ experimentId, entryId, original, annotations: marks, finished }));
     } catch (error) {
       dispatch(journalActions.annotationsStateChanged('open'));
@@ -81,7 +80,7 @@ export function Annotator({ experimentId, entryId, original, photo }: Props): Re
         <View style={layout.fill}>
           <ToolChoice editor={editor} />
           <AnnotationCanvas
-            photo={photo}
+            uri={uri}
             image={original}
             drafting={editor.drafting}
             act={editor.act}

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { Suspense, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -6,33 +5,17 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useServices } from '../Root/ServicesContext';
+import { useMediaItem, type Showable } from './useMediaItem';
 
 import { layout, palette } from '../../Theme';
 import { styles } from './MediaStyle';
-
-import { Fault, phraseOf } from '../../Models/Fault';
-import type { MediaType } from '../../Models/MediaItem';
-import type { Media } from '../../Services/Media/Media';
 
 import { Icon } from '../../Components/Icon';
 import { IconButton } from '../../Components/IconButton';
 import { StateMessage } from '../../Components/StateMessage';
 import { Tappable } from '../../Components/Tappable';
 
-interface Showable {
-  type: MediaType;
-  uri: string;
-  /** Absent if this device cannot decode the first frame. */
-  still?: string;
-}
-
 type Shown = Showable & { label: string };
-
-async function showableOf(media: Media, mediaId: string): Promise<Showable> {
-  const item = await media.get(mediaId);
-  if (!item) throw new Fault('media.missing');
-  return { type: item.type, uri: await media.uriOf(item), still: await media.stillUriOf(item).catch(() => undefined) };
-}
 
 function Picture({ uri, label }: { uri: string; label: string }): ReactElement {
   return (
@@ -94,24 +77,14 @@ function Film({ uri, still, label }: Shown): ReactElement {
 }
 
 const VIEWS = { photo: Picture, gif: Animation, video: Film };
-/** In a shared session, a tile may arrive before its picture. */
-const LOOK_AGAIN_MS = 2000;
 
 /** Fills its parent with a photo, a GIF or a video. */
 export function MediaView({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
   const phrase = usePhrase();
-  const { media } = useServices();
-  const { data } = useQuery({
-    queryKey: ['media', mediaId],
-    queryFn: () => showableOf(media, mediaId).catch(phraseOf),
-    networkMode: 'always',
-    gcTime: 0,
-    refetchInterval: ({ state }) => (state.data && 'key' in state.data ? LOOK_AGAIN_MS : false),
-  });
-
+  const data = useMediaItem(mediaId);
   if (!data) return <StateMessage />;
   if ('key' in data) return <StateMessage icon="image-off-outline" text={phrase(data)} />;
-  const Content = VIEWS[data.type];
+  const Content = VIEWS[data.item.type];
   return (
     <View style={layout.fill}>
       <Content key={mediaId} {...data} label={label} />

@@ -3,11 +3,12 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 
 import { applyPatches, patchesWithin } from '../../Models/BytePatch';
 import { newId } from '../../Models/Id';
+import { takingTurns } from '../../Models/Turns';
 import type { MediaFilesPort } from './MediaFilesPort';
 
 const COPY_STEP_BYTES = 512 * 1024;
 
-let made: Promise<unknown> | undefined;
+const inTurn = takingTurns();
 
 /** Asked for at each use, because iOS moves the app's folder at every update. */
 function folder(): string {
@@ -26,11 +27,10 @@ async function writeWhole(name: string, fill: (path: string) => Promise<void>): 
   const unfinished = `${Dirs.CacheDir}/${newId()}`;
   try {
     await fill(unfinished);
-    // Android refuses to make a folder twice, so writes that race share one call.
-    if (!(await FileSystem.exists(folder()))) await (made ??= FileSystem.mkdir(folder()));
+    // Android refuses to make a folder twice.
+    await inTurn(async () => (await FileSystem.exists(folder())) || FileSystem.mkdir(folder()));
     await FileSystem.mv(unfinished, pathOf(name));
   } catch (error) {
-    made = undefined;
     await removeIfThere(unfinished);
     throw error;
   }

@@ -3,6 +3,22 @@ import { Font } from '@react-pdf/renderer';
 import { Fault } from '../../Models/Fault';
 import type { FontFace, FontsPort } from '../Fonts/FontsPort';
 
+const EMOJI_PIXELS = 96;
+
+/** No font that ships has emoji, so the browser draws each one as a small picture. */
+function emojiPicture(codePoints: string): string {
+  const canvas = Object.assign(document.createElement('canvas'), { width: EMOJI_PIXELS, height: EMOJI_PIXELS });
+  const context = canvas.getContext('2d');
+  if (context) {
+    Object.assign(context, { font: `${EMOJI_PIXELS * 0.8}px sans-serif`, textAlign: 'center', textBaseline: 'middle' });
+    const emoji = String.fromCodePoint(...codePoints.split('-').map(digits => parseInt(digits, 16)));
+    context.fillText(emoji, EMOJI_PIXELS / 2, EMOJI_PIXELS * 0.55);
+  }
+  return canvas.toDataURL();
+}
+
+Font.registerEmojiSource({ builder: emojiPicture, withVariationSelectors: true });
+
 async function download(address: string): Promise<string> {
   const response = await fetch(address).catch(() => null);
   if (!response?.ok) throw new Fault('journalExport.fontMissing');

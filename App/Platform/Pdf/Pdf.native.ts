@@ -3,9 +3,11 @@ import { FileSystem } from 'react-native-file-access';
 
 import { newId } from '../../Models/Id';
 import { PAPER } from '../../Models/Report';
+import { takingTurns } from '../../Models/Turns';
 import type { PdfPort } from './PdfPort';
 
-let printing: Promise<unknown> = Promise.resolve();
+/** The library has one web view, which a cancelled export may still be using. */
+const inTurn = takingTurns();
 
 async function print(html: string): Promise<Uint8Array> {
   const { generatePDF } = await import('react-native-html-to-pdf');
@@ -25,11 +27,4 @@ async function print(html: string): Promise<Uint8Array> {
   }
 }
 
-export const pdf: PdfPort = {
-  render(_report, asHtml) {
-    // The library has one web view, which a cancelled export may still be using.
-    const printed = printing.then(() => print(asHtml()));
-    printing = printed.catch(() => undefined);
-    return printed;
-  },
-};
+export const pdf: PdfPort = { render: (_report, asHtml) => inTurn(() => print(asHtml())) };

@@ -12,8 +12,9 @@ export function runsRightToLeft(paragraph: string, otherwise: boolean): boolean 
 
 export function paragraphsOf(text: string): string[] {
   // The font draws the Thai vowel "am" as two glyphs, and the typesetter then drops the end of the line.
+  // So it is split here, with its ring before any tone mark, which must stand above the ring.
   return text
-    .replaceAll('\u0e33', '\u0e4d\u0e32')
+    .replace(/([\u0e48-\u0e4b]?)\u0e33/g, '\u0e4d$1\u0e32')
     .replaceAll('\t', '    ')
     .split(/\r\n?|\n/);
 }
@@ -30,6 +31,8 @@ export function breaksIn<Part>(
 
 /** The dictionary knows words only with "am" in one piece. */
 function thaiWords(run: string): string[] {
-  const words = new Intl.Segmenter('th', { granularity: 'word' }).segment(run.replaceAll('\u0e4d\u0e32', '\u0e33'));
+  const words = new Intl.Segmenter('th', { granularity: 'word' }).segment(
+    run.replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1\u0e33'),
+  );
   return Array.from(words).flatMap(({ segment }) => paragraphsOf(segment));
 }

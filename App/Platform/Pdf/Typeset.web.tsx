@@ -1,12 +1,12 @@
 import { Document, Image, Page, pdf, StyleSheet, Text, View, type Styles } from '@react-pdf/renderer';
-import { fromByteArray } from 'base64-js';
 import { createContext, Fragment, useContext, type ReactElement } from 'react';
 
 import { readsRightToLeft } from '../../Models/Language';
-import { MEDIA_FORMATS, scaleToFit } from '../../Models/MediaItem';
+import { scaleToFit } from '../../Models/MediaItem';
 import { PAPER, PRINT_COLOURS, type Report, type ReportItem, type ReportPicture } from '../../Models/Report';
 import type { FontsPort } from '../Fonts/FontsPort';
 import { familiesFor } from './Families.web';
+import { platesOf } from './Plates.web';
 import { breaksIn, paragraphsOf, runsRightToLeft } from './Prose.web';
 
 const PICTURE_BOX = { width: PAPER.width - 2 * PAPER.margin, height: PAPER.maxPictureHeight };
@@ -39,27 +39,26 @@ function Prose({ text, style }: { text?: string; style?: Styles[string] }): Reac
   });
 }
 
-function Picture({ picture }: { picture: ReportPicture }): ReactElement {
+function Picture({ picture, plate }: { picture: ReportPicture; plate: Blob }): ReactElement {
   const factor = Math.min(1, scaleToFit(picture, PICTURE_BOX));
-  const source = `data:${MEDIA_FORMATS[picture.format].mime};base64,${fromByteArray(picture.bytes)}`;
   return (
     <Image
       cache={false}
-      src={source}
+      src={plate}
       style={{ ...styles.picture, width: picture.width * factor, height: picture.height * factor }}
     />
   );
 }
 
 /** The first item of a section carries the heading, so that no heading is left alone at the foot of a page. */
-function Item({ item, heading }: { item: ReportItem; heading?: string }): ReactElement {
+function Item({ item, plate, heading }: { item: ReportItem; plate?: Blob; heading?: string }): ReactElement {
   const edge = useContext(MirroredContext) ? { borderRightWidth: 2 } : { borderLeftWidth: 2 };
   return (
     <>
-      <View wrap={false} minPresenceAhead={3 * PAPER.body} style={heading ? undefined : styles.rule}>
+      <View wrap={false} minPresenceAhead={5 * PAPER.body} style={heading ? undefined : styles.rule}>
         <Prose text={heading} style={styles.heading} />
         <Prose text={item.label} style={styles.label} />
-        {item.picture && <Picture picture={item.picture} />}
+        {item.picture && plate && <Picture picture={item.picture} plate={plate} />}
       </View>
       <Prose text={item.text} />
       {!!item.answer && (
@@ -82,6 +81,7 @@ function textOf({ title, byline, sections }: Report): string {
 
 export async function typeset(report: Report, fonts: FontsPort): Promise<Uint8Array> {
   const fontFamily = await familiesFor(textOf(report), report.language, fonts);
+  const plates = await platesOf(report);
   const file = await pdf(
     <Document title={report.title} language={report.language} creator="Kymo">
       <Page size={[PAPER.width, PAPER.height]} style={{ ...styles.page, fontFamily }}>
@@ -93,7 +93,12 @@ export async function typeset(report: Report, fonts: FontsPort): Promise<Uint8Ar
           {report.sections.map(({ heading, items }) => (
             <Fragment key={heading}>
               {items.map((item, index) => (
-                <Item key={index} item={item} heading={index === 0 ? heading : undefined} />
+                <Item
+                  key={index}
+                  item={item}
+                  plate={item.picture && plates.get(item.picture)}
+                  heading={index === 0 ? heading : undefined}
+                />
               ))}
             </Fragment>
           ))}

@@ -1,13 +1,11 @@
 import { Fault } from '../../Models/Fault';
 import { formatOf, scaleToFit, type MediaItem } from '../../Models/MediaItem';
-import type { ReportPicture } from '../../Models/Report';
+import { PRINT_BOX, type ReportPicture } from '../../Models/Report';
 import type { Ports } from '../../Platform/Ports';
 import type { Media } from './Media';
 
 export type StillPorts = Pick<Ports, 'drawing' | 'mediaFiles' | 'video'>;
 
-/** About 250 dots an inch at the largest size that a page gives a picture. */
-const PRINT_BOX = { width: 1720, height: 1000 };
 /** A PNG this small is a drawing or a snapshot, whose thin lines a JPEG would smear. */
 const MAX_LINE_ART_BYTES = 1_000_000;
 

@@ -1,6 +1,7 @@
 import { Fault } from '../../Models/Fault';
 import { newId } from '../../Models/Id';
 import { formatOf, MEDIA_FORMATS, type MediaItem, type PickedMedia } from '../../Models/MediaItem';
+import { takingTurns } from '../../Models/Turns';
 import type { Ports } from '../../Platform/Ports';
 import type { Vault } from '../Vault/Vault';
 import type { Admitted } from './Intake';
@@ -20,15 +21,14 @@ const SPARED_MS = 24 * 60 * 60 * 1000;
 export function createMedia({ ports, vault }: MediaNeeds): Media {
   const { clock, mediaFiles } = ports;
   const records = vault.collection<MediaRecord>('media');
-  let sweeping: Promise<unknown> = Promise.resolve();
+  const inTurn = takingTurns();
 
   async function checked(file: PickedMedia | Uint8Array): Promise<Admitted> {
     return (await import('./Intake')).admit(file, ports);
   }
 
   async function keep(item: MediaItem, file?: Admitted): Promise<MediaItem> {
-    await sweeping;
-    await records.put({ id: item.id, item, sparedUntil: clock.date().getTime() + SPARED_MS });
+    await inTurn(() => records.put({ id: item.id, item, sparedUntil: clock.date().getTime() + SPARED_MS }));
     try {
       if (file && !(await mediaFiles.uriOf(item.localUri))) await file.storeAs(item.localUri);
       return item;
@@ -69,10 +69,6 @@ export function createMedia({ ports, vault }: MediaNeeds): Media {
       if (item) await records.put({ id, item });
     },
 
-    sweep() {
-      const swept = sweeping.then(() => sweepMedia(vault, mediaFiles, clock.date().getTime()));
-      sweeping = swept.catch(() => undefined);
-      return swept;
-    },
+    sweep: () => inTurn(() => sweepMedia(vault, mediaFiles, clock.date().getTime())),
   };
 }

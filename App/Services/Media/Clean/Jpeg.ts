@@ -24,7 +24,9 @@ export function stripJpeg(bytes: Uint8Array): Stripped {
   let orientation: number | undefined;
   let at = 2;
   for (;;) {
-    if (bytes[at] !== MARK) throw damaged();
+    // Some cameras leave stray bytes between segments, which every decoder skips.
+    at = bytes.indexOf(MARK, at);
+    if (at < 0) throw damaged();
     while (bytes[at + 1] === MARK) at++;
     const marker = bytes[at + 1] ?? 0;
     if (marker === END_OF_IMAGE) break;
