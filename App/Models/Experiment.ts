@@ -22,6 +22,10 @@ export function summaryOf(experiment: Experiment, runCount: number): ExperimentS
   return { id, title, createdAt, updatedAt, labActivityId, sourceSessionCode, runCount };
 }
 
+export function latestFirst(a: ExperimentSummary, b: ExperimentSummary): number {
+  return Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
+}
+
 export function newExperiment(id: string, title: string, now: Date): Experiment {
   return {
     id,

@@ -1,11 +1,12 @@
-import { buffers, channel } from 'redux-saga';
-import { call, put, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
+import { call, put, type SagaGenerator, select, takeEvery } from 'typed-redux-saga';
 
 import { MAX_NAME_LENGTH } from '../../contracts/limits';
 import { Fault, phraseOf } from '../Models/Fault';
 import type { Services } from '../Services/Services';
+import type { VaultChange } from '../Services/Vault/Vault';
 import { experimentsActions } from '../Stores/Experiments/Slice';
 import { selectRecording } from '../Stores/Recording/Selectors';
+import { channelOf } from './Events';
 import { guarded } from './Guard';
 
 function* list({ vault }: Services): SagaGenerator<void> {
@@ -16,17 +17,9 @@ function* list({ vault }: Services): SagaGenerator<void> {
   }
 }
 
-/** Changes that come during one read are all served by the next. */
-function* keepListing(services: Services): SagaGenerator<void> {
-  const wishes = channel<true>(buffers.sliding(1));
-  const stopListening = services.vault.listen(() => wishes.put(true));
-  yield* takeEvery(experimentsActions.listRequested, () => wishes.put(true));
-  try {
-    do yield* list(services);
-    while (yield* take(wishes));
-  } finally {
-    stopListening();
-  }
+/** Every edit is saved at once, so only the one row is read again. */
+function* relist({ vault }: Services, { experimentId }: VaultChange): SagaGenerator<void> {
+  yield* put(experimentsActions.changed({ experimentId, summary: yield* call(() => vault.summary(experimentId)) }));
 }
 
 function* deleteExperiment(services: Services, experimentId: string): SagaGenerator<void> {
@@ -53,5 +46,11 @@ export function* experimentsSaga(services: Services): SagaGenerator<void> {
     guarded(deleteExperiment)(services, payload.experimentId),
   );
   yield* takeEvery(experimentsActions.usageRequested, () => guarded(measureUsage)(services));
-  yield* keepListing(services);
+  yield* takeEvery(
+    channelOf<VaultChange>(listener => vault.listen(listener)),
+    guarded(relist),
+    services,
+  );
+  yield* takeEvery(experimentsActions.listRequested, list, services);
+  yield* list(services);
 }

@@ -68,7 +68,6 @@ test.describe('the shipped build', () => {
     }
     await setUpWith(page, 'Accelerometer');
     const values = await recordAndReload(page, 60, 'ACCELR:z');
-    console.log('GAPS', values.length, values.filter(Number.isNaN).length);
     expect(median(values)).toBeCloseTo(9.8);
   });
 

@@ -28,13 +28,26 @@ test('a second tab leaves a recording alone, and keeps all but its last second w
   await expect(second.getByRole('checkbox', { name: /^Run [12] \d+ samples/ })).toHaveCount(2);
 });
 
-test('a full quota stops the run and keeps it, and the run can still be deleted', async ({ page, context }) => {
+test('a full quota stops the run and keeps it, and the run can still be deleted', async ({
+  browser,
+  page,
+  context,
+}) => {
+  // Chromium notes the room left when the database opens, so the quota must be set before that.
+  const scout = await browser.newPage();
+  await scout.goto(DEMO_URL);
+  await expect(scout.getByText('No experiments yet')).toBeVisible();
+  const emptyBytes = await scout.evaluate(async () => (await navigator.storage.estimate()).usage ?? 0);
+  await scout.close();
   const session = await context.newCDPSession(page);
+  await session.send('Storage.overrideQuotaForOrigin', {
+    origin: new URL(DEMO_URL).origin,
+    quotaSize: emptyBytes + 30_000,
+  });
+
   await setUpWith(page, 'Accelerometer');
-  await recordUntil(page, 1);
-  await session.send('Storage.overrideQuotaForOrigin', { origin: new URL(DEMO_URL).origin, quotaSize: 1 });
-  // Chromium looks at the quota again only after half a minute.
-  await expect(page.getByText("This device's storage is full, so the run stopped.")).toBeVisible({ timeout: 45_000 });
+  await tap(page, 'Start');
+  await expect(page.getByText("This device's storage is full, so the run stopped.")).toBeVisible({ timeout: 60_000 });
   await page.reload();
   await tap(page, 'Runs: Run 1');
   expect((await storedColumn(page, 'ACCELR:z')).length).toBeGreaterThan(0);

@@ -59,6 +59,15 @@ test('samples are still saved when the system holds every timer back', async () 
   expect((await rig.saved()).values.force.length).toBeGreaterThanOrEqual(40);
 });
 
+test('one lost connection to the database does not end a run', async () => {
+  const storage = fakeStorage();
+  const sensor = scriptedSensor('force');
+  const rig = await recordingRig([sensor], {}, storage);
+  jest.spyOn(storage, 'write').mockRejectedValueOnce(new Error('Connection lost'));
+  await stream(sensor, 750, 250);
+  expect([rig.state().recording.phase, (await rig.saved()).values.force]).toEqual(['recording', ramp(50)]);
+});
+
 test('a full disk stops the run with a message and keeps what was written, and deleting makes room', async () => {
   const storage = fakeStorage();
   const sensor = scriptedSensor('force');

@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import type Database from 'better-sqlite3';
 
 import type { SqliteConnection } from '../../App/Platform/Storage/Sqlite';
 

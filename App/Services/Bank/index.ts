@@ -1,3 +1,4 @@
+import { Fault } from '../../Models/Fault';
 import type { Run } from '../../Models/Run';
 import type { ClockPort } from '../../Platform/Clock/ClockPort';
 import type { Vault } from '../Vault/Vault';
@@ -30,6 +31,8 @@ function startWriter(
     savedAt = clock.now();
     void held
       .save(false)
+      // Safari drops its database connection in the background, and a second try opens a new one.
+      .catch((error: unknown) => (error instanceof Fault ? Promise.reject(error) : held.save(false)))
       .catch(onFailure)
       .finally(() => (saving = false));
   }

@@ -1,4 +1,4 @@
-import type { Experiment, ExperimentSummary } from '../../Models/Experiment';
+import { type Experiment, type ExperimentSummary, latestFirst } from '../../Models/Experiment';
 import type { FitResult } from '../../Models/FitResult';
 import type { Run } from '../../Models/Run';
 import type { StorageReader } from '../../Platform/Storage/StoragePort';
@@ -7,13 +7,9 @@ import { getRecord, listRecords } from './Records';
 import { refuseIfRecording } from './Runs';
 import type { Vault } from './Vault';
 
-function latestFirst(a: ExperimentSummary, b: ExperimentSummary): number {
-  return Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
-}
-
 export function experimentKeeping(
   ledger: Ledger,
-): Pick<Vault, 'summaries' | 'experiments' | 'open' | 'create' | 'edit' | 'remove'> {
+): Pick<Vault, 'summaries' | 'summary' | 'experiments' | 'open' | 'create' | 'edit' | 'remove'> {
   async function runsOf(reader: StorageReader, experimentId: string): Promise<Run[]> {
     const runs = await listRecords<Run>(reader, 'runs', experimentId);
     runs.sort((a, b) => a.number - b.number);
@@ -23,6 +19,8 @@ export function experimentKeeping(
   return {
     summaries: async () =>
       (await ledger.read(reader => listRecords<ExperimentSummary>(reader, 'summaries'))).sort(latestFirst),
+
+    summary: experimentId => ledger.read(reader => getRecord<ExperimentSummary>(reader, 'summaries', experimentId)),
 
     experiments: () => ledger.read(reader => listRecords<Experiment>(reader, 'experiments')),
 

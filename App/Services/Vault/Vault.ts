@@ -67,6 +67,7 @@ export interface VaultChange {
 export interface Vault {
   /** The most recently changed first. It reads no page and no run. */
   summaries(): Promise<ExperimentSummary[]>;
+  summary(experimentId: string): Promise<ExperimentSummary | undefined>;
   experiments(): Promise<Experiment[]>;
   open(experimentId: string): Promise<ExperimentContents | undefined>;
   /** Stores a new experiment that has no run yet. */

@@ -1,6 +1,6 @@
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ExperimentSummary } from '../../Models/Experiment';
+import { type ExperimentSummary, latestFirst } from '../../Models/Experiment';
 import type { Phrase } from '../../Models/Fault';
 
 export interface ExperimentsState {
@@ -20,6 +20,11 @@ export const experimentsSlice = createSlice({
     listed(state, { payload }: PayloadAction<ExperimentSummary[]>): void {
       state.recent = payload;
       state.failure = null;
+    },
+    /** Without a summary, the experiment is gone. */
+    changed(state, { payload }: PayloadAction<{ experimentId: string; summary?: ExperimentSummary }>): void {
+      const others = original(state)?.recent?.filter(({ id }) => id !== payload.experimentId);
+      if (others) state.recent = payload.summary ? [payload.summary, ...others].sort(latestFirst) : others;
     },
     listFailed(state, { payload }: PayloadAction<Phrase>): void {
       state.failure = payload;
