@@ -13,6 +13,7 @@ export const SCREENS: ScreenSources = {
   Formula: { load: () => import('../FormulaScreen/FormulaScreen') },
   Help: { load: () => import('../HelpScreen/HelpScreen') },
   Import: { load: () => import('../ImportScreen/ImportScreen') },
+  JoinSession: { load: () => import('../JoinSessionScreen/JoinSessionScreen') },
   JournalExport: { load: () => import('../JournalExportScreen/JournalExportScreen') },
   Journal: { load: () => import('../JournalScreen/JournalScreen') },
   Library: { load: () => import('../LibraryScreen/LibraryScreen') },
@@ -23,5 +24,6 @@ export const SCREENS: ScreenSources = {
   Presentation: { load: () => import('../PresentationScreen/PresentationScreen'), draws: true },
   SensorConnect: { load: () => import('../SensorConnectScreen/SensorConnectScreen') },
   Settings: { load: () => import('../SettingsScreen/SettingsScreen') },
+  ShareSession: { load: () => import('../ShareSessionScreen/ShareSessionScreen') },
   SignIn: { load: () => import('../SignInScreen/SignInScreen') },
 };

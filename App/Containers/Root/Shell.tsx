@@ -7,6 +7,7 @@ import { MirroredContext } from '../../Helpers/useMirrored';
 import { NumbersContext } from '../../Helpers/useNumbers';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useServices } from './ServicesContext';
+import { useGuestScreens } from './useGuestScreens';
 
 import { layout } from '../../Theme';
 
@@ -29,6 +30,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
   // Unfolding a phone changes its screen along with the window.
   useWindowDimensions();
   const isPhone = isPhoneScreen(useServices().ports.device.screenSize());
+  useGuestScreens();
   if (!language) return null;
   return (
     <PhoneContext value={isPhone}>

@@ -27,17 +27,16 @@ export function Toaster(): ReactElement {
   const phrase = usePhrase();
   const toast = useAppSelector(state => state.ui.toast);
   const [over, setOver] = useState<Toast | null>(null);
-  const controls = useRef<{ drop?: (data: DropdownAlertData) => Promise<unknown> }>({});
+  const controls = useRef<{ drop?: (data: DropdownAlertData) => Promise<unknown>; lift?: () => void }>({});
   const text = toast && toast !== over ? phrase(toast.phrase) : null;
   useAnnouncement(text);
 
   useEffect(() => {
-    let current = true;
-    if (toast)
-      void controls.current.drop?.({ interval: TONES[toast.tone].shownMs }).then(() => current && setOver(toast));
-    return () => {
-      current = false;
-    };
+    if (!toast) return;
+    // The library would leave its own timer running after it is unmounted.
+    void controls.current.drop?.({ interval: 0 }).then(() => setOver(toast));
+    const timer = setTimeout(() => controls.current.lift?.(), TONES[toast.tone].shownMs);
+    return () => clearTimeout(timer);
   }, [toast]);
 
   const count = useAppSelector(state => state.ui.toastCount);
@@ -48,6 +47,7 @@ export function Toaster(): ReactElement {
     <DropdownAlert
       key={count}
       alert={drop => (controls.current.drop = drop)}
+      dismiss={lift => (controls.current.lift = lift)}
       updateStatusBar={false}
       panResponderEnabled={false}
       animatedViewStyle={UNTOUCHABLE}
