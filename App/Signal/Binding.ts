@@ -47,10 +47,11 @@ export function withNeedsFilled(
   const taken = new Set(inputs.map(input => input.boundTo));
   const filled = inputs.map(input => {
     if (connected.some(({ id }) => id === input.boundTo)) return input;
+    const inUse = connected.filter(({ id }) => taken.has(id));
+    const free = offered.filter(item => !taken.has(item.id) && !inUse.some(other => clash(item, other)));
     // Two unitless channels have nothing in common but their name.
-    const pick = candidatesFor(input, offered).find(
-      ({ id, name }) => !taken.has(id) && (input.quantity !== 'other' || input.boundTo === null || name === input.name),
-    );
+    const anyName = input.quantity !== 'other' || input.boundTo === null;
+    const pick = candidatesFor(input, free).find(({ name }) => anyName || name === input.name);
     if (pick) taken.add(pick.id);
     return pick ? bound(input, pick.id) : input;
   });

@@ -47,11 +47,16 @@ export function ApparatusPanel({ hub }: { hub: Hub }): ReactElement {
           style={[styles.handle, layout.fill]}
         >
           <Icon name={open ? 'chevron-down' : 'chevron-up'} size={size.inlineIcon} />
-          <Txt kind="small">Simulated apparatus</Txt>
+          <Txt kind="small">Apparatus</Txt>
         </Tappable>
+        <Txt kind="small" tone="muted" style={!open && styles.aside}>
+          {open ? station.name : 'Simulated sensors'}
+        </Txt>
         {open && (
           <PopupMenu label="Change apparatus" items={items} triggerStyle={styles.handle}>
-            <Txt tone="accent">{station.name}</Txt>
+            <Txt kind="small" tone="accent">
+              Change
+            </Txt>
             <Icon name="unfold-more-horizontal" size={size.inlineIcon} colour={palette.deepAccent} />
           </PopupMenu>
         )}
@@ -74,6 +79,7 @@ export function ApparatusPanel({ hub }: { hub: Hub }): ReactElement {
 const styles = StyleSheet.create({
   dock: { borderTopWidth: 1, borderTopColor: palette.outline, backgroundColor: palette.wash },
   handle: { ...layout.row, minHeight: size.target, paddingHorizontal: space.m },
+  aside: { paddingEnd: space.m },
   controls: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
   sideBySide: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.l },
   note: { flexGrow: 1, flexBasis: 240 },

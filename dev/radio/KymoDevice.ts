@@ -6,7 +6,7 @@ import { float32, int16, utf8 } from './Encoding';
 import { Peripheral, type Signal } from './Peripheral';
 
 /** What is left out comes from the catalogue. Without a signal it sends only what `send` is given. */
-export interface FakeMeasurement {
+interface FakeMeasurement {
   scale: number;
   offset?: number;
   min?: number;

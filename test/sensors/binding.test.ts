@@ -98,6 +98,12 @@ test('a measurement displaces one that it cannot run beside', () => {
   expect(pairs(withMeasurement(picking(blank(), [force]), rival, [force, rival]))).toEqual(['a←a']);
 });
 
+test('two needs are not given measurements that cannot run together', () => {
+  const rivals = [{ ...probeA, excludes: ['b'] }, probeB];
+  const { inputs } = activity(need('hot', 'K'), need('cold', 'K'));
+  expect(pairs({ inputs: withNeedsFilled(inputs, rivals, rivals) })).toEqual(['hot←a', 'cold←null']);
+});
+
 test('no sequence of taps gives two inputs one id or one measurement, or loses a need', () => {
   const all = [probeA, probeB, chip, force];
   const taps = fc.array(fc.tuple(fc.nat(3), fc.constantFrom(...all), fc.subarray(all), fc.nat()), {

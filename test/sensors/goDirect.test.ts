@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { parseChannelInfo } from '../../App/Sensors/Drivers/GoDirect/Channels';
 import { GO_DIRECT_UUIDS } from '../../App/Sensors/Drivers/GoDirect/Conversation';
 import { commandFrame, samplesIn } from '../../App/Sensors/Drivers/GoDirect/Frames';
 import { requireCharacteristic } from '../../App/Sensors/Wireless/Gatt';
@@ -178,5 +179,23 @@ test('lost pieces and stray bytes never produce a wrong reading', async () => {
       expect(new Set([NaN, ...tracks.Force.values])).toEqual(new Set([NaN, 12.5]));
     }),
     { numRuns: 40 },
+  );
+});
+
+test('a device that never fills in its checksums is read all the same', async () => {
+  const device = dynamometer();
+  device.interference = piece => [[0x20, 0x98].includes(piece[0]) ? piece.with(3, 0) : piece];
+  const { Force } = await stream(await connect(device), 10, ['Force']);
+  await pass(950);
+  expect(Force.values).toEqual(Array(10).fill(12.5));
+});
+
+test('any channel info gives finite limits and a usable rate, and a short one is refused', () => {
+  expect(() => parseChannelInfo(new Uint8Array(153))).toThrow('sensorLink.garbled');
+  fc.assert(
+    fc.property(fc.uint8Array({ minLength: 154, maxLength: 154 }), reply => {
+      const { minValid = 0, maxValid = 1, maxRateHz = 1 } = parseChannelInfo(reply)?.channel ?? {};
+      return minValid < maxValid && Number.isFinite(maxValid - minValid) && maxRateHz >= 1 && maxRateHz <= 100;
+    }),
   );
 });

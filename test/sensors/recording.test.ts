@@ -76,3 +76,23 @@ test('a dropout of three seconds is a gap of three seconds, and later samples ke
   expect(values.filter(Number.isNaN).length).toBeCloseTo(30, -0.5);
   expect(Math.abs(values[55] - 5.5)).toBeLessThan(0.06);
 });
+
+test('a probe that is unplugged during a run leaves a gap until it is back, and the other port records on', async () => {
+  const unit = new KymoDevice({ model: 'Link', id: 'A1B2C3', ports: 2 });
+  const electrode = catalogueProbe('ph', () => 7);
+  unit.plug(1, electrode);
+  unit.plug(
+    2,
+    catalogueProbe('force', () => 1),
+  );
+  const rig = await recordingRig([await connect(unit)], { rateHz: 10 });
+  await pass(1050);
+  unit.plug(1);
+  await pass(8000);
+  unit.plug(1, electrode);
+  await pass(1000);
+  await rig.stop();
+
+  const gaps = Object.values((await rig.saved()).values).map(values => values.filter(Number.isNaN).length);
+  expect(gaps).toEqual([expect.closeTo(80, -0.5), 0]);
+});

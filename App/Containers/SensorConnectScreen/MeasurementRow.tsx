@@ -41,9 +41,6 @@ function LiveValue({ measurement, input }: { measurement: Measurement; input: Se
   const { hub } = useServices();
   const { write } = useReadingText(measurement);
   const text = useTicker(() => write(hub.reading(input), input.unit), 200);
-  const overloaded = useAppSelector(({ recording }) =>
-    recording.overloads.some(item => item.measurement.id === measurement.id),
-  );
   const [awaited, setAwaited] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setAwaited(false), FIRST_READING_MS);
@@ -51,7 +48,7 @@ function LiveValue({ measurement, input }: { measurement: Measurement; input: Se
   }, []);
   if (text === null && awaited) return <Spinner />;
   return (
-    <Txt figures tone={overloaded ? 'danger' : 'accent'}>
+    <Txt figures tone="accent">
       {text ?? NO_VALUE}
     </Txt>
   );
@@ -65,6 +62,9 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
   const connected = useAppSelector(selectMeasurements);
   const calibration = useAppSelector(selectCalibrations)[measurement.id];
   const running = useAppSelector(selectIsRecordingHere);
+  const overloaded = useAppSelector(({ recording }) =>
+    recording.overloads.some(item => item.measurement.id === measurement.id),
+  );
   const [labelling, setLabelling] = useState(false);
 
   const { id, socket, bareId } = measurement;
@@ -97,6 +97,11 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
               <LiveValue measurement={measurement} input={input ?? inputFor(measurement)} />
             </View>
           </View>
+          {overloaded && (
+            <Txt role="alert" kind="small" tone="danger">
+              {t('sensorConnect.overload')}
+            </Txt>
+          )}
           {notes.length > 0 && (
             <Txt kind="small" tone="muted">
               {notes.join(' · ')}

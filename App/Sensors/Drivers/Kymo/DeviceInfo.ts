@@ -8,7 +8,7 @@ import { textOf, unsignedAt, viewOf } from '../../Wireless/Bytes';
 import type { Channel } from '../../Wireless/Driver';
 import type { Scaling } from './FrameSequencer';
 
-export interface KymoChannel {
+interface KymoChannel {
   index: number;
   scaling: Scaling;
   channel: Channel;
