@@ -21,6 +21,7 @@ import { PageView } from './PageView';
 import { ToolButton } from './Record/ToolButton';
 import { RecordBar } from './RecordBar';
 import { RecordNotices } from './RecordNotices';
+import { SessionBar } from './SessionBar';
 import { TypedTable } from './TypedTable';
 
 interface Props {
@@ -56,6 +57,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
 
   return (
     <View style={styles.view}>
+      <SessionBar />
       {collects && focused && <RecordNotices experiment={experiment} />}
       <View style={sideBySide ? styles.sideBySide : layout.fill}>
         <View style={layout.fill}>

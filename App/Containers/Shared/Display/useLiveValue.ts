@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useAppSelector } from '../../../Stores/Hooks';
 import { useServices } from '../../Root/ServicesContext';
 
 import type { SensorInput } from '../../../Models/Experiment';
@@ -7,12 +8,14 @@ import { convert } from '../../../Signal/Units';
 import type { LiveValue } from './ReadingsOfData';
 
 export function useLiveValue(inputs: readonly SensorInput[]): LiveValue {
-  const { hub } = useServices();
+  const { hub, session } = useServices();
+  const copyId = useAppSelector(({ workspace: { experiment } }) => experiment?.sourceSessionCode && experiment.id);
   return useCallback(
     column => {
       const input = inputs.find(({ id }) => id === column.id);
-      return input ? convert(hub.reading(input), input.unit, column.unit) : NaN;
+      if (!input) return NaN;
+      return convert(copyId ? session.reading(copyId, input.id) : hub.reading(input), input.unit, column.unit);
     },
-    [hub, inputs],
+    [hub, session, copyId, inputs],
   );
 }
