@@ -17,7 +17,7 @@ function* list({ activities }: Services): SagaGenerator<void> {
   }
 }
 
-function* open({ activities, vault, ports }: Services, { payload }: PayloadAction<Activity>): SagaGenerator<void> {
+function* open({ vault, ports }: Services, { payload }: PayloadAction<Activity>): SagaGenerator<void> {
   const experiment = experimentFrom(payload, newId(), ports.clock.date());
   yield* call(() => vault.create(experiment));
   yield* put(uiActions.moved({ how: 'open', to: { name: 'Player', params: { experimentId: experiment.id } } }));

@@ -121,7 +121,7 @@ describe('each activity', () => {
       await until('the workspace', () => getState().workspace.experiment);
 
       const addresses = needs.map((need, index) => {
-        if (need.quantity === 'soundLevel' && setup.start.kind === 'manual') return 'SOUNDL';
+        if (need.quantity === 'soundLevel') return 'SOUNDL';
         if (need.quantity === 'acceleration' && setup.rateHz <= ports.motion.maxRateHz) return 'ACCELR';
         return ports.bluetooth.add(sensorFor(need, activity, index)).advertisement.address;
       });
@@ -130,6 +130,7 @@ describe('each activity', () => {
         30 * Math.sin(atMs / 200),
         30 * Math.sin(atMs / 200),
       ];
+      setInterval(() => (ports.microphone.amplitude = ports.microphone.amplitude > 0.1 ? 0.0002 : 0.9), 300);
       dispatch(sensorsActions.searchStarted());
       for (const address of new Set(addresses)) {
         await until(

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { exampleActivity } from '../activities/examples';
 import { samplePath } from '../journal/samples';
 import { dragByMouse, dragByTouch, openBuilder, pointOf, tileOf } from './builderSteps';
 import { download, pickFromGallery, textOfPdf } from './journalSteps';
@@ -37,6 +38,8 @@ async function buildActivity(page: Page) {
   for (const kind of ['Bar', 'Meter', 'Digits', 'Table']) await choose(page, 'Add tile', kind);
   await tap(page, 'Add page');
   await choose(page, 'Add tile', 'Text');
+  await expect(control(page, 'Text', 'menuitem')).toBeHidden();
+  await expect(control(page, 'Text', 'textbox')).toBeFocused();
   await tap(page, 'Heading');
   await page.keyboard.type('Think it over\nThe unit is m/s');
   await tap(page, 'Superscript');
@@ -160,4 +163,18 @@ test("the Page Builder edits a new experiment, and the browser's Back asks befor
   await tap(page, 'Save');
   await tap(page, 'Next');
   for (const kind of ['Graph', 'Table', 'Meter']) await expect(control(page, new RegExp(`: ${kind}$`))).toBeVisible();
+});
+
+test('online activities outlast the network and a reload, and an invalid one hides no other', async ({ page }) => {
+  const json = [exampleActivity({ title: 'Broken', minutes: 0 }), exampleActivity({ title: 'Swings' })];
+  await page.route('**/activities', route => route.fulfill({ json }));
+  await page.goto('/library?tab=online');
+  await tap(page, 'Show why');
+  await expect(page.getByText(/not a valid activity: minutes/)).toBeVisible();
+
+  await page.route('**/activities', route => route.abort());
+  await page.reload();
+  await expect(page.getByText('Online activities unavailable')).toBeVisible();
+  await tap(page, /^Swings/);
+  await expect(control(page, 'Set-up diagram', 'img')).toBeVisible();
 });

@@ -35,16 +35,7 @@ export function MarkdownField({
   const [field, rewrite] = useCaret(value, text => onChange(text.length > MAX_TEXT_LENGTH ? value : text));
   return (
     <View style={layout.tightStack}>
-      <View role="toolbar" style={layout.wrappingRow}>
-        {MARKS.map(mark => (
-          <IconButton
-            key={mark}
-            icon={ICONS[mark]}
-            label={t(`tileForm.marks.${mark}`)}
-            onPress={() => rewrite(selected => toggleMark(selected, mark))}
-          />
-        ))}
-      </View>
+      {/* First, because a dialog gives the focus to its first control. */}
       <TextField
         {...field}
         multiline
@@ -55,6 +46,16 @@ export function MarkdownField({
         value={value}
         style={styles.input}
       />
+      <View role="toolbar" style={layout.wrappingRow}>
+        {MARKS.map(mark => (
+          <IconButton
+            key={mark}
+            icon={ICONS[mark]}
+            label={t(`tileForm.marks.${mark}`)}
+            onPress={() => rewrite(selected => toggleMark(selected, mark))}
+          />
+        ))}
+      </View>
       {value.trim() !== '' && (
         <Panel label={t('tileForm.preview')}>
           <RichText markdown={value} />

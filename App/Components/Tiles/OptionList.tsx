@@ -25,7 +25,7 @@ export function OptionList({ assessment: { prompt, options, response }, type, on
     <View role="radiogroup" aria-label={prompt}>
       {options.map((option, index) => {
         const chosen = option === response;
-        const radio = { role: 'radio', 'aria-label': option, 'aria-checked': chosen } as const;
+        const radio = { 'aria-label': option, 'aria-checked': chosen };
         const style = [
           styles.option,
           { minHeight: Math.max(size.target, type.lineHeight * 1.9) },
@@ -42,11 +42,11 @@ export function OptionList({ assessment: { prompt, options, response }, type, on
           </>
         );
         return onChoose ? (
-          <Tappable key={index} {...radio} onPress={() => onChoose(option)} style={style}>
+          <Tappable key={index} role="radio" {...radio} onPress={() => onChoose(option)} style={style}>
             {face}
           </Tappable>
         ) : (
-          <View key={index} {...radio} accessible aria-disabled style={style}>
+          <View key={index} role="radio" {...radio} accessible aria-disabled style={style}>
             {face}
           </View>
         );

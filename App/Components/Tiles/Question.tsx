@@ -29,7 +29,7 @@ export function Question({ assessment, onAnswer, stacked, large }: Props): React
   const { t } = useTranslation();
   const type = useProseType(large);
   const [stage, setStage] = useState<'untouched' | 'typing' | 'answered'>('untouched');
-  const { prompt, options, response, feedback } = assessment;
+  const { prompt, response, feedback } = assessment;
   const verdict = verdictOf(assessment);
   // Feedback on free text is often a model answer, so it waits until the student has left the field.
   const judged = verdict !== 'unanswered' && stage !== 'typing' && (verdict !== 'given' || !!feedback);

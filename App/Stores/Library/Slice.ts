@@ -32,7 +32,8 @@ export const librarySlice = createSlice({
       state.saveFailure = null;
     },
     saved(state): void {
-      state.saving = 'done';
+      // An editor that was closed meanwhile must not pass its success on to the next one.
+      if (state.saving === 'busy') state.saving = 'done';
     },
     saveFailed(state, { payload }: PayloadAction<Phrase>): void {
       state.saving = 'idle';

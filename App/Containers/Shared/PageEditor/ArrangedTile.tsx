@@ -34,6 +34,8 @@ interface Props extends TileActions, DragReports {
   onNudge: (pull: Pull) => void;
 }
 
+const CORNERS = ['first', 'last'] as const;
+
 export const ArrangedTile = memo(function ArrangedTile(props: Props): ReactElement {
   const { tile, columns, cell, selected, held, onPull, onDrop, onNudge, onSelect, onEdit, onDelete } = props;
   const { t } = useTranslation();
@@ -85,7 +87,7 @@ export const ArrangedTile = memo(function ArrangedTile(props: Props): ReactEleme
       </View>
       {selected && (
         <>
-          {(['first', 'last'] as const).map(corner => (
+          {CORNERS.map(corner => (
             <GestureDetector key={corner} gesture={grips[corner]}>
               <View aria-hidden collapsable={false} style={[styles.corner, styles[`${corner}Corner`]]}>
                 <View style={styles.knob} />
