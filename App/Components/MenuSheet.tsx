@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Modal, Platform, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,8 +15,8 @@ interface Props {
 const USUAL_WIDTH = 300;
 const SLIDE_MS = 120;
 
-/** Draws an open popup menu: it slides down from its trigger, or stands above it where there is more room. */
-export function MenuSheet({ layouts, children, onDismiss }: Props): ReactElement {
+/** It slides down from its trigger, or stands above it where there is more room. */
+function PlacedSheet({ layouts, children, onDismiss }: Props): ReactElement {
   const { windowLayout: area, triggerLayout: trigger, optionsLayout: options } = layouts;
   const insets = useSafeAreaInsets();
   const [slide] = useState(() => new Animated.Value(-space.s));
@@ -51,6 +51,27 @@ export function MenuSheet({ layouts, children, onDismiss }: Props): ReactElement
       <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
       {sheet}
     </Modal>
+  );
+}
+
+/** Takes the sheet away, and then acts. */
+export const SheetExit = createContext((action: () => void): void => action());
+
+/**
+ * Draws an open popup menu. The library keeps a closed menu mounted for a moment, in which
+ * it would still take keys and then pull the focus out of a dialog that it had opened.
+ */
+export function MenuSheet({ onDismiss, ...sheet }: Props): ReactElement | null {
+  const [ending, setEnding] = useState<{ action: () => void } | null>(null);
+  useEffect(() => {
+    ending?.action();
+  }, [ending]);
+  const exit = (action: () => void): void => setEnding({ action });
+  if (ending) return null;
+  return (
+    <SheetExit value={exit}>
+      <PlacedSheet {...sheet} onDismiss={() => exit(onDismiss)} />
+    </SheetExit>
   );
 }
 

@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Menu, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
 
 import { layout, palette, size, space } from '../Theme';
 
 import { Icon, type IconName } from './Icon';
-import { MenuSheet } from './MenuSheet';
+import { MenuSheet, SheetExit } from './MenuSheet';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -35,15 +35,28 @@ const PLAIN_TRIGGER = { TriggerTouchableComponent: View };
 
 export function PopupMenu({ label, items, children, triggerStyle, disabled }: Props): ReactElement {
   const [opened, setOpened] = useState(false);
+  // Each opening gets a new sheet, even if the last one is still mounted.
+  const [openings, setOpenings] = useState(0);
   const close = (): void => setOpened(false);
+
+  function open(): void {
+    setOpenings(openings + 1);
+    setOpened(true);
+  }
+
   return (
-    <Menu opened={opened} onBackdropPress={close} renderer={MenuSheet} rendererProps={{ onDismiss: close }}>
+    <Menu
+      opened={opened}
+      onBackdropPress={close}
+      renderer={MenuSheet}
+      rendererProps={{ key: openings, onDismiss: close }}
+    >
       <MenuTrigger customStyles={PLAIN_TRIGGER}>
         <Tappable
           aria-label={label}
           aria-expanded={opened}
           disabled={disabled}
-          onPress={() => setOpened(true)}
+          onPress={open}
           style={triggerStyle ?? styles.trigger}
         >
           {children ?? <Icon name="dots-vertical" />}
@@ -58,6 +71,7 @@ export function PopupMenu({ label, items, children, triggerStyle, disabled }: Pr
 
 function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): ReactElement {
   const { label, icon, hint, selected, disabled, danger } = item;
+  const exit = useContext(SheetExit);
 
   function choose(): void {
     onChosen();
@@ -70,7 +84,7 @@ function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): R
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-current={selected}
       disabled={disabled}
-      onPress={choose}
+      onPress={() => exit(choose)}
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}
