@@ -39,8 +39,9 @@ function NeedLine({ experiment, input }: { experiment: Experiment; input: Sensor
   function sourceOf({ deviceId, name: measured, socket }: Measurement): string {
     const device = sensors.find(sensor => sensor.device.id === deviceId)?.device;
     const what = names.measurement(measured);
-    const where = device && device.transport !== 'builtin' ? [`${names.measurement(device.model)} ${deviceId}`] : [];
-    return [socket ? t('sensorConnect.port', { port: socket.port, probe: what }) : what, ...where].join(' · ');
+    const where = device && device.transport !== 'builtin' ? [names.measurement(device.model), deviceId] : [];
+    const first = socket ? t('sensorConnect.port', { port: socket.port, probe: what }) : what;
+    return [...new Set([first, ...where])].join(' · ');
   }
 
   return (
