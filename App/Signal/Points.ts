@@ -9,6 +9,8 @@ export interface Range {
   to: number;
 }
 
+export const RANGE_ENDS = ['from', 'to'] as const;
+
 export const WHOLE_RANGE: Range = { from: -Infinity, to: Infinity };
 
 /** From the least value to the greatest. Null if there is none. */

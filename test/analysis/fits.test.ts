@@ -113,6 +113,8 @@ test('says why there is no fit', () => {
   expect(failureOf('exponential', [1, 2, 3], [2, 1, 0])).toBe('fit.needsPositiveY');
   expect(failureOf('logarithmic', [0, 1, 2], [1, 2, 3])).toBe('fit.needsPositiveX');
   expect(failureOf('power', [1, 2, 3], [1, -2, 3])).toBe('fit.needsPositiveBoth');
+  expect(failureOf('gaussian', upTo(7), [0, 0, 0, 9, 0, 0, 0])).toBe('fit.notConverged');
+  expect(failureOf('exponential', upTo(5), [9, 1, 1, 1, 1])).toBe('fit.notConverged');
   for (const type of ['exponential', 'sine', 'gaussian']) {
     expect(
       failureOf(

@@ -55,7 +55,7 @@ test('Boyle’s law: pressure against 1/V is a line whose slope is P·V', async 
   await setUpKeep(page);
   for (const volume of [20, 16, 12, 10]) {
     await tap(page, `${volume} mL`, 'radio');
-    await keep(page, volume, '(Gas p|P)ressure', 2026 / volume, 0.3);
+    await keep(page, volume, 'Absolute pressure', 2026 / volume, 0.3);
   }
   await tap(page, 'Stop');
   await tap(page, 'Analyse');

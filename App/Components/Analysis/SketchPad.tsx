@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 
 import { palette } from '../../Theme';
 
@@ -56,13 +56,17 @@ export function SketchPad({ label, plot, onDraw, onLift }: Props): ReactElement 
     });
   }
 
-  const touch = (event: { x: number; y: number }): void => draw({ across: event.x / width, up: 1 - event.y / height });
+  // In browsers the gesture library also reports Enter, as a touch in the middle of the pad.
+  function touch(event: { x: number; y: number; pointerType: PointerType }): void {
+    if (event.pointerType !== PointerType.KEY) draw({ across: event.x / width, up: 1 - event.y / height });
+  }
+
   const pan = usePanGesture({
     disableReanimated: true,
     minDistance: 0,
     onBegin: touch,
     onUpdate: touch,
-    onFinalize: lift,
+    onFinalize: event => event.pointerType !== PointerType.KEY && lift(),
   });
   const keys = keyProps({
     ArrowLeft: () => movePen(-1, 0),

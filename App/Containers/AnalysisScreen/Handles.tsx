@@ -6,7 +6,7 @@ import { space } from '../../Theme';
 
 import { clamp } from '../../Models/Clamp';
 import { steppedRow } from '../../Signal/Cursor';
-import type { Range } from '../../Signal/Points';
+import { type Range, RANGE_ENDS } from '../../Signal/Points';
 import { amount, placeText } from './Reports';
 import type { Analysis } from './useAnalysis';
 
@@ -47,7 +47,7 @@ export function Handles({ analysis, plot }: { analysis: Analysis; plot: Plot }):
 
   return (
     <>
-      {(['from', 'to'] as const).map(end => (
+      {RANGE_ENDS.map(end => (
         <PlotHandle
           key={end}
           look="knob"

@@ -6,7 +6,7 @@ import { useLull } from '../../Helpers/useLull';
 
 import { styles } from './AnalysisScreenStyle';
 
-import type { Range } from '../../Signal/Points';
+import { type Range, RANGE_ENDS } from '../../Signal/Points';
 import type { Analysis } from './useAnalysis';
 
 import { Button } from '../../Components/Button';
@@ -42,7 +42,7 @@ export function RangeFields({ analysis: { subject, range, extent, select } }: { 
 
   return (
     <View style={styles.rangeFields}>
-      {(['from', 'to'] as const).map(end => (
+      {RANGE_ENDS.map(end => (
         <View key={end} style={styles.rangeField}>
           <NumberField
             label={t(end === 'from' ? 'analysis.from' : 'analysis.to')}

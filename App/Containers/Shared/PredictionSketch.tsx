@@ -30,6 +30,8 @@ interface Props {
   onClose: () => void;
 }
 
+const AXES = ['y', 'x'] as const;
+
 function Sketching({ experiment, tile, onClose }: Props & { experiment: Experiment }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -93,7 +95,7 @@ function Sketching({ experiment, tile, onClose }: Props & { experiment: Experime
       </View>
       {isSettingAxes && (
         <Dialog title={t('prediction.axes')} onCancel={() => setSettingAxes(false)}>
-          {(['y', 'x'] as const).map(axis => (
+          {AXES.map(axis => (
             <RangeFields
               key={axis}
               name={axes[axis].name}

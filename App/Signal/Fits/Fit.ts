@@ -8,14 +8,24 @@ import { bestDescent } from './Descent';
 import { FORMS, LEVEL } from './Forms';
 import { obstacleTo, originFor } from './Rules';
 import { searchFor } from './Starts';
-import { sensitivities, sumOfSquares, type Trial, trialsOn } from './Trial';
+import { sensitivities, type Trial, trialsOn } from './Trial';
 
 /** Past this, other parameters stand in for one so well that rounding errors decide its value. */
 const MAX_ENTANGLEMENT = 1e9;
 
-function isSettled({ gradients }: Trial): boolean {
-  return sensitivities(gradients).every(
-    (sensitivity, index) => sensitivity * Math.sqrt(sumOfSquares(gradients[index])) < MAX_ENTANGLEMENT,
+/** The share of a step's reach by which rounding errors in y may move the shape. A one-point spike fits any width. */
+const MAX_LOOSENESS = 1e-5;
+/** In rounding errors: a term that adds less to the curve is not there. */
+const NEGLIGIBLE_TERM = 1e4;
+
+function isSettled({ gradients, shapeGradients }: Trial, reach: readonly number[], roundingError: number): boolean {
+  return (
+    sensitivities(gradients).every(
+      (sensitivity, index) => sensitivity * Math.hypot(...gradients[index]) < MAX_ENTANGLEMENT,
+    ) &&
+    sensitivities(shapeGradients).every(
+      (sensitivity, part) => sensitivity * Math.sqrt(roundingError) < MAX_LOOSENESS * reach[part],
+    )
   );
 }
 
@@ -26,7 +36,9 @@ function* bestTrial(type: FitType, points: BoundedPoints, origin: number, roundi
   if (points.yExtent.min === points.yExtent.max) throw new Fault('fit.constant');
   const search = yield* stage(searching, 0, 0.2);
   const descent = yield* stage(bestDescent(trials, search, roundingError), 0.2, 1);
-  return descent?.converged && isSettled(descent.trial) ? descent.trial : null;
+  return descent?.converged && isSettled(descent.trial, search.reach(descent.trial.shape), roundingError)
+    ? descent.trial
+    : null;
 }
 
 /** The least-squares curve through a range. It throws a Fault that says why when there is none. */
@@ -43,20 +55,22 @@ export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range)
   const roundingError = count * (2 * Number.EPSILON * Math.max(yExtent.max, -yExtent.min)) ** 2;
   const trial = yield* stage(bestTrial(type, points, origin, roundingError), 0.1, 0.95);
   const spreads = trial ? sensitivities(trial.gradients) : [];
-  if (!trial || ![trial.squaredError, ...spreads].every(Number.isFinite)) throw new Fault('fit.notConverged');
+  if (!trial || ![trial.squaredError, roundingError, ...spreads].every(Number.isFinite))
+    throw new Fault('fit.notConverged');
 
   const level = yield* stage(trialsOn(points, LEVEL, 0)([]), 0.95, 1);
   // Through exact points, an intercept of 1e-16 ± 2e-16 is rounding and not a finding.
   const exactness = 100 * roundingError;
   const isExact = trial.squaredError <= exactness;
+  const isRounding = (magnitude: number, index: number): boolean =>
+    magnitude <=
+    Math.sqrt(exactness) * Math.min(spreads[index], NEGLIGIBLE_TERM / Math.hypot(...trial.gradients[index]));
   const squaredError = isExact ? 0 : trial.squaredError;
   return {
     type,
     origin,
     count,
-    params: trial.params.map((value, index) =>
-      isExact && Math.abs(value) <= spreads[index] * Math.sqrt(exactness) ? 0 : value,
-    ),
+    params: trial.params.map((value, index) => (isExact && isRounding(Math.abs(value), index) ? 0 : value)),
     errors: spreads.map(spread => (count > size ? spread * Math.sqrt(squaredError / (count - size)) : null)),
     r2: yExtent.min < yExtent.max ? 1 - squaredError / level.squaredError : null,
   };

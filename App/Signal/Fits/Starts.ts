@@ -38,7 +38,7 @@ function* outlineOf({ x, y, xExtent }: BoundedPoints): Work<Points> {
 function* shortlist(families: number[][][], outline: Trials, limits: Limits, points: Points): Work<Search> {
   const isFew = points.x.length <= FEW_POINTS;
   const descents: Descent[] = [];
-  for (const shapes of families) {
+  for (const shapes of families.filter(family => family.length > 0)) {
     const { shape } = shapes
       .map(candidate => finishNow(outline(candidate)))
       .reduce((best, trial) => (trial.squaredError < best.squaredError ? trial : best));
