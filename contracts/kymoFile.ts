@@ -42,7 +42,7 @@ const experimentManifestSchema = z.object({
 });
 export type ExperimentManifest = z.infer<typeof experimentManifestSchema>;
 
-export const activityManifestSchema = z.object({ ...common, kind: z.literal('activity'), activity: activitySchema });
+const activityManifestSchema = z.object({ ...common, kind: z.literal('activity'), activity: activitySchema });
 
 export const manifestSchema = z.discriminatedUnion('kind', [experimentManifestSchema, activityManifestSchema]);
 export type Manifest = z.infer<typeof manifestSchema>;

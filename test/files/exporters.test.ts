@@ -169,6 +169,11 @@ describe('tables in the shapes that other apps save', () => {
     ['a program’s names', 'time_ms,temp_min\n0,4\n250,5\n', ['[]', 'temp_min: 0=4 0.25=5']],
     ['days counted in the first column', 'Day,min\n1,4\n2,5\n', ['[]', 'min: 86400=4 172800=5']],
     ['the same date on every row', 'Date,Mass (kg)\n1/2/2025,4\n1/2/2025,5\n', ['[]', 'Mass (kg): 4 5']],
+    [
+      'Capstone with a typed column',
+      'Time (s) Run 1,F (N) Run 1,Mass (kg) Set\n0,1,5\n1,2,6\n',
+      ['[Run 1]', 'F (N): 0=1 1=2', 'Mass (kg): 0=5 1=6'],
+    ],
     ['no header', '1,2.5\n2,3.5\n', ['[]', 'A: 1 2', 'B: 2.5 3.5']],
     ['numbers as names', 'Time (s),10,20\n0,1,2\n5,3,4\n', ['[]', '10: 0=1 5=3', '20: 0=2 5=4']],
     ['one column with decimal commas', 'Masse (kg)\n12,5\n13\n', ['[]', 'Masse (kg): 12.5 13']],

@@ -7,7 +7,7 @@ export interface ReadableFile {
 }
 
 /** What `FormData.append` takes for a file: a Blob in browsers, a description of the file in React Native. */
-export type FormFile = Blob | { uri: string; name: string; type: string };
+type FormFile = Blob | { uri: string; name: string; type: string };
 
 /** A file that was picked, dropped or written. It does not outlive this launch of the app. */
 export interface DocumentFile extends ReadableFile {

@@ -1,4 +1,5 @@
 import type { ReadableFile } from '../../Platform/Documents/DocumentsPort';
+import { joined } from '../Media/Clean/Bytes';
 
 /** Hands over its bytes in order, and waits for each chunk to be taken before it reads on. */
 export type ByteStream = (take: (chunk: Uint8Array) => Promise<void> | void) => Promise<void>;
@@ -19,20 +20,10 @@ export function inPieces(stream: ByteStream, size: number): ByteStream {
     });
 }
 
-export function joinBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const joined = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let at = 0;
-  for (const chunk of chunks) {
-    joined.set(chunk, at);
-    at += chunk.length;
-  }
-  return joined;
-}
-
 export async function bytesOf(stream: ByteStream): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   await stream(chunk => void chunks.push(chunk));
-  return joinBytes(chunks);
+  return joined(chunks);
 }
 
 export function fileOf(name: string, bytes: Uint8Array): ReadableFile {

@@ -16,7 +16,7 @@ export interface Stores {
 }
 
 /** One way to understand a table. Nothing is stored until `store`, which makes a new experiment of it. */
-export interface TableReading {
+interface TableReading {
   preview: ImportPreview;
   store(details: ImportDetails, control?: WorkControl): Promise<Experiment>;
 }

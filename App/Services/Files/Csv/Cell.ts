@@ -3,6 +3,7 @@ import { isGap, readNumber, type NumberCell } from './NumberCell';
 
 /** Longer than any number or date, which keeps the patterns off long text. */
 const MAX_VALUE_LENGTH = 64;
+const DIGIT = /[\d\uff10-\uff19\u0660-\u0669\u06f0-\u06f9]/;
 
 /** Drops padding, and the quotes that the parser leaves on a field that follows a space. */
 export function tidy(cell: string): string {
@@ -13,6 +14,7 @@ export function tidy(cell: string): string {
 export function readCell(cell: string): NumberCell | DateCell | 'gap' | 'text' {
   const text = tidy(cell);
   if (text.length > MAX_VALUE_LENGTH) return 'text';
+  if (!DIGIT.test(text)) return isGap(text) ? 'gap' : 'text';
   return readNumber(text) ?? (isGap(text) ? 'gap' : (readDate(text) ?? 'text'));
 }
 

@@ -1,6 +1,7 @@
 import { excerpt, readCell } from './Cell';
 import { swapDayAndMonth, type DateCell, type DateKind, type DateOrder } from './DateCell';
 import { otherMark, type DecimalMark, type NumberCell } from './NumberCell';
+import type { GridColumn } from './NumberGrid';
 import { standardUnit } from './UnitNames';
 
 export type ColumnKind = 'number' | DateKind;
@@ -61,13 +62,16 @@ export class ColumnReader {
   }
 
   /** Whether values that were read with a decimal mark are what the column's own cells would have given. */
-  agreesWith(mark: DecimalMark, values: Float64Array): boolean {
-    return this.valueCount > 0 && (this.mark ? this.mark === mark : values.every(Number.isInteger));
+  agreesWith(mark: DecimalMark, { values, count }: GridColumn): boolean {
+    if (count === 0) return true;
+    return this.valueCount > 0 && (this.mark ? this.mark === mark : !values.some(value => value % 1));
   }
 
-  addAll(values: Float64Array, row: number): void {
+  addAll({ values, count }: GridColumn, row: number): void {
+    if (count === 0) return;
     this.extend(row, values.length);
     this.values.set(values, row);
+    this.valueCount += count;
   }
 
   /** Settles whether the column holds numbers or dates. Cells of the rarer sort count as text. */
@@ -127,6 +131,7 @@ export class ColumnReader {
   private put(row: number, value: number): void {
     this.extend(row, 1);
     this.values[row] = value;
+    this.valueCount++;
   }
 
   /** Makes room for `count` values from `row` on, with gaps up to there. */
@@ -138,6 +143,5 @@ export class ColumnReader {
     }
     if (row > this.length) this.values.fill(NaN, this.length, row);
     this.length = row + count;
-    this.valueCount += count;
   }
 }

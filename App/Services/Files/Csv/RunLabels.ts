@@ -78,6 +78,17 @@ function isMeasured(heading: Heading): boolean {
   return heading.name !== '' && timeClaimOf(heading) !== 'plain';
 }
 
+/** Capstone labels typed columns "Set". Beside whole runs, a label with no time and no measurement in common is no run. */
+function withoutSideLabels(reading: Reading): Reading {
+  const timed = new Set(reading.filter(heading => timeClaimOf(heading) === 'plain').map(({ run }) => run));
+  const measured = new Set(
+    reading.filter(heading => timed.has(heading.run) && isMeasured(heading)).map(({ name }) => name),
+  );
+  if (measured.size === 0) return reading;
+  const runs = new Set([...timed, ...reading.filter(({ name }) => measured.has(name)).map(({ run }) => run)]);
+  return reading.map(heading => (runs.has(heading.run) ? heading : { ...heading, run: undefined }));
+}
+
 /** Runs measure the same thing again. "Left: Force" beside "Right: Angle" is one run. */
 function repeatsAcrossRuns(reading: Reading): boolean {
   const alike = groupBy(filledIn(reading).filter(isMeasured), ({ name, unit }) => `${name}\n${unit}`);
@@ -100,7 +111,7 @@ function labelsAll(reading: Reading): boolean {
 /** Reads a header's cells, and tells which run each belongs to when runs stand side by side. */
 export function labelRuns(texts: readonly string[], groups: readonly string[]): LabelledHeading[] {
   const plain = texts.map(readHeading);
-  const written = [byPrefix(texts), bySuffix(texts)];
+  const written = [byPrefix(texts), withoutSideLabels(bySuffix(texts))];
   const startsWithTime = plain.length > 0 && timeClaimOf(plain[0]) !== null;
   return filledIn(
     written.find(labelsTime) ??

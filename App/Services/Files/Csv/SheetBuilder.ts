@@ -21,7 +21,7 @@ export interface Allowance {
 
 const REMARK = /^\s*(?:#(?:\s|$)|```)/;
 const SUMMARY =
-  /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
+  /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|slope|gradient|intercept|min(?:imum)?|max(?:imum)?|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
 const FIRST_CAPACITY = 256;
 
 /** Sorts the rows under a header into columns, passing over those that are not data. */
@@ -62,11 +62,11 @@ export class SheetBuilder {
   addLines(lines: string, delimiter: string): number {
     const { readers } = this;
     const mark = readers.find(reader => reader.mark)?.mark ?? 'point';
-    const columns = readNumberGrid(lines, delimiter, mark, readers.length);
-    if (!columns?.every((values, index) => readers[index].agreesWith(mark, values))) return 0;
-    columns.forEach((values, index) => readers[index].addAll(values, this.row));
-    this.row += columns[0].length;
-    return columns[0].length;
+    const grid = readNumberGrid(lines, delimiter, mark, readers.length);
+    if (!grid?.columns.every((column, index) => readers[index].agreesWith(mark, column))) return 0;
+    grid.columns.forEach((column, index) => readers[index].addAll(column, this.row));
+    this.row += grid.rows;
+    return grid.rows;
   }
 
   columns(): SheetColumn[] {

@@ -18,8 +18,9 @@ import { storedSeriesOf } from '../../../Models/Run';
 import type { SampleBlock } from '../../../Models/SampleBlock';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
 import { pacer, type WorkControl } from '../../../Signal/Work';
+import { joined } from '../../Media/Clean/Bytes';
 import type { ExperimentContents } from '../../Vault/Vault';
-import { fileOf, joinBytes, streamOf, tallied, type ByteStream } from '../ByteStream';
+import { fileOf, streamOf, tallied, type ByteStream } from '../ByteStream';
 import type { Stores } from '../Files';
 import { refuseAbove } from '../Limits';
 import { writeZip, type AddEntry } from '../Zip/ZipWriter';
@@ -50,7 +51,7 @@ async function writeSeries({ vault }: Stores, add: AddEntry, listing: SeriesList
         length += values.length;
       }
       return take(
-        joinBytes(blocks.map(({ values }) => new Uint8Array(values.buffer, values.byteOffset, values.byteLength))),
+        joined(blocks.map(({ values }) => new Uint8Array(values.buffer, values.byteOffset, values.byteLength))),
       );
     }),
   );

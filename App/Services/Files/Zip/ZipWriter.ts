@@ -1,7 +1,8 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
-import { inPieces, joinBytes, type ByteStream } from '../ByteStream';
+import { joined } from '../../Media/Clean/Bytes';
+import { inPieces, type ByteStream } from '../ByteStream';
 import { refuseAbove } from '../Limits';
 
 export type AddEntry = (path: string, stream: ByteStream, packing?: 'stored' | 'deflated') => Promise<void>;
@@ -23,7 +24,7 @@ export async function writeZip(append: Append, limit: number, fill: (add: AddEnt
   async function flush(): Promise<void> {
     refuseAbove(size, limit, 'fileFaults.tooLarge');
     written = size;
-    await append(joinBytes(waiting.splice(0)));
+    await append(joined(waiting.splice(0)));
   }
 
   await fill(async (path, stream, packing = 'stored') => {
