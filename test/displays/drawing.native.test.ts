@@ -108,6 +108,52 @@ describe('a graph', () => {
   });
 });
 
+test('many runs and a large scatter are finished over later frames, and then rest', () => {
+  const runs = Array.from({ length: 40 }, (_, run) => traceOf(new Float64Array(2000).fill(run)));
+  const rows = Float64Array.from({ length: 30_000 }, (_, row) => row / 15);
+  const { scene, scales } = graphOf([
+    ...runs,
+    traceOf(
+      rows.map(() => 50),
+      { x: seriesOf(rows), ascending: false },
+    ),
+  ]);
+  let now = 0;
+  const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 7));
+  let frames = 0;
+  for (let drawn; drawn !== scene.stamp() && frames < 100; frames++) {
+    drawn = scene.stamp();
+    scales();
+  }
+  const {
+    x,
+    y: [y],
+  } = scales();
+  const inked = inkOf(scene);
+  slowClock.mockRestore();
+
+  expect(frames).toBeGreaterThan(10);
+  expect(frames).toBeLessThan(100);
+  expect([39, 45, 50].map(level => inked(toPixel(x, 1990), toPixel(y, level)))).toEqual([true, false, true]);
+});
+
+test("frames leave nothing behind in Skia's memory", () => {
+  const y = seriesOf([]);
+  const { scene } = graphOf([traceOf([], { y, x: evenTime(y, 1), growing: true })], { followSpan: 200 });
+  const easel = new Easel(lettering, 1);
+  const heapTopAfter = (frames: number) => {
+    for (let frame = 0; frame < frames; frame++) {
+      y.append(Array.from({ length: 200 }, (_, row) => Math.sin(row * row)));
+      easel.paint(scene, SIZE).dispose();
+    }
+    const probe = CanvasKit.Malloc(Uint8Array, 4e6);
+    CanvasKit.Free(probe);
+    return probe.byteOffset;
+  };
+  const settled = heapTopAfter(300);
+  expect(heapTopAfter(300) - settled).toBeLessThan(1e6);
+});
+
 describe('zooming', () => {
   const fixed = () =>
     graphOf([traceOf(new Float64Array(101))], { yAxes: [{ name: '', unit: '', range: { min: 0, max: 10 } }] });

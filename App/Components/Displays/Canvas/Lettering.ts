@@ -18,7 +18,7 @@ export interface ShapedText extends Size {
   indent: number;
 }
 
-const MOST_KEPT = 1000;
+const MOST_KEPT = 500;
 const UNBOUNDED_WIDTH = 100_000;
 const RETRY_AFTER_MS = 5000;
 const PLAIN_ASCII = /^[ -~]*$/;

@@ -9,6 +9,23 @@ export interface Showing {
   failure?: Error;
 }
 
+const ticks = new Set<() => void>();
+let frame = 0;
+
+function tickAll(): void {
+  frame = requestAnimationFrame(tickAll);
+  ticks.forEach(tick => tick());
+}
+
+/** Every canvas shares one callback a frame, so that React hands all their pictures over in one pass. */
+function everyFrame(tick: () => void): () => void {
+  if (ticks.size === 0) frame = requestAnimationFrame(tickAll);
+  ticks.add(tick);
+  return () => {
+    if (ticks.delete(tick) && ticks.size === 0) cancelAnimationFrame(frame);
+  };
+}
+
 /**
  * Watches a scene every frame and paints it when it changes. It is an external store,
  * because React renders those before the same frame is shown.
@@ -25,8 +42,7 @@ export class Projector {
   /** Returns the function that stops. */
   run(scene: Scene, easel: Easel, size: Size): () => void {
     let painted: string | undefined;
-    const tick = (): void => {
-      frame = requestAnimationFrame(tick);
+    const stop = everyFrame(() => {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
       try {
@@ -37,15 +53,14 @@ export class Projector {
         this.undisposed.push(picture);
         this.showing = { picture };
       } catch (error) {
-        cancelAnimationFrame(frame);
+        stop();
         this.showing = { failure: error instanceof Error ? error : new Error(String(error)) };
       }
       this.changes.emit();
-    };
-    let frame = requestAnimationFrame(tick);
+    });
     // Without the font, the scene is drawn with no text, and the lettering tries again.
     easel.lettering.prepare('').catch(() => undefined);
-    return () => cancelAnimationFrame(frame);
+    return stop;
   }
 
   /** Frees the pictures from before the one that the view now holds. */

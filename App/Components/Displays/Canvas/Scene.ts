@@ -71,6 +71,8 @@ export interface Scene {
   /** Polled every frame. The scene is drawn again when the answer changes. */
   stamp(): number | string;
   draw(pen: Pen, size: Size): void;
+  /** The last drawing left work for the next one. */
+  readonly unfinished?: boolean;
 }
 
 export interface Snapshot extends Size {

@@ -34,7 +34,7 @@ function captionHeight(lettering: Lettering, size: Size, caption: readonly strin
 
 /** Draws a scene to a PNG on white. It needs no WebGL context, and waits for every font that the scene uses. */
 export async function snapshotOf(
-  scene: Pick<Scene, 'draw'>,
+  scene: Omit<Scene, 'stamp'>,
   size: Size,
   lettering: Lettering,
   caption: readonly string[] = [],
@@ -58,7 +58,11 @@ export async function snapshotOf(
     const surface = Skia.Surface.Make(width, height);
     if (!surface) throw new Fault('displays.snapshotFailed');
     owned.push(surface);
-    const picture = easel.paint({ draw }, page);
+    let picture = easel.paint({ draw }, page);
+    while (scene.unfinished) {
+      picture.dispose();
+      picture = easel.paint({ draw }, page);
+    }
     owned.push(picture);
 
     const canvas = surface.getCanvas();

@@ -41,13 +41,13 @@ export class BandWriter {
   private edge(x: number, top: number, bottom: number): void {
     const { edges } = this;
     const tolerance = bottom - top < THICK_FROM ? 0.5 : 1;
-    const run = x - edges[edges.length - 3];
+    const perPixel = 1 / (x - edges[edges.length - 3]);
     const topRise = top - edges[edges.length - 2];
     const bottomRise = bottom - edges[edges.length - 1];
-    const topLeast = Math.max(this.topLeast, (topRise - tolerance) / run);
-    const topMost = Math.min(this.topMost, (topRise + tolerance) / run);
-    const bottomLeast = Math.max(this.bottomLeast, (bottomRise - tolerance) / run);
-    const bottomMost = Math.min(this.bottomMost, (bottomRise + tolerance) / run);
+    const topLeast = Math.max(this.topLeast, (topRise - tolerance) * perPixel);
+    const topMost = Math.min(this.topMost, (topRise + tolerance) * perPixel);
+    const bottomLeast = Math.max(this.bottomLeast, (bottomRise - tolerance) * perPixel);
+    const bottomMost = Math.min(this.bottomMost, (bottomRise + tolerance) * perPixel);
     if (topLeast > topMost || bottomLeast > bottomMost) {
       this.settle();
       return this.edge(x, top, bottom);

@@ -11,7 +11,7 @@ import {
   uprightTicks,
   type UprightAxis,
 } from '../Axes';
-import type { Box, Pen, Scene, Size } from '../Canvas/Scene';
+import type { Pen, Scene, Size } from '../Canvas/Scene';
 import { drawLegend } from '../Legend';
 import { lineWidthIn, textSizeIn, type Look } from '../Look';
 import { autoX, autoY, followedRange } from './Autoscale';
@@ -19,7 +19,7 @@ import type { GraphMarkup, GraphModel } from './GraphModel';
 import { drawMarkers, drawOverTraces, drawUnderTraces, laneOf, type Frame } from './Markup';
 import { lengthOf } from './Outline';
 import { toPixel } from './Scale';
-import type { TracePainter } from './TracePainter';
+import { drawHint, drawTraces } from './Traces';
 import type { Viewport } from './Viewport';
 
 interface GraphParts {
@@ -34,13 +34,11 @@ const UNNAMED_AXES = [{ name: '', unit: '' }];
 const MOST_AXIS_KEYS = 4;
 
 export class GraphScene implements Scene {
-  private readonly painters: TracePainter[];
+  unfinished = false;
+
   private frameCount = 0;
 
-  constructor(private readonly parts: GraphParts) {
-    // The first trace matters most, so it is drawn last.
-    this.painters = parts.model.traces.map(trace => parts.viewport.painterOf(trace)).reverse();
-  }
+  constructor(private readonly parts: GraphParts) {}
 
   stamp(): string {
     const { model, viewport } = this.parts;
@@ -50,7 +48,7 @@ export class GraphScene implements Scene {
       rows += lengthOf(trace);
       revisions += trace.x.revision + trace.y.revision;
     }
-    const restless = viewport.isGliding() || this.painters.some(painter => painter.unfinished);
+    const restless = viewport.isGliding() || this.unfinished;
     return `${rows} ${revisions} ${viewport.version} ${restless && this.frameCount}`;
   }
 
@@ -65,13 +63,7 @@ export class GraphScene implements Scene {
 
     this.drawAxes(pen, size, frame, axes);
     drawUnderTraces(pen, frame, markup);
-    for (const painter of this.painters) {
-      const { axis, marks } = painter.trace;
-      // A dot on the plot's edge stays whole.
-      const room = grown(laneOf(frame, axis), marks === 'points' ? frame.lineWidth * 2 : 1);
-      pen.clipped(room, () => painter.draw(pen, frame.x, frame.y[axis], frame.lineWidth));
-    }
-    for (const painter of this.painters) painter.drawHead(pen, frame.x, frame.y[painter.trace.axis], frame.lineWidth);
+    this.unfinished = !drawTraces(pen, frame, model.traces, viewport);
     drawMarkers(pen, frame, model.markers);
     drawOverTraces(pen, frame, markup);
     if (model.hint && !markup.strokes?.length && model.traces.every(trace => lengthOf(trace) === 0))
@@ -137,16 +129,4 @@ export class GraphScene implements Scene {
       steady.text(title, plot.x + plot.width / 2, foot + textSize * 2.4, titleLook(textSize, plot.width), 'center');
     });
   }
-}
-
-function grown({ x, y, width, height }: Box, by: number): Box {
-  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
-}
-
-function drawHint(pen: Pen, { plot, textSize }: Frame, hint: string): void {
-  const look = { size: textSize + 2, color: palette.muted, maxWidth: Math.floor(plot.width - space.l), lines: 3 };
-  const { width, height } = pen.measure(hint, look);
-  const [x, y] = [plot.x + plot.width / 2, plot.y + plot.height / 2];
-  pen.rect(grown({ x: x - width / 2, y: y - height / 2, width, height }, space.s), palette.page, space.s);
-  pen.text(hint, x, y, look, 'center');
 }

@@ -4,7 +4,7 @@ import { Decimator } from '../../../Signal/Decimation';
 import type { Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { envelopeOutline, exactOutline, lengthOf, rowsIn, type Outline } from './Outline';
-import { keyOf, toPixel, type Scale } from './Scale';
+import { toPixel, toValue, type Scale } from './Scale';
 import { Scatter } from './Scatter';
 
 /** A line shows its samples as dots once they are this many line widths apart. */
@@ -29,90 +29,115 @@ function drawGaps(pen: Pen, gaps: readonly number[], xScale: Scale, foot: number
   }
 }
 
-/** Draws one trace, and works out again only what a new view or new samples change. */
+export interface TraceView {
+  x: Scale;
+  y: Scale;
+  lineWidth: number;
+  /** The same for two views that are alike. */
+  key: string;
+}
+
+function basisOf({ x, y, marks }: Trace, view: TraceView): string {
+  return `${view.key} ${marks} ${x.revision} ${y.revision}`;
+}
+
+/** Marks where a growing trace is being written. */
+export function drawHead(pen: Pen, trace: Trace, view: TraceView): void {
+  const row = lengthOf(trace) - 1;
+  const [x, y] = [toPixel(view.x, trace.x.at(row)), toPixel(view.y, trace.y.at(row))];
+  const inView = x >= view.x.from && x <= view.x.to + 1 && y >= view.y.to && y <= view.y.from;
+  if (inView) pen.circle(x, y, view.lineWidth * 2.25, trace.color);
+}
+
+/** Draws one pair of series, and works out again only what a new view or new samples change. */
 export class TracePainter {
-  /** Rows are left for the next frame. */
-  unfinished = false;
+  outlinedAt = 0;
 
   private readonly decimator: Decimator;
   private scatter: Scatter | null = null;
   private parts: Outline[] = [];
-  private view = '';
-  private end = 0;
+  private outlined: { view: TraceView; basis: string; length: number; rows: number; end: number } | null = null;
+  private color = '';
 
-  constructor(readonly trace: Trace) {
-    this.decimator = new Decimator(trace.x, trace.y);
+  constructor({ x, y }: Trace) {
+    this.decimator = new Decimator(x, y);
   }
 
-  draw(pen: Pen, xScale: Scale, yScale: Scale, lineWidth: number): void {
-    const { trace } = this;
-    const { from, to } = rowsIn(trace, xScale);
-    const radius = lineWidth * (trace.marks === 'line' ? 1.5 : to - from > FEW_POINTS ? 0.9 : 2);
-    const view = `${keyOf(xScale)} ${keyOf(yScale)} ${trace.x.revision} ${trace.y.revision} ${radius}`;
-    if (view !== this.view || to < this.end) this.scatter = null;
-    const changed = view !== this.view || to !== this.end || this.unfinished;
-    if (changed) this.outline(xScale, yScale, lineWidth);
-    this.view = view;
-    this.end = to;
+  isCurrent(trace: Trace, view: TraceView): boolean {
+    return this.outlined?.length === lengthOf(trace) && this.outlined.basis === basisOf(trace, view) && this.isWhole();
+  }
 
-    const stroke = { color: trace.color, width: lineWidth };
+  /** A large scatter takes several calls. */
+  outline(trace: Trace, view: TraceView): void {
+    const basis = basisOf(trace, view);
+    const { from, to } = rowsIn(trace, view.x);
+    const rows = to - from;
+    const added = this.outlined?.basis === basis ? to - this.outlined.end : -1;
+    const unchanged = added === 0 && this.isWhole();
+    this.outlined = { view, basis, length: lengthOf(trace), rows, end: to };
+    this.outlinedAt = Date.now();
+    if (unchanged) return;
+    if (added < 0) this.scatter = null;
+
+    const covered = toPixel(view.x, trace.x.at(to - 1)) - toPixel(view.x, trace.x.at(from));
+    const perColumn = rows > 2 ? (rows - 2) / Math.min(view.x.to - view.x.from, covered) : 0;
+    const points = trace.marks === 'points';
+    if (!trace.ascending || (points && perColumn > 1 && perColumn < SOLID_FROM))
+      return this.scatterRows(trace, view, from, to);
+
+    this.scatter = null;
+    this.parts = [
+      perColumn > 1
+        ? envelopeOutline(trace, this.decimator, view.x, view.y)
+        : exactOutline(trace, view.x, view.y, points || perColumn * view.lineWidth * DOTTED_FROM < 1),
+    ];
+  }
+
+  /** An outline made for another view is stretched to this one. */
+  draw(pen: Pen, { color, marks, growing }: Trace, view: TraceView): void {
+    if (!this.outlined) return;
+    const { x, y, lineWidth } = this.outlined.view;
+    const radius = lineWidth * (marks === 'line' ? 1.5 : this.outlined.rows > FEW_POINTS ? 0.9 : 2);
+    const stroke = { color, width: lineWidth };
+    // A part is the key to its picture, so a new colour needs new parts.
+    if (color !== this.color) this.parts = this.parts.map(part => ({ ...part }));
+    this.color = color;
+
+    const stretched = this.outlined.view.key !== view.key;
+    if (stretched) {
+      const [left, top] = [toPixel(view.x, toValue(x, 0)), toPixel(view.y, toValue(y, 0))];
+      pen.canvas.save();
+      pen.canvas.translate(left, top);
+      pen.canvas.scale(toPixel(view.x, toValue(x, 1)) - left, toPixel(view.y, toValue(y, 1)) - top);
+    }
     for (const part of this.parts) {
       const draw = (partPen: Pen): void => {
         partPen.band(part.band, stroke);
         partPen.polyline(part.line, stroke);
-        partPen.dots(part.dots, radius, trace.color);
-        drawGaps(partPen, part.gaps, xScale, yScale.from, lineWidth * 2);
+        partPen.dots(part.dots, radius, color);
+        drawGaps(partPen, part.gaps, x, y.from, lineWidth * 2);
       };
-      // What has just changed will most likely change again, so it is not worth keeping.
-      if (changed && part === this.parts.at(-1)) draw(pen);
+      if (growing && part === this.parts.at(-1)) draw(pen);
       else pen.reused(part, draw);
     }
+    if (stretched) pen.canvas.restore();
   }
 
-  /** Marks where a growing trace is being written. */
-  drawHead(pen: Pen, xScale: Scale, yScale: Scale, lineWidth: number): void {
-    const { trace } = this;
-    if (!trace.growing) return;
-    const row = lengthOf(trace) - 1;
-    const [x, y] = [toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row))];
-    if (!(x >= xScale.from && x <= xScale.to + 1 && y >= yScale.to && y <= yScale.from)) return;
-    pen.circle(x, y, lineWidth * 2, trace.color);
+  private isWhole(): boolean {
+    return !this.scatter || this.scatter.cursor === this.outlined?.end;
   }
 
-  private outline(xScale: Scale, yScale: Scale, lineWidth: number): void {
-    const { trace } = this;
-    const { from, to } = rowsIn(trace, xScale);
-    const covered = Math.min(
-      xScale.to - xScale.from,
-      toPixel(xScale, trace.x.at(to - 1)) - toPixel(xScale, trace.x.at(from)),
-    );
-    const perColumn = to - from > 2 ? (to - from - 2) / covered : 0;
-    const points = trace.marks === 'points';
-    this.unfinished = false;
-
-    if (!trace.ascending || (points && perColumn > 1 && perColumn < SOLID_FROM))
-      return this.scatterRows(xScale, yScale, from, to);
-    this.scatter = null;
-    this.parts = [
-      perColumn > 1
-        ? envelopeOutline(trace, this.decimator, xScale, yScale)
-        : exactOutline(trace, xScale, yScale, points || perColumn * lineWidth * DOTTED_FROM < 1),
-    ];
-  }
-
-  private scatterRows(xScale: Scale, yScale: Scale, from: number, to: number): void {
+  private scatterRows(trace: Trace, view: TraceView, from: number, to: number): void {
     const deadline = Date.now() + (this.scatter ? SCATTER_MS.resting : SCATTER_MS.moving);
     if (!this.scatter) this.parts = [];
     this.scatter ??= new Scatter(
-      this.trace,
-      xScale,
-      yScale,
-      this.trace.marks === 'points' || to - from > MANY_ROWS ? 2 : 1,
+      trace,
+      view.x,
+      view.y,
+      trace.marks === 'points' || to - from > MANY_ROWS ? 2 : 1,
       from,
     );
     const added = this.scatter.advance(to, deadline);
-    this.unfinished = this.scatter.cursor < to;
-    if (sizeOf(added) === 0) return;
 
     const last = this.parts.at(-1);
     if (!last || sizeOf(last) > SMALL_PART) this.parts.push(added);

@@ -1,5 +1,5 @@
 import { Emitter } from '../../../Models/Emitter';
-import type { Extent } from '../../../Signal/Samples';
+import type { Extent, Samples } from '../../../Signal/Samples';
 import { isDrawable } from '../../../Signal/Ticks';
 import type { Point } from '../Canvas/Scene';
 import { Glide } from '../Glide';
@@ -21,7 +21,7 @@ export class Viewport {
 
   private readonly chosen = new Map<AxisKey, Extent>();
   private readonly glides = new Map<AxisKey, Glide>();
-  private readonly painters = new WeakMap<Trace, TracePainter>();
+  private readonly painters = new WeakMap<Samples, WeakMap<Samples, TracePainter>>();
   private readonly changes = new Emitter<void>();
 
   constructor(private scales: Scales | null = null) {}
@@ -33,10 +33,11 @@ export class Viewport {
 
   readonly isMoved = (): boolean => this.chosen.size > 0;
 
-  /** A trace's outline belongs to a view of it, and outlives the scenes that new markup makes. */
+  /** A trace's outline belongs to a view of it, and outlives the scenes that a new model or markup makes. */
   painterOf(trace: Trace): TracePainter {
-    const painter = this.painters.get(trace) ?? new TracePainter(trace);
-    this.painters.set(trace, painter);
+    const byX = this.painters.get(trace.y) ?? new WeakMap<Samples, TracePainter>();
+    const painter = byX.get(trace.x) ?? new TracePainter(trace);
+    this.painters.set(trace.y, byX.set(trace.x, painter));
     return painter;
   }
 

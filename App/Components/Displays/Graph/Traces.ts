@@ -1,0 +1,75 @@
+import { palette, space } from '../../../Theme';
+
+import type { Box, Pen } from '../Canvas/Scene';
+import type { Trace } from './GraphModel';
+import { laneOf, type Frame } from './Markup';
+import { keyOf } from './Scale';
+import { drawHead, type TraceView } from './TracePainter';
+import type { Viewport } from './Viewport';
+
+const ALWAYS_OUTLINED = 8;
+const OUTLINING_MS = 6;
+
+function grown({ x, y, width, height }: Box, by: number): Box {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+}
+
+export function drawHint(pen: Pen, { plot, textSize }: Frame, hint: string): void {
+  const look = { size: textSize + 2, color: palette.muted, maxWidth: Math.floor(plot.width - space.l), lines: 3 };
+  const { width, height } = pen.measure(hint, look);
+  const [x, y] = [plot.x + plot.width / 2, plot.y + plot.height / 2];
+  pen.rect(grown({ x: x - width / 2, y: y - height / 2, width, height }, space.s), palette.page, space.s);
+  pen.text(hint, x, y, look, 'center');
+}
+
+/**
+ * Draws a white speck with each kind of ink. Each one's shader is compiled at its first use,
+ * and browsers drop motion readings meanwhile, so that must not happen as a run starts.
+ */
+function warmUp(pen: Pen, { lineWidth }: Frame): void {
+  const stroke = { color: palette.page, width: lineWidth };
+  pen.clipped({ x: 0, y: 0, width: 3, height: 3 }, () => {
+    pen.band([0, 0, 2, 4, 0, 2], stroke);
+    pen.polyline([0, 0, 4, 4], stroke);
+    pen.dots([{ x: 2, y: 2 }], lineWidth, stroke.color);
+    pen.circle(2, 2, lineWidth, stroke.color);
+    pen.rect({ x: 0, y: 0, width: space.m, height: space.s }, stroke.color, 2);
+    pen.line(1, 0, 1, space.m, { ...stroke, width: 1, dashed: true });
+  });
+}
+
+/**
+ * Returns whether every trace is up to date. With many runs on show, those
+ * that do not fit in this frame's time wait for a later one.
+ */
+export function drawTraces(pen: Pen, frame: Frame, traces: readonly Trace[], viewport: Viewport): boolean {
+  const views = frame.y.map((y): TraceView => ({
+    x: frame.x,
+    y,
+    lineWidth: frame.lineWidth,
+    key: `${keyOf(frame.x)} ${keyOf(y)} ${frame.lineWidth}`,
+  }));
+  const isCurrent = (trace: Trace): boolean => viewport.painterOf(trace).isCurrent(trace, views[trace.axis]);
+  const outline = (trace: Trace): void => viewport.painterOf(trace).outline(trace, views[trace.axis]);
+  const waiting: Trace[] = [];
+  traces.forEach((trace, index) => {
+    if (isCurrent(trace)) return;
+    if (index < ALWAYS_OUTLINED || trace.growing) outline(trace);
+    else waiting.push(trace);
+  });
+  const deadline = Date.now() + OUTLINING_MS;
+  for (const trace of waiting.sort((a, b) => viewport.painterOf(a).outlinedAt - viewport.painterOf(b).outlinedAt)) {
+    outline(trace);
+    if (Date.now() >= deadline) break;
+  }
+
+  // The first trace matters most, so it is drawn last.
+  for (const trace of [...traces].reverse()) {
+    // A dot on the plot's edge stays whole.
+    const room = grown(laneOf(frame, trace.axis), trace.marks === 'points' ? frame.lineWidth * 2 : 1);
+    pen.clipped(room, () => viewport.painterOf(trace).draw(pen, trace, views[trace.axis]));
+  }
+  for (const trace of traces) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
+  if (!traces.some(trace => trace.growing)) warmUp(pen, frame);
+  return traces.every(isCurrent);
+}
