@@ -2,8 +2,6 @@ import type { MediaItem } from '../../contracts/media';
 
 export type { MediaItem } from '../../contracts/media';
 
-export type MediaType = MediaItem['type'];
-
 /** The formats that Kymo keeps, by the ending of their file names. */
 export const MEDIA_FORMATS = {
   jpg: { type: 'photo', mime: 'image/jpeg' },

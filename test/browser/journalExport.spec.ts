@@ -1,10 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { pathToFileURL } from 'node:url';
 
+import { TEST_LOGIN } from '../../dev/server/testLogin';
 import { samplePath } from '../journal/samples';
 import { deviceOf } from '../support/sizes';
 import { download, openJournal, pickFromGallery, textOfPdf } from './journalSteps';
-import { tap } from './steps';
+import { control, tap } from './steps';
 
 test.use(deviceOf('tablet'));
 
@@ -88,4 +89,24 @@ test('an HTML archive opens alone, with markup as text and a video that plays', 
   await expect(page.getByText(MARKUP)).toBeVisible();
   await expect(page.locator('video')).toHaveJSProperty('videoHeight', 64);
   await expect(page.getByAltText('3. GIF')).toHaveJSProperty('naturalWidth', 64);
+});
+
+test('an upload that fails is kept across a reload, and Retry gives its link', async ({ page, request }) => {
+  await openJournal(page, ['Handed in']);
+  await tap(page, 'Export journal');
+  await tap(page, 'Sign in to upload');
+  await control(page, 'Email', 'textbox').fill(TEST_LOGIN.email);
+  await control(page, 'Password', 'textbox').fill(TEST_LOGIN.password);
+  await tap(page, 'Sign in');
+  await page.route('**/media*', route => (route.request().method() === 'POST' ? route.abort() : route.fallback()));
+  await tap(page, 'Upload for a link');
+  await expect(page.getByText(/^The server cannot be reached/)).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText('Pendulum.pdf')).toBeVisible();
+  await tap(page, 'Retry');
+  const uploaded = await request.get(await page.getByText(/^http:/).innerText());
+  expect((await uploaded.body()).toString('latin1', 0, 5)).toBe('%PDF-');
+  await expect(page.getByText('Pendulum.pdf')).toBeHidden();
 });

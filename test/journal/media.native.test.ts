@@ -162,3 +162,20 @@ test('an HTML archive plays its GIF and video, holds no location and outlasts a 
   expect(html).toContain('<title>&lt;/title&gt;</title>');
   expect(html).not.toContain('<b>');
 });
+
+test('an export names the entry whose picture is lost, and a cancelled one keeps no file', async () => {
+  const { ports, vault, media, id } = await setUp();
+  const reports = createReports({ ports, vault, media, api: { uploadMedia: jest.fn() } });
+  const item = await media.addBytes(sample('located.jpg'));
+  const sections = [{ heading: 'Journal', items: [{ label: '1. Photo', text: '', picture: item.id }] }];
+  const outline = { language: 'en', title: 'Lab', byline: [], sections };
+  const make = (signal?: AbortSignal) =>
+    reports.make({ experimentId: id, format: 'pdf', target: 'share', outline }, { signal });
+
+  await expect(make(AbortSignal.abort())).rejects.toThrow('common.cancelled');
+  await ports.mediaFiles.remove(item.localUri);
+  await expect(make()).rejects.toMatchObject({
+    phrase: { key: 'journalExport.badPicture', values: { name: '1. Photo' } },
+  });
+  expect(await ports.mediaFiles.list()).toEqual([]);
+});

@@ -24,7 +24,7 @@ export interface Sheet {
 /** Sizes are in units, of which the image's longer side has this many. */
 const UNITS = 600;
 const LINE = 3;
-const EDGE = 1.5;
+const EDGE = 2;
 const HEAD = 14;
 const TICK = 6;
 const ARC = 26;
@@ -91,7 +91,7 @@ export function drawMarks(pen: Pen, marks: readonly Annotation[], sheet: Sheet):
   for (const { mark, unit } of placed) {
     const { colour, contrast } = INKS[mark.ink];
     const lines = linesOf(mark, unit).map(line => line.flat());
-    for (const line of lines) pen.polyline(line, { color: `${contrast}B0`, width: (LINE + EDGE) * unit });
+    for (const line of lines) pen.polyline(line, { color: contrast, width: (LINE + EDGE) * unit });
     for (const line of lines) pen.polyline(line, { color: colour, width: LINE * unit });
   }
   // Last, so that no line hides a figure.

@@ -48,12 +48,18 @@ export function createJournal({ ports, vault, media }: JournalNeeds): Journal {
     return { id: newId(), experimentId, kind, order, createdAt: ports.clock.date().toISOString() };
   }
 
+  /** The entry is already safe, so a failure here only leaves waste for a later sweep. */
+  async function tidy(settledIds: string[], sweep: boolean): Promise<void> {
+    await Promise.allSettled(settledIds.map(id => media.settle(id)));
+    if (sweep) await media.sweep().catch(() => undefined);
+  }
+
   /** An entry that another tab has deleted meanwhile is added anew, so the work is not lost. */
   async function save(experimentId: string, entryId: string | undefined, { kind, ...content }: Content): Promise<void> {
     const stored = entryId === undefined ? undefined : await entries.get(entryId);
     const entry = { ...(stored ?? (await newEntry(experimentId, kind))), ...content };
     await entries.put(entry);
-    for (const id of mediaIdsIn([entry])) await media.settle(id);
+    await tidy(mediaIdsIn([entry]), false);
   }
 
   return {
@@ -80,8 +86,7 @@ export function createJournal({ ports, vault, media }: JournalNeeds): Journal {
         ? { mediaUri: mediaUriFor((await media.addBytes(toByteArray(finished))).id), originalUri: editable }
         : { mediaUri: editable, originalUri: undefined };
       await save(experimentId, entryId, { kind: 'image', ...uris });
-      await media.settle(original.id);
-      await media.sweep();
+      await tidy([original.id], true);
     },
 
     move: async (experimentId, entryId, step) =>
@@ -89,7 +94,7 @@ export function createJournal({ ports, vault, media }: JournalNeeds): Journal {
 
     async remove(entryId) {
       await entries.remove(entryId);
-      await media.sweep();
+      await tidy([], true);
     },
   };
 }

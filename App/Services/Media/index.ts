@@ -9,8 +9,6 @@ import type { Media } from './Media';
 import { createStills, type StillPorts } from './Stills';
 import { sweepMedia, type MediaRecord } from './Sweep';
 
-export type { Media } from './Media';
-
 interface MediaNeeds {
   ports: StillPorts & Pick<Ports, 'clock'>;
   vault: Vault;

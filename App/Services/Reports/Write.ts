@@ -9,26 +9,35 @@ import { reportAsHtml } from './Html';
 
 const PICTURES_SHARE = 0.7;
 
+/** A GIF or a video plays if it is no larger than `motionBytes`. */
+async function pictureFor(mediaId: string, media: Media, motionBytes: number): Promise<ReportPicture | undefined> {
+  const item = await media.get(mediaId);
+  if (!item) throw new Fault('media.missing');
+  if (item.type === 'photo') return media.pictureOf(item);
+  // A video that this device cannot decode must not hold up the rest of the journal.
+  const still = await media.pictureOf(item).catch(() => undefined);
+  if (!still || item.byteLength > motionBytes) return still;
+  return { ...still, motion: { mime: mimeOf(item), bytes: await media.read(item) } };
+}
+
 async function withPictures(
   outline: ReportOutline,
   media: Media,
   motionBytes: number,
   control: WorkControl,
 ): Promise<Report> {
-  const ids = outline.sections.flatMap(section => section.items).flatMap(item => item.picture ?? []);
-  const pictures = new Map<string, ReportPicture>();
+  const listed = outline.sections.flatMap(section => section.items);
+  const pictures = new Map<string, ReportPicture | undefined>();
   const pause = pacer(control);
   let room = motionBytes;
-  for (const [index, id] of ids.entries()) {
-    const item = await media.get(id);
-    if (!item) throw new Fault('media.missing');
-    // A video that this device cannot decode must not hold up the rest of the journal.
-    const picture = await (item.type === 'video' ? media.pictureOf(item).catch(() => null) : media.pictureOf(item));
-    const plays = picture && item.type !== 'photo' && item.byteLength <= room;
-    if (plays) room -= item.byteLength;
-    if (picture)
-      pictures.set(id, plays ? { ...picture, motion: { mime: mimeOf(item), bytes: await media.read(item) } } : picture);
-    await pause(((index + 1) / ids.length) * PICTURES_SHARE);
+  for (const [index, { label, picture: mediaId }] of listed.entries()) {
+    if (!mediaId) continue;
+    const picture = await pictureFor(mediaId, media, room).catch((error: unknown) => {
+      throw error instanceof Fault ? new Fault('journalExport.badPicture', { name: label }) : error;
+    });
+    pictures.set(mediaId, picture);
+    room -= picture?.motion?.bytes.length ?? 0;
+    await pause(((index + 1) / listed.length) * PICTURES_SHARE);
   }
   const sections = outline.sections.map(({ heading, items }) => ({
     heading,
