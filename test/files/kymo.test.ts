@@ -100,6 +100,14 @@ test('a run that was being recorded opens as stopped', async () => {
   expect((await device.vault.open(id))!.runs.map(run => run.state)).toEqual(['stopped', 'imported', 'stopped']);
 });
 
+test('a copy whose title has grown too long is still exported', async () => {
+  const id = await open(
+    phone,
+    await bytesOf(phone, await phone.vault.duplicate(original, `${'a'.repeat(200)} (copy)`)),
+  );
+  expect((await phone.vault.open(id))!.experiment.title).toBe('a'.repeat(200));
+});
+
 test('an activity travels with its media', async () => {
   const video = await phone.media.addBytes(sample('located.mp4'));
   const activity = exampleActivity({ pages: [videoPage(video.id, 0)] });

@@ -10,6 +10,7 @@ import {
   type Manifest,
   type SeriesListing,
 } from '../../../../contracts/kymoFile';
+import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
 import { Fault } from '../../../Models/Fault';
 import { inJournalOrder, mediaIdsIn, type JournalEntry } from '../../../Models/JournalEntry';
 import type { MediaItem } from '../../../Models/MediaItem';
@@ -90,7 +91,9 @@ export async function writeExperiment(
   append: Append,
   control?: WorkControl,
 ): Promise<void> {
-  const { experiment, runs } = contents;
+  const { runs } = contents;
+  // The title of a copy can have grown past the limit.
+  const experiment = { ...contents.experiment, title: contents.experiment.title.slice(0, MAX_NAME_LENGTH) };
   const journal = inJournalOrder(await stores.vault.collection<JournalEntry>('journal').list(experiment.id));
   const items = await itemsOf(stores, [...mediaIdsOf(experiment.pages), ...mediaIdsIn(journal)]);
   const listings: SeriesListing[] = [];
@@ -104,7 +107,7 @@ export async function writeExperiment(
   async function describe(add: AddEntry): Promise<Manifest> {
     const series: SeriesListing[] = [];
     for (const listing of listings) series.push(await writeSeries(stores, add, listing));
-    return { ...ENVELOPE, kind: 'experiment', ...contents, series, journal, media: items };
+    return { ...ENVELOPE, kind: 'experiment', ...contents, experiment, series, journal, media: items };
   }
   await writeParts(stores, append, { items, sampleBytes, describe }, control);
 }
