@@ -35,17 +35,6 @@ export function MarkdownField({
   const [field, rewrite] = useCaret(value, text => onChange(text.length > MAX_TEXT_LENGTH ? value : text));
   return (
     <View style={layout.tightStack}>
-      {/* First, because a dialog gives the focus to its first control. */}
-      <TextField
-        {...field}
-        multiline
-        hideLabel
-        autoFocus
-        label={t('tileKinds.text')}
-        maxLength={MAX_TEXT_LENGTH}
-        value={value}
-        style={styles.input}
-      />
       <View role="toolbar" style={layout.wrappingRow}>
         {MARKS.map(mark => (
           <IconButton
@@ -56,6 +45,16 @@ export function MarkdownField({
           />
         ))}
       </View>
+      <TextField
+        {...field}
+        multiline
+        hideLabel
+        autoFocus
+        label={t('tileKinds.text')}
+        maxLength={MAX_TEXT_LENGTH}
+        value={value}
+        style={styles.input}
+      />
       {value.trim() !== '' && (
         <Panel label={t('tileForm.preview')}>
           <RichText markdown={value} />
