@@ -133,6 +133,19 @@ test('says why there is no fit', () => {
   }
 });
 
+test('a bell that runs away from noisy, ever steeper data is not a fit', () => {
+  for (const seed of upTo(10)) {
+    const random = randomFrom(seed);
+    expect(
+      failureOf(
+        'gaussian',
+        x,
+        x.map(value => 1 / value ** 3 + 0.01 * random.normal()),
+      ),
+    ).toBe('fit.notConverged');
+  }
+});
+
 test('a level line has no R²', () => {
   expect(
     fit(

@@ -57,6 +57,9 @@ test('Boyle’s law: pressure against 1/V is a line whose slope is P·V', async 
     await tap(page, `${volume} mL`, 'radio');
     await keep(page, volume, 'Absolute pressure', 2026 / volume, 0.3);
   }
+  await tap(page, 'Keep');
+  await tap(page, 'Discard');
+  await expect(control(page, /^Remove row/)).toHaveCount(4);
   await tap(page, 'Stop');
   await tap(page, 'Analyse');
   await plotFormula(page, /^Horizontal axis/, '1/V');

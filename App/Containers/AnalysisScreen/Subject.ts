@@ -1,7 +1,7 @@
 import type { Plotted } from '../../Models/FitResult';
 import type { Samples } from '../../Signal/Samples';
 
-export interface Variable {
+interface Variable {
   /** Translated. */
   name: string;
   unit: string;

@@ -7,7 +7,7 @@ import type { Subject } from './Subject';
 import { leftOf, topOf } from '../../Components/Analysis/PlotPlaces';
 import type { Plot } from '../../Components/Displays/Graph/GraphModel';
 
-export interface Cursor {
+interface Cursor {
   label: string;
   row: number;
   x: number;

@@ -11,7 +11,7 @@ import type { ColumnData } from '../../Signal/ColumnData';
 
 type Marks = NonNullable<DisplayConfig['marks']>;
 
-export interface Choices {
+interface Choices {
   yId?: string;
   /** Null is time. */
   xId?: string | null;

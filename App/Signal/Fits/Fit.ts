@@ -17,9 +17,12 @@ const MAX_ENTANGLEMENT = 1e9;
 const MAX_LOOSENESS = 1e-5;
 /** In rounding errors: a term that adds less to the curve is not there. */
 const NEGLIGIBLE_TERM = 1e4;
+/** Below this, a term's squares underflow. A search stalls there when a bell runs away from the data. */
+const MIN_TERM = 1e-140;
 
 function isSettled({ gradients, shapeGradients }: Trial, reach: readonly number[], roundingError: number): boolean {
   return (
+    gradients.every(gradient => Math.hypot(...gradient) > MIN_TERM) &&
     sensitivities(gradients).every(
       (sensitivity, index) => sensitivity * Math.hypot(...gradients[index]) < MAX_ENTANGLEMENT,
     ) &&

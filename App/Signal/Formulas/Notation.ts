@@ -61,7 +61,7 @@ function startsValue(token: Token): boolean {
 }
 
 /** Plain brackets become a call to this, because the parser drops them and (−x)^2 must differ from −x^2. */
-export const GROUP = 'group';
+const GROUP = 'group';
 /** Before each symbol, so that none is taken for one of the parser's own words. */
 export const SYMBOL_MARK = '$';
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, type TextInput, View } from 'react-native';
+import { FlatList, Keyboard, ScrollView, type TextInput, View } from 'react-native';
 
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
@@ -37,6 +37,12 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
     mode === 'keep'
       ? Array.from({ length: count }, (_, index) => count - 1 - index)
       : Array.from({ length: isEditable ? Math.max(count, begunCount) + 1 : count }, (_, index) => index);
+
+  function askToRemove(row: number): void {
+    // The cell being typed is saved before the rows move up.
+    Keyboard.dismiss();
+    setDoomedRow(row);
+  }
 
   function remove(row: number): void {
     rows.remove(row);
@@ -79,7 +85,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
               icon="close"
               colour={palette.muted}
               label={t('typedTable.removeRow', { row: row + 1 })}
-              onPress={() => setDoomedRow(row)}
+              onPress={() => askToRemove(row)}
             />
           )}
         </View>
