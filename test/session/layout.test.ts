@@ -1,4 +1,3 @@
-import { newId } from '../../App/Models/Id';
 import { newPage } from '../../App/Models/Page';
 import { joinCodeOf } from '../../App/Models/Session';
 import { newTile, type Tile, TILE_KINDS } from '../../App/Models/Tile';

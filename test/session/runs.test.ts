@@ -44,7 +44,10 @@ test("a run arrives live and bit for bit, with its gaps and overloads, also in a
 });
 
 test('a late joiner sees the live run before the earlier ones arrive, and fetches its start after Stop', async () => {
-  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [70_000, 0, 10])).experiment);
+  const host = await startHost(
+    async ({ services }) => (await storeRamps(services.vault, [70_000, 0, 1, 10])).experiment,
+  );
+  await host.services.vault.removeRun((await host.stored()).runs[2].id);
   const guest = await startDevice();
   const { api } = guest.services;
   const download = api.downloadRunPart;
@@ -62,7 +65,7 @@ test('a late joiner sees the live run before the earlier ones arrive, and fetche
   await eventually(() => guest.session().incompleteRunIds.length === 1);
   guest.dispatch(sessionActions.repairRequested());
   await expectSameValues(guest, host);
-  expect((await guest.stored()).runs.map(({ number }) => number)).toEqual([1, 2, 3, 4]);
+  expect((await guest.stored()).runs.map(({ number }) => number)).toEqual([1, 2, 4, 5]);
   await eventually(() => guest.session().incompleteRunIds.length === 0);
 });
 

@@ -78,7 +78,6 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
       <TextField
         ref={nameInput}
         label={t('joinSession.name')}
-        hint={t('joinSession.nameHint')}
         error={mistakes.name}
         value={form.values.name}
         onChangeText={form.handleChange('name')}

@@ -16,7 +16,7 @@ import { Toggle } from '../../Components/Toggle';
 import { Txt } from '../../Components/Txt';
 import { SessionProblem } from '../Shared/SessionProblem';
 
-function Participants({ participants, participantCount, connected }: LiveSession): ReactElement {
+function Participants({ participants, connected }: LiveSession): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [unwanted, setUnwanted] = useState<Participant | null>(null);
@@ -27,7 +27,7 @@ function Participants({ participants, participantCount, connected }: LiveSession
   return (
     <View>
       <Txt role="heading" aria-level={2} kind="strong">
-        {t('shareSession.participants', { joined: participantCount, limit: MAX_PARTICIPANTS })}
+        {t('shareSession.participants', { joined: participants.length, limit: MAX_PARTICIPANTS })}
       </Txt>
       {participants.length === 0 && <Txt tone="muted">{t('shareSession.nobody')}</Txt>}
       {participants.map(participant => (
@@ -72,7 +72,7 @@ export function HostControls({ session, busy }: { session: LiveSession; busy: bo
       {problem && <SessionProblem problem={problem} />}
       <Toggle
         label={t('shareSession.lock')}
-        hint={t('shareSession.lockHint')}
+        hint={locked ? t('shareSession.lockHint') : undefined}
         value={locked}
         disabled={!connected}
         onChange={wanted => dispatch(sessionActions.lockRequested(wanted))}

@@ -1,14 +1,16 @@
 import { v5 } from 'uuid';
 
-import type { SeriesTally, ServerMessage, SharedLayout } from '../../../contracts/sessionMessages';
+import type { ServerMessage, SharedLayout } from '../../../contracts/sessionMessages';
 import { mirrorEdit } from '../../Models/Mirror';
 import type { Run } from '../../Models/Run';
 
 import { CopiedRun } from './CopiedRun';
+import { storeCopies } from './Copies';
 import type { Role, Venue } from './Session';
 
 /** Longer than a host in a hidden tab takes between two readings. */
 const READING_LIFE_MS = 5000;
+const LOOK_AFTER_MS = 500;
 
 type Readings = Extract<ServerMessage, { type: 'readings' }>['readings'];
 
@@ -27,51 +29,36 @@ export class Guest implements Role {
   /** By the host's run id. */
   private readonly runs = new Map<string, CopiedRun>();
   private readonly stopListening: () => void;
-  /** The copy's runs as the connection began, some of them from before a reload. */
-  private earlierRuns: Run[] = [];
-  /** The runs known before this connection, which the host may have deleted since. */
-  private unconfirmedIds: string[] = [];
   private layout?: SharedLayout;
-  private isCatchingUp = true;
+  /** What a new connection begins with. It is taken as a whole, so that its runs are stored together. */
+  private backlog: ServerMessage[] | null = null;
+  private lookTimer?: ReturnType<typeof setTimeout>;
   private readings: Readings = [];
   private readingTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly venue: Venue) {
     loadToolsAhead();
-    this.stopListening = venue.needs.vault.listen(({ experimentId }) => {
-      if (experimentId !== venue.ticket.experimentId || this.isCatchingUp) return;
-      this.leaveIfDeleted().catch(venue.report);
-    });
+    const lookSoon = (): void => {
+      clearTimeout(this.lookTimer);
+      this.lookTimer = setTimeout(() => this.leaveIfDeleted().catch(venue.report), LOOK_AFTER_MS);
+    };
+    lookSoon();
+    this.stopListening = venue.needs.vault.listen(
+      change => change.experimentId === venue.ticket.experimentId && lookSoon(),
+    );
   }
 
   async hear(message: ServerMessage): Promise<void> {
-    switch (message.type) {
-      case 'samples':
-        return message.batches.forEach(batch => this.runs.get(batch.runId)?.append(batch));
-      case 'readings':
-        return this.setReadings(message.readings);
-      case 'cells':
-        return this.runs.get(message.runId)?.setCells(message.batches);
-      case 'layout':
-        return this.mirror(message.layout);
-      case 'run-started':
-        return (await this.copyOf(message.run, null)).open();
-      case 'run-stopped':
-        return this.settle([await this.copyOf(message.run, message.stored ? message.series : null)]);
-      case 'run-deleted':
-        return this.withdraw(message.runId);
-      case 'skipped':
-        return this.venue.tell({ type: 'skipped' });
-      case 'welcome':
-        this.isCatchingUp = true;
-        this.unconfirmedIds = [...this.runs.keys()];
-        this.earlierRuns = await this.leaveIfDeleted();
-        return;
-      case 'live':
-        this.isCatchingUp = false;
-        for (const runId of this.unconfirmedIds.splice(0))
-          if (!message.runIds.includes(runId)) await this.withdraw(runId);
-        return this.settle([...this.runs.values()].reverse());
+    if (message.type === 'welcome') {
+      this.backlog = [];
+    } else if (message.type === 'live') {
+      if (this.backlog) await this.catchUp(this.backlog, message.runIds);
+      this.backlog = null;
+      this.settle([...this.runs.values()].reverse());
+    } else if (this.backlog) {
+      this.backlog.push(message);
+    } else {
+      await this.apply(message);
     }
   }
 
@@ -85,8 +72,29 @@ export class Guest implements Role {
 
   async stop(): Promise<void> {
     this.stopListening();
+    clearTimeout(this.lookTimer);
     this.setReadings([]);
     await Promise.all([...this.runs.values()].map(run => run.withdraw()));
+  }
+
+  private async apply(message: ServerMessage): Promise<void> {
+    switch (message.type) {
+      case 'samples':
+        return message.batches.forEach(batch => this.runs.get(batch.runId)?.append(batch));
+      case 'readings':
+        return this.setReadings(message.readings);
+      case 'cells':
+        return this.runs.get(message.runId)?.setCells(message.batches);
+      case 'layout':
+        return this.mirror(message.layout);
+      case 'run-started':
+      case 'run-stopped':
+        return this.follow(message);
+      case 'run-deleted':
+        return this.withdraw(message.runId);
+      case 'skipped':
+        return this.venue.tell({ type: 'skipped' });
+    }
   }
 
   /** The host may be another tab over the same storage, so a copy has its own id, and the same one after a reload. */
@@ -94,31 +102,45 @@ export class Guest implements Role {
     return v5(runId, this.venue.ticket.experimentId);
   }
 
-  /** Gives the copy's runs. */
-  private async leaveIfDeleted(): Promise<Run[]> {
-    const stored = await this.venue.needs.vault.open(this.venue.ticket.experimentId);
-    if (!stored) this.venue.end().catch(this.venue.report);
-    return stored?.runs ?? [];
+  private async leaveIfDeleted(): Promise<void> {
+    if (!(await this.venue.needs.vault.open(this.venue.ticket.experimentId))) await this.venue.end();
   }
 
-  private async copyOf(original: Run, tally: SeriesTally[] | null): Promise<CopiedRun> {
+  private async catchUp(backlog: ServerMessage[], serversRunIds: string[]): Promise<void> {
+    const { report } = this.venue;
+    for (const runId of [...this.runs.keys()])
+      if (!serversRunIds.includes(runId)) await this.withdraw(runId).catch(report);
+    await this.adopt(backlog.flatMap(message => ('run' in message ? message.run : []))).catch(report);
+    for (const message of backlog) await this.apply(message).catch(report);
+  }
+
+  private async adopt(originals: Run[]): Promise<void> {
     const { needs, ticket } = this.venue;
-    let run = this.runs.get(original.id);
-    if (!run) {
-      const id = this.copyIdOf(original.id);
-      const copy =
-        this.earlierRuns.find(earlier => earlier.id === id) ??
-        (await needs.vault.addRun({ ...original, id, experimentId: ticket.experimentId, state: 'imported' }));
-      run = new CopiedRun(this.venue, copy, () => this.showIncomplete());
-      this.runs.set(original.id, run);
-    }
-    await run.describe(original, tally);
-    return run;
+    const unknown = [...new Map(originals.map(run => [run.id, run])).values()].filter(run => !this.runs.has(run.id));
+    if (unknown.length === 0) return;
+    const wanted = unknown.map((run): Run => ({
+      ...run,
+      id: this.copyIdOf(run.id),
+      experimentId: ticket.experimentId,
+      state: 'imported',
+    }));
+    const copies = await storeCopies(needs.vault, ticket.experimentId, wanted);
+    unknown.forEach(({ id }, index) =>
+      this.runs.set(id, new CopiedRun(this.venue, copies[index], () => this.showIncomplete())),
+    );
+  }
+
+  private async follow(message: Extract<ServerMessage, { run: Run }>): Promise<void> {
+    await this.adopt([message.run]);
+    const run = this.runs.get(message.run.id);
+    await run?.describe(message.run, message.type === 'run-stopped' && message.stored ? message.series : null);
+    if (message.type === 'run-started') await run?.open();
+    else if (run) this.settle([run]);
   }
 
   /** It waits for the catching up, in which a run's last samples come after its stop. Live samples do not wait for it. */
   private settle(runs: CopiedRun[]): void {
-    if (this.isCatchingUp) return;
+    if (this.backlog) return;
     const inOrder = runs.reduce((before, run) => before.then(() => run.settle()), Promise.resolve());
     inOrder.then(() => this.showIncomplete(), this.venue.report);
   }
