@@ -6,6 +6,7 @@ import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
+import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import type { ExperimentSummary } from '../../Models/Experiment';
 import { mainRouteOf } from '../../Models/Route';
 import { experimentsActions } from '../../Stores/Experiments/Slice';
@@ -50,7 +51,12 @@ export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Pro
       icon: 'content-copy',
       disabled: busy,
       onSelect: () =>
-        dispatch(experimentsActions.duplicateRequested({ experimentId, title: t('home.copyTitle', { title }) })),
+        dispatch(
+          experimentsActions.duplicateRequested({
+            experimentId,
+            title: t('home.copyTitle', { title }).slice(0, MAX_NAME_LENGTH),
+          }),
+        ),
     },
     {
       label: t('home.exportData'),
