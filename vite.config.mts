@@ -1,7 +1,7 @@
 import { defineConfig } from 'vite';
 
 import { fileNames, installable } from './web/bundling/installable.mjs';
-import { withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
+import { quietBackHandler, withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
 
 const PLAIN_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const extensions = [...PLAIN_EXTENSIONS.map(extension => `.web${extension}`), ...PLAIN_EXTENSIONS, '.json'];
@@ -14,7 +14,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: 'web',
     define,
-    plugins: [withoutAlertPictures(), worklets(), installable()],
+    plugins: [withoutAlertPictures(), quietBackHandler(), worklets(), installable()],
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     server: { host: '127.0.0.1' },
     optimizeDeps: {

@@ -30,3 +30,14 @@ export function withoutAlertPictures(): Plugin {
     },
   };
 }
+
+/** The dialog and menu libraries listen for Android's Back key everywhere, which react-native-web logs as an error. */
+export function quietBackHandler(): Plugin {
+  return {
+    name: 'kymo:back-handler',
+    transform: {
+      filter: { id: /react-native-web\/.*\/BackHandler\// },
+      handler: source => ({ code: source.replace(/console\.error\(.*\);/, ''), map: null }),
+    },
+  };
+}
