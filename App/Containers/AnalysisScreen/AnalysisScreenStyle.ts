@@ -4,7 +4,7 @@ import { layout, palette, radius, size, space } from '../../Theme';
 
 export const styles = StyleSheet.create({
   axisBar: { ...layout.row, gap: space.xs, paddingHorizontal: space.s, paddingVertical: space.xs, ...layout.ruled },
-  chipSlot: { flexShrink: 1, minWidth: 2 * size.target },
+  chipSlot: { flexShrink: 1, minWidth: size.target + size.icon },
   chip: { ...layout.row, gap: 0, minHeight: size.target, paddingStart: space.xs, borderRadius: radius.control },
 
   beside: { flexDirection: 'row' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useVoice } from './useVoice';
 
@@ -27,15 +27,16 @@ export function Handles({ analysis, plot }: { analysis: Analysis; plot: Plot }):
     select,
     cursor,
   } = analysis;
+  // One handle is high and one low, clear of the data's trend, so that both can be held however narrow the range is.
+  const [highEnd] = useState(() => {
+    const [run, rise] = [x, y].map(({ values }) => values.at(values.length - 1) - values.at(0));
+    return Math.sign(run) * rise < -0.5 * (plot.y.max - plot.y.min) ? 'to' : 'from';
+  });
   if (!extent) return null;
   const whole = extent;
   const range = analysis.range ?? whole;
   const shownLeft = (value: number): number => clamp(leftOf(plot, value), plot.left, plot.left + plot.width);
   const bounds = { min: Math.min(whole.from, range.from), max: Math.max(whole.to, range.to) };
-
-  // One handle is high and one low, clear of the data's trend, so that both can be held however narrow the range is.
-  const [run, rise] = [x, y].map(({ values }) => values.at(values.length - 1) - values.at(0));
-  const highEnd = run * rise < -0.5 * Math.abs(run) * (plot.y.max - plot.y.min) ? 'to' : 'from';
 
   function moveEnd(end: keyof Range, left: number): void {
     const wanted = xAt(plot, left);
