@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
     gap: space.xs,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.m },
-  start: { minWidth: 150 },
+  start: { minWidth: '16%' },
   largeStart: { minWidth: 260, minHeight: 64 },
   lamp: { width: 12, height: 12, borderRadius: 6, backgroundColor: palette.hairline },
   lit: { backgroundColor: palette.danger },

@@ -1,5 +1,6 @@
 import { palette, space } from '../../../Theme';
 
+import { clamp } from '../../../Models/Clamp';
 import type { Box, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { laneOf, type Frame } from './Markup';
@@ -8,7 +9,8 @@ import { drawHead, type TraceView } from './TracePainter';
 import type { Viewport } from './Viewport';
 
 const ALWAYS_OUTLINED = 8;
-const OUTLINING_MS = 6;
+/** The longer time is for hundreds of traces, which would otherwise take seconds to catch up. */
+const OUTLINING_MS = { least: 6, most: 30, perTrace: 0.1 };
 
 function grown({ x, y, width, height }: Box, by: number): Box {
   return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
@@ -57,19 +59,20 @@ export function drawTraces(pen: Pen, frame: Frame, traces: readonly Trace[], vie
     if (index < ALWAYS_OUTLINED || trace.growing) outline(trace);
     else waiting.push(trace);
   });
-  const deadline = Date.now() + OUTLINING_MS;
+  const deadline = Date.now() + clamp(waiting.length * OUTLINING_MS.perTrace, OUTLINING_MS.least, OUTLINING_MS.most);
   for (const trace of waiting.sort((a, b) => viewport.painterOf(a).outlinedAt - viewport.painterOf(b).outlinedAt)) {
     outline(trace);
     if (Date.now() >= deadline) break;
   }
 
   // The first trace matters most, so it is drawn last.
-  for (const trace of [...traces].reverse()) {
+  const backToFront = [...traces].reverse();
+  for (const trace of backToFront) {
     // A dot on the plot's edge stays whole.
     const room = grown(laneOf(frame, trace.axis), trace.marks === 'points' ? frame.lineWidth * 2 : 1);
     pen.clipped(room, () => viewport.painterOf(trace).draw(pen, trace, views[trace.axis]));
   }
-  for (const trace of traces) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
+  for (const trace of backToFront) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
   if (!traces.some(trace => trace.growing)) warmUp(pen, frame);
   return traces.every(isCurrent);
 }

@@ -71,7 +71,7 @@ function rowReadings(data: DisplayData, config: DisplayConfig, numbers: NumberTe
       columns.map(({ values }, index) => ({
         ...faces[index],
         value: values.at(row),
-        source: numbers.format(labels ? labels.values.at(row) : row + 1),
+        source: labels ? `${numbers.format(labels.values.at(row))} ${labels.unit}`.trim() : numbers.format(row + 1),
       })),
     );
   };
