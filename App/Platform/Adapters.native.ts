@@ -17,6 +17,7 @@ import { origin } from './Origin/Origin.native';
 import { pdf } from './Pdf/Pdf.native';
 import { permissions } from './Permissions/Permissions.native';
 import { preferences } from './Preferences/Preferences.native';
+import { socket } from './Socket/Socket.native';
 import { storage } from './Storage/Storage.native';
 import { video } from './Video/Video.native';
 import type { Ports } from './Ports';
@@ -41,6 +42,7 @@ export const nativePorts: Ports = {
   pdf,
   permissions,
   preferences,
+  socket,
   storage,
   video,
 };

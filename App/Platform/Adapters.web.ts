@@ -17,6 +17,7 @@ import { origin } from './Origin/Origin.web';
 import { pdf } from './Pdf/Pdf.web';
 import { permissions } from './Permissions/Permissions.web';
 import { preferences } from './Preferences/Preferences.web';
+import { socket } from './Socket/Socket.web';
 import { storage } from './Storage/Storage.web';
 import { video } from './Video/Video.web';
 import type { Ports } from './Ports';
@@ -41,6 +42,7 @@ export const webPorts: Ports = {
   pdf,
   permissions,
   preferences,
+  socket,
   storage,
   video,
 };

@@ -17,6 +17,7 @@ import type { OriginPort } from './Origin/OriginPort';
 import type { PdfPort } from './Pdf/PdfPort';
 import type { PermissionsPort } from './Permissions/PermissionsPort';
 import type { PreferencesPort } from './Preferences/PreferencesPort';
+import type { SocketPort } from './Socket/SocketPort';
 import type { StoragePort } from './Storage/StoragePort';
 import type { VideoPort } from './Video/VideoPort';
 
@@ -41,6 +42,7 @@ export interface Ports {
   pdf: PdfPort;
   permissions: PermissionsPort;
   preferences: PreferencesPort;
+  socket: SocketPort;
   storage: StoragePort;
   video: VideoPort;
 }

@@ -15,6 +15,7 @@ import { librarySaga } from './LibrarySaga';
 import { pickerSaga } from './PickerSaga';
 import { recordingSaga } from './RecordingSaga';
 import { sensorsSaga } from './SensorsSaga';
+import { sessionSaga } from './SessionSaga';
 import { workspaceSaga } from './WorkspaceSaga';
 
 const SAGAS: ((services: Services) => Generator)[] = [
@@ -31,6 +32,7 @@ const SAGAS: ((services: Services) => Generator)[] = [
   pickerSaga,
   recordingSaga,
   sensorsSaga,
+  sessionSaga,
   workspaceSaga,
 ];
 

@@ -12,6 +12,7 @@ import { createMedia } from './Media';
 import { createRadio } from './Radio';
 import { createRecorder } from './Recorder';
 import { createReports } from './Reports';
+import { createSession } from './Session';
 import { createVault } from './Vault';
 
 const FACTORIES = {
@@ -28,6 +29,7 @@ const FACTORIES = {
   radio: createRadio,
   recorder: createRecorder,
   reports: createReports,
+  session: createSession,
   vault: createVault,
 };
 

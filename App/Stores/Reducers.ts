@@ -10,6 +10,7 @@ import { librarySlice } from './Library/Slice';
 import { pickerSlice } from './Picker/Slice';
 import { recordingSlice } from './Recording/Slice';
 import { sensorsPersistence, sensorsSlice } from './Sensors/Slice';
+import { sessionSlice } from './Session/Slice';
 import { settingsPersistence, settingsSlice } from './Settings/Slice';
 import { uiSlice } from './Ui/Slice';
 import { workspaceSlice } from './Workspace/Slice';
@@ -27,6 +28,7 @@ export const REDUCERS = {
   picker: pickerSlice.reducer,
   recording: recordingSlice.reducer,
   sensors: sensorsSlice.reducer,
+  session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
   ui: uiSlice.reducer,
   workspace: workspaceSlice.reducer,

@@ -17,6 +17,7 @@ import { fakeOrigin } from './origin';
 import { fakePdf } from './pdf';
 import { fakePermissions } from './permissions';
 import { fakePreferences } from './preferences';
+import { fakeSocket } from './socket';
 import { fakeStorage } from './storage';
 import { fakeVideo } from './video';
 
@@ -41,6 +42,7 @@ export function fakePorts() {
     pdf: fakePdf(),
     permissions: fakePermissions(),
     preferences: fakePreferences(),
+    socket: fakeSocket(),
     storage: fakeStorage(),
     video: fakeVideo(),
   };
