@@ -24,9 +24,12 @@ function filesIn(folder: string): Activity[] {
     .map(name => JSON.parse(readFileSync(join(path, name), 'utf8')));
 }
 
+const SUBJECTS = new Set(['physics', 'chemistry', 'biology', 'engineering']);
 const preloaded = filesIn('App/Assets/Activities');
-const all = [...preloaded, ...filesIn('server/activities')];
+const online = filesIn('server/activities/catalogue');
+const all = [...preloaded, ...online];
 const tilesOf = (activity: Activity) => activity.pages.flatMap(page => page.tiles);
+const subjectsOf = (activities: Activity[]) => new Set(activities.map(({ subject }) => subject));
 const repeatsIn = (values: string[]) => values.filter((value, index) => values.indexOf(value) !== index);
 
 describe('the library as a whole', () => {
@@ -35,10 +38,13 @@ describe('the library as a whole', () => {
     expect(
       preloaded.filter(activity => tilesOf(activity).some(tile => tile.kind === 'image' && tile.config.diagram)),
     ).toHaveLength(14);
-    expect(new Set(preloaded.map(({ subject }) => subject))).toEqual(
-      new Set(['physics', 'chemistry', 'biology', 'engineering']),
-    );
+    expect(subjectsOf(preloaded)).toEqual(SUBJECTS);
     expect(preloaded.filter(needsOnlyPhone).length).toBeGreaterThanOrEqual(5);
+  });
+
+  test('at least 81 different ones are online, in four subjects', () => {
+    expect(new Set(online.map(({ id }) => id)).size).toBeGreaterThanOrEqual(81);
+    expect(subjectsOf(online)).toEqual(SUBJECTS);
   });
 
   test('no two share an id, a title, a question, a page of text or a marked question', () => {
@@ -156,6 +162,7 @@ describe('each activity', () => {
           dispatch(workspaceActions.cellTyped({ runId, columnId: id, row, value: 10 * (row + 1) + place }));
         }
       }
+      await jest.advanceTimersByTimeAsync(0);
       dispatch(recordingActions.stopRequested());
       await until('the stop', () => getState().recording.phase === 'idle');
 
