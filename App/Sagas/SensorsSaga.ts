@@ -1,4 +1,4 @@
-import { put, select, take, takeEvery, takeLatest, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, select, take, takeEvery, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '../Services/Services';
 import { selectCalibrations, selectMissedSensors, selectSensors } from '../Stores/Sensors/Selectors';
@@ -28,6 +28,14 @@ function* reconnect(): SagaGenerator<void> {
   for (const { address } of yield* select(selectMissedSensors)) yield* put(sensorsActions.connectRequested(address));
 }
 
+/** A wireless sensor waits for Reconnect, since another group may have it on their bench by now. */
+function* equip({ radio }: Services): SagaGenerator<void> {
+  yield* fillNeeds();
+  for (const { address } of yield* select(selectMissedSensors)) {
+    if (yield* call(() => radio.isAtHand(address))) yield* put(sensorsActions.connectRequested(address));
+  }
+}
+
 function* shareSettings({ hub, radio }: Services): SagaGenerator<void> {
   hub.setCalibrations(yield* select(selectCalibrations));
   radio.setLabels((yield* select(selectSensors)).labels);
@@ -49,5 +57,5 @@ export function* sensorsSaga(services: Services): SagaGenerator<void> {
     settingsRequested,
     guarded(({ payload }: ReturnType<typeof settingsRequested>) => services.radio.openSettings(payload)),
   );
-  yield* takeEvery(workspaceActions.opened, () => fillNeeds());
+  yield* takeEvery(workspaceActions.opened, () => guarded(equip)(services));
 }

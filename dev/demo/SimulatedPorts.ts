@@ -40,6 +40,7 @@ export function simulatedPorts(): Partial<Ports> {
     permissions: {
       ...permissions,
       request: async kind => (SIMULATED.includes(kind) ? 'granted' : permissions.request(kind)),
+      isGranted: async kind => SIMULATED.includes(kind) || permissions.isGranted(kind),
     },
   };
 }

@@ -21,7 +21,6 @@ test('a second tab leaves a recording alone, and keeps all but its last second w
   await page.close();
 
   expect((await storedColumn(second, 'ACCELR:z')).length).toBeGreaterThan((seconds - 1) * 100);
-  await tap(second, 'Reconnect');
   await recordUntil(second, 0.5);
   await tap(second, 'Stop');
   await tap(second, /^Runs/);

@@ -11,6 +11,9 @@ export function fakePermissions() {
       permissions.asked.push(kind);
       return permissions.answers[kind] ?? 'granted';
     },
+    async isGranted(kind: PermissionKind): Promise<boolean> {
+      return permissions.asked.includes(kind) && (permissions.answers[kind] ?? 'granted') === 'granted';
+    },
     async openSettings() {
       permissions.settingsOpened++;
     },

@@ -128,6 +128,23 @@ test('disconnecting frees the sensor, and one action reconnects all that a reope
   ]);
 });
 
+test.each([
+  ['granted', ['Sound level']],
+  ['denied', []],
+] as const)('with the microphone %s, a reopened experiment connects %j by itself', async (answer, models) => {
+  const app = newApp();
+  await app.pick(handDynamometer());
+  await app.act(sensorsActions.connectRequested('SOUNDL'));
+  const saved = app.state().workspace.experiment!;
+  for (const { address } of app.sensors().connected) await app.act(sensorsActions.disconnectRequested(address), 25);
+
+  app.permissions.answers.microphone = answer;
+  app.open(saved);
+  await pass(25);
+  expect(app.sensors().connected.map(({ device }) => device.model)).toEqual(models);
+  expect(app.sensors().failures).toEqual({});
+});
+
 test('an activity is bound, as it opens, to a sensor that is already connected', async () => {
   const app = newApp();
   await app.pick(handDynamometer());

@@ -1,5 +1,12 @@
 import { Platform } from 'react-native';
-import { openSettings, type Permission, PERMISSIONS, requestMultiple } from 'react-native-permissions';
+import {
+  checkMultiple,
+  openSettings,
+  type Permission,
+  PERMISSIONS,
+  type PermissionStatus,
+  requestMultiple,
+} from 'react-native-permissions';
 
 import type { PermissionKind, PermissionsPort } from './PermissionsPort';
 
@@ -25,12 +32,20 @@ function systemPermissions(): Record<PermissionKind, Permission[]> {
   return { bluetooth, camera: [ANDROID.CAMERA], microphone: [ANDROID.RECORD_AUDIO], photos: [], motion: [] };
 }
 
+function allows(status: PermissionStatus): boolean {
+  return status === 'granted' || status === 'limited';
+}
+
 export const permissions: PermissionsPort = {
   request: async kind => {
     const needed = systemPermissions()[kind];
     const statuses = needed.length > 0 ? Object.values(await requestMultiple(needed)) : [];
     if (statuses.includes('unavailable')) return 'unavailable';
-    return statuses.every(status => status === 'granted' || status === 'limited') ? 'granted' : 'denied';
+    return statuses.every(allows) ? 'granted' : 'denied';
+  },
+  isGranted: async kind => {
+    const needed = systemPermissions()[kind];
+    return needed.length === 0 || Object.values(await checkMultiple(needed)).every(allows);
   },
   canOpenSettings: true,
   openSettings: () => openSettings('application'),

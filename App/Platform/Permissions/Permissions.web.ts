@@ -33,6 +33,15 @@ export const permissions: PermissionsPort = {
       return error instanceof DOMException && error.name === 'NotAllowedError' ? 'denied' : 'unavailable';
     }
   },
+  isGranted: async kind => {
+    const name = (kind === 'motion' ? 'accelerometer' : kind) as PermissionName;
+    try {
+      return (await navigator.permissions.query({ name })).state === 'granted';
+    } catch {
+      // A browser throws for a name that it does not know.
+      return false;
+    }
+  },
   canOpenSettings: false,
   openSettings: () => Promise.resolve(),
 };

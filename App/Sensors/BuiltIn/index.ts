@@ -45,6 +45,11 @@ const BUILT_INS: readonly BuiltIn[] = [
 
 export const BUILT_IN_DEVICES = BUILT_INS.map(({ id, model }) => ({ id, model }));
 
+export async function isAllowedBuiltIn(deviceId: string, { permissions }: BuiltInPorts): Promise<boolean> {
+  const builtIn = BUILT_INS.find(({ id }) => id === deviceId);
+  return builtIn !== undefined && permissions.isGranted(builtIn.permission);
+}
+
 /** Asks for the permission if need be. Throws a fault that explains a denial or a device without the sensor. */
 export async function connectBuiltIn(deviceId: string, ports: BuiltInPorts): Promise<Sensor> {
   const builtIn = BUILT_INS.find(({ id }) => id === deviceId);

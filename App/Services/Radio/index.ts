@@ -3,7 +3,7 @@ import type { ProbeKind } from '../../Models/ProbeKind';
 import type { RadioState, Sighting } from '../../Models/SensorDevice';
 import type { Discovery } from '../../Platform/Bluetooth/BluetoothPort';
 import type { Ports } from '../../Platform/Ports';
-import { BUILT_IN_DEVICES, connectBuiltIn } from '../../Sensors/BuiltIn';
+import { BUILT_IN_DEVICES, connectBuiltIn, isAllowedBuiltIn } from '../../Sensors/BuiltIn';
 import type { Sensor } from '../../Sensors/Sensor';
 import type { WirelessSensor } from '../../Sensors/Wireless';
 import type { ChannelLabels } from '../../Sensors/Wireless/Labels';
@@ -25,6 +25,8 @@ export interface Radio {
   choose(name?: string): Promise<Sighting | null>;
   /** In a browser, a sensor from an earlier visit has to be chosen again. */
   needsChoosing(address: string): boolean;
+  /** A built-in sensor that connects without a question to the user. */
+  isAtHand(address: string): Promise<boolean>;
   connect(sighting: Sighting): Promise<Sensor>;
   /** Also gives up an attempt to connect. */
   disconnect(address: string): Promise<void>;
@@ -89,6 +91,7 @@ export function createRadio({ ports }: Needs): Radio {
       }
     },
     needsChoosing: address => discovery.kind === 'chooser' && !isBuiltIn(address) && !discovery.knows(address),
+    isAtHand: address => isAllowedBuiltIn(address, ports),
     connect: sighting => (isBuiltIn(sighting.address) ? connectBuiltIn(sighting.id, ports) : connectWireless(sighting)),
     async disconnect(address) {
       const sensor = wanted.get(address)?.sensor;
