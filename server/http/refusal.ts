@@ -70,5 +70,8 @@ export function answerErrors(app: FastifyInstance, log: (line: string) => void):
     const body: ErrorReply = { code, message, values };
     return reply.code(ERROR_STATUS[code]).header('cache-control', 'no-store').send(body);
   });
-  app.setNotFoundHandler(() => refuse('notFound'));
+  // A person who mistypes an address lands on Home.
+  app.setNotFoundHandler(({ method, url, headers }, reply) =>
+    method === 'GET' && url !== '/' && headers.accept?.includes('text/html') ? reply.redirect('/') : refuse('notFound'),
+  );
 }

@@ -60,3 +60,8 @@ test('WebAssembly has its type, a missing file is not the app, and nothing outsi
   }
   expect(server.logged).toEqual([]);
 });
+
+test('a browser that opens a wrong address lands on Home', async () => {
+  const { url, status } = await fetch(`${server.address}/jion/ABCDEF`, { headers: { accept: 'text/html' } });
+  expect([url, status]).toEqual([`${server.address}/`, 200]);
+});
