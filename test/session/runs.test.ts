@@ -136,6 +136,28 @@ test('after a reload, host and guest return to the same session, seat and copy',
   expect(again[0].session().participants).toHaveLength(1);
 });
 
+test('a guest who joins again from a new tab, or after leaving, has the same copy, and the seat even when locked', async () => {
+  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [50])).experiment);
+  const { code } = host.session();
+  const first = await startGuest(code);
+  const { storage, keychain } = first.ports;
+  await expectSameValues(first, host);
+  host.services.session.command({ type: 'lock', locked: true });
+  await eventually(() => host.session().locked);
+
+  await keychain.clear('session');
+  const second = await startGuest(code, { storage, keychain });
+  await eventually(() => first.session().ending === 'replaced');
+  expect(host.session().participants).toHaveLength(1);
+
+  host.services.session.command({ type: 'lock', locked: false });
+  await second.services.session.end();
+  await eventually(() => !host.session().locked);
+  const third = await startGuest(code, { storage, keychain });
+  await expectSameValues(third, host);
+  expect(await third.services.vault.summaries()).toHaveLength(1);
+});
+
 test('live readings, overloads, kept points, typed cells and their corrections are mirrored', async () => {
   let dynamometer!: ReturnType<typeof attachDynamometer>;
   const host = await startHost(device => {

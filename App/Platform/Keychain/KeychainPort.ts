@@ -1,5 +1,5 @@
-/** The signed-in user's token, and the place in a live session. */
-export type SecretName = 'account' | 'session';
+/** The signed-in user's token, the place in a live session, and the guest's seat that was taken last. */
+export type SecretName = 'account' | 'session' | 'seat';
 
 export interface KeychainPort {
   /** Null if there is none, or if it can no longer be read. */

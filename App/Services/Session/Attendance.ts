@@ -121,6 +121,8 @@ export class Attendance implements Venue {
     this.transfers.stop();
     await this.role.stop().catch(this.report);
     await this.needs.ports.keychain.clear('session').catch(this.report);
+    if (this.ticket.role === 'guest' && ending !== 'replaced')
+      await this.needs.ports.keychain.clear('seat').catch(this.report);
     this.show({ ending, state: 'closed', connected: false });
     this.onFinished?.();
   }
