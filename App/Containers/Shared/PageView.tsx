@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppSelector } from '../../Stores/Hooks';
@@ -10,7 +10,7 @@ import { styles } from './PageViewStyle';
 
 import { GRID_COLUMNS, GRID_ROWS } from '../../../contracts/limits';
 import type { Page } from '../../Models/Page';
-import { inReadingOrder, isDisplayTile, type DisplayKind, type Tile } from '../../Models/Tile';
+import { inReadingOrder, isDisplayTile, type Tile } from '../../Models/Tile';
 import { selectExperiment } from '../../Stores/Workspace/Selectors';
 
 import { StateMessage } from '../../Components/StateMessage';
@@ -18,6 +18,7 @@ import { ContentTile } from './ContentTile';
 import { DisplayTileView } from './Display/DisplayTileView';
 import { TileBoundary } from './Display/TileBoundary';
 import { DisplayView } from './DisplayView';
+import { TileStack } from './TileStack';
 
 interface Props {
   page: Page;
@@ -26,7 +27,6 @@ interface Props {
 }
 
 const STACKED_BELOW = 600;
-const STACKED_HEIGHTS: Record<DisplayKind, number> = { graph: 340, bar: 320, meter: 320, digits: 220, table: 320 };
 
 function placeOf({ x, y, w, h }: Tile): ViewStyle {
   return {
@@ -55,19 +55,9 @@ export function PageView({ page, large }: Props): ReactElement {
   }
   if (stacked) {
     return (
-      <ScrollView
-        key={page.id}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={layout.fill}
-        contentContainerStyle={styles.stack}
-      >
-        {tiles.map(tile => (
-          <View key={tile.id} style={[styles.frame, isDisplayTile(tile) && { height: STACKED_HEIGHTS[tile.kind] }]}>
-            <TileView tile={tile} large={large} stacked />
-          </View>
-        ))}
-      </ScrollView>
+      <TileStack key={page.id} tiles={tiles}>
+        {tile => <TileView tile={tile} large={large} stacked />}
+      </TileStack>
     );
   }
   return (
