@@ -23,7 +23,7 @@ interface HomeAction {
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const { wide } = useLayout();
+  const { wide, width, height } = useLayout();
   const actions: HomeAction[] = [
     {
       label: t('home.newExperiment'),
@@ -41,14 +41,21 @@ export function HomeActions(): ReactElement {
           key={icon}
           aria-label={label}
           onPress={open}
-          style={[styles.action, wide && styles.roomyAction, index === 0 && styles.mainAction]}
+          style={[
+            styles.action,
+            (wide || width > height) && styles.actionInLine,
+            wide && styles.roomyAction,
+            index === 0 && styles.mainAction,
+          ]}
         >
           <Icon
             name={icon}
             size={wide ? size.target : size.icon}
             colour={index === 0 ? palette.ink : palette.deepAccent}
           />
-          <Txt centred>{label}</Txt>
+          <View style={styles.actionLabel}>
+            <Txt centred>{label}</Txt>
+          </View>
         </Tappable>
       ))}
     </View>
