@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { checkFormulas } from '../../App/Signal/Formulas/Check';
 import { parseFormula } from '../../App/Signal/Formulas/Parse';
 import { firstValuesOf } from '../../App/Signal/Formulas/Sheet';
-import { inputsFor, quantityOf, unitOf } from '../../App/Signal/Formulas/Suggest';
+import { inputsFor, quantityOf, unitOf, withSymbols } from '../../App/Signal/Formulas/Suggest';
 import { unitProduct } from '../../App/Signal/UnitAlgebra';
 import { column, faultOf, formula } from './support';
 
@@ -123,4 +123,20 @@ test('symbols are the usual ones, never shared, and kept once written', () => {
   expect(inputsFor(offered, []).map(({ symbol }) => symbol)).toEqual(['V', 'V2', 'ax', 't2', 'x']);
   const kept = { symbol: 'V', columnId: 'Voltage', unit: 'mV' };
   expect(inputsFor(offered, [kept]).slice(0, 2)).toEqual([{ symbol: 'V2', columnId: 'Volume', unit: '' }, kept]);
+});
+
+test.each([
+  ['1/Volume', '1/V'],
+  ['2volume² + sound level', '2V² + L'],
+  ['Volume flow/Volumes', 'Q/Volumes'],
+  ['Temperature', 'Temperature'],
+  ['smooth(Volume, 5)', 'smooth(V, 5)'],
+])("a column's name stands for its symbol: %s is %s", (typed, meant) => {
+  const names = { V: 'Volume', L: 'Sound level', Q: 'Volume flow', T1: 'Temperature', T2: 'Temperature', S: 'Smooth' };
+  expect(
+    withSymbols(
+      typed,
+      Object.entries(names).map(([symbol, name]) => ({ symbol, name })),
+    ),
+  ).toBe(meant);
 });

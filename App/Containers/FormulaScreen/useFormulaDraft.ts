@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import { useMemo, useState } from 'react';
 
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../contracts/limits';
+import { useNames } from '../../Helpers/useNames';
 import { knownColumns } from '../../Models/Display';
 import type { Experiment, Formula } from '../../Models/Experiment';
 import type { Phrase } from '../../Models/Fault';
@@ -10,7 +11,7 @@ import type { Column, Run } from '../../Models/Run';
 import { timeUnitOf } from '../../Signal/Align';
 import { planFormulas } from '../../Signal/Formulas/Check';
 import { type Input, inputsOf } from '../../Signal/Formulas/Parse';
-import { inputsFor, quantityOf, unitOf } from '../../Signal/Formulas/Suggest';
+import { inputsFor, quantityOf, unitOf, withSymbols } from '../../Signal/Formulas/Suggest';
 import { shownUnit } from '../../Signal/Units';
 import { useAppSelector } from '../../Stores/Hooks';
 import { selectUnits } from '../../Stores/Settings/Selectors';
@@ -34,7 +35,7 @@ export interface FormulaDraft {
   submit: () => void;
 }
 
-function settled(
+function checked(
   id: string,
   typed: Typed,
   inputs: Input[],
@@ -51,6 +52,15 @@ function settled(
   return { formula: { ...written, unit, quantity: quantityOf(unit.trim()), inputs: inputsOf(term) }, fault: undefined };
 }
 
+/** Only a formula that fails as typed is tried with its columns' names read as their symbols. */
+const settled: typeof checked = (id, typed, inputs, experiment, columns) => {
+  const asTyped = checked(id, typed, inputs, experiment, columns);
+  if (!asTyped.fault) return asTyped;
+  const named = inputs.map(({ symbol }, index) => ({ symbol, name: columns[index].name }));
+  const expression = withSymbols(typed.expression, named);
+  return checked(id, { ...typed, expression, name: asTyped.formula.name }, inputs, experiment, columns);
+};
+
 export function useFormulaDraft(
   experiment: Experiment,
   runs: readonly Run[],
@@ -58,13 +68,14 @@ export function useFormulaDraft(
   onSave: (formula: Formula) => void,
 ): FormulaDraft {
   const units = useAppSelector(selectUnits);
+  const names = useNames();
   const [id] = useState(() => saved?.id ?? newId());
   const columns = useMemo(
     () =>
       knownColumns(experiment, runs)
         .filter(column => column.id !== id)
-        .map(column => ({ ...column, unit: shownUnit(column, units) })),
-    [experiment, runs, id, units],
+        .map(column => ({ ...column, name: names.measurement(column.name), unit: shownUnit(column, units) })),
+    [experiment, runs, id, units, names],
   );
   const inputs = useMemo(() => inputsFor(columns, saved?.inputs ?? []), [columns, saved]);
   const [initialValues] = useState((): Typed => {

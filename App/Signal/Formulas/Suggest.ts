@@ -77,3 +77,19 @@ export function quantityOf(unit: string): Quantity {
   const quantity = quantityOfUnit(unit);
   return quantity === 'temperature' ? 'other' : quantity;
 }
+
+/** Puts symbols in place of columns' names, as in "1/Volume". A name that could mean two things stays as typed. */
+export function withSymbols(expression: string, columns: readonly { name: string; symbol: string }[]): string {
+  const named = (text: string): typeof columns =>
+    columns.filter(({ name }) => name.toLowerCase() === text.toLowerCase());
+  const names = columns
+    .map(({ name }) => name)
+    .filter(name => /^\p{L}[\p{L}\p{M}\p{N} ]{3,}$/u.test(name) && !functionNamed(name))
+    .filter(name => !columns.some(({ symbol }) => symbol.toLowerCase() === name.toLowerCase()))
+    .sort((a, b) => b.length - a.length);
+  if (names.length === 0) return expression;
+  const nameOrWord = new RegExp(`(?:${names.join('|')})(?![\\p{L}\\d_])|[\\p{L}_][\\p{L}\\d_]*`, 'giu');
+  return expression.replace(nameOrWord, text =>
+    names.includes(named(text)[0]?.name) && named(text).length === 1 ? named(text)[0].symbol : text,
+  );
+}
