@@ -2,12 +2,15 @@ import { createContext, useEffect, useState, type ReactElement, type ReactNode }
 import { Animated, Modal, Platform, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMirrored } from '../Helpers/useMirrored';
+
 import { layout, palette, radius, space } from '../Theme';
 
 import { Direction } from './Direction';
 
 interface Props {
   layouts: Record<'windowLayout' | 'triggerLayout' | 'optionsLayout', LayoutRectangle>;
+  label: string;
   children: ReactNode;
   onDismiss: () => void;
 }
@@ -16,7 +19,7 @@ const USUAL_WIDTH = 300;
 const SLIDE_MS = 120;
 
 /** It slides down from its trigger, or stands above it where there is more room. */
-function PlacedSheet({ layouts, children, onDismiss }: Props): ReactElement {
+function PlacedSheet({ layouts, label, children, onDismiss }: Props): ReactElement {
   const { windowLayout: area, triggerLayout: trigger, optionsLayout: options } = layouts;
   const insets = useSafeAreaInsets();
   const [slide] = useState(() => new Animated.Value(-space.s));
@@ -25,7 +28,8 @@ function PlacedSheet({ layouts, children, onDismiss }: Props): ReactElement {
   }, [slide]);
 
   const width = Math.min(Math.max(trigger.width, USUAL_WIDTH), area.width - space.m);
-  const left = Math.max(space.s, Math.min(trigger.x, area.width - width - space.s));
+  const flush = useMirrored() ? trigger.x + trigger.width - width : trigger.x;
+  const left = Math.max(space.s, Math.min(flush, area.width - width - space.s));
   const top = trigger.y + trigger.height + space.xs;
   const below = area.height - top - insets.bottom - space.s;
   const above = trigger.y - insets.top - space.m;
@@ -44,10 +48,10 @@ function PlacedSheet({ layouts, children, onDismiss }: Props): ReactElement {
       </ScrollView>
     </Animated.View>
   );
-  if (Platform.OS !== 'web') return sheet;
+  if (Platform.OS !== 'web') return <View style={[StyleSheet.absoluteFill, styles.unmirrored]}>{sheet}</View>;
   // In a browser, a modal takes the keyboard's focus, gives it back, and closes on Escape.
   return (
-    <Modal transparent onRequestClose={onDismiss}>
+    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
       <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
       {sheet}
     </Modal>
@@ -76,5 +80,7 @@ export function MenuSheet({ onDismiss, ...sheet }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // On a phone set to Arabic or Hebrew, `left` would otherwise count from the right.
+  unmirrored: { direction: 'ltr', pointerEvents: 'box-none' },
   sheet: { ...layout.raised, position: 'absolute', borderRadius: radius.control, backgroundColor: palette.page },
 });

@@ -49,11 +49,12 @@ export function PopupMenu({ label, items, children, triggerStyle, disabled }: Pr
       opened={opened}
       onBackdropPress={close}
       renderer={MenuSheet}
-      rendererProps={{ key: openings, onDismiss: close }}
+      rendererProps={{ key: openings, label, onDismiss: close }}
     >
       <MenuTrigger customStyles={PLAIN_TRIGGER}>
         <Tappable
           aria-label={label}
+          aria-haspopup="menu"
           aria-expanded={opened}
           disabled={disabled}
           onPress={open}

@@ -1,6 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type FocusEvent, type TextInputProps } from 'react-native';
 
+import { useMirrored } from '../Helpers/useMirrored';
+
 import { lettering, palette, size } from '../Theme';
 
 import { FieldFrame, fieldStyles, type FieldTexts } from './FieldFrame';
@@ -10,6 +12,8 @@ export interface TextFieldProps extends FieldTexts, TextInputProps {
 }
 
 export function TextField({ label, hideLabel, hint, error, style, ...input }: TextFieldProps): ReactElement {
+  const mirrored = useMirrored();
+
   // react-native-web selects after a timer, which on a busy page swallows the first key typed.
   function selectAtOnce(event: FocusEvent): void {
     (event.target as unknown as HTMLInputElement).select();
@@ -28,6 +32,7 @@ export function TextField({ label, hideLabel, hint, error, style, ...input }: Te
           lettering.body,
           fieldStyles.box,
           styles.input,
+          mirrored && styles.fromRight,
           input.multiline && styles.multiline,
           !!error && fieldStyles.invalid,
           style,
@@ -39,5 +44,6 @@ export function TextField({ label, hideLabel, hint, error, style, ...input }: Te
 
 const styles = StyleSheet.create({
   input: { color: palette.ink },
+  fromRight: { textAlign: 'right' },
   multiline: { minHeight: size.control * 2, textAlignVertical: 'top' },
 });

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useMirrored } from '../Helpers/useMirrored';
 
 import { lettering, palette } from '../Theme';
+
+import { withUprightFigures } from '../Models/Bidi';
 
 export interface TxtProps extends TextProps {
   kind?: Exclude<keyof typeof lettering, 'figures'>;
@@ -13,17 +15,46 @@ export interface TxtProps extends TextProps {
   figures?: boolean;
 }
 
-export function Txt({ kind = 'body', tone = 'ink', centred, figures, style, ...text }: TxtProps): ReactElement {
+export function Txt({
+  kind = 'body',
+  tone = 'ink',
+  centred,
+  figures,
+  style,
+  children,
+  ...text
+}: TxtProps): ReactElement {
+  const mirrored = useMirrored();
+  const content =
+    typeof children === 'string'
+      ? withUprightFigures(children, mirrored)
+      : Children.map(children, child => (typeof child === 'string' ? withUprightFigures(child, mirrored) : child));
+  const runsFromRight = typeof content === 'string' && content !== children;
   // Phones swap left and right themselves in a mirrored layout. Browsers do not.
-  const start = useMirrored() && Platform.OS === 'web' ? alignments.right : alignments.left;
+  const start = mirrored && Platform.OS === 'web' ? alignments.right : alignments.left;
   const alignment = centred ? alignments.centre : start;
-  return <Text {...text} style={[lettering[kind], tones[tone], alignment, figures && lettering.figures, style]} />;
+  return (
+    <Text
+      {...text}
+      style={[
+        lettering[kind],
+        tones[tone],
+        alignment,
+        figures && lettering.figures,
+        runsFromRight && alignments.fromRight,
+        style,
+      ]}
+    >
+      {content}
+    </Text>
+  );
 }
 
 const alignments = StyleSheet.create({
   left: { textAlign: 'left' },
   right: { textAlign: 'right' },
   centre: { textAlign: 'center' },
+  fromRight: { writingDirection: 'rtl' },
 });
 
 const tones = StyleSheet.create({

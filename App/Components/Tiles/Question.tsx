@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { startsRightToLeft, useProseType } from './Prose';
+import { useProseType } from './Prose';
 
 import { lettering, palette, space } from '../../Theme';
 
+import { startsRightToLeft } from '../../Models/Bidi';
 import { MAX_TEXT_LENGTH } from '../../../contracts/limits';
 import { verdictOf, type Assessment } from '../../Models/Assessment';
 

@@ -1,10 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
-import { proseType, startsRightToLeft, useProseType, type ProseType } from './Prose';
+import { useMirrored } from '../../Helpers/useMirrored';
+import { proseType, useProseType, type ProseType } from './Prose';
 
 import { layout, palette, radius, space } from '../../Theme';
 
+import { startsRightToLeft, withUprightFigures } from '../../Models/Bidi';
 import { blocksOf, type Block, type Span } from './Markdown';
 
 import { Direction } from '../Direction';
@@ -16,8 +18,9 @@ const SCRIPT_SCALE = 0.72;
 const SCRIPT_SHIFTS = Platform.select({ web: { sub: 0.2, sup: -0.38 }, default: { sub: 0.4, sup: -0.18 } });
 
 function Words({ span: { text, bold, italic, script }, fontSize }: { span: Span; fontSize: number }): ReactElement {
+  const mirrored = useMirrored();
   const face = [bold && styles.bold, italic && styles.italic];
-  if (!script) return <Text style={face}>{text}</Text>;
+  if (!script) return <Text style={face}>{mirrored ? withUprightFigures(text, true) : text}</Text>;
 
   const small = { fontSize: fontSize * SCRIPT_SCALE };
   const shift = fontSize * SCRIPT_SHIFTS[script];

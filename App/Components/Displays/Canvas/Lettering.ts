@@ -8,7 +8,9 @@ import {
   type SkTypeface,
 } from '@shopify/react-native-skia';
 
+import { withUprightFigures } from '../../../Models/Bidi';
 import { Fault } from '../../../Models/Fault';
+import { readsRightToLeft } from '../../../Models/Language';
 import type { FontFace, FontsPort } from '../../../Platform/Fonts/FontsPort';
 import type { Size, TextLook } from './Scene';
 
@@ -22,7 +24,6 @@ const MOST_KEPT = 500;
 const UNBOUNDED_WIDTH = 100_000;
 const RETRY_AFTER_MS = 5000;
 const PLAIN_ASCII = /^[ -~]*$/;
-const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u052f]*[\u0590-\u06ff]/;
 
 async function typefaceAt(address: string): Promise<SkTypeface> {
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(await Skia.Data.fromURI(address));
@@ -143,7 +144,9 @@ export class Lettering {
     }
     if (fontFamilies.length === 0) return null;
 
-    const builder = this.builderFor(look, STARTS_RIGHT_TO_LEFT.test(text));
+    const drawable = this.drawable(text, faces);
+    const marked = withUprightFigures(drawable, readsRightToLeft(this.language));
+    const builder = this.builderFor(look, marked !== drawable);
     const fontStyle = { weight: look.bold ? FontWeight.Bold : FontWeight.Normal };
     builder.pushStyle({
       color: Skia.Color(look.color),
@@ -152,7 +155,7 @@ export class Lettering {
       fontStyle,
       locale: this.language,
     });
-    builder.addText(this.drawable(text, faces));
+    builder.addText(marked);
     const paragraph = builder.build();
     paragraph.layout(Math.max(1, look.maxWidth ?? UNBOUNDED_WIDTH));
     const width = Math.max(0, paragraph.getLongestLine());

@@ -1,0 +1,23 @@
+const RIGHT_TO_LEFT = /[\u05d0-\u06ff]/;
+const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f\u0e01-\u1fff\u3041-\ud7ff]*[\u05d0-\u06ff]/;
+
+const SYMBOL = '[\\dA-Za-z%°²³µ\\u00c0-\\u052f\\u2070-\\u209c]';
+// A hyphen after a Hebrew prefix is no minus sign, so the first branch takes it.
+const PREFIX_OR_FIGURE = new RegExp(
+  `[\\u05d0-\\u05ea]-|([-−+±]?${SYMBOL}+(?:(?:[-−+.,:/·*^ \\u00a0]| [=±] [-−]?)${SYMBOL}+)*)`,
+  'g',
+);
+
+/** What somebody wrote runs its own way, whatever the language of the app. */
+export function startsRightToLeft(text: string): boolean {
+  return STARTS_RIGHT_TO_LEFT.test(text);
+}
+
+/**
+ * For showing only. Within Arabic or Hebrew, invisible marks hold each number with its sign and unit
+ * from left to right: "−5 °C" would otherwise come out as "C° 5−". Other text is returned as it is.
+ */
+export function withUprightFigures(text: string, mirrored = false): string {
+  if (!RIGHT_TO_LEFT.test(text) || !(mirrored || startsRightToLeft(text))) return text;
+  return `\u200f${text.replace(PREFIX_OR_FIGURE, (whole, figure?: string) => (figure ? `\u2066${figure}\u2069` : whole))}`;
+}
