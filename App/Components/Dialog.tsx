@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { MenuProvider } from 'react-native-popup-menu';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { closeOpenMenu } from '../Helpers/useMenuBack';
 
 import { layout, palette, radius, size, space } from '../Theme';
 
@@ -33,33 +36,36 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
       hasBackdrop={false}
       animationIn="fadeIn"
       animationInTiming={100}
-      onBackButtonPress={onCancel}
+      onBackButtonPress={() => closeOpenMenu() || onCancel()}
       style={styles.modal}
     >
-      <MenuProvider skipInstanceCheck>
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <Direction
-            style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
-          >
-            <Txt role="heading" kind="heading" style={styles.title}>
-              {title}
-            </Txt>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {!!message && <Txt>{message}</Txt>}
-              {children}
-            </ScrollView>
-            <View style={styles.buttons}>
-              <Button
-                kind="secondary"
-                label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                onPress={onCancel}
-                style={styles.button}
-              />
-              {confirm && <Button {...confirm} style={styles.button} />}
-            </View>
-          </Direction>
-        </KeyboardAvoidingView>
-      </MenuProvider>
+      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView style={layout.fill}>
+        <MenuProvider skipInstanceCheck>
+          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <Direction
+              style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
+            >
+              <Txt role="heading" kind="heading" style={styles.title}>
+                {title}
+              </Txt>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {!!message && <Txt>{message}</Txt>}
+                {children}
+              </ScrollView>
+              <View style={styles.buttons}>
+                <Button
+                  kind="secondary"
+                  label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                  onPress={onCancel}
+                  style={styles.button}
+                />
+                {confirm && <Button {...confirm} style={styles.button} />}
+              </View>
+            </Direction>
+          </KeyboardAvoidingView>
+        </MenuProvider>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, useEffect, useState, type ReactElement, type ReactNode }
 import { Animated, Modal, Platform, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useMenuBack } from '../Helpers/useMenuBack';
 import { useMirrored } from '../Helpers/useMirrored';
 
 import { layout, palette, radius, space } from '../Theme';
@@ -22,6 +23,7 @@ const SLIDE_MS = 120;
 function PlacedSheet({ layouts, label, children, onDismiss }: Props): ReactElement {
   const { windowLayout: area, triggerLayout: trigger, optionsLayout: options } = layouts;
   const insets = useSafeAreaInsets();
+  useMenuBack(onDismiss);
   const [slide] = useState(() => new Animated.Value(-space.s));
   useEffect(() => {
     Animated.timing(slide, { toValue: 0, duration: SLIDE_MS, useNativeDriver: Platform.OS !== 'web' }).start();

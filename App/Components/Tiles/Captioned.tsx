@@ -23,7 +23,7 @@ export function Captioned({ caption, stacked, large, children }: Props): ReactEl
     <View style={[styles.frame, !stacked && layout.fill]}>
       <View style={stacked ? styles.stackedPicture : layout.fill}>{children}</View>
       {!!caption && (
-        <ScrollView style={[styles.caption, !stacked && styles.boundedCaption]}>
+        <ScrollView nestedScrollEnabled style={[styles.caption, !stacked && styles.boundedCaption]}>
           <Txt centred tone="muted" style={type}>
             {caption}
           </Txt>

@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.cautionTint,
   },
   bold: { fontWeight: '700' },
-  italic: { fontStyle: 'italic' },
+  // The app's font has no italic face, and iOS does not slant one.
+  italic: { fontStyle: 'italic', ...(Platform.OS === 'ios' && { fontFamily: 'System' }) },
   shifted: { position: 'relative', lineHeight: 1 },
 });

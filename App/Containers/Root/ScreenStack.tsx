@@ -24,6 +24,9 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
+// From iOS 26 a swipe anywhere would go back, and so take every rightward stroke from graphs and drawings.
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const WINDOW_TITLE = {
   formatter: (options?: { title?: string }): string =>
     options?.title && options.title !== APP_NAME ? `${options.title} – ${APP_NAME}` : APP_NAME,
@@ -55,7 +58,7 @@ export function ScreenStack({ router }: { router: Router }): ReactElement {
       documentTitle={WINDOW_TITLE}
       direction={useMirrored() ? 'rtl' : 'ltr'}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={contain}>
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={contain}>
         <Stack.Screen name="Home" component={HomeScreen} />
         {(Object.keys(SCREENS) as LazyRouteName[]).map(name => (
           <Stack.Screen key={name} name={name} component={LazyScreen} />

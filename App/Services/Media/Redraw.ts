@@ -19,7 +19,9 @@ const TURNS = [
 ];
 
 function redrawn(bytes: Uint8Array, { width, height }: PixelSize, matrix: number[], format: Format): Uint8Array {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes));
+  // On phones Skia reads the whole buffer under a view.
+  const whole = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(whole));
   const surface = Skia.Surface.Make(width, height);
   try {
     if (!image || !surface) throw damaged();

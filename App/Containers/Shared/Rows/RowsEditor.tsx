@@ -111,6 +111,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
             keyExtractor={String}
             renderItem={renderRow}
             keyboardShouldPersistTaps="handled"
+            nestedScrollEnabled
             removeClippedSubviews={false}
             windowSize={5}
             style={layout.fill}
