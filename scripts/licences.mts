@@ -1,8 +1,9 @@
 // Lists the licence of every package in the browser and phone bundles. It reads the maps that check:native leaves.
-import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { build, type Rolldown } from 'vite';
 
-import { OUTPUT, PLATFORMS } from './native/tools.js';
+import { bundledSources, packageFoldersOf } from './native/sources.js';
+import { PLATFORMS } from './native/tools.js';
 
 interface Work {
   name: string;
@@ -23,7 +24,10 @@ function read(path: string): string {
 function workIn(folder: string): Work {
   const { name, license = '', author } = JSON.parse(read(`${folder}/package.json`)) as Manifest;
   const files = readdirSync(folder).filter(file => /^(licen[cs]e|copying|notice)/i.test(file));
-  const stated = [license, typeof author === 'string' ? author : author?.name].filter(Boolean).join('\n\n');
+  // Some packages only name their licence.
+  const stated = [license, typeof author === 'string' ? author : author?.name, `https://spdx.org/licenses/${license}`]
+    .filter(Boolean)
+    .join('\n\n');
   return { name, licence: license, text: files.map(file => read(`${folder}/${file}`)).join('\n\n') || stated };
 }
 
@@ -39,14 +43,12 @@ function flowing(text: string): string {
 const web = (await build({ logLevel: 'error', build: { outDir: '../dist/licences' } })) as Rolldown.RolldownOutput;
 const modules = [
   ...web.output.flatMap(file => (file.type === 'chunk' ? file.moduleIds : [])),
-  ...PLATFORMS.flatMap(
-    platform => (JSON.parse(read(`${OUTPUT}/${platform}.bundle.map`)) as { sources: string[] }).sources,
-  ),
+  ...PLATFORMS.flatMap(bundledSources),
+  // These ship outside the bundles: in the service worker, and as native code.
+  'node_modules/workbox-core',
+  'node_modules/react-native-nitro-image',
 ];
-const folders = new Set(
-  modules.flatMap(path => /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/.exec(path)?.[0] ?? []),
-);
-const packages = [...folders].filter(folder => existsSync(`${folder}/package.json`)).map(workIn);
+const packages = packageFoldersOf(modules).map(workIn);
 const fonts: Work = { name: 'Noto fonts', licence: 'OFL-1.1', text: read('App/Assets/Fonts/OFL.txt') };
 
 const named = [...new Map([fonts, ...packages].map(work => [work.name, work])).values()];

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { relative, sep } from 'node:path';
 
 import { missingOnPhones } from './hermesGlobals';
+import { loadingFaults } from './loading';
+import { bundledSources, bundlePath } from './sources';
 import { OUTPUT, reactNative, run, type NativePlatform } from './tools';
 
 const HERMESC_FOLDERS: Partial<Record<NodeJS.Platform, string>> = { darwin: 'osx-bin', win32: 'win64-bin' };
@@ -25,17 +26,18 @@ function compile(bundle: string): Promise<string> {
     : run(HERMESC, args);
 }
 
-/** Makes the release bundle, compiles it for Hermes, and checks each of Kymo's files that it reached. */
+/** Makes the release bundle, compiles it for Hermes, and checks the files that it reached. */
 export async function bundleFaults(platform: NativePlatform): Promise<string[]> {
-  const bundle = `${OUTPUT}/${platform}.bundle`;
+  const bundle = bundlePath(platform);
   // prettier-ignore
   await reactNative(
     'bundle', '--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false',
     '--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--assets-dest', `${OUTPUT}/${platform}`,
   );
   await compile(bundle);
-  const { sources } = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')) as { sources: string[] };
-  return sources
-    .filter(source => !source.includes('node_modules') && !/^(__prelude__|require-)/.test(source))
-    .flatMap(source => sourceFaults(relative('.', source).split(sep).join('/')));
+  const sources = bundledSources(platform);
+  return [
+    ...sources.filter(source => !source.includes('node_modules')).flatMap(sourceFaults),
+    ...loadingFaults(readFileSync(bundle, 'utf8'), sources),
+  ];
 }

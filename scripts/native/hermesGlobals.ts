@@ -9,11 +9,18 @@ const PROVIDED = [
   'queueMicrotask', 'requestAnimationFrame', 'require', 'setInterval', 'setTimeout',
 ];
 
+export const ABSENT_GLOBALS = ['Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer', 'WebAssembly'];
+export const ABSENT_INTL = [
+  'DisplayNames',
+  'DurationFormat',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 const MISSING = [
-  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(property => ({
-    object: 'Intl',
-    property,
-  })),
+  ...ABSENT_INTL.map(property => ({ object: 'Intl', property })),
   ...['formatToParts', 'groupBy', 'throwIfAborted', 'toSorted', 'withResolvers'].map(property => ({ property })),
 ];
 
@@ -21,7 +28,7 @@ const CONFIG: Linter.Config = {
   languageOptions: { globals: Object.fromEntries(PROVIDED.map(name => [name, 'readonly'])) },
   rules: {
     'no-undef': ['error', { typeof: true }],
-    'no-restricted-globals': ['error', 'Atomics', 'FinalizationRegistry', 'SharedArrayBuffer'],
+    'no-restricted-globals': ['error', ...ABSENT_GLOBALS],
     'no-restricted-properties': ['error', ...MISSING],
   },
 };

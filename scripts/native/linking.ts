@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { devDependencies } from '../../package.json';
 import { OUTPUT, PLATFORMS, reactNative, type NativePlatform } from './tools';
@@ -13,15 +13,26 @@ function hasNativeCode(name: string): boolean {
   return existsSync(`${folder}/android`) && readdirSync(folder).some(file => file.endsWith('.podspec'));
 }
 
+/** What Gradle 9 and the Android plugin refuse in an older library. */
+function gradleFaults(name: string): string[] {
+  const groovy = `node_modules/${name}/android/build.gradle`;
+  const script = readFileSync(existsSync(groovy) ? groovy : `${groovy}.kts`, 'utf8');
+  return [
+    ...(/^\s*jcenter\(/m.test(script) ? [`${name} uses jcenter(), which Gradle 9 has removed`] : []),
+    ...(/^\s*namespace\b/m.test(script) ? [] : [`${name} declares no Android namespace`]),
+  ];
+}
+
 /** Every library with native code must link on both platforms, and its specs must generate. */
 export async function linkingFaults(): Promise<string[]> {
   const { project, dependencies } = JSON.parse(await reactNative('config')) as Config;
   await reactNative('codegen', '--platform', 'all', '--outputPath', `${OUTPUT}/codegen`);
   const libraries = Object.keys(devDependencies).filter(hasNativeCode);
-  return PLATFORMS.flatMap(platform => [
+  const unlinked = PLATFORMS.flatMap(platform => [
     ...(project[platform] ? [] : [`No ${platform} project was found`]),
     ...libraries
       .filter(name => !dependencies[name]?.platforms[platform])
       .map(name => `${name} does not link on ${platform}`),
   ]);
+  return [...unlinked, ...libraries.flatMap(gradleFaults)];
 }
