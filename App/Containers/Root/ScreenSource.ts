@@ -11,4 +11,4 @@ export interface ScreenSource<Name extends RouteName> {
   draws?: boolean;
 }
 
-export type ScreenSources = { [Name in LazyRouteName]?: ScreenSource<Name> };
+export type ScreenSources = { [Name in LazyRouteName]: ScreenSource<Name> };
