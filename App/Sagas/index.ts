@@ -1,7 +1,7 @@
 import { spawn, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Services } from '../Services/Services';
-import { guarded } from './Guard';
+import { restarting } from './Guard';
 import { accountSaga } from './AccountSaga';
 import { analysisSaga } from './AnalysisSaga';
 import { cloudSaga } from './CloudSaga';
@@ -38,5 +38,5 @@ const SAGAS: ((services: Services) => Generator)[] = [
 
 /** Each topic runs detached, so that a fault in one leaves the others running. */
 export function* everySaga(services: Services): SagaGenerator<void> {
-  for (const saga of SAGAS) yield* spawn(guarded(saga), services);
+  for (const saga of SAGAS) yield* spawn(restarting(saga), services);
 }
