@@ -10,6 +10,7 @@ import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import type { ExperimentSummary } from '../../Models/Experiment';
 import { mainRouteOf } from '../../Models/Route';
 import { experimentsActions } from '../../Stores/Experiments/Slice';
+import { selectHostedSession } from '../../Stores/Session/Selectors';
 
 import type { IconName } from '../../Components/Icon';
 import { PopupMenu, type MenuItem } from '../../Components/PopupMenu';
@@ -39,6 +40,7 @@ export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Pro
   const { id: experimentId, title } = summary;
   const busy = useAppSelector(({ recording }) => recording.phase !== 'idle' && recording.experimentId === experimentId);
 
+  const shared = useAppSelector(state => selectHostedSession(state)?.experimentId === experimentId);
   const makeActivity: MenuItem = {
     label: t('home.makeActivity'),
     icon: 'flask-plus-outline',
@@ -68,7 +70,7 @@ export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Pro
       label: t('common.delete'),
       icon: 'delete-outline',
       danger: true,
-      disabled: busy,
+      disabled: busy || shared,
       onSelect: () => onAsk({ about: summary, kind: 'delete' }),
     },
   ];

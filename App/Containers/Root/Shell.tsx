@@ -1,4 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useWindowDimensions } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 
@@ -22,6 +23,13 @@ import { ExportDialog } from '../Shared/ExportDialog';
 import { ScreenStack } from './ScreenStack';
 import { Toaster } from './Toaster';
 
+/** Reloading or closing a browser's tab would end the run. */
+function useRunGuard(): void {
+  const { leaving } = useServices().ports;
+  const going = useAppSelector(state => state.recording.phase !== 'idle');
+  useEffect(() => (going ? leaving.askFirst() : undefined), [going, leaving]);
+}
+
 /** Gives the screens their language, number style and form factor, once the settings are read. */
 export function Shell({ router }: { router: Router }): ReactElement | null {
   const language = useAppSelector(state => state.settings.shownLanguage);
@@ -31,6 +39,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
   useWindowDimensions();
   const isPhone = isPhoneScreen(useServices().ports.device.screenSize());
   useGuestScreens();
+  useRunGuard();
   if (!language) return null;
   return (
     <PhoneContext value={isPhone}>
@@ -40,8 +49,12 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
           <MenuProvider>
             <Direction style={layout.fill}>
               <ScreenStack router={router} />
-              <ExportDialog />
-              <Toaster />
+              <ErrorBoundary fallback={null}>
+                <ExportDialog />
+              </ErrorBoundary>
+              <ErrorBoundary fallback={null}>
+                <Toaster />
+              </ErrorBoundary>
             </Direction>
           </MenuProvider>
         </MirroredContext>

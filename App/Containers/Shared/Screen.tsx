@@ -11,6 +11,7 @@ import { styles } from './ScreenStyle';
 
 import type { MenuItem } from '../../Components/PopupMenu';
 import { TitleBar } from '../../Components/TitleBar';
+import { OngoingBar } from './OngoingBar';
 
 interface Props {
   title: string;
@@ -47,6 +48,7 @@ export function Screen({ title, menu = [], body = 'page', footer, children }: Pr
         onHelp={name === 'Help' ? undefined : () => routes.push('Help', { topic: name })}
       />
       <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
+        <OngoingBar />
         {body === 'fill' ? (
           <View style={layout.fill}>{children}</View>
         ) : (
