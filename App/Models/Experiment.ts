@@ -26,6 +26,14 @@ export function latestFirst(a: ExperimentSummary, b: ExperimentSummary): number 
   return Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
 }
 
+/** Adds the lowest number that tells a title from the others. */
+export function unusedTitle(wanted: string, others: readonly Pick<Experiment, 'title'>[]): string {
+  const taken = new Set(others.map(({ title }) => title));
+  let title = wanted;
+  for (let number = 2; taken.has(title); number++) title = `${wanted} (${number})`;
+  return title;
+}
+
 export function newExperiment(id: string, title: string, now: Date): Experiment {
   return {
     id,

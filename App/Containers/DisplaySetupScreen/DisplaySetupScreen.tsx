@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -65,7 +65,18 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
   );
 }
 
-export default function DisplaySetupScreen({ route: { params } }: ScreenProps<'DisplaySetup'>): ReactElement {
+export default function DisplaySetupScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'DisplaySetup'>): ReactElement {
+  // A reload drops the draft and its sensors, so the wizard goes back to its first step.
+  const [isDraftLost] = useState(
+    useAppSelector(({ workspace }) => !!params.flow && workspace.experiment?.id !== params.experimentId),
+  );
+  useEffect(() => {
+    if (isDraftLost) navigation.popTo('SensorConnect', params);
+  }, [isDraftLost, navigation, params]);
+
   return (
     <ExperimentGate {...params}>
       {experiment => <DisplaySetup experiment={experiment} flow={params.flow} />}

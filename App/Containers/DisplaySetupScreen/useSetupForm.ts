@@ -24,6 +24,7 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
   const rates = useAppSelector(state => state.settings.rates);
   const draft = useAppSelector(state => state.workspace.draft);
+  const ownRate = useAppSelector(state => state.workspace.ownRate);
   const quantities = inputs.map(input => input.quantity);
 
   function apply(form: SetupForm): void {
@@ -35,7 +36,7 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
   const { values, setValues } = useFormik<SetupForm>({
     initialValues: {
       ...formOfSetup(setup, inputs),
-      rateHz: draft ? defaultRateHz(quantities, rates, capHz) : Math.min(setup.rateHz, capHz),
+      rateHz: draft && !ownRate ? defaultRateHz(quantities, rates, capHz) : Math.min(setup.rateHz, capHz),
       typedColumns: setup.mode === 'table' && draft ? typedColumnsFor('table', setup.typedColumns) : setup.typedColumns,
     },
     onSubmit: apply,
@@ -43,10 +44,15 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
   const onValues = useEffectEvent(apply);
   useEffect(() => onValues(values), [values]);
 
+  function onChange(change: Partial<SetupForm>): void {
+    if ('rateHz' in change) dispatch(workspaceActions.rateChosen());
+    void setValues(form => ({ ...form, ...change }), false);
+  }
+
   return {
     form: values,
     capHz,
     valid: readSetupForm(values, capHz).setup !== null,
-    onChange: change => void setValues(form => ({ ...form, ...change }), false),
+    onChange,
   };
 }

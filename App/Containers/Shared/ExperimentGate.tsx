@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { APP_NAME } from '../../Config/Identity';
-import type { Experiment } from '../../Models/Experiment';
+import { unusedTitle, type Experiment } from '../../Models/Experiment';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 import { StateMessage } from '../../Components/StateMessage';
@@ -34,7 +34,10 @@ export function ExperimentGate({ experimentId, flow, children }: Props): ReactEl
   );
   const failure = useAppSelector(state => state.workspace.failure);
   const wanted = useIsFocused() && !experiment;
-  const draftTitle = flow && t('home.newTitle', { date: dates.day(new Date().toISOString()) });
+  const usualTitle = wanted && flow ? t('home.newTitle', { date: dates.day(new Date().toISOString()) }) : undefined;
+  const draftTitle = useAppSelector(
+    ({ experiments }) => usualTitle && unusedTitle(usualTitle, experiments.recent ?? []),
+  );
 
   useEffect(() => {
     if (wanted) dispatch(workspaceActions.openRequested({ experimentId, draftTitle }));

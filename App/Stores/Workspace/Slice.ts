@@ -18,6 +18,8 @@ interface Contents {
 export interface WorkspaceState extends Contents {
   /** A new experiment is not stored until its wizard ends, so backing out leaves nothing behind. */
   draft: boolean;
+  /** Until the user sets a draft's sample rate, it follows the chosen sensors. */
+  ownRate: boolean;
   failure: Phrase | null;
   /** The runs whose series are in the bank. Hidden runs are not loaded. */
   loadedRunIds: string[];
@@ -30,6 +32,7 @@ const initialState: WorkspaceState = {
   runs: [],
   fits: [],
   draft: false,
+  ownRate: false,
   failure: null,
   loadedRunIds: [],
   seriesEdits: 0,
@@ -53,7 +56,7 @@ export const workspaceSlice = createSlice({
       state.failure = null;
     },
     opened(state, { payload }: PayloadAction<Contents & { draft: boolean }>): void {
-      Object.assign(state, payload, { failure: null });
+      Object.assign(state, payload, { ownRate: false, failure: null });
     },
     /** The stored experiment was changed from outside the workspace, as by another tab. */
     refreshed(state, { payload }: PayloadAction<Partial<Contents>>): void {
@@ -67,6 +70,9 @@ export const workspaceSlice = createSlice({
     },
     draftKept(state): void {
       state.draft = false;
+    },
+    rateChosen(state): void {
+      state.ownRate = true;
     },
     edited(state, { payload }: PayloadAction<ExperimentEdit>): void {
       if (state.experiment) Object.assign(state.experiment, payload);
