@@ -54,7 +54,7 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
   }
 
   const { formula, fault, ...draft } = useFormulaDraft(experiment, useAppSelector(selectRuns), saved, save);
-  const [expressionField, rewrite] = useCaret(formula.expression, text => draft.type('expression', text));
+  const [expressionField, rewrite] = useCaret(draft.expression, text => draft.type('expression', text));
   const insert: Insert = (before, after) => rewrite(selected => withKeyTyped(selected, before, after));
   // A formula is unfinished for most of the time that it is typed, so its fault is only a hint until Save is pressed.
   const advice = fault && formula.expression ? phrase(fault) : t('formula.hint');
@@ -81,7 +81,7 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
             spellCheck={false}
             label={t('formula.expression')}
             maxLength={MAX_EXPRESSION_LENGTH}
-            value={formula.expression}
+            value={draft.expression}
             hint={advice}
             error={fault && draft.isSubmitted ? phrase(fault) : undefined}
             onSubmitEditing={draft.submit}

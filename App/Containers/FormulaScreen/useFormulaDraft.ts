@@ -24,6 +24,8 @@ interface Typed {
 }
 
 export interface FormulaDraft {
+  /** As it was typed. */
+  expression: string;
   /** As it would be saved. */
   formula: Formula;
   fault: Phrase | undefined;
@@ -100,6 +102,7 @@ export function useFormulaDraft(
       () => settled(id, form.values, inputs, experiment, columns),
       [id, form.values, inputs, experiment, columns],
     ),
+    expression: form.values.expression,
     offered: inputs.map((input, index) => ({ input, column: columns[index] })),
     isChanged: form.dirty,
     isSubmitted: form.submitCount > 0,
