@@ -87,7 +87,7 @@ export function GripFatigue(): ReactElement {
         <Shape d="M183 243h13v13" colour={paint.measure} />
       </G>
       <Label words="90°" at={[236, 222]} colour={paint.measure} bold />
-      <Label words="Hand|dynamometer" at={[350, 150]} to={[308, 180]} />
+      <Label words="Hand|dynamometer" at={[338, 132]} to={[308, 180]} />
       <Label words="Forearm|muscles" at={[350, 322]} to={[214, 252]} />
       <Label words="Back|upright" at={[96, 160]} to={[156, 170]} />
       <Label words="Feet flat" at={[384, 450]} to={[334, 470]} />

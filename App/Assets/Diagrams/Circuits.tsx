@@ -29,7 +29,7 @@ export function ResistorAndLamp(): ReactElement {
       <Shape d="M78 480h84" width={2.5} />
       <Disc at={[120, 480]} r={18} fill={paint.yellow} />
       <Shape d="M107.5 467.5l25 25m0-25l-25 25" />
-      <Label words="For the second run, the|lamp replaces the resistor" at={[184, 476]} anchor="start" />
+      <Label words="For the second run, the|lamp replaces the resistor" at={[176, 476]} anchor="start" />
     </G>
   );
 }

@@ -98,7 +98,7 @@ export function KeepItHot(): ReactElement {
       <Label words="Temperature|sensor" at={[330, 80]} to={[264, 75]} />
       <Label words="Clamp" at={[330, 175]} to={[262, 170]} />
       <Label words="Card lid" at={[366, 258]} to={[320, 276]} />
-      <Label words="Bubble wrap" at={[366, 347]} to={[326, 342]} />
+      <Label words="Bubble|wrap" at={[366, 347]} to={[326, 342]} />
       <Label words="100 mL|of water" at={[146, 385]} to={[220, 380]} />
       <Label words="Cork mat" at={[366, 446]} to={[312, 463]} />
     </G>

@@ -16,7 +16,7 @@ export function Pendulum(): ReactElement {
       <Box at={[206, 288, 68, 100]} fill={paint.glass} round={5} />
       <Shape d="M207 297h66" colour={paint.motion} />
       <Phone at={[240, 344]} />
-      <Span from={[240, 60]} to={[240, 344]} words="Length|L" at={[274, 120]} />
+      <Span from={[240, 60]} to={[240, 344]} words="Length|L" at={[282, 104]} />
       <Shape d="M150 439q-10-14 0-26q90-14 180 0q10 12 0 26z" fill={paint.cloth} />
       <Label words="String" at={[130, 205]} to={[175, 200]} />
       <Label words="Phone in|a zip bag" at={[320, 330]} to={[268, 325]} />

@@ -27,8 +27,8 @@ export const paint = {
   measure: '#0067A3',
 } as const;
 
-const TYPE_SIZE = 16;
-const LINE_STEP = 19;
+const TYPE_SIZE = 19;
+const LINE_STEP = 22;
 const OUTLINE = { stroke: paint.line, strokeWidth: 1.75, strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
 
 interface ShapeProps {

@@ -35,7 +35,7 @@ export function Captioned({ caption, stacked, large, children }: Props): ReactEl
 
 const styles = StyleSheet.create({
   frame: { gap: space.s, padding: space.s + space.xs },
-  stackedPicture: { width: '100%', aspectRatio: 1, maxHeight: 360, alignSelf: 'center' },
+  stackedPicture: { width: '100%', aspectRatio: 12 / 13, maxHeight: 360, alignSelf: 'center' },
   caption: { flexGrow: 0 },
   boundedCaption: { maxHeight: '40%' },
 });
