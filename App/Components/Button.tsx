@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     ...layout.row,
     justifyContent: 'center',
     minHeight: size.control,
+    minWidth: size.target,
     maxWidth: '100%',
     paddingHorizontal: space.m,
     paddingVertical: space.xs,

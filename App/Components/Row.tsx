@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLayout } from '../Helpers/useLayout';
+
 import { layout, palette, size, space } from '../Theme';
 
 import { Icon, type IconName } from './Icon';
@@ -23,6 +25,7 @@ interface Props {
 }
 
 export function Row({ title, subtitle, icon, onPress, checked, disabled, detail, trailing }: Props): ReactElement {
+  const { largeText } = useLayout();
   const checkable = checked !== undefined;
   const lead = icon ?? (checkable ? checkIcon(checked) : undefined);
   const content = (
@@ -35,8 +38,10 @@ export function Row({ title, subtitle, icon, onPress, checked, disabled, detail,
             {subtitle}
           </Txt>
         )}
+        {largeText && detail}
       </View>
-      {detail ?? (onPress && !checkable && !trailing && <Icon name="chevron-right" colour={palette.pale} />)}
+      {!largeText && detail}
+      {!detail && onPress && !checkable && !trailing && <Icon name="chevron-right" colour={palette.pale} />}
     </>
   );
   return (

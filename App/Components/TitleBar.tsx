@@ -5,7 +5,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useLayout } from '../Helpers/useLayout';
 
-import { palette, size, space } from '../Theme';
+import { layout, lettering, palette, size, space } from '../Theme';
+
+import { emsOf } from '../Helpers/TextWidth';
 
 import { IconButton } from './IconButton';
 import { PopupMenu, type MenuItem } from './PopupMenu';
@@ -18,11 +20,13 @@ interface Props {
   menu: readonly MenuItem[];
 }
 
-const HEADING_LETTER_WIDTH = 13.5;
+const MAX_GROWTH = 1.5;
 
 export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
   const { t } = useTranslation();
-  const cramped = title.length * HEADING_LETTER_WIDTH > useLayout().width - size.target * 3 - space.s;
+  const { width, fontScale } = useLayout();
+  const titleWidth = emsOf(title) * lettering.heading.fontSize * Math.min(fontScale, MAX_GROWTH);
+  const cramped = titleWidth > width - size.target * 3 - space.s;
   return (
     <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.ground}>
       <View style={styles.bar}>
@@ -34,8 +38,8 @@ export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
           kind={cramped ? 'strong' : 'heading'}
           centred
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
-          style={[styles.title, cramped && styles.twoLines]}
+          maxFontSizeMultiplier={MAX_GROWTH}
+          style={[layout.shrink, cramped && styles.twoLines]}
         >
           {title}
         </Txt>
@@ -52,7 +56,6 @@ const styles = StyleSheet.create({
   ground: { backgroundColor: palette.accent },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
   start: { flexGrow: 1, flexBasis: 0, minWidth: size.target },
-  title: { flexShrink: 1 },
   twoLines: { lineHeight: 24 },
   end: { flexGrow: 1, flexBasis: 0, minWidth: size.target * 2, flexDirection: 'row', justifyContent: 'flex-end' },
 });

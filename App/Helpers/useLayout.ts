@@ -8,16 +8,29 @@ interface Layout {
   wide: boolean;
   /** The window is a whiteboard's, read from the back of a room. */
   board: boolean;
+  /** The system's text size, where 1 is the usual one. */
+  fontScale: number;
+  /** Text is so large that what stood side by side must be stacked. */
+  largeText: boolean;
   width: number;
   height: number;
 }
 
 const WIDE_FROM = 840;
 const BOARD_FROM = 1600;
+const LARGE_TEXT_FROM = 1.3;
 
 export const PhoneContext = createContext(false);
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
-  return { isPhone: useContext(PhoneContext), wide: width >= WIDE_FROM, board: width >= BOARD_FROM, width, height };
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isPhone: useContext(PhoneContext),
+    wide: width >= WIDE_FROM,
+    board: width >= BOARD_FROM,
+    fontScale,
+    largeText: fontScale >= LARGE_TEXT_FROM,
+    width,
+    height,
+  };
 }

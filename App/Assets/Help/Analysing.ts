@@ -25,7 +25,7 @@ Choose the curve that the science predicts, not the one with the highest R².
 - [[fit.type.linear]] for a steady speed, a spring or a resistor.
 - [[fit.type.quadratic]] for position under steady acceleration.
 - [[fit.type.cubic]] for a smooth curve with two bends.
-- [[fit.type.exponential]] for cooling, discharge, growth and decay. It needs positive y.
+- [[fit.type.exponential]] for cooling, discharge, growth and decay. It needs positive y, so below 0 °C choose K under [[common.settings]].
 - [[fit.type.power]] for inverse and inverse-square laws. It needs positive x and y.
 - [[fit.type.logarithmic]] for sound level against distance. It needs positive x.
 - [[fit.type.sine]] for pendulums, springs and waves.
@@ -47,7 +47,7 @@ A calculated column works out new values from other columns, for every run and w
 - **integral(F)** is the running area.
 - **smooth(a, 9)** averages over 9 points. Smooth noisy data before you take its derivative.
 
-You can also use t for time, pi, sqrt, abs, exp, ln, log, sin, cos, tan, min and max. Angles are in radians.
+You can also use t for time, pi, sqrt, abs, exp, ln, log, sin, cos, tan, min and max. Angles are in radians, unless their column is in degrees.
 
 A formula keeps the units that its columns had when you wrote it.`,
   },
@@ -117,7 +117,7 @@ For CSV, check the preview, and correct the time column or a unit if need be. Wh
     markdown: `
 With an account, you can keep experiments on your school's Kymo server. Only you see them.
 
-To save one, choose [[home.exportData]] in its menu, then [[dataExport.toCloud]]. Kymo asks before it replaces a newer copy. Tap a file in the list to open a copy on this device.
+To save one, choose [[home.exportData]] in its menu, then [[dataExport.formats.kymo]] and [[dataExport.toCloud]], and confirm it there. Kymo asks before it replaces a newer copy. Tap a file in the list to open a copy on this device.
 
 For another cloud service, export a [[dataExport.formats.kymo]] to it through the share sheet, and open it later with [[cloud.otherServices]].`,
   },

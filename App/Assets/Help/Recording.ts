@@ -30,17 +30,17 @@ Turn the sensor on. Do not pair it in the system's settings. In the app, the nea
 Kymo reads Vernier Go Direct, BBC micro:bit, TI SensorTag, standard heart-rate and environmental sensors, and Arduino or ESP32 boards. PASCO sensors are not supported.
 
 ## Boards and interface units
-An interface unit lists the probe in each port. If a board sends bare numbers, use the button beside a channel to give it a name and unit, or a kind of probe.
+An interface unit lists the probe in each port. If a board sends bare numbers, use the pencil beside a channel to give it a name and unit, or a kind of probe.
 
 ## No sensor
-Tap [[sensorConnect.typeTable]] to type values that you measured by hand.`,
+In a new experiment, tap [[sensorConnect.typeTable]] to type values that you measured by hand.`,
   },
   {
     id: 'Calibration',
     titleKey: 'calibration.title',
     related: ['SensorConnect', 'gaps'],
     markdown: `
-Open this screen from the button beside a measurement in [[sensorConnect.title]].
+Open this screen from the sliders beside a ticked measurement in [[sensorConnect.title]].
 
 ## For this experiment
 - [[calibration.zero]] makes the present reading zero. Hold a force sensor as you will use it, with no load.
@@ -50,7 +50,7 @@ Open this screen from the button beside a measurement in [[sensorConnect.title]]
 - [[calibration.onePoint]] corrects an offset. Use it to match the sound level to a meter.
 - [[calibration.twoPoints]] also corrects the scale. Use two pH buffers, or no load and a known weight.
 
-At each point, wait for [[calibration.steady]] and type the true value. The calibration stays with the sensor on this device until you reset it. Earlier runs keep the values that they were recorded with.`,
+At each point, wait for [[calibration.steady]] and type the true value. The calibration stays with the sensor on this device until you reset it, and saving one clears this experiment's zero and sign. Earlier runs keep the values that they were recorded with.`,
   },
   {
     id: 'DisplaySetup',
@@ -81,12 +81,13 @@ Each press of [[live.start]] records a new run, which goes on while you visit ot
 ## Moving around a graph
 - Pinch or turn the wheel to zoom, and drag to pan.
 - Double-tap to fit all the data.
-- With a keyboard, the arrow keys pan, and + and − zoom.
+- In a browser, Tab to the graph. The arrow keys pan, + and − zoom, and 0 fits the data.
 
-## A display's menu
-[[displays.settings]] changes its type, measurements and axes. [[prediction.open]] lets you draw what you expect before you record. [[displays.snapshot]] saves it to the journal.
+## Above each display
+The list changes its type. The sliders open [[displays.settings]], with its measurements and axes, and the camera saves a [[displays.snapshot]] to the journal. A narrow display has these in its list.
 
-The menu in the header leads back to the sensors and the set-up, and on to the journal, sharing and export.`,
+## The header's menu
+[[prediction.open]] lets you draw on a graph what you expect. The menu also leads back to the sensors and the set-up, and on to the journal, sharing and export.`,
   },
   {
     id: 'Settings',
@@ -98,7 +99,7 @@ These choices apply to every experiment on this device.
 - [[preferences.language]] also sets the decimal mark. You can type numbers with a point or a comma in any language.
 - [[preferences.units]] changes displays, statistics, fits and exports. Stored data keeps its own unit, so you can change back at any time.
 - [[preferences.rates]] are where a new experiment starts.
-- [[serverChoice.title]] is your school's Kymo server. Only live sessions, cloud files and online activities use it.`,
+- [[serverChoice.title]] is your school's Kymo server. Only accounts, live sessions, cloud files, shared links and online activities use it.`,
   },
   {
     id: 'Licences',

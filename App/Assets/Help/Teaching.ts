@@ -14,7 +14,7 @@ Search the labs, or filter them by subject and sensor. Opening one makes your ow
 
 If you have no sensors, choose the filter [[library.builtInOnly]].
 
-The labs are model-written and not yet tried in a classroom. A teacher should read a lab and assess its risks first.`,
+The labs are in English. They are model-written and not yet tried in a classroom. A teacher should read a lab and assess its risks first.`,
   },
   {
     id: 'Player',
@@ -27,7 +27,7 @@ Runs and answers are saved as you go. To go on later, open the lab from [[home.r
 
 On the last page, [[player.finish]] exports your journal with your answers.
 
-On a phone, you can read the questions but not answer them. To answer, open the experiment on a tablet or computer.`,
+On a phone, you can read the questions but not answer them. To answer, export the experiment as a [[dataExport.formats.kymo]] and open it on a tablet or computer.`,
   },
   {
     id: 'PageBuilder',
@@ -49,7 +49,7 @@ On a tablet or computer, there are three ways to begin: [[library.newActivity]] 
 
 List the measurements that students need, such as temperature. Any sensor that measures them will do. Then build the pages and save.
 
-Your activity is under [[library.tabs.mine]]. Choose [[library.handOut]] to give it to students, who open it with [[home.openFile]].`,
+Your activity is under [[library.tabs.mine]]. Choose [[library.handOut]] to give it to students, who open it with [[home.openFile]]. The file includes the right answers.`,
   },
   {
     id: 'Presentation',
@@ -65,7 +65,7 @@ To enlarge just one display, tap its [[displays.fullScreen]] button.`,
     titleKey: 'live.share',
     related: ['JoinSession', 'SignIn', 'cannotJoin'],
     markdown: `
-Sign in, open an experiment and choose [[live.share]] in its menu. Show the code or the QR code to the class. Up to 60 students can join, in the app or any browser, with no account.
+Choose [[live.share]] in an experiment's menu, sign in, and tap [[shareSession.start]]. Show the code or the QR code to the class. Up to 60 students can join, in the app or any browser, with no account.
 
 Record as usual. Students see your pages and every run, and each keeps a copy. Right answers and your responses are not sent.
 
@@ -82,7 +82,7 @@ Type the six-character code and your name, or scan the QR code. You need no acco
 
 You see your teacher's displays live. Each run is saved on your device, where you can analyse it, also offline, but not change it.
 
-If your connection falls more than five seconds behind, Kymo skips to the present and leaves a gap. When the run has stopped, one tap fetches the whole of it.`,
+If your connection falls more than five seconds behind, Kymo skips to the present and leaves a gap. When the run has stopped, tap [[session.fetchWhole]] before the session closes.`,
   },
   {
     id: 'SignIn',
@@ -91,7 +91,7 @@ If your connection falls more than five seconds behind, Kymo skips to the presen
     markdown: `
 You need an account only to host a session or to keep files online. It belongs to your school's Kymo server, whose address is under [[common.settings]].
 
-The app keeps you signed in. A browser signs you out when you close the tab, because school computers are shared.`,
+The app keeps you signed in for 30 days. A browser signs you out when you close the tab, because school computers are shared.`,
   },
   {
     id: 'AccountAccess',

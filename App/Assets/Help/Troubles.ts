@@ -21,7 +21,7 @@ PASCO sensors are listed but cannot be connected.`,
     titleKey: 'help.topics.permissions',
     related: ['sensorNotFound', 'storage'],
     markdown: `
-Kymo asks for Bluetooth, the microphone, the camera and your photos only when you first use them. If you refuse one, everything else still works.
+Kymo asks for Bluetooth, the motion sensor, the microphone, the camera and your photos only when you first use them. If you refuse one, everything else still works.
 
 To change your mind in the app, tap [[common.openSettings]] on the banner. In a browser, use the icon beside the address, then reload the page.
 

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
@@ -18,6 +18,9 @@ import { RichText } from '../../Components/Tiles/RichText';
 import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
 import { TopicList } from './TopicList';
+
+// So that a screen reader in a browser takes its English voice.
+const IN_ENGLISH: ViewProps & { lang: string } = { lang: 'en' };
 
 function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +68,9 @@ function Article({ topic, topics }: { topic: HelpTopic; topics: HelpTopic[] }): 
         {topic.title}
       </Txt>
       {i18n.language !== 'en' && <Notice icon="translate" text={t('help.inEnglish')} />}
-      <RichText markdown={topic.markdown} />
+      <View {...IN_ENGLISH}>
+        <RichText markdown={topic.markdown} />
+      </View>
       <TopicList label={t('help.related')} topics={topics.filter(({ id }) => topic.related.includes(id))} />
       <Button kind="secondary" icon="magnify" label={t('help.allTopics')} onPress={() => routes.push('Help')} />
     </Screen>

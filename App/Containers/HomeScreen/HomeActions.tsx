@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { useLayout } from '../../Helpers/useLayout';
 import { useRoutes } from '../Root/ScreenProps';
 
-import { palette, size } from '../../Theme';
+import { lettering, palette, size, space } from '../../Theme';
 import { styles } from './HomeScreenStyle';
 
+import { longestWordEms } from '../../Helpers/TextWidth';
 import { newId } from '../../Models/Id';
 
 import { Icon, type IconName } from '../../Components/Icon';
@@ -23,7 +24,7 @@ interface HomeAction {
 export function HomeActions(): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const { wide, width, height } = useLayout();
+  const { wide, width, height, fontScale, largeText } = useLayout();
   const actions: HomeAction[] = [
     {
       label: t('home.newExperiment'),
@@ -34,6 +35,9 @@ export function HomeActions(): ReactElement {
     { label: t('home.joinSession'), icon: 'account-group-outline', open: () => routes.navigate('JoinSession') },
     { label: t('home.help'), icon: 'help-circle-outline', open: () => routes.navigate('Help') },
   ];
+  const columns = (wide || width > height ? 4 : 2) / (largeText ? 2 : 1);
+  const room = (Math.min(width, styles.list.maxWidth) - space.l) / columns - space.m;
+  const cramped = longestWordEms(actions.map(({ label }) => label)) * lettering.body.fontSize * fontScale > room;
   return (
     <View style={[styles.actions, wide && styles.roomyActions]}>
       {actions.map(({ label, icon, open }, index) => (
@@ -43,7 +47,7 @@ export function HomeActions(): ReactElement {
           onPress={open}
           style={[
             styles.action,
-            (wide || width > height) && styles.actionInLine,
+            { flexBasis: `${80 / columns}%` },
             wide && styles.roomyAction,
             index === 0 && styles.mainAction,
           ]}
@@ -54,7 +58,9 @@ export function HomeActions(): ReactElement {
             colour={index === 0 ? palette.ink : palette.deepAccent}
           />
           <View style={styles.actionLabel}>
-            <Txt centred>{label}</Txt>
+            <Txt centred kind={cramped ? 'small' : 'body'}>
+              {label}
+            </Txt>
           </View>
         </Tappable>
       ))}

@@ -12,7 +12,6 @@ export const styles = StyleSheet.create({
   action: {
     alignItems: 'center',
     flexGrow: 1,
-    flexBasis: '40%',
     minHeight: 88,
     padding: space.s,
     paddingTop: space.s + space.xs,
@@ -21,7 +20,6 @@ export const styles = StyleSheet.create({
     borderRadius: radius.tile,
     backgroundColor: palette.tint,
   },
-  actionInLine: { flexBasis: '20%' },
   roomyAction: { minHeight: 140, paddingTop: space.m + space.s, paddingBottom: space.m },
   actionLabel: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'center' },
   mainAction: { backgroundColor: palette.accent },

@@ -83,7 +83,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Pro
           <View style={layout.fill}>
             <Txt kind="strong">{title}</Txt>
             {!!question && (
-              <Txt kind="small" tone="muted" numberOfLines={3}>
+              <Txt kind="small" tone="muted">
                 {question}
               </Txt>
             )}

@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
   columns: { gap: space.l },
   top: { gap: space.s, paddingBottom: space.s },
   search: { flexGrow: 3, flexBasis: 260 },
-  filter: { flexGrow: 1, flexBasis: 150 },
+  filter: { flexGrow: 1, maxWidth: '100%' },
   action: { flexGrow: 1 },
   row: { ...layout.row, gap: 0 },
   resume: { alignSelf: 'flex-start', minHeight: size.target, marginStart: size.target + space.s },

@@ -36,7 +36,7 @@ export function Invitation({
     <>
       {joinUrl === null && <Notice tone="caution" text={t('shareSession.loopback', { option: OPEN_TO_NETWORK })} />}
       <View style={styles.invitation}>
-        <Txt centred kind={board ? 'large' : wide ? 'heading' : 'body'}>
+        <Txt centred kind={board ? 'large' : wide ? 'heading' : 'body'} style={styles.address}>
           {t('shareSession.goTo', { address: link.slice(0, link.lastIndexOf('/')) })}
         </Txt>
         <View
@@ -66,7 +66,7 @@ export function Invitation({
             />
           </View>
         )}
-        <View>
+        <View style={styles.address}>
           <Txt selectable figures centred kind="small" tone="accent">
             {link}
           </Txt>

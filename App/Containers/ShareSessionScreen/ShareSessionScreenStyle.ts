@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
   side: { flexGrow: 0, width: size.sidePanel, borderStartWidth: 1, borderStartColor: palette.hairline },
   sideContent: { ...layout.stack, padding: space.m },
   invitation: { ...layout.stack, alignItems: 'center' },
+  address: { alignSelf: 'stretch' },
   code: { paddingHorizontal: space.m, borderRadius: radius.tile, backgroundColor: palette.tint },
 });

@@ -1,6 +1,7 @@
 import { Document, Image, Page, pdf, StyleSheet, Text, View, type Styles } from '@react-pdf/renderer';
 import { createContext, Fragment, useContext, type ReactElement } from 'react';
 
+import { withUprightFigures } from '../../Models/Bidi';
 import { readsRightToLeft } from '../../Models/Language';
 import { scaleToFit } from '../../Models/MediaItem';
 import { PAPER, PRINT_COLOURS, type Report, type ReportItem, type ReportPicture } from '../../Models/Report';
@@ -33,7 +34,7 @@ function Prose({ text, style }: { text?: string; style?: Styles[string] }): Reac
     const flow = runsRightToLeft(paragraph, mirrored) ? ({ direction: 'rtl', textAlign: 'right' } as const) : {};
     return (
       <Text key={index} hyphenationCallback={breaksIn} style={{ ...flow, ...style }}>
-        {paragraph || ' '}
+        {withUprightFigures(paragraph) || ' '}
       </Text>
     );
   });

@@ -1,6 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import escapeHtml from 'escape-html';
 
+import { withUprightFigures } from '../../Models/Bidi';
 import { readsRightToLeft } from '../../Models/Language';
 import { MEDIA_FORMATS } from '../../Models/MediaItem';
 import { PAPER, PRINT_COLOURS, type Report, type ReportItem, type ReportPicture } from '../../Models/Report';
@@ -30,7 +31,8 @@ function dataUri(mime: string, bytes: Uint8Array): string {
 }
 
 function paragraph(text: string | undefined, style = 'text'): string {
-  return text ? `<p class="${style}">${escapeHtml(text)}</p>` : '';
+  const lines = text?.replace(/.+/g, line => withUprightFigures(line));
+  return lines ? `<p class="${style}">${escapeHtml(lines)}</p>` : '';
 }
 
 function figure({ format, bytes, motion }: ReportPicture, label: string): string {

@@ -8,7 +8,7 @@ import {
   type SkTypeface,
 } from '@shopify/react-native-skia';
 
-import { withUprightFigures } from '../../../Models/Bidi';
+import { runsRightToLeft, withUprightFigures } from '../../../Models/Bidi';
 import { Fault } from '../../../Models/Fault';
 import { readsRightToLeft } from '../../../Models/Language';
 import type { FontFace, FontsPort } from '../../../Platform/Fonts/FontsPort';
@@ -144,9 +144,8 @@ export class Lettering {
     }
     if (fontFamilies.length === 0) return null;
 
-    const drawable = this.drawable(text, faces);
-    const marked = withUprightFigures(drawable, readsRightToLeft(this.language));
-    const builder = this.builderFor(look, marked !== drawable);
+    const mirrored = readsRightToLeft(this.language);
+    const builder = this.builderFor(look, runsRightToLeft(text, mirrored));
     const fontStyle = { weight: look.bold ? FontWeight.Bold : FontWeight.Normal };
     builder.pushStyle({
       color: Skia.Color(look.color),
@@ -155,7 +154,7 @@ export class Lettering {
       fontStyle,
       locale: this.language,
     });
-    builder.addText(marked);
+    builder.addText(withUprightFigures(this.drawable(text, faces), mirrored));
     const paragraph = builder.build();
     paragraph.layout(Math.max(1, look.maxWidth ?? UNBOUNDED_WIDTH));
     const width = Math.max(0, paragraph.getLongestLine());

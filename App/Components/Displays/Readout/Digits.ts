@@ -37,9 +37,12 @@ export function drawFigure(pen: Pen, reading: Reading, centre: Point, room: Size
 
 export function drawCaption(pen: Pen, reading: Reading, centre: Point, width: number, size: number): void {
   const look = { size, color: palette.muted, maxWidth: Math.floor(width - size - space.s) };
-  const left = centre.x - (pen.measure(captionOf(reading), look).width + size) / 2;
+  // Where both do not fit, the measurement's name matters more than the run's.
+  const fits = pen.measure(captionOf(reading), { size, color: palette.muted }).width <= look.maxWidth;
+  const caption = fits || !reading.name ? captionOf(reading) : reading.name;
+  const left = centre.x - (pen.measure(caption, look).width + size) / 2;
   pen.circle(left + size * 0.3, centre.y, size * 0.3, reading.color);
-  pen.text(captionOf(reading), left + size, centre.y, look);
+  pen.text(caption, left + size, centre.y, look);
 }
 
 export function drawDigits(pen: Pen, size: Size, readings: readonly Reading[], look: Look): void {

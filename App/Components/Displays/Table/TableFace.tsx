@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { lettering, palette, space } from '../../../Theme';
 
+import { withUprightFigures } from '../../../Models/Bidi';
 import type { TableMetrics, TableWindow } from './TableModel';
-
-import { StyleSheet, Text, View } from 'react-native';
 
 interface Props {
   shown: TableWindow;
@@ -42,7 +42,7 @@ export function TableFace({ shown, metrics, rowCount }: Props): ReactElement {
               </Text>
             )}
             <Text allowFontScaling={false} numberOfLines={2} style={[headText, styles.title]}>
-              {title}
+              {withUprightFigures(title)}
             </Text>
           </View>
         ))}

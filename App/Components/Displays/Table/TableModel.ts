@@ -1,3 +1,5 @@
+import { longestWordEms } from '../../../Helpers/TextWidth';
+import { clamp } from '../../../Models/Clamp';
 import type { NumberStyle, NumberText } from '../../../Signal/NumberText';
 import type { Samples } from '../../../Signal/Samples';
 import { withMinusSign } from '../Axes';
@@ -44,12 +46,13 @@ export function rowCountOf(columns: readonly TableColumn[]): number {
 export function metricsOf(columns: readonly TableColumn[], size: Size, look: Look): TableMetrics {
   const textSize = Math.max(Math.round(15 * look.fontScale), textSizeIn(size, look));
   const headHeight = Math.round(textSize * (columns.some(column => column.source) ? 4.6 : 3.4));
+  const leastEms = clamp(longestWordEms(columns.map(column => column.title)), 7, 13);
   return {
     textSize,
     headHeight,
     rowHeight: Math.round(textSize * 2.1),
     bodyHeight: Math.max(1, size.height - headHeight),
-    columnWidth: Math.max(textSize * 7, Math.floor((size.width - RAIL_WIDTH) / columns.length)),
+    columnWidth: Math.max(Math.round(textSize * leastEms), Math.floor((size.width - RAIL_WIDTH) / columns.length)),
   };
 }
 
