@@ -127,3 +127,18 @@ test.describe('on a phone', () => {
     await expect.poll(() => greenPixels(page)).toBeGreaterThan(500);
   });
 });
+
+test('the graph draws through WebGL where there is a graphics processor', async ({ page }) => {
+  await page.addInitScript(() => {
+    const RENDERER_NAME = 0x9246;
+    const { getParameter } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.getParameter = function (this: WebGL2RenderingContext, name: number) {
+      return name === RENDERER_NAME ? 'Graphics processor' : getParameter.call(this, name);
+    };
+  });
+  await recordSpring(page);
+  expect(
+    await page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => canvas.getContext('webgl2') !== null),
+  ).toBe(true);
+  await expect.poll(() => greenPixels(page)).toBeGreaterThan(500);
+});

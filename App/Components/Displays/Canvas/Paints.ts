@@ -50,6 +50,13 @@ export function paintOf(ink: string | Stroke): SkPaint {
   });
 }
 
+export function hardEdgedPaint(color: string): SkPaint {
+  return kept(`hard|${color}`, paint => {
+    paint.setColor(Skia.Color(color));
+    paint.setAntiAlias(false);
+  });
+}
+
 /** Triangles are not anti-aliased, so this fades the outer `fringe`, a share of a ribbon's width, at each side. */
 export function ribbonPaint(color: string, fringe: number): SkPaint {
   return kept(`ribbon|${color}|${fringe}`, paint => {

@@ -80,3 +80,18 @@ export function straightened(piece: readonly number[]): number[] {
   }
   return kept;
 }
+
+/** A polygon round each stretch of a band, whose edges are x, top, bottom and so on, each stretch ended by a NaN x. */
+export function bandPolygons(edges: readonly number[], margin: number): number[][] {
+  const polygons: number[][] = [];
+  let start = 0;
+  for (let end = 0; end <= edges.length; end += 3) {
+    if (end < edges.length && !Number.isNaN(edges[end])) continue;
+    const polygon: number[] = [];
+    for (let index = start; index < end; index += 3) polygon.push(edges[index], edges[index + 1] - margin);
+    for (let index = end - 3; index >= start; index -= 3) polygon.push(edges[index], edges[index + 2] + margin);
+    if (polygon.length > 0) polygons.push(polygon);
+    start = end + 3;
+  }
+  return polygons;
+}

@@ -44,6 +44,8 @@ export interface Pen {
   readonly canvas: SkCanvas;
   /** Device pixels in one dp. */
   readonly density: number;
+  /** Fills the whole canvas. */
+  ground(color: string): void;
   line(x1: number, y1: number, x2: number, y2: number, stroke: Stroke): void;
   /** `points` is x, y, x, y and so on. A point that is not finite breaks the line. */
   polyline(points: ArrayLike<number>, stroke: Stroke): void;

@@ -1,6 +1,7 @@
 import {
   BlendMode,
   ClipOp,
+  PathVerb,
   PointMode,
   Skia,
   VertexMode,
@@ -10,8 +11,8 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { Lettering } from './Lettering';
-import { paintOf, ribbonPaint } from './Paints';
-import { piecesInside, straightened } from './Polyline';
+import { hardEdgedPaint, paintOf, ribbonPaint } from './Paints';
+import { bandPolygons, piecesInside, straightened } from './Polyline';
 import type { Box, Pen, Point, Scene, Size, Stroke, TextAnchor, TextLook } from './Scene';
 import { Strip } from './Strip';
 
@@ -39,7 +40,7 @@ export class Easel {
   constructor(
     readonly lettering: Lettering,
     readonly density: number,
-    /** Without a graphics processor, Skia strokes a path faster than it shades triangles. */
+    /** Without a graphics processor, Skia draws a path faster than thin triangles. */
     readonly inSoftware = false,
   ) {}
 
@@ -79,6 +80,10 @@ class SkiaPen implements Pen {
     this.density = easel.density;
   }
 
+  ground(color: string): void {
+    this.canvas.drawPaint(paintOf(color));
+  }
+
   line(x1: number, y1: number, x2: number, y2: number, stroke: Stroke): void {
     this.canvas.drawLine(x1, y1, x2, y2, paintOf(stroke));
   }
@@ -101,6 +106,8 @@ class SkiaPen implements Pen {
   }
 
   band(edges: readonly number[], { color, width }: Stroke): void {
+    if (edges.length === 0) return;
+    if (this.easel.inSoftware) return this.path(bandPolygons(edges, width / 2), hardEdgedPaint(color));
     const strip = new Strip();
     strip.band(edges, width / 2);
     this.mesh(strip.vertices, null, paintOf(color));
@@ -167,14 +174,15 @@ class SkiaPen implements Pen {
   }
 
   private path(lines: readonly ArrayLike<number>[], paint: SkPaint): void {
-    const builder = Skia.PathBuilder.Make();
+    // One list crosses into Skia faster than a call for each point.
+    const commands: number[][] = [];
     for (const line of lines) {
-      builder.moveTo(line[0], line[1]);
-      for (let index = 2; index < line.length; index += 2) builder.lineTo(line[index], line[index + 1]);
+      for (let index = 0; index < line.length; index += 2) {
+        commands.push([index === 0 ? PathVerb.Move : PathVerb.Line, line[index], line[index + 1]]);
+      }
     }
-    const path = builder.build();
-    this.canvas.drawPath(path, paint);
-    path.dispose();
-    builder.dispose();
+    const path = Skia.Path.MakeFromCmds(commands);
+    if (path) this.canvas.drawPath(path, paint);
+    path?.dispose();
   }
 }

@@ -56,6 +56,7 @@ export class GraphScene implements Scene {
     const { model, markup, viewport, look } = this.parts;
     const textSize = textSizeIn(size, look);
 
+    pen.ground(palette.page);
     const legendHeight = drawLegend(pen, model.traces, size, textSize);
     const { frame, axes } = this.arrange(pen, size, space.xs + legendHeight + Math.round(textSize * 0.6));
     viewport.drawnWith({ x: frame.x, y: frame.y });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTicker } from '../../../Helpers/useTicker';
 import { useLook } from '../Look';
 
-import { layout } from '../../../Theme';
+import { layout, palette } from '../../../Theme';
 
 import type { DisplayHandle, DisplayPorts, Scene } from '../Canvas/Scene';
 import { drawBars } from './Bars';
@@ -37,7 +37,10 @@ export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
         read()
           .map(reading => `${reading.source} ${readingText(reading, look.numbers)}`)
           .join(),
-      draw: (pen, size) => DRAWINGS[kind](pen, size, read(), look),
+      draw(pen, size) {
+        pen.ground(palette.page);
+        DRAWINGS[kind](pen, size, read(), look);
+      },
     }),
     [kind, read, look],
   );
