@@ -1,6 +1,6 @@
 import type { ErrorCode } from '../../contracts/apiErrors';
 
-import { Fault } from './Fault';
+import { Fault, isFault } from './Fault';
 
 export interface User {
   id: string;
@@ -17,7 +17,7 @@ export function serverFault(trouble: ServerTrouble, values?: Record<string, stri
 }
 
 export function isServerFault(error: unknown, trouble: ServerTrouble): error is Fault {
-  return error instanceof Fault && error.phrase.key === `serverErrors.${trouble}`;
+  return isFault(error, `serverErrors.${trouble}`);
 }
 
 // React Native's URL class does not validate, so the address is matched here.

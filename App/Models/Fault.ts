@@ -19,3 +19,7 @@ export function phraseOf(error: unknown): Phrase {
   if (error instanceof Fault) return error.phrase;
   return { key: 'common.unexpected', values: { cause: error instanceof Error ? error.message : String(error) } };
 }
+
+export function isFault(error: unknown, key: string): error is Fault {
+  return error instanceof Fault && error.phrase.key === key;
+}

@@ -1,4 +1,4 @@
-import { Fault } from '../Models/Fault';
+import { Fault, isFault } from '../Models/Fault';
 
 /** Long work written as a generator that yields its progress, from 0 to 1, every few milliseconds. */
 export type Work<Result> = Generator<number, Result, void>;
@@ -12,7 +12,7 @@ const SLICE_MS = 30;
 const CANCELLED = 'common.cancelled';
 
 export function isCancellation(error: unknown): boolean {
-  return error instanceof Fault && error.phrase.key === CANCELLED;
+  return isFault(error, CANCELLED);
 }
 
 /**

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { connectBuiltIn } from '../../App/Sensors/BuiltIn';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakeStorage } from '../fakes/storage';
 import { ramp } from '../storage/contents';
@@ -119,4 +120,14 @@ test('an experiment records and reopens 100 runs, and refuses the next before it
   const { runs } = relaunched.state().workspace;
   expect(runs.map(run => run.number)).toEqual(ramp(100, 1));
   expect(runs.map(run => relaunched.bank.peek(run.id)?.get('force')?.at(0))).toEqual(ramp(100, 1));
+});
+
+test("a database connection that drops at Stop costs none of the run's last samples", async () => {
+  const rig = newRig();
+  await rig.prepare([await connectBuiltIn('ACCELR', rig.ports)]);
+  await rig.start();
+  await pass(900);
+  jest.spyOn(rig.ports.storage, 'write').mockRejectedValueOnce(new Error('Connection lost'));
+  await rig.stop();
+  expect([rig.toast(), (await rig.saved()).values['ACCELR:z'].length]).toEqual(['recording.saved', 90]);
 });

@@ -1,10 +1,11 @@
 import { END } from 'redux-saga';
 
+import { phraseOf } from '../../App/Models/Fault';
 import { newId } from '../../App/Models/Id';
 import { experimentsActions } from '../../App/Stores/Experiments/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakeStorage } from '../fakes/storage';
-import { fitOf, ramp, storeRamps } from '../storage/contents';
+import { fitOf, openVault, ramp, storedColumns, storeRamps } from '../storage/contents';
 import { newBrowser } from '../storage/stores';
 import { newRig, pass, recordingRig, scriptedSensor } from './rig';
 
@@ -86,6 +87,30 @@ test('the recent list follows duplicates and deletions, which also release media
   await rig.act(experimentsActions.deleteRequested({ experimentId }));
   expect(rig.state()).toMatchObject({ experiments: { recent: [{ title: 'Copy' }] }, workspace: { experiment: null } });
   expect(rig.media.sweep).toHaveBeenCalledTimes(1);
+});
+
+test('deleting an experiment straight after duplicating it leaves a whole copy', async () => {
+  const rig = newRig();
+  const { experiment, runs } = await storeRamps(rig.vault, [3000, 3000, 3000]);
+  const original = await storedColumns(rig.vault, runs[2]);
+  const experimentId = experiment.id;
+  await rig.act(
+    experimentsActions.duplicateRequested({ experimentId, title: 'Copy' }),
+    experimentsActions.deleteRequested({ experimentId }),
+  );
+  expect(rig.state().experiments.recent).toMatchObject([{ title: 'Copy' }]);
+  const copy = await rig.vault.open(rig.state().experiments.recent![0].id);
+  expect(await storedColumns(rig.vault, copy!.runs[2])).toEqual(original);
+});
+
+test('a run that another tab deletes while it is being read is never taken for a shorter one', async () => {
+  const { vault, ports } = newRig();
+  const other = openVault(ports.storage).vault;
+  await other.summaries();
+  const { experiment } = await storeRamps(vault, [3000, 3000, 3000]);
+  const copying = vault.duplicate(experiment.id, 'Copy').catch(phraseOf);
+  await other.remove(experiment.id);
+  expect([await copying, await vault.summaries()]).toEqual([{ key: 'storage.runGone' }, []]);
 });
 
 test('the sagas read nothing more once the store has ended', async () => {

@@ -1,3 +1,4 @@
+import { Fault } from '../../Models/Fault';
 import { type Run, storedSeriesOf } from '../../Models/Run';
 import { BLOCK_SIZE, type SampleBlock } from '../../Models/SampleBlock';
 import { takingTurns } from '../../Models/Turns';
@@ -67,7 +68,10 @@ export class HeldRun {
   save(last: boolean): Promise<void> {
     return this.inTurn(async () => {
       const reached = [...this.series].map(([id, series]) => [id, cursorAtEnd(series)] as const);
-      await this.vault.saveSamples(this.runId, this.unsaved(), last);
+      const changes = this.unsaved();
+      const store = (): Promise<void> => this.vault.saveSamples(this.runId, changes, last);
+      // Safari drops its database connection in the background, and a second try opens a new one.
+      await store().catch((error: unknown) => (error instanceof Fault ? Promise.reject(error) : store()));
       for (const [id, cursor] of reached) this.saved.set(id, cursor);
     });
   }

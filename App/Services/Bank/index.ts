@@ -1,4 +1,3 @@
-import { Fault } from '../../Models/Fault';
 import type { Run } from '../../Models/Run';
 import type { ClockPort } from '../../Platform/Clock/ClockPort';
 import type { Vault } from '../Vault/Vault';
@@ -31,8 +30,7 @@ function startWriter(
     savedAt = clock.now();
     void held
       .save(false)
-      // Safari drops its database connection in the background, and a second try opens a new one.
-      .catch((error: unknown) => (error instanceof Fault ? Promise.reject(error) : held.save(false)))
+
       .catch(onFailure)
       .finally(() => (saving = false));
   }

@@ -1,6 +1,6 @@
 import { valuesOf } from '../../../contracts/sessionFrames';
 import type { SeriesTally, SharedBatch } from '../../../contracts/sessionMessages';
-import { phraseOf } from '../../Models/Fault';
+import { isFault } from '../../Models/Fault';
 import { changedFields } from '../../Models/Mirror';
 import { MAX_RUN_VALUES, type Run } from '../../Models/Run';
 import { takingTurns } from '../../Models/Turns';
@@ -58,8 +58,10 @@ export class CopiedRun {
   /** Gets ready for live samples. */
   async open(): Promise<void> {
     if (this.isGone || this.tally || this.copy.mode !== 'continuous') return;
-    this.writer ??= await this.venue.needs.bank.write(this.copy, error => {
-      this.unlessGone(() => Promise.reject(error)).catch(this.venue.report);
+    const onFailure = (error: unknown): void =>
+      void this.unlessGone(() => Promise.reject(error)).catch(this.venue.report);
+    await this.unlessGone(async () => {
+      this.writer ??= await this.venue.needs.bank.write(this.copy, onFailure);
     });
   }
 
@@ -79,10 +81,13 @@ export class CopiedRun {
     if (!tally || this.isWhole || this.isGone) return;
     // A recording may end by trimming samples that had already been sent.
     for (const { measurementId, length } of tally) this.writer?.series.get(measurementId)?.truncate(length);
-    const own = await this.venue.needs.bank.using(this.copy, async all => {
-      await this.close();
-      return tallyOf(all);
-    });
+    const own = await this.venue.needs.bank
+      .using(this.copy, async all => {
+        await this.close();
+        return tallyOf(all);
+      })
+      .catch((error: unknown) => this.noteIfGone(error));
+    if (!own) return;
     this.isWhole ||= tally.every(whole =>
       own.some(
         part => part.measurementId === whole.measurementId && part.length === whole.length && part.gaps === whole.gaps,
@@ -134,12 +139,12 @@ export class CopiedRun {
     });
   }
 
-  private async unlessGone(write: () => Promise<void>): Promise<void> {
-    try {
-      await this.inTurn(write);
-    } catch (error) {
-      if (phraseOf(error).key !== 'storage.runGone') throw error;
-      this.isGone = true;
-    }
+  private unlessGone(write: () => Promise<void>): Promise<void> {
+    return this.inTurn(write).catch((error: unknown) => this.noteIfGone(error));
+  }
+
+  private noteIfGone(error: unknown): undefined {
+    if (!isFault(error, 'storage.runGone')) throw error;
+    this.isGone = true;
   }
 }

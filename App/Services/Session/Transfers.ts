@@ -1,4 +1,5 @@
 import { isServerFault } from '../../Models/Account';
+import { isFault } from '../../Models/Fault';
 import { takingTurns } from '../../Models/Turns';
 import type { WorkControl } from '../../Signal/Work';
 
@@ -31,7 +32,8 @@ export class Transfers {
       } catch (error) {
         if (signal.aborted) return;
         if (PASSING_TROUBLES.some(trouble => isServerFault(error, trouble))) return this.later(attempt);
-        this.onFailure(error);
+        // A run that was deleted on its way needs no sending.
+        if (!isFault(error, 'storage.runGone')) this.onFailure(error);
       }
       this.pending.delete(id);
       this.onBusy(this.pending.size > 0);

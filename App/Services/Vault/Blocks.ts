@@ -1,6 +1,6 @@
 import { BLOCK_SIZE, type SampleBlock } from '../../Models/SampleBlock';
 import type { BlockContents, StorageChange } from '../../Platform/Storage/StoragePort';
-import type { Ledger } from './Ledger';
+import { storedRun, type Ledger } from './Ledger';
 import type { Vault } from './Vault';
 
 /** About a megabyte: few round trips, and none long enough to hold up a recording's save. */
@@ -27,7 +27,10 @@ export function blockReading(ledger: Ledger): Pick<Vault, 'readBlocks' | 'series
   return {
     readBlocks: async (runId, seriesId, visit, fromIndex = 0) => {
       for (let next = fromIndex - (fromIndex % BLOCK_SIZE); ; next += BLOCKS_PER_BATCH * BLOCK_SIZE) {
-        const batch = await ledger.read(reader => reader.blocks(runId, seriesId, next, BLOCKS_PER_BATCH));
+        const [batch] = await ledger.read(reader =>
+          // A run that is deleted meanwhile must not pass for one that ends here.
+          Promise.all([reader.blocks(runId, seriesId, next, BLOCKS_PER_BATCH), storedRun(reader, runId)]),
+        );
         if (batch.length > 0) await visit(batch.map(block => decode(runId, seriesId, block)));
         // A short block was the series' end when it was read, whatever has been recorded since.
         if (batch[BLOCKS_PER_BATCH - 1]?.count !== BLOCK_SIZE) return;

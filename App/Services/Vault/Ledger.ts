@@ -1,6 +1,7 @@
 import { Emitter } from '../../Models/Emitter';
 import { type Experiment, summaryOf } from '../../Models/Experiment';
 import { Fault } from '../../Models/Fault';
+import type { Run } from '../../Models/Run';
 import type { ClockPort } from '../../Platform/Clock/ClockPort';
 import type { StorageChange, StoragePort, StorageReader } from '../../Platform/Storage/StoragePort';
 import { Leases } from './Leases';
@@ -76,4 +77,10 @@ export async function storedExperiment(
   const experiment = await getRecord<Experiment>(reader, 'experiments', experimentId);
   if (!experiment) throw new Fault('storage.experimentGone');
   return { experiment, runCount: (await reader.records('runs', experimentId)).length };
+}
+
+export async function storedRun(reader: StorageReader, runId: string): Promise<Run> {
+  const run = await getRecord<Run>(reader, 'runs', runId);
+  if (!run) throw new Fault('storage.runGone');
+  return run;
 }

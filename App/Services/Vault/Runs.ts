@@ -1,10 +1,10 @@
-import { Fault, phraseOf } from '../../Models/Fault';
+import { Fault, isFault } from '../../Models/Fault';
 import type { FitResult } from '../../Models/FitResult';
 import { checkRunLimit, type Run } from '../../Models/Run';
 import type { StorageChange, StorageReader } from '../../Platform/Storage/StoragePort';
 import { putBlock } from './Blocks';
-import { type Ledger, storedExperiment } from './Ledger';
-import { getRecord, listRecords, putRecord, removeRecord } from './Records';
+import { storedExperiment, storedRun, type Ledger } from './Ledger';
+import { listRecords, putRecord, removeRecord } from './Records';
 import type { NewRun, Vault } from './Vault';
 
 export function putRun(run: Run): StorageChange {
@@ -36,12 +36,6 @@ export function refuseIfRecording(runs: readonly Run[]): void {
 
 export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | 'removeRun' | 'saveSamples'> {
   const { leases } = ledger;
-
-  async function storedRun(reader: StorageReader, runId: string): Promise<Run> {
-    const run = await getRecord<Run>(reader, 'runs', runId);
-    if (!run) throw new Fault('storage.runGone');
-    return run;
-  }
 
   async function currentRun(reader: StorageReader, runId: string): Promise<Run> {
     const run = await storedRun(reader, runId);
@@ -103,7 +97,7 @@ export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | '
 
     removeRun: async runId => {
       const run = await erase(runId, true).catch(async (error: unknown) => {
-        if (phraseOf(error).key !== 'storage.full') throw error;
+        if (!isFault(error, 'storage.full')) throw error;
         // A browser that is out of room refuses any transaction that writes, however much it deletes.
         const erased = await erase(runId, false);
         // If there is still no room, the experiment's next save corrects its count of runs.

@@ -1,3 +1,4 @@
+import { takingTurns } from '../../Models/Turns';
 import type { ClockPort } from '../../Platform/Clock/ClockPort';
 import type { StoragePort } from '../../Platform/Storage/StoragePort';
 import { blockReading } from './Blocks';
@@ -17,11 +18,15 @@ interface VaultNeeds {
 
 export function createVault({ ports: { storage, clock } }: VaultNeeds): Vault {
   const ledger = new Ledger(storage, clock);
+  const experiments = experimentKeeping(ledger);
+  // A copy that is still being made needs its original's samples and media.
+  const inTurn = takingTurns();
   const vault: Vault = {
-    ...experimentKeeping(ledger),
+    ...experiments,
     ...runKeeping(ledger),
     ...blockReading(ledger),
-    duplicate: (experimentId, title) => duplicate(vault, experimentId, title, clock.date()),
+    duplicate: (experimentId, title) => inTurn(() => duplicate(vault, experimentId, title, clock.date())),
+    remove: experimentId => inTurn(() => experiments.remove(experimentId)),
     stage: fill => storeStaged(ledger, fill),
     collection: name => collectionIn(ledger, name),
     usedBytes: () => storage.usedBytes(),
