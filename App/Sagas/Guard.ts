@@ -16,3 +16,20 @@ export function guarded<Args extends unknown[]>(
     }
   };
 }
+
+/** A fault that returns at every start must not keep the app busy. */
+const MOST_STARTS = 20;
+
+/** A fault in an unguarded worker ends all of its topic's watchers, so it is shown and they are started again. */
+export function restarting<Args extends unknown[]>(
+  saga: (...args: Args) => unknown,
+): (...args: Args) => SagaGenerator<void> {
+  return function* (...args) {
+    let hasEnded = false;
+    const attempt = guarded(function* () {
+      yield* call(() => saga(...args));
+      hasEnded = true;
+    });
+    for (let starts = 0; !hasEnded && starts < MOST_STARTS; starts++) yield* attempt();
+  };
+}

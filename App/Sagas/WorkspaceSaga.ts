@@ -1,8 +1,9 @@
-import { call, fork, put, type SagaGenerator, takeLatest } from 'typed-redux-saga';
+import { call, fork, put, select, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
 import { newExperiment } from '../Models/Experiment';
 import { Fault, phraseOf } from '../Models/Fault';
 import type { Services } from '../Services/Services';
+import { selectWorkspace } from '../Stores/Workspace/Selectors';
 import { workspaceActions } from '../Stores/Workspace/Slice';
 import { followStore } from './Workspace/Following';
 import { loadVisibleRuns } from './Workspace/Loading';
@@ -29,7 +30,7 @@ function* open(
 }
 
 export function* workspaceSaga(services: Services): SagaGenerator<void> {
-  const unsaved: Unsaved = { whole: false, fields: new Set() };
+  const unsaved: Unsaved = { whole: (yield* select(selectWorkspace)).draft, fields: new Set() };
   yield* fork(saveEachEdit, services, unsaved);
   yield* fork(followStore, services, unsaved);
   yield* fork(loadVisibleRuns, services);

@@ -3,11 +3,13 @@ import { persistReducer, persistStore, type PersistConfig } from 'redux-persist'
 
 import type { PreferencesPort } from '../Platform/Preferences/PreferencesPort';
 import { PERSISTENCE, REDUCERS, type RootState } from './Reducers';
+import { sharedPreferences } from './SharedPreferences';
 
 type Persistence = Partial<Record<string, Omit<PersistConfig<unknown>, 'key' | 'storage'>>>;
 
 /** `onRestored` runs once every persisted topic has been read back. */
-export function openStore(storage: PreferencesPort, effects: Middleware, onRestored: () => void): Store<RootState> {
+export function openStore(preferences: PreferencesPort, effects: Middleware, onRestored: () => void): Store<RootState> {
+  const storage = sharedPreferences(preferences);
   const reducers = Object.entries<Reducer>(REDUCERS).map(([key, reducer]) => {
     const persistence = (PERSISTENCE as Persistence)[key];
     // With a time-out, a slow read would be overwritten by the initial state.
