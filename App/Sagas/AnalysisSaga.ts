@@ -1,14 +1,15 @@
-import type { Action } from '@reduxjs/toolkit';
-import { call, delay, put, race, type SagaGenerator, select, take, takeLatest } from 'typed-redux-saga';
+import type { Task } from 'redux-saga';
+import { call, delay, fork, put, race, select, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
 import { Fault, phraseOf } from '../Models/Fault';
 import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
 import { newId } from '../Models/Id';
+import { same } from '../Models/Same';
 import type { Services } from '../Services/Services';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
-import { selectWorkspace } from '../Stores/Workspace/Selectors';
+import { selectExperiment, selectWorkspace } from '../Stores/Workspace/Selectors';
 import { workspaceActions } from '../Stores/Workspace/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
 import { guarded } from './Guard';
@@ -49,11 +50,12 @@ function* refit(services: Services, old: FitResult): SagaGenerator<boolean> {
     if (!(error instanceof Fault)) throw error;
   }
   const isSuperseded = !(yield* select(selectWorkspace)).fits.includes(old);
-  if (fit && !isSuperseded) yield* put(workspaceActions.fitSaved({ ...fit, id: old.id }));
+  const renewed = { ...old, ...fit };
+  if (!isSuperseded && !same(renewed, old)) yield* put(workspaceActions.fitSaved(renewed));
   return isSuperseded || fit !== undefined;
 }
 
-function* convert(services: Services, fitId: string): SagaGenerator<void> {
+function* renew(services: Services, fitId: string): SagaGenerator<void> {
   const old = (yield* select(selectWorkspace)).fits.find(fit => fit.id === fitId);
   if (old) yield* refit(services, old);
 }
@@ -73,17 +75,27 @@ function* followChange(services: Services, changed: 'rows' | 'formulas'): SagaGe
   }
 }
 
+/** Formulas change here, in another tab, or at a session's host. */
+function* followFormulas(services: Services): SagaGenerator<void> {
+  let following: Task | undefined;
+  for (;;) {
+    const before = yield* select(selectExperiment);
+    yield* take([workspaceActions.opened.type, workspaceActions.edited.type, workspaceActions.refreshed.type]);
+    const after = yield* select(selectExperiment);
+    if (after?.id !== before?.id || after?.formulas === before?.formulas) continue;
+    following?.cancel();
+    following = yield* fork(() => guarded(followChange)(services, 'formulas'));
+  }
+}
+
 export function* analysisSaga(services: Services): SagaGenerator<void> {
   yield* takeLatest(analysisActions.fitRequested, function* ({ payload }) {
     yield* race([call(fitAsRequested, services, payload), take(analysisActions.fitEnded)]);
   });
-  yield* takeLatest(analysisActions.conversionRequested, ({ payload }) => guarded(convert)(services, payload.fitId));
+  yield* takeLatest(analysisActions.renewalRequested, ({ payload }) => guarded(renew)(services, payload.fitId));
   yield* takeLatest(workspaceActions.seriesEdited, function* () {
     yield* delay(EDITS_SETTLE_MS);
     yield* guarded(followChange)(services, 'rows');
   });
-  yield* takeLatest(
-    (action: Action) => workspaceActions.edited.match(action) && action.payload.formulas !== undefined,
-    () => guarded(followChange)(services, 'formulas'),
-  );
+  yield* fork(followFormulas, services);
 }

@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-libr
 import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { choose, startApp, tap, typeInto } from '../support/app';
 
+afterEach(() => void jest.useRealTimers());
+
 async function typeCell(label, value) {
   await typeInto(label, String(value));
   await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
@@ -97,4 +99,18 @@ test('a fit keeps its units where new ones do not allow it, and goes when its ro
   await waitForElementToBeRemoved(() => screen.getByText(/^A fit no longer suited/), { interval: 500 });
   expect(store.getState().workspace.fits).toEqual([]);
   expect(screen.getByLabelText('P (kPa), row 1')).toHaveDisplayValue('60');
+});
+
+test('a fit that is made during a run takes in the samples that follow', async () => {
+  jest.useFakeTimers();
+  const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
+  const { services } = await startApp();
+  for (const step of ['New Experiment', 'Accelerometer', 'Next', 'Next', 'Start', 'Analyse']) await tap(step);
+  await pass(300);
+  await choose('Fit', /^Linear/);
+  await pass(300);
+  await act(async () => void services.recorder.stop());
+  for (let seconds = 0; seconds < 3; seconds++) await pass(1000);
+  const [count] = /\d+/.exec(screen.getByLabelText(/^Count/).props['aria-label']);
+  await expectLines(`R²: —, from ${count} points`);
 });

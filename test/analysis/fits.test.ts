@@ -267,3 +267,11 @@ describe('a saved fit', () => {
     ]);
   });
 });
+
+test('R² is that of the curve shown, or there is no fit, however widely x is spread', () => {
+  const y = [1, 5, 2, 8, 3, 4];
+  expect(fit('cubic', [1, 2, 3, 4, 5, 1e6], y).r2).toBeCloseTo(0.34765, 4);
+  expect(fit('quadratic', [1, 2, 3, 4, 5, 1e12], y).r2).toBeCloseTo(0.16, 4);
+  expect(failureOf('cubic', [1, 2, 3, 4, 5, 1e8], y)).toBe('fit.notConverged');
+  expect(failureOf('cubic', [1, 2, 3, 4, 5, 1e12], y)).toBe('fit.notConverged');
+});

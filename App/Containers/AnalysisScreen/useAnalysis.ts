@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { useTicker } from '../../Helpers/useTicker';
 import { type CursorTool, useCursors } from './useCursors';
-import { type FitTool, useFit } from './useFit';
+import { useFit, useRenewal, type FitTool } from './useFit';
 import { type Outcome, POLL_MS, useOutcome } from './useOutcome';
 
 import { requestFor } from '../../Models/FitResult';
@@ -65,6 +65,9 @@ export function useAnalysis(subject: Subject): Analysis {
     [x, y, curve],
   );
 
+  const statistics = useOutcome(subject, findStatistics);
+  useRenewal(subject, fit, statistics.result?.count);
+
   function select(next: Range | null): void {
     setRange(next);
     fit.follow(next);
@@ -82,7 +85,7 @@ export function useAnalysis(subject: Subject): Analysis {
     fit,
     curve,
     cursor: useCursors(subject, plot),
-    statistics: useOutcome(subject, findStatistics),
+    statistics,
     spectrum: useOutcome(subject, secondGraph === 'spectrum' ? findSpectrum : null),
     residuals: useOutcome(subject, secondGraph === 'residuals' ? findResiduals : null),
   };

@@ -22,6 +22,7 @@ export interface FitTool {
 }
 
 const FOLLOW_MS = 120;
+const GROWTH_MS = 1000;
 
 export function useFit({ plotted, x, y }: Subject): FitTool {
   const dispatch = useAppDispatch();
@@ -31,11 +32,6 @@ export function useFit({ plotted, x, y }: Subject): FitTool {
     analysis.fitting && isSamePlot(analysis.fitting.request, plotted) ? analysis.fitting : null,
   );
   const type = fitting?.request.type ?? saved?.type;
-
-  const outdatedId = saved && (saved.xUnit !== x.unit || saved.yUnit !== y.unit) ? saved.id : null;
-  useEffect(() => {
-    if (outdatedId) dispatch(analysisActions.conversionRequested({ fitId: outdatedId }));
-  }, [dispatch, outdatedId]);
 
   function apply(chosen: FitType, range: Range | null): void {
     lull.flush();
@@ -53,4 +49,17 @@ export function useFit({ plotted, x, y }: Subject): FitTool {
   }
 
   return { saved, fitting, type, apply, cancel, remove, follow: range => type && lull.after(() => apply(type, range)) };
+}
+
+/** Keeps a saved fit in the units shown, and in step with the `count` of points in its range while a run grows. */
+export function useRenewal({ x, y }: Subject, { saved, fitting }: FitTool, count: number | undefined): void {
+  const dispatch = useAppDispatch();
+  const inOtherUnits = !!saved && (saved.xUnit !== x.unit || saved.yUnit !== y.unit);
+  const lacksPoints = !!saved && !fitting && count !== undefined && count > saved.count;
+  useEffect(() => {
+    if (!saved || !(inOtherUnits || lacksPoints)) return undefined;
+    const renew = (): unknown => dispatch(analysisActions.renewalRequested({ fitId: saved.id }));
+    const timer = setTimeout(renew, inOtherUnits ? 0 : GROWTH_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, saved, inOtherUnits, lacksPoints]);
 }

@@ -1,9 +1,10 @@
 import { Fault } from '../../Models/Fault';
 import { FIT_PARAMETERS, type FittedCurve, type FitType } from '../../Models/FitResult';
-import { type BoundedPoints, distinctCount, pointsIn, type Range } from '../Points';
+import { distinctCount, pointsIn, type BoundedPoints, type Points, type Range } from '../Points';
 import type { Samples } from '../Samples';
-import { stage } from '../Stages';
+import { inSteps, stage } from '../Stages';
 import type { Work } from '../Work';
+import { curveOf } from './Curves';
 import { bestDescent } from './Descent';
 import { FORMS, LEVEL } from './Forms';
 import { obstacleTo, originFor } from './Rules';
@@ -19,6 +20,9 @@ const MAX_LOOSENESS = 1e-5;
 const NEGLIGIBLE_TERM = 1e4;
 /** Below this, a term's squares underflow. A search stalls there when a bell runs away from the data. */
 const MIN_TERM = 1e-140;
+
+/** How far R² may be from that of the parameters as they are stored. */
+const R2_TOLERANCE = 5e-5;
 
 function isSettled({ gradients, shapeGradients }: Trial, reach: readonly number[], roundingError: number): boolean {
   return (
@@ -44,6 +48,17 @@ function* bestTrial(type: FitType, points: BoundedPoints, origin: number, roundi
     : null;
 }
 
+/** Over a huge spread of x, terms cancel so nearly that rounding can leave the curve far from the one solved for. */
+function* bearsRounding(yAt: (x: number) => number, trial: Trial, { x, y }: Points, levelError: number): Work<boolean> {
+  const termSizes = trial.params.map((value, index) => value * Math.hypot(...trial.gradients[index]));
+  if (100 * Number.EPSILON * Math.hypot(...termSizes) <= R2_TOLERANCE * Math.sqrt(levelError)) return true;
+  let squaredError = 0;
+  yield* inSteps(0, x.length, (start, end) => {
+    for (let row = start; row < end; row++) squaredError += (y[row] - yAt(x[row])) ** 2;
+  });
+  return Math.abs(squaredError - trial.squaredError) <= R2_TOLERANCE * levelError;
+}
+
 /** The least-squares curve through a range. It throws a Fault that says why when there is none. */
 export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range): Work<FittedCurve> {
   const points = yield* stage(pointsIn(xs, ys, range), 0, 0.1);
@@ -62,6 +77,9 @@ export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range)
     throw new Fault('fit.notConverged');
 
   const level = yield* stage(trialsOn(points, LEVEL, 0)([]), 0.95, 1);
+  const checking = bearsRounding(curveOf({ type, origin, params: trial.params }), trial, points, level.squaredError);
+  const varies = level.squaredError * R2_TOLERANCE ** 2 > roundingError;
+  if (varies && !(yield* stage(checking, 1, 1))) throw new Fault('fit.notConverged');
   // Through exact points, an intercept of 1e-16 ± 2e-16 is rounding and not a finding.
   const exactness = 100 * roundingError;
   const isExact = trial.squaredError <= exactness;

@@ -39,6 +39,6 @@ export const analysisSlice = createSlice({
 
 export const analysisActions = {
   ...analysisSlice.actions,
-  /** Makes a saved fit again in the units now shown. If they do not allow it, it stays as it is. */
-  conversionRequested: createAction<{ fitId: string }>('analysis/conversionRequested'),
+  /** Makes a saved fit again from the samples and units now shown. If they do not allow it, it stays as it is. */
+  renewalRequested: createAction<{ fitId: string }>('analysis/renewalRequested'),
 };
