@@ -57,6 +57,21 @@ describe('tables in the shapes that other apps save', () => {
       ['[]', 'Force (N): 0=1 1=2', '[]', 'Force (N): 0=5 1=6'],
     ],
     [
+      'Logger Pro with a spectrum, which has no time, beside a run',
+      'Latest: Time (s),Latest: Sound,FFT: Frequency (Hz),FFT: Amplitude\n0,2,0,7\n0.1,3,10,8\n,,20,9\n',
+      ['[Latest]', 'Sound: 0=2 0.1=3', '[FFT]', 'Frequency (Hz): 0 10 20', 'Amplitude: 7 8 9'],
+    ],
+    [
+      'Logger Pro with a colon in the names of runs',
+      'Cart: light: Time (s),Cart: light: Force (N),Cart: heavy: Time (s),Cart: heavy: Force (N)\n0,1,0,2\n1,3,1,4\n',
+      ['[Cart: light]', 'Force (N): 0=1 1=3', '[Cart: heavy]', 'Force (N): 0=2 1=4'],
+    ],
+    [
+      'Sensor Logger with one reading',
+      'time,seconds_elapsed,level\n1700000000100000000,0.1,0.8\n',
+      ['[]', 'level: 0.1=0.8'],
+    ],
+    [
       'phyphox with two time columns',
       '"Time (s)"\t"Altitude (m)"\t"Time (velocity) (s)"\t"Velocity (m/s)"\n-5,0E-1\t1,0E0\t0,0E0\t2,0E0\n5,0E-1\t3,0E0\t1,0E0\t1,0E0\n1,5E0\t4,0E0\t""\t""',
       ['[]', 'Altitude (m): -0.5=1 0.5=3 1.5=4', 'Velocity (m/s): 0=2 1=1'],

@@ -12,23 +12,32 @@ export interface LabelledHeading extends Heading {
 /** One way to read the headings. A column whose run it cannot tell has none. */
 type Reading = (Heading & { run?: string | number })[];
 
-/** "Run 1: Force (N)" */
-function byPrefix(texts: readonly string[]): Reading {
-  return texts.map(text => {
-    const [, run, rest] = /^(.+?)(?:: |：)(.+)$/.exec(text) ?? /^(.+?):(?!\d)(.+)$/.exec(text) ?? [];
-    const insideBrackets = run !== undefined && /[([][^)\]]*$/.test(run);
-    return run === undefined || rest === undefined || insideBrackets
-      ? readHeading(text)
-      : { ...readHeading(rest.trim()), run: run.trim() };
-  });
-}
-
 /** One label more than the limit on runs is enough to refuse the table. */
 function longestFirst(labels: readonly string[]): string[] {
   return [...new Set(labels)]
     .filter(Boolean)
     .slice(0, MAX_RUNS + 1)
     .sort((a, b) => b.length - a.length);
+}
+
+/** "Run 1: Force (N)" */
+function byPrefix(texts: readonly string[]): Reading {
+  // A run's name may hold a colon of its own, and its time column shows where the name ends.
+  const labels = longestFirst(
+    texts.map(text => {
+      const end = Math.max(0, text.lastIndexOf(': '));
+      return timeClaimOf(readHeading(text.slice(end + 2))) === 'plain' ? text.slice(0, end) : '';
+    }),
+  );
+  return texts.map(text => {
+    const label = labels.find(known => text.startsWith(`${known}: `));
+    if (label) return { ...readHeading(text.slice(label.length + 2)), run: label.trim() };
+    const [, run, rest] = /^(.+?)(?:: |：)(.+)$/.exec(text) ?? /^(.+?):(?!\d)(.+)$/.exec(text) ?? [];
+    const insideBrackets = run !== undefined && /[([][^)\]]*$/.test(run);
+    return run === undefined || rest === undefined || insideBrackets
+      ? readHeading(text)
+      : { ...readHeading(rest.trim()), run: run.trim() };
+  });
 }
 
 /** "Force (N) Run 1", and beside it "pH Run 1" */

@@ -75,13 +75,28 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
   const isValue = (field: Field): boolean =>
     field.kind === 'number' && (times.size === 0 || sortOf(field) !== 'instant');
 
+  const keysByRun = new Map(
+    [...runs].map(([run, own]) => [
+      run,
+      own.filter(field => !times.has(field) && isValue(field)).map(({ key }) => key),
+    ]),
+  );
+  /** Runs share a time column that stands alone, or if they measure the same thing. A spectrum beside a run has no time. */
+  function borrowed(time: Field | undefined, { run }: Field): Field | undefined {
+    const lenders = (time && keysByRun.get(time.run)) ?? [];
+    return lenders.length === 0 || lenders.some(key => keysByRun.get(run)?.includes(key)) ? time : undefined;
+  }
+
   const timeComesLast = times.has(fields[fields.length - 1]) && !times.has(fields[0]);
   const timeOf = new Map<Field, Field | undefined>();
   let latest: Field | undefined;
   for (const field of timeComesLast ? [...fields].reverse() : fields) {
     if (times.has(field)) latest = field;
     else if (isValue(field))
-      timeOf.set(field, latest?.run === field.run ? latest : (timesByRun.get(field.run)?.[0] ?? latest));
+      timeOf.set(
+        field,
+        latest?.run === field.run ? latest : (timesByRun.get(field.run)?.[0] ?? borrowed(latest, field)),
+      );
   }
   // A table of nothing but times is a table of measured times.
   if (timeOf.size === 0 && timeKey === undefined) return pairWithTimes(fields, null);

@@ -53,8 +53,9 @@ export function timeClaimOf({ name, unit }: Heading): 'plain' | 'partly' | 'unit
     .split(' ');
   const core = parts.filter((word, index) => !spellsUnit(word, index)).join(' ');
   const hasUnit = inTime || parts.some(spellsUnit);
-  if (PLAIN_NAME.test(core) || (core === 't' && hasUnit)) return 'plain';
-  if (TIME_WORD.test(words) || core === 't' || (core === '' && /elapsed|epoch/i.test(words))) return 'partly';
+  const suggestsTime = core === 't' || (core === '' && /elapsed|epoch/i.test(words));
+  if (PLAIN_NAME.test(core) || (suggestsTime && hasUnit)) return 'plain';
+  if (TIME_WORD.test(words) || suggestsTime) return 'partly';
   return inTime || (core === '' && hasUnit) ? 'unit' : null;
 }
 
