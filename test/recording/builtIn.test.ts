@@ -96,3 +96,12 @@ test('the clock counts sleep, and does not go back with the calendar', () => {
     500, 510, 60_520, 60_530, 60_540,
   ]);
 });
+
+test('an accelerometer that tells its range is overloaded where it clips', async () => {
+  const rig = newRig();
+  Object.assign(rig.ports.motion, { range: 19.6133, accelerationAt: () => [19.6, 0, 9.81] });
+  await rig.prepare([await connectBuiltIn('ACCELR', rig.ports)]);
+  await rig.start();
+  await pass(100);
+  expect(rig.state().recording.overloads).toMatchObject([{ measurement: { component: 'x' } }]);
+});

@@ -115,3 +115,23 @@ test('a long gap is believed once a second frame bears it out', () => {
   }
   expect(batches.map(([start]) => start)).toEqual([0, 600, 601]);
 });
+
+test('any bytes give rising indices and no more readings than they hold', () => {
+  fc.assert(
+    fc.property(fc.array(fc.uint8Array({ maxLength: 30 }), { maxLength: 60, size: 'max' }), frames => {
+      let [end, readings] = [0, 0];
+      const sequencer = new FrameSequencer(
+        { scale: 1, offset: 0 },
+        () => 0,
+        (startIndex, values) => {
+          expect(startIndex).toBeGreaterThanOrEqual(end);
+          end = startIndex + values.length;
+          readings += values.length;
+        },
+      );
+      frames.forEach(bytes => sequencer.push(bytes));
+      sequencer.flush();
+      expect(2 * readings).toBeLessThanOrEqual(frames.reduce((sum, bytes) => sum + bytes.length, 0));
+    }),
+  );
+});

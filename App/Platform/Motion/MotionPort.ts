@@ -6,6 +6,8 @@ export type MotionListener = (stampMs: number, x: number, y: number, z: number) 
 
 export interface MotionPort {
   readonly maxRateHz: number;
+  /** Where each axis clips, in m/s². Only Android tells, once there has been a reading. */
+  readonly range?: number;
   /** Streams at the highest rate, and gives the function that stops it. Without an accelerometer it rejects. */
   start(listener: MotionListener): Promise<() => void>;
 }

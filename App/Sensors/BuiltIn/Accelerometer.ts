@@ -1,21 +1,27 @@
 import type { Measurement } from '../../Models/Measurement';
 import type { MotionPort } from '../../Platform/Motion/MotionPort';
+import { STANDARD_GRAVITY } from '../../Signal/Units';
 import type { Hardware } from './BuiltInSensor';
 
-/** Just inside 8 g, where most phones clip. No system tells the true range. */
-const AXIS_LIMIT = 78;
+/** Where most phones clip. */
+const USUAL_RANGE = 8 * STANDARD_GRAVITY;
+/** Some makers state the range in g, and no accelerometer ends short of 2 g. */
+const LEAST_RANGE = 19;
+/** A maker's calibration moves the clipping value a little. */
+const SHARE_IN_RANGE = 0.99;
 
-export function accelerometerMeasurements(deviceId: string, { maxRateHz }: MotionPort): Measurement[] {
+export function accelerometerMeasurements(deviceId: string, { maxRateHz, range = 0 }: MotionPort): Measurement[] {
+  const limit = Math.floor(SHARE_IN_RANGE * (range >= LEAST_RANGE ? range : USUAL_RANGE) * 10) / 10;
   const shared = { deviceId, unit: 'm/s²', quantity: 'acceleration', maxRateHz } as const;
   const axes = (['x', 'y', 'z'] as const).map(component => ({
     ...shared,
     id: `${deviceId}:${component}`,
     name: `Acceleration ${component}`,
     component,
-    minValid: -AXIS_LIMIT,
-    maxValid: AXIS_LIMIT,
+    minValid: -limit,
+    maxValid: limit,
   }));
-  const maxValid = Math.floor(AXIS_LIMIT * Math.sqrt(3));
+  const maxValid = Math.floor(limit * Math.sqrt(3));
   return [
     ...axes,
     {
