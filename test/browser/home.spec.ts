@@ -34,6 +34,7 @@ test('an experiment is renamed, duplicated and deleted from Home', async ({ page
   await expect(control(page, 'Display Setup', 'heading')).toBeVisible();
   await tap(page, 'Next');
   await expect(control(page, /^Experiment, /, 'heading')).toBeVisible();
+  await expect(page).toHaveURL(/live$/);
   await page.goBack();
 
   await choose(page, /^Options for Experiment/, 'Rename');

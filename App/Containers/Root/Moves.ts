@@ -15,6 +15,9 @@ export function applyMove(router: Router, move: Move): void {
   if (name === 'Home') router.dispatch(StackActions.popTo('Home'));
   else if (move.how === 'open') router.dispatch(CommonActions.navigate(name, params));
   else if (move.how === 'replace') router.dispatch(StackActions.replace(name, params));
+  // The stack keeps its key, or a browser's history would keep the screens that are gone.
   else
-    router.dispatch(state => CommonActions.reset({ index: 1, routes: [state.routes[0], { name, params }] as never }));
+    router.dispatch(state =>
+      CommonActions.reset({ ...state, index: 1, routes: [state.routes[0], { name, params }] as never }),
+    );
 }

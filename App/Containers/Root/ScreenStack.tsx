@@ -14,6 +14,7 @@ import { LINKS } from './Links';
 import type { Router } from './Moves';
 import type { LazyRouteName } from './ScreenSource';
 import { SCREENS } from './Screens';
+import { stackAt } from './StackAt';
 
 import { StateMessage } from '../../Components/StateMessage';
 import HomeScreen from '../HomeScreen/HomeScreen';
@@ -21,6 +22,8 @@ import { Screen } from '../Shared/Screen';
 import { LazyScreen } from './LazyScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
+
+const LINKING = { ...LINKS, getStateFromPath: stackAt };
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 
@@ -53,7 +56,7 @@ export function ScreenStack({ router }: { router: Router }): ReactElement {
   return (
     <NavigationContainer
       ref={router}
-      linking={LINKS}
+      linking={LINKING}
       theme={THEME}
       documentTitle={WINDOW_TITLE}
       direction={useMirrored() ? 'rtl' : 'ltr'}
