@@ -37,6 +37,7 @@ export function Txt({
     <Text
       {...text}
       style={[
+        box.narrowable,
         lettering[kind],
         tones[tone],
         alignment,
@@ -49,6 +50,9 @@ export function Txt({
     </Text>
   );
 }
+
+// In a row, browsers would keep text as wide as its longest word and push its neighbours off the screen.
+const box = StyleSheet.create({ narrowable: { minWidth: 0 } });
 
 const alignments = StyleSheet.create({
   left: { textAlign: 'left' },
