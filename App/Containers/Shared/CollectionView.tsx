@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,8 +31,6 @@ interface Props {
   tools?: ReactNode;
 }
 
-const ROW_PANELS = { continuous: null, keep: KeepPanel, table: TypedTable };
-
 /** A page of the open experiment with all that recording on it needs. It fills its parent. */
 export function CollectionView({ page, large, tools }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -44,6 +42,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
     ({ recording }) => recording.phase !== 'idle' && recording.experimentId === experiment?.id,
   );
   const hasRuns = useAppSelector(state => selectVisibleRuns(state).length > 0);
+  const [folded, setFolded] = useState(true);
   if (!experiment) return null;
 
   const experimentId = experiment.id;
@@ -51,8 +50,11 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
   const collects = displays.length > 0 || going;
   const showsLiveValues =
     (going || !hasRuns) && displays.some(({ kind }) => kind === 'digits' || kind === 'meter' || kind === 'bar');
-  const Rows = displays.length > 0 && !experiment.sourceSessionCode ? ROW_PANELS[experiment.setup.mode] : null;
+  const { mode } = experiment.setup;
+  const hasRows = displays.length > 0 && !experiment.sourceSessionCode && mode !== 'continuous';
   const sideBySide = wide || width > height;
+  const isCrowded = mode === 'keep' && !sideBySide && page.tiles.length > 1;
+  const fold = isCrowded ? { folded, toggle: () => setFolded(!folded) } : undefined;
   const tileId = displays.find(tile => tile.kind === 'graph')?.id;
 
   return (
@@ -60,12 +62,12 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
       <SessionBar />
       {collects && focused && <RecordNotices experiment={experiment} />}
       <View style={sideBySide ? styles.sideBySide : layout.fill}>
-        <View style={layout.fill}>
+        <View style={fold && !folded ? styles.covered : layout.fill}>
           <PageView page={page} large={large} />
         </View>
-        {Rows && (
-          <View style={sideBySide ? styles.beside : styles.below}>
-            <Rows />
+        {hasRows && (
+          <View style={sideBySide ? styles.beside : [styles.below, fold ? !folded && layout.fill : styles.tall]}>
+            {mode === 'keep' ? <KeepPanel fold={fold} /> : <TypedTable />}
           </View>
         )}
       </View>
@@ -76,11 +78,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
         </View>
       )}
       {(collects || !!tools) && (
-        <RecordBar
-          experiment={experiment}
-          large={large}
-          withReadings={experiment.setup.mode === 'continuous' && !showsLiveValues}
-        >
+        <RecordBar experiment={experiment} large={large} withReadings={mode === 'continuous' && !showsLiveValues}>
           {tools ?? (
             <>
               <ToolButton

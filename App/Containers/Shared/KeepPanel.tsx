@@ -22,6 +22,7 @@ import { selectUnits } from '../../Stores/Settings/Selectors';
 import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
 
 import { Button } from '../../Components/Button';
+import { IconButton } from '../../Components/IconButton';
 import { Txt } from '../../Components/Txt';
 import { KeptPointDialog } from './Rows/KeptPointDialog';
 import { RowsEditor } from './Rows/RowsEditor';
@@ -48,8 +49,13 @@ function Reading({ input }: { input: SensorInput }): ReactElement {
   );
 }
 
-/** The live readings, the Keep button and the points kept so far. It fills its parent. */
-export function KeepPanel(): ReactElement {
+interface Props {
+  /** Where room is short, the points fold away behind a button. */
+  fold?: { folded: boolean; toggle: () => void };
+}
+
+/** The live readings, the Keep button and the points kept so far. Unless folded, it fills its parent. */
+export function KeepPanel({ fold }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const inputs = useAppSelector(state => state.workspace.experiment?.inputs) ?? [];
@@ -74,14 +80,30 @@ export function KeepPanel(): ReactElement {
 
   const isAsking =
     awaitedRow !== null && run?.id !== finishedRunId && awaitedRow < rows.count && rows.typedColumns.length > 0;
+  const points =
+    rows.count > 0 ? (
+      <RowsEditor key={run?.id} mode="keep" rows={rows} />
+    ) : (
+      <Txt tone="muted" style={styles.hint}>
+        {t('keep.hint')}
+      </Txt>
+    );
   return (
-    <View style={styles.panel}>
+    <View style={fold?.folded ? styles.folded : styles.panel}>
       <View style={styles.bar}>
         <View style={styles.readings}>
           {inputs.map(input => (
             <Reading key={input.id} input={input} />
           ))}
         </View>
+        {fold && (
+          <IconButton
+            small
+            icon={fold.folded ? 'table' : 'chevron-down'}
+            label={t(fold.folded ? 'tileKinds.table' : 'common.close')}
+            onPress={fold.toggle}
+          />
+        )}
         <Button
           icon="check"
           label={t('keep.button')}
@@ -91,13 +113,7 @@ export function KeepPanel(): ReactElement {
           style={styles.keep}
         />
       </View>
-      {rows.count > 0 ? (
-        <RowsEditor key={run?.id} mode="keep" rows={rows} />
-      ) : (
-        <Txt tone="muted" style={styles.hint}>
-          {t('keep.hint')}
-        </Txt>
-      )}
+      {!fold?.folded && points}
       {isAsking && <KeptPointDialog rows={rows} row={awaitedRow} onClose={() => setAwaitedRow(null)} />}
     </View>
   );

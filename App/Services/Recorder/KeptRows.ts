@@ -18,7 +18,7 @@ export function collectKeptRows({ hub, clock, plan, series, began }: Assignment)
       const readings = plan.feeds.map(feed => hub.latest(feed.measurement.id));
       if (readings.some(Number.isNaN)) throw new Fault('recording.noReading');
       const times = seriesIn(series, KEPT_TIME_ID);
-      times.push(elapsedSeconds());
+      times.push(Number(elapsedSeconds().toFixed(3)));
       plan.feeds.forEach((feed, index) => recordValue(seriesIn(series, feed.column.id), feed, readings[index]));
       extendRows(series, times.length);
       return times.length - 1;

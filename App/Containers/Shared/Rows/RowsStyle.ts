@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { layout, palette, size, space } from '../../../Theme';
 
-export const MIN_CELL_WIDTH = 96;
+export const MIN_CELL_WIDTH = 90;
 const MAX_CELL_WIDTH = 240;
 
 export const styles = StyleSheet.create({
   panel: { flex: 1, gap: space.xs },
+  folded: { paddingBottom: space.xs },
   bar: { ...layout.wrappingRow, paddingHorizontal: space.s, paddingTop: space.xs },
   readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 140, columnGap: space.m, rowGap: 0 },
   keep: { minWidth: 130 },
