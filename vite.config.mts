@@ -1,5 +1,7 @@
 import { defineConfig } from 'vite';
 
+import { compileHints } from './web/bundling/compileHints.mjs';
+import { iconsInUse } from './web/bundling/icons.mjs';
 import { fileNames, installable } from './web/bundling/installable.mjs';
 import { quietBackHandler, withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
 
@@ -14,7 +16,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: 'web',
     define,
-    plugins: [withoutAlertPictures(), quietBackHandler(), worklets(), installable()],
+    plugins: [withoutAlertPictures(), quietBackHandler(), worklets(), iconsInUse(), compileHints(), installable()],
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     server: { host: '127.0.0.1' },
     optimizeDeps: {

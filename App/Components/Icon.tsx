@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useMirrored } from '../Helpers/useMirrored';
@@ -17,9 +17,9 @@ interface Props {
 const DIRECTIONAL = new Set<IconName>(['chevron-left', 'chevron-right', 'undo', 'redo']);
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = sizes.icon, colour = palette.ink }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = sizes.icon, colour = palette.ink }: Props): ReactElement {
   const flipped = useMirrored() && DIRECTIONAL.has(name);
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colour} style={flipped && styles.flipped} />;
-}
+});
 
 const styles = StyleSheet.create({ flipped: { transform: [{ scaleX: -1 }] } });

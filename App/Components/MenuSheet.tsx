@@ -60,8 +60,8 @@ function PlacedSheet({ layouts, label, children, onDismiss }: Props): ReactEleme
   );
 }
 
-/** Takes the sheet away, and then acts. */
-export const SheetExit = createContext((action: () => void): void => action());
+/** Takes the sheet away, and then acts. Null while the library only measures the menu. */
+export const SheetExit = createContext<((action: () => void) => void) | null>(null);
 
 /**
  * Draws an open popup menu. The library keeps a closed menu mounted for a moment, in which

@@ -1,5 +1,5 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Menu, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
 
 import { layout, palette, size, space } from '../Theme';
@@ -79,13 +79,15 @@ function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): R
     item.onSelect();
   }
 
+  // The library mounts a menu twice, first out of sight for its height, which a blank gives sooner.
+  if (!exit && Platform.OS === 'web' && !hint) return <View style={styles.option} />;
   return (
     <Tappable
       role="menuitem"
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-current={selected}
       disabled={disabled}
-      onPress={() => exit(choose)}
+      onPress={() => (exit ? exit(choose) : choose())}
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}

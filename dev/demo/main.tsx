@@ -6,6 +6,7 @@ import { KymoApp } from '../../App/App';
 import { launch } from '../../App/Launch';
 import { translator } from '../../App/Localization';
 import { webPorts } from '../../App/Platform/Adapters.web';
+import { loadAhead } from '../../web/ahead';
 import { mount } from '../../web/mount';
 import { ApparatusPanel } from './ApparatusPanel';
 import { simulatedPorts } from './SimulatedPorts';
@@ -22,3 +23,4 @@ mount(
     </MenuProvider>
   </SafeAreaProvider>,
 );
+loadAhead(kymo);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -35,11 +35,41 @@ function NoExperiments(): ReactElement {
   return recent ? <StateMessage icon="chart-timeline-variant" text={t('home.empty')} /> : <StateMessage />;
 }
 
+const Welcome = memo(function Welcome(): ReactElement {
+  const { t } = useTranslation();
+  const { wide } = useLayout();
+  return (
+    <View style={[styles.top, wide && styles.roomyTop]}>
+      <View style={styles.welcome}>
+        <KymoMark size={size.header} />
+        <Txt kind={wide ? 'heading' : 'body'} style={layout.fill}>
+          {t('home.welcome')}
+        </Txt>
+      </View>
+      <HomeActions />
+      <Txt role="heading" aria-level={2} tone="muted">
+        {t('home.recent')}
+      </Txt>
+    </View>
+  );
+});
+
+function Recent({ onAsk }: { onAsk: (question: Question) => void }): ReactElement {
+  return (
+    <FlatList
+      data={useAppSelector(state => state.experiments.recent)}
+      renderItem={({ item }) => <ExperimentRow summary={item} onAsk={onAsk} />}
+      windowSize={5}
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={NoExperiments}
+      ListHeaderComponent={Welcome}
+    />
+  );
+}
+
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { wide } = useLayout();
-  const recent = useAppSelector(state => state.experiments.recent);
   const [question, setQuestion] = useState<Question | null>(null);
 
   const menu: MenuItem[] = [
@@ -49,27 +79,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
 
   return (
     <Screen title={APP_NAME} menu={menu} body="fill">
-      <FlatList
-        data={recent}
-        renderItem={({ item }) => <ExperimentRow summary={item} onAsk={setQuestion} />}
-        windowSize={5}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={NoExperiments}
-        ListHeaderComponent={
-          <View style={[styles.top, wide && styles.roomyTop]}>
-            <View style={styles.welcome}>
-              <KymoMark size={size.header} />
-              <Txt kind={wide ? 'heading' : 'body'} style={layout.fill}>
-                {t('home.welcome')}
-              </Txt>
-            </View>
-            <HomeActions />
-            <Txt role="heading" aria-level={2} tone="muted">
-              {t('home.recent')}
-            </Txt>
-          </View>
-        }
-      />
+      <Recent onAsk={setQuestion} />
       {question && <QuestionDialog question={question} onClose={() => setQuestion(null)} />}
     </Screen>
   );

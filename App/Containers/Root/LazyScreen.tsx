@@ -1,32 +1,24 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from './ServicesContext';
 
+import { loadedScreen, loadScreen } from './LoadedScreens';
 import type { ScreenProps } from './ScreenProps';
-import type { LazyRouteName, ScreenSource } from './ScreenSource';
-import { SCREENS } from './Screens';
+import type { LazyRouteName } from './ScreenSource';
 
 import { WaitingScreen } from '../Shared/WaitingScreen';
-
-type Loaded = ComponentType<ScreenProps<LazyRouteName>>;
-
-const loaded = new Map<LazyRouteName, Loaded>();
 
 /** Unlike React.lazy, this shows a screen the moment it arrives, and tries again after a failed load. */
 export function LazyScreen(props: ScreenProps<LazyRouteName>): ReactElement {
   const { name } = props.route;
-  const { drawing } = useServices().ports;
+  const services = useServices();
   const { showBoundary } = useErrorBoundary();
-  const [Content, setContent] = useState(() => loaded.get(name));
+  const [Content, setContent] = useState(() => loadedScreen(name));
 
   useEffect(() => {
-    const { load, draws } = SCREENS[name] as ScreenSource<LazyRouteName>;
-    (draws ? drawing.ready() : Promise.resolve()).then(load).then(({ default: screen }) => {
-      loaded.set(name, screen);
-      setContent(() => screen);
-    }, showBoundary);
-  }, [name, drawing, showBoundary]);
+    if (!Content) loadScreen(name, services).then(screen => setContent(() => screen), showBoundary);
+  }, [Content, name, services, showBoundary]);
 
   return Content ? <Content {...props} /> : <WaitingScreen />;
 }

@@ -24,10 +24,11 @@ import { ScreenStack } from './ScreenStack';
 import { Toaster } from './Toaster';
 
 /** Reloading or closing a browser's tab would end the run. */
-function useRunGuard(): void {
+function RunGuard(): null {
   const { leaving } = useServices().ports;
   const going = useAppSelector(state => state.recording.phase !== 'idle');
   useEffect(() => (going ? leaving.askFirst() : undefined), [going, leaving]);
+  return null;
 }
 
 /** Gives the screens their language, number style and form factor, once the settings are read. */
@@ -39,13 +40,13 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
   useWindowDimensions();
   const isPhone = isPhoneScreen(useServices().ports.device.screenSize());
   useGuestScreens();
-  useRunGuard();
   if (!language) return null;
   return (
     <PhoneContext value={isPhone}>
       <NumbersContext value={numbers}>
         <MirroredContext value={readsRightToLeft(language)}>
           <StatusBar barStyle="dark-content" />
+          <RunGuard />
           <MenuProvider>
             <Direction style={layout.fill}>
               <ScreenStack router={router} />

@@ -22,18 +22,14 @@ interface Props {
   children: (experiment: Experiment) => ReactElement;
 }
 
-/** Opens an experiment into the workspace, and shows the screen once it is there. */
-export function ExperimentGate({ experimentId, flow, children }: Props): ReactElement {
+function Opening({ experimentId, flow }: Omit<Props, 'children'>): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
   const dates = useDates();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
-  const experiment = useAppSelector(({ workspace }) =>
-    workspace.experiment?.id === experimentId ? workspace.experiment : null,
-  );
   const failure = useAppSelector(state => state.workspace.failure);
-  const wanted = useIsFocused() && !experiment;
+  const wanted = useIsFocused();
   const usualTitle = wanted && flow ? t('home.newTitle', { date: dates.day(new Date().toISOString()) }) : undefined;
   const draftTitle = useAppSelector(
     ({ experiments }) => usualTitle && unusedTitle(usualTitle, experiments.recent ?? []),
@@ -43,7 +39,6 @@ export function ExperimentGate({ experimentId, flow, children }: Props): ReactEl
     if (wanted) dispatch(workspaceActions.openRequested({ experimentId, draftTitle }));
   }, [dispatch, wanted, experimentId, draftTitle]);
 
-  if (experiment) return children(experiment);
   if (!failure) return <WaitingScreen />;
   return (
     <Screen title={APP_NAME}>
@@ -54,4 +49,12 @@ export function ExperimentGate({ experimentId, flow, children }: Props): ReactEl
       />
     </Screen>
   );
+}
+
+/** Opens an experiment into the workspace, and shows the screen once it is there. */
+export function ExperimentGate({ experimentId, flow, children }: Props): ReactElement {
+  const experiment = useAppSelector(({ workspace }) =>
+    workspace.experiment?.id === experimentId ? workspace.experiment : null,
+  );
+  return experiment ? children(experiment) : <Opening experimentId={experimentId} flow={flow} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
@@ -38,7 +38,7 @@ function placeOf({ x, y, w, h }: Tile): ViewStyle {
 }
 
 /** A page of the open experiment: its grid, or on a phone one column. It fills its parent. */
-export function PageView({ page, large }: Props): ReactElement {
+export const PageView = memo(function PageView({ page, large }: Props): ReactElement {
   const { t } = useTranslation();
   const { isPhone, width } = useLayout();
   const tiles = inReadingOrder(page.tiles);
@@ -71,7 +71,7 @@ export function PageView({ page, large }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 function TileView({ tile, large, stacked }: { tile: Tile; large?: boolean; stacked: boolean }): ReactElement | null {
   const experiment = useAppSelector(selectExperiment);

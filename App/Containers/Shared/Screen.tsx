@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useFirstFrame } from '../../Helpers/useFirstFrame';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { layout } from '../../Theme';
@@ -30,6 +31,8 @@ export function Screen({ title, menu = [], body = 'page', footer, children }: Pr
   const routes = useRoutes();
   const { name } = useRoute();
   useEffect(() => routes.setOptions({ title }), [routes, title]);
+  // The header answers a tap at once, and the body follows.
+  const content = useFirstFrame(name !== 'Home') ? null : children;
 
   const items = [...menu];
   if (name !== 'Home')
@@ -50,14 +53,14 @@ export function Screen({ title, menu = [], body = 'page', footer, children }: Pr
       <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
         <OngoingBar />
         {body === 'fill' ? (
-          <View style={layout.fill}>{children}</View>
+          <View style={layout.fill}>{content}</View>
         ) : (
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[measure, styles.content]}
           >
-            {children}
+            {content}
           </ScrollView>
         )}
         {!!footer && (

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -18,6 +18,30 @@ import { Txt } from '../../../Components/Txt';
 
 /** Any faster, and the last digits blur. */
 const READABLE_MS = 200;
+
+interface ReadingProps {
+  name: string;
+  text: string;
+  unit: string;
+  color: string;
+  wide: boolean;
+}
+
+const Reading = memo(function Reading({ name, text, unit, color, wide }: ReadingProps): ReactElement {
+  return (
+    <View accessible style={[styles.reading, { borderStartColor: color }]}>
+      <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
+        {name}
+      </Txt>
+      <Txt figures kind={wide ? 'heading' : 'strong'} numberOfLines={1} style={wide ? styles.wideValue : styles.value}>
+        {text}{' '}
+        <Txt kind="small" tone="muted" style={styles.unit}>
+          {unit}
+        </Txt>
+      </Txt>
+    </View>
+  );
+});
 
 /** What each sensor reads now, whether or not a run is going. */
 export function LiveReadings({ experiment }: { experiment: Experiment }): ReactElement {
@@ -49,22 +73,7 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
       contentContainerStyle={styles.readingRow}
     >
       {read().map(({ name, unit, color }, index) => (
-        <View key={index} accessible style={[styles.reading, { borderStartColor: color }]}>
-          <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
-            {name}
-          </Txt>
-          <Txt
-            figures
-            kind={wide ? 'heading' : 'strong'}
-            numberOfLines={1}
-            style={wide ? styles.wideValue : styles.value}
-          >
-            {texts[index]}{' '}
-            <Txt kind="small" tone="muted" style={styles.unit}>
-              {unit}
-            </Txt>
-          </Txt>
-        </View>
+        <Reading key={index} name={name} unit={unit} color={color} text={texts[index]} wide={wide} />
       ))}
     </ScrollView>
   );

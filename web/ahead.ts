@@ -1,0 +1,43 @@
+import { loadScreen } from '../App/Containers/Root/LoadedScreens';
+import type { Kymo } from '../App/Launch';
+import { translator } from '../App/Localization';
+
+/** Lets a frame and a waiting tap through. */
+const BREATH_MS = 30;
+
+/** Home comes first, and nothing may stall a run. */
+async function rest({ store }: Kymo): Promise<void> {
+  for (;;) {
+    const { experiments, recording } = store.getState();
+    await new Promise(resolve => setTimeout(resolve, BREATH_MS));
+    if ((experiments.recent || experiments.failure) && recording.phase === 'idle') return;
+  }
+}
+
+async function prepare(kymo: Kymo): Promise<void> {
+  const { services } = kymo;
+  const steps: (() => Promise<unknown>)[] = [
+    () => loadScreen('SensorConnect', services),
+    () => loadScreen('DisplaySetup', services),
+    () => loadScreen('Library', services),
+    () => services.ports.drawing.ready(),
+    async () => {
+      const { rehearse } = await import('../App/Components/Displays/Canvas/Rehearsal');
+      await rehearse(services.ports, translator.language, () => rest(kymo));
+    },
+    () => loadScreen('LiveCollection', services),
+    () => loadScreen('Analysis', services),
+    () => services.activities.preloaded(),
+    () => loadScreen('Player', services),
+  ];
+  for (const step of steps) {
+    await rest(kymo);
+    await step();
+  }
+}
+
+/** Loads what a lesson needs next, a piece at a time, while the user is still reading. */
+export function loadAhead(kymo: Kymo): void {
+  // What fails here is tried again, and explained, by the screen that needs it.
+  prepare(kymo).catch(console.warn);
+}
