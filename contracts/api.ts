@@ -10,9 +10,9 @@ export const emailField = z
   .toLowerCase()
   .max(MAX_EMAIL_LENGTH)
   .pipe(z.email({ pattern: z.regexes.html5Email }));
-export const passwordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const passwordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordField = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
-export const mailCodeField = z
+const mailCodeField = z
   .string()
   .overwrite(code => code.replace(/\s/g, ''))
   .length(MAIL_CODE_LENGTH);

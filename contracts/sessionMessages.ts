@@ -47,7 +47,7 @@ function withoutAnswer(tile: Tile): Tile {
 }
 
 /** The questions alone. Feedback goes too, because it explains the right answer. */
-export function withoutAnswers(pages: readonly Page[]): Page[] {
+function withoutAnswers(pages: readonly Page[]): Page[] {
   return pages.map(page => ({ ...page, tiles: page.tiles.map(withoutAnswer) }));
 }
 

@@ -8,6 +8,8 @@ export interface Names {
   /** "Force (N)" */
   column(column: Pick<Column, 'name' | 'unit'>): string;
   run(run: Pick<Run, 'name' | 'number'>): string;
+  /** A run's own x-axis: time, or the row in a typed table. */
+  clock(run: Pick<Run, 'mode'>): Pick<Column, 'name' | 'unit'>;
 }
 
 /** The key under `measurementNames`: "CO₂ concentration" gives "co2-concentration". */
@@ -28,5 +30,7 @@ export function namesIn(t: TFunction): Names {
     measurement,
     column: ({ name, unit }) => (unit && unit !== name ? `${measurement(name)} (${unit})` : measurement(name)),
     run: ({ name, number }) => name || t('common.run', { number }),
+    clock: run =>
+      run.mode === 'table' ? { name: t('displays.row'), unit: '' } : { name: t('common.time'), unit: 's' },
   };
 }

@@ -1,4 +1,5 @@
 import type { Annotation, MediaItem } from '../../contracts/media';
+import { clamp } from './Clamp';
 
 export type { Annotation } from '../../contracts/media';
 
@@ -46,7 +47,7 @@ export function realLengthOf(line: Annotation, bar: ScaleBar): number {
 
 function distanceToSegment(point: ImagePoint, [x1, y1]: ImagePoint, [x2, y2]: ImagePoint): number {
   const along = ((point[0] - x1) * (x2 - x1) + (point[1] - y1) * (y2 - y1)) / ((x2 - x1) ** 2 + (y2 - y1) ** 2);
-  const share = Math.min(1, Math.max(0, along || 0));
+  const share = clamp(along || 0, 0, 1);
   return distanceBetween(point, [x1 + share * (x2 - x1), y1 + share * (y2 - y1)]);
 }
 

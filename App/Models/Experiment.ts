@@ -1,4 +1,5 @@
 import type { Experiment, SensorInput } from '../../contracts/experiment';
+import type { Need } from '../../contracts/setup';
 import type { Column } from '../../contracts/run';
 import type { Measurement } from './Measurement';
 import { singleDisplayPage } from './Page';
@@ -50,8 +51,12 @@ export function newExperiment(id: string, title: string, now: Date): Experiment 
   };
 }
 
+export function unboundInput(need: Need): SensorInput {
+  return { ...need, boundTo: null, zero: 0, reversed: false };
+}
+
 export function inputFor({ id, name, unit, quantity, component }: Measurement): SensorInput {
-  return { id, name, unit, quantity, component, boundTo: id, zero: 0, reversed: false };
+  return { ...unboundInput({ id, name, unit, quantity, component }), boundTo: id };
 }
 
 /** The columns that the next run will have, calculated ones included. */

@@ -1,7 +1,7 @@
 import type { Activity } from '../../contracts/activity';
 import type { Quantity } from '../../contracts/quantities';
 import { withoutResponses } from './Assessment';
-import { newExperiment, plannedColumns, type Experiment, type Need, type SensorInput } from './Experiment';
+import { newExperiment, plannedColumns, unboundInput, type Experiment, type Need } from './Experiment';
 import type { Phrase } from './Fault';
 import { newId } from './Id';
 import { copyPages, mapTiles, type Page } from './Page';
@@ -32,10 +32,6 @@ const BUILT_IN_QUANTITIES: readonly Quantity[] = ['acceleration', 'soundLevel'];
 
 export function needsOnlyPhone({ needs }: Activity): boolean {
   return needs.every(need => BUILT_IN_QUANTITIES.includes(need.quantity));
-}
-
-function unboundInput(need: Need): SensorInput {
-  return { ...need, boundTo: null, zero: 0, reversed: false };
 }
 
 export function experimentFrom(activity: Activity, id: string, now: Date): Experiment {

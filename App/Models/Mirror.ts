@@ -1,15 +1,14 @@
 import { MAX_COLUMNS, MAX_RUNS } from '../../contracts/limits';
 import type { SharedLayout } from '../../contracts/sessionMessages';
 
-import type { Experiment, ExperimentEdit } from './Experiment';
+import { unboundInput, type Experiment, type ExperimentEdit } from './Experiment';
 import { mapTiles, type Page } from './Page';
+import { same } from './Same';
 import { isDisplayTile, type Tile } from './Tile';
 
 /** The fields of `next` that differ from `before`. Without `before`, all of them. */
 export function changedFields<Fields extends object>(before: Fields | undefined, next: Fields): Partial<Fields> {
-  const changes = Object.entries(next).filter(
-    ([field, value]) => JSON.stringify(value) !== JSON.stringify(before?.[field as keyof Fields]),
-  );
+  const changes = Object.entries(next).filter(([field, value]) => !same(value, before?.[field as keyof Fields]));
   return Object.fromEntries(changes) as Partial<Fields>;
 }
 
@@ -35,7 +34,7 @@ function mirroredTile(own: Tile | undefined, before: Tile | undefined, next: Til
 export function mirrorEdit(own: Experiment, before: SharedLayout | undefined, next: SharedLayout): ExperimentEdit {
   const { pages, inputs, formulas, hiddenRunIds, media: _media, ...plain } = changedFields(before, next);
   const edit: ExperimentEdit = plain;
-  if (inputs) edit.inputs = inputs.map(need => ({ ...need, boundTo: null, zero: 0, reversed: false }));
+  if (inputs) edit.inputs = inputs.map(unboundInput);
   if (pages) {
     const [ownTiles, oldTiles] = [tilesById(own.pages), tilesById(before?.pages)];
     const merged = mapTiles(pages, tile => mirroredTile(ownTiles.get(tile.id), oldTiles.get(tile.id), tile));

@@ -1,4 +1,5 @@
 import type { Quantity } from '../../contracts/quantities';
+import { clamp } from './Clamp';
 
 /** The rate that a new experiment starts with, by how fast its quantities change. */
 export const USUAL_RATES_HZ = { motion: 100, signal: 20, slow: 2 } as const;
@@ -21,5 +22,5 @@ function groupOf(quantity: Quantity): RateGroup {
 /** The fastest quantity decides, within what the slowest sensor can do. */
 export function defaultRateHz(quantities: readonly Quantity[], choices: RateChoices, capHz: number): number {
   const groups = quantities.length > 0 ? quantities.map(groupOf) : (['signal'] as const);
-  return Math.max(1, Math.min(capHz, Math.max(...groups.map(group => choices[group] ?? USUAL_RATES_HZ[group]))));
+  return clamp(Math.max(...groups.map(group => choices[group] ?? USUAL_RATES_HZ[group])), 1, capHz);
 }

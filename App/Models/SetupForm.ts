@@ -1,4 +1,5 @@
 import { MAX_PRE_TRIGGER_SECONDS, MIN_RATE_HZ } from '../../contracts/limits';
+import { clamp } from './Clamp';
 import type { Setup, StartCondition, StopCondition } from './Experiment';
 import type { Phrase } from './Fault';
 import type { Column } from './Run';
@@ -91,7 +92,7 @@ export function readSetupForm(form: SetupForm, capHz: number): { setup: Setup | 
   const rateHz =
     form.mode === 'continuous'
       ? between('rateHz', MIN_RATE_HZ, topHz)
-      : Math.min(topHz, Math.max(MIN_RATE_HZ, form.rateHz ?? topHz));
+      : clamp(form.rateHz ?? topHz, MIN_RATE_HZ, topHz);
   const setup = { mode: form.mode, rateHz, start: start(), stop: stop(), typedColumns };
   return { setup: Object.keys(faults).length === 0 ? setup : null, faults };
 }

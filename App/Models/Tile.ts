@@ -11,7 +11,6 @@ export type DisplayKind = (typeof DISPLAY_KINDS)[number];
 export type TileKind = (typeof TILE_KINDS)[number];
 export type DisplayTile = Extract<Tile, { kind: DisplayKind }>;
 export type MediaTile = Extract<Tile, { kind: 'image' | 'video' }>;
-export type TextTile = Extract<Tile, { kind: 'text' }>;
 export type AssessmentTile = Extract<Tile, { kind: 'assessment' }>;
 /** A tile that holds what a teacher wrote or added, and no measurements. */
 export type AuthoredTile = Exclude<Tile, DisplayTile>;

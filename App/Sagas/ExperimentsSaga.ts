@@ -5,7 +5,7 @@ import { Fault, phraseOf } from '../Models/Fault';
 import type { Services } from '../Services/Services';
 import type { VaultChange } from '../Services/Vault/Vault';
 import { experimentsActions } from '../Stores/Experiments/Slice';
-import { selectRecording } from '../Stores/Recording/Selectors';
+import { selectIsRecordingIn } from '../Stores/Recording/Selectors';
 import { channelOf } from './Events';
 import { guarded } from './Guard';
 
@@ -24,8 +24,7 @@ function* relist({ vault }: Services, { experimentId }: VaultChange): SagaGenera
 
 function* deleteExperiment(services: Services, experimentId: string): SagaGenerator<void> {
   // An armed recording has no run yet, so the vault cannot know of it.
-  const recording = yield* select(selectRecording);
-  if (recording.phase !== 'idle' && recording.experimentId === experimentId) throw new Fault('storage.stillRecording');
+  if (yield* select(selectIsRecordingIn, experimentId)) throw new Fault('storage.stillRecording');
   yield* call(() => services.vault.remove(experimentId));
   yield* call(() => services.media.sweep());
 }

@@ -17,7 +17,6 @@ export interface NumberText {
 export const NO_VALUE = '—';
 
 const TYPED_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const ARABIC_ZERO = 0x660;
 
 function significant(value: number, digits: number): string {
   const size = Math.abs(value);
@@ -27,13 +26,20 @@ function significant(value: number, digits: number): string {
   return size >= 10 ** digits ? value.toFixed(0) : String(rounded);
 }
 
-function parse(text: string): number | null {
-  const plain = text
-    .trim()
-    .replace(/[٠-٩]/g, digit => String(digit.charCodeAt(0) - ARABIC_ZERO))
-    .replace(/[＋-９]/g, fullWidth => fullWidth.normalize('NFKC'))
+/** Full-width and Arabic digits, typographic signs and spaces, as ASCII. */
+export function inAscii(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text;
+  return text
+    .replace(/[！-～]/g, wide => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
     .replace(/[−–]/g, '-')
-    .replace(/[,٫]/, '.');
+    .replace(/[\s\u066c’]/g, ' ')
+    .replace(/[\u200e\u200f\u061c]/g, '');
+}
+
+function parse(text: string): number | null {
+  const plain = inAscii(text).trim().replace(',', '.');
   return TYPED_NUMBER.test(plain) && Number.isFinite(Number(plain)) ? Number(plain) : null;
 }
 

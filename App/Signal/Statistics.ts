@@ -1,4 +1,4 @@
-import { BLOCK_BITS } from '../Models/SampleBlock';
+import { BLOCK_SIZE } from '../Models/SampleBlock';
 import { trapezoid } from './Calculus';
 import { type Range, withSlack } from './Points';
 import type { Samples } from './Samples';
@@ -7,8 +7,6 @@ import { pooled } from './Spread';
 import { evenTally, type Extreme, joinedTally, scannedTally, type Tally } from './Tally';
 import { isEvenTime } from './Views';
 import type { Work } from './Work';
-
-const BLOCK = 1 << BLOCK_BITS;
 
 /** A figure is null where the range has too few samples for it. */
 export interface Statistics {
@@ -67,11 +65,12 @@ function* tallyOf(xs: Samples, ys: Samples, range: Range): Work<Tally> {
     const { min, max } = xs.extent(from, to, seen);
     if (min <= max && (min > range.to || max < range.from)) return nothing;
     const size = to - from;
-    const isMemorable = min >= range.from && max <= range.to && size >= BLOCK && ((from | size) & (size - 1)) === 0;
+    const isMemorable =
+      min >= range.from && max <= range.to && size >= BLOCK_SIZE && ((from | size) & (size - 1)) === 0;
     let result = isMemorable ? remembered.get(from + to) : undefined;
     if (result) return result;
     if (isEven && ys.gapCount(from, to) === 0) return evenTally(xs, ys, from, to);
-    if (size <= BLOCK) {
+    if (size <= BLOCK_SIZE) {
       result = scannedTally(xs, ys, from, to, range);
       yield to / rows;
     } else {

@@ -1,5 +1,6 @@
 import { strToU8 } from 'fflate';
 
+import { clamp } from '../../App/Models/Clamp';
 import { littleEndian } from '../../App/Sensors/Wireless/Bytes';
 
 export function float32(...values: number[]): number[] {
@@ -12,7 +13,7 @@ export function float64(value: number): number[] {
 
 /** Clips, as a converter does. */
 export function int16(...values: number[]): number[] {
-  return values.flatMap(value => littleEndian(Math.max(-32768, Math.min(32767, Math.round(value))), 2));
+  return values.flatMap(value => littleEndian(clamp(Math.round(value), -32768, 32767), 2));
 }
 
 export function utf8(text: string): number[] {

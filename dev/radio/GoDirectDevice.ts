@@ -1,3 +1,5 @@
+import { viewOf } from '../../App/Models/Bytes';
+import { clamp } from '../../App/Models/Clamp';
 import { GO_DIRECT_UUIDS } from '../../App/Sensors/Drivers/GoDirect/Conversation';
 import {
   checksumOf,
@@ -6,7 +8,7 @@ import {
   MEASUREMENT_MARK,
   SAMPLES_DROPPED,
 } from '../../App/Sensors/Drivers/GoDirect/Frames';
-import { bitsOf, littleEndian, maskOf, piecesOf, viewOf } from '../../App/Sensors/Wireless/Bytes';
+import { bitsOf, littleEndian, maskOf, piecesOf } from '../../App/Sensors/Wireless/Bytes';
 import { float32, float64, padded, utf8 } from './Encoding';
 import { Peripheral, type Signal } from './Peripheral';
 
@@ -137,7 +139,7 @@ export class GoDirectDevice extends Peripheral {
         if (--this.toDrop === 0) this.sendPacket(SAMPLES_DROPPED);
         return;
       }
-      rows.push(running.map(({ signal, min, max }) => Math.max(min, Math.min(max, signal?.(atMs) ?? 0))));
+      rows.push(running.map(({ signal, min, max }) => clamp(signal?.(atMs) ?? 0, min, max)));
       if (rows.length === batchSize) sendRows();
     });
   }

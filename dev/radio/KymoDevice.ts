@@ -1,6 +1,8 @@
+import { viewOf } from '../../App/Models/Bytes';
+import { clamp } from '../../App/Models/Clamp';
 import { probeKind } from '../../App/Sensors/Catalogue/Catalogue';
 import { KYMO_UUIDS } from '../../App/Sensors/Drivers/Kymo/KymoDriver';
-import { bitsOf, littleEndian, maskOf, SMALLEST_PACKET, viewOf } from '../../App/Sensors/Wireless/Bytes';
+import { bitsOf, littleEndian, maskOf, SMALLEST_PACKET } from '../../App/Sensors/Wireless/Bytes';
 import { BATTERY_SERVICE } from '../../App/Sensors/Wireless/Gatt';
 import { float32, int16, utf8 } from './Encoding';
 import { Peripheral, type Signal } from './Peripheral';
@@ -153,7 +155,7 @@ export class KymoDevice extends Peripheral {
     if (!start) return this.stopSampling(this);
     const periodMs = this.periodMicros / 1000;
     const room = Math.floor(((this.options.packetBytes ?? SMALLEST_PACKET) - 3) / 2);
-    const frameSize = Math.max(1, Math.min(room, Math.floor(LONGEST_WAIT_MS / periodMs)));
+    const frameSize = clamp(Math.floor(LONGEST_WAIT_MS / periodMs), 1, room);
     this.sample(this, periodMs, atMs =>
       this.slots.forEach((slot, index) => {
         if (!slot?.streaming || !slot.measurement.signal) return;

@@ -1,5 +1,7 @@
+import { viewOf } from '../../App/Models/Bytes';
+import { clamp } from '../../App/Models/Clamp';
 import { microBitUuid } from '../../App/Sensors/Drivers/Table/MicroBit';
-import { littleEndian, viewOf } from '../../App/Sensors/Wireless/Bytes';
+import { littleEndian } from '../../App/Sensors/Wireless/Bytes';
 import { STANDARD_GRAVITY } from '../../App/Signal/Units';
 import { int16 } from './Encoding';
 import { Peripheral } from './Peripheral';
@@ -42,7 +44,7 @@ export function microBit(letters: string, motion: Motion, celsius = 24): Periphe
   offerSensor(
     ['0753', 'ca4b', 'fb24'],
     ms => ACCELEROMETER_PERIODS_MS.find(period => period >= ms) ?? 1000,
-    atMs => int16(...motion(atMs).map(value => Math.max(-2048, Math.min(2047, (1000 * value) / STANDARD_GRAVITY)))),
+    atMs => int16(...motion(atMs).map(value => clamp((1000 * value) / STANDARD_GRAVITY, -2048, 2047))),
   );
   offerSensor(
     ['6100', '9250', '1b25'],

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { viewOf } from '../../App/Models/Bytes';
 import { MICRO_BIT, microBitUuid } from '../../App/Sensors/Drivers/Table/MicroBit';
 import { SCIENCE_JOURNAL } from '../../App/Sensors/Drivers/Table/ScienceJournal';
 import { SENSOR_TAG } from '../../App/Sensors/Drivers/Table/SensorTag';
 import { STANDARD } from '../../App/Sensors/Drivers/Table/Standard';
-import { viewOf } from '../../App/Sensors/Wireless/Bytes';
 import { microBit } from '../../dev/radio/MicroBit';
 import { Peripheral } from '../../dev/radio/Peripheral';
 import { sensorTag } from '../../dev/radio/SensorTag';

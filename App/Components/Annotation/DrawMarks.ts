@@ -1,4 +1,5 @@
 import { directionOf, turnAt, type Annotation, type ImagePoint, type Ink } from '../../Models/Annotation';
+import { clamp } from '../../Models/Clamp';
 import type { PixelSize } from '../../Models/MediaItem';
 import type { Pen } from '../Displays/Canvas/Scene';
 import { toView, type Framing } from './Framing';
@@ -74,8 +75,8 @@ function drawLabel(pen: Pen, text: string, mark: Annotation, unit: number, { ima
   const box = { width: words.width + size / 2, height: words.height };
   const centre = labelCentre(mark, box, unit);
   const [right, bottom] = toView([image.width, image.height], framing);
-  const x = Math.max(framing.x, Math.min(right - box.width, centre[0] - box.width / 2));
-  const y = Math.max(framing.y, Math.min(bottom - box.height, centre[1] - box.height / 2));
+  const x = clamp(centre[0] - box.width / 2, framing.x, right - box.width);
+  const y = clamp(centre[1] - box.height / 2, framing.y, bottom - box.height);
   pen.rect({ x, y, ...box }, colour, size / 4);
   pen.text(text, x + size / 4, y + box.height / 2, look);
 }

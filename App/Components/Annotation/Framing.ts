@@ -1,4 +1,5 @@
 import type { ImagePoint } from '../../Models/Annotation';
+import { clamp } from '../../Models/Clamp';
 import { scaleToFit, type PixelSize } from '../../Models/MediaItem';
 
 /** What the user looks at. It is in the image's own terms, so it survives a change of window. */
@@ -18,13 +19,9 @@ export interface Framing {
 export const MAX_ZOOM = 16;
 export const WHOLE_IMAGE: Gaze = { zoom: 1, centre: [0, 0] };
 
-function within(value: number, least: number, most: number): number {
-  return Math.min(most, Math.max(least, value));
-}
-
 function offsetFor(centre: number, imageLength: number, viewLength: number): number {
   const spare = viewLength - imageLength;
-  return spare >= 0 ? spare / 2 : within(viewLength / 2 - centre, spare, 0);
+  return spare >= 0 ? spare / 2 : clamp(viewLength / 2 - centre, spare, 0);
 }
 
 export function framingOf({ zoom, centre }: Gaze, image: PixelSize, view: PixelSize): Framing {
@@ -45,7 +42,7 @@ export function toImage([x, y]: ImagePoint, framing: Framing): ImagePoint {
 }
 
 export function keptInside([x, y]: ImagePoint, { width, height }: PixelSize): ImagePoint {
-  return [within(x, 0, width), within(y, 0, height)];
+  return [clamp(x, 0, width), clamp(y, 0, height)];
 }
 
 /** The gaze that shows the image's `point` at `place` in the view. */
@@ -56,7 +53,7 @@ export function gazePlacing(
   image: PixelSize,
   view: PixelSize,
 ): Gaze {
-  const zoom = within(wantedZoom, 1, MAX_ZOOM);
+  const zoom = clamp(wantedZoom, 1, MAX_ZOOM);
   const scale = scaleToFit(image, view) * zoom;
   return {
     zoom,

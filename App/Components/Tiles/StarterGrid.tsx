@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { size, space } from '../../Theme';
 
+import { clamp } from '../../Models/Clamp';
 import { STARTERS, type StarterName } from '../../Models/Starters';
 
 import { Tappable } from '../Tappable';
@@ -22,7 +23,7 @@ const MOST_IN_A_ROW = 4;
 export function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const [room, setRoom] = useState<number>(size.dialog);
-  const perRow = Math.max(1, Math.min(MOST_IN_A_ROW, Math.floor(room / NARROWEST)));
+  const perRow = clamp(Math.floor(room / NARROWEST), 1, MOST_IN_A_ROW);
   const width = Math.floor((room + space.s) / perRow) - space.s;
 
   return (

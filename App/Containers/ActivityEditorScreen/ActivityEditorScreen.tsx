@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePhrase } from '../../Helpers/usePhrase';
 import type { ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
 
 import { phraseOf } from '../../Models/Fault';
 
+import { FailureMessage } from '../../Components/FailureMessage';
 import { StateMessage } from '../../Components/StateMessage';
 import { Screen } from '../Shared/Screen';
 import { TabletOnly } from '../Shared/TabletOnly';
@@ -17,7 +17,6 @@ export default function ActivityEditorScreen({
   route: { key, params = {} },
 }: ScreenProps<'ActivityEditor'>): ReactElement {
   const { t } = useTranslation();
-  const phrase = usePhrase();
   const { activities } = useServices();
   const {
     data: draft,
@@ -34,13 +33,7 @@ export default function ActivityEditorScreen({
   function body(): ReactElement {
     if (draft) return <Editor key={draft.activity.id} {...draft} />;
     if (!error) return <StateMessage />;
-    return (
-      <StateMessage
-        icon="alert-circle-outline"
-        text={phrase(phraseOf(error))}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
-    );
+    return <FailureMessage failure={phraseOf(error)} onRetry={() => void refetch()} />;
   }
 
   return (

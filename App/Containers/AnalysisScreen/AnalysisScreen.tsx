@@ -3,7 +3,6 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
-import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { type ScreenProps, useRoutes } from '../Root/ScreenProps';
 import { useRunColumns } from '../Shared/useRunColumns';
@@ -18,6 +17,7 @@ import { selectRuns, selectVisibleRuns } from '../../Stores/Workspace/Selectors'
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 import type { Subject } from './Subject';
 
+import { FailureMessage } from '../../Components/FailureMessage';
 import type { MenuItem } from '../../Components/PopupMenu';
 import { StateMessage } from '../../Components/StateMessage';
 import { ExperimentGate } from '../Shared/ExperimentGate';
@@ -33,7 +33,6 @@ interface Props {
 function RunAnalysis({ experiment, tileId, runs }: Props & { runs: Run[] }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const phrase = usePhrase();
   const dispatch = useAppDispatch();
   const lastShownId = useAppSelector(state => selectVisibleRuns(state).at(-1)?.id);
   const [runId, setRunId] = useState(lastShownId);
@@ -52,7 +51,7 @@ function RunAnalysis({ experiment, tileId, runs }: Props & { runs: Run[] }): Rea
 
   const subject = useMemo((): Subject | undefined => {
     if (!y) return undefined;
-    const xName = x ? names.measurement(x.name) : t(run.mode === 'table' ? 'displays.row' : 'common.time');
+    const xName = x ? names.measurement(x.name) : names.clock(run).name;
     return {
       plotted: { runId: run.id, measurementId: y.id, xId: x?.id ?? null },
       x: { ...abscissaOf(run, y, x), name: xName },
@@ -60,16 +59,10 @@ function RunAnalysis({ experiment, tileId, runs }: Props & { runs: Run[] }): Rea
       runName: names.run(run),
       colour,
     };
-  }, [t, names, run, x, y, colour]);
+  }, [names, run, x, y, colour]);
 
   if (failure) {
-    return (
-      <StateMessage
-        icon="alert-circle-outline"
-        text={phrase(failure)}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
-    );
+    return <FailureMessage failure={failure} onRetry={retry} />;
   }
   if (!subject) return <StateMessage text={t('common.loading')} />;
   return (

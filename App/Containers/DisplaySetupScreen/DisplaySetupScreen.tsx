@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useSetupForm } from './useSetupForm';
 
 import { layout } from '../../Theme';
@@ -29,9 +30,7 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
   const dispatch = useAppDispatch();
   const { isPhone, wide } = useLayout();
   const units = useAppSelector(selectUnits);
-  const running = useAppSelector(
-    ({ recording }) => recording.phase !== 'idle' && recording.experimentId === experiment.id,
-  );
+  const running = useAppSelector(state => selectIsRecordingIn(state, experiment.id));
   const { valid, ...editing } = useSetupForm(experiment);
 
   function next(): void {

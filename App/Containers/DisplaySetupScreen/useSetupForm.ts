@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
 import type { Experiment } from '../../Models/Experiment';
+import { same } from '../../Models/Same';
 import { defaultRateHz } from '../../Models/SampleRate';
 import { formOfSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
 import { typedColumnsFor } from '../../Models/TypedColumns';
@@ -29,7 +30,7 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
 
   function apply(form: SetupForm): void {
     const next = readSetupForm(form, capHz).setup;
-    if (!next || JSON.stringify(next) === JSON.stringify(setup)) return;
+    if (!next || same(next, setup)) return;
     dispatch(workspaceActions.edited({ setup: next }));
   }
 

@@ -6,14 +6,13 @@ import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
 import { styles } from './HelpScreenStyle';
 
-import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import { HELP } from '../../Assets/Help';
 import { HELP_GROUPS, topicFinder, translatedTopic, type HelpTopic } from '../../Models/HelpTopic';
 
 import { Button } from '../../Components/Button';
 import { Notice } from '../../Components/Notice';
+import { SearchField } from '../../Components/SearchField';
 import { StateMessage } from '../../Components/StateMessage';
-import { TextField } from '../../Components/TextField';
 import { RichText } from '../../Components/Tiles/RichText';
 import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
@@ -30,16 +29,7 @@ function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
   const found = find?.(words);
   return (
     <Screen title={t('help.title')} body="wide">
-      <TextField
-        hideLabel
-        label={t('help.search')}
-        placeholder={t('help.search')}
-        inputMode="search"
-        autoCorrect={false}
-        maxLength={MAX_NAME_LENGTH}
-        value={words}
-        onChangeText={setWords}
-      />
+      <SearchField label={t('help.search')} value={words} onChangeText={setWords} />
       {found?.length === 0 && <StateMessage icon="magnify" text={t('help.noMatch')} />}
       {found ? (
         <TopicList topics={found} />

@@ -10,6 +10,7 @@ import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import type { ExperimentSummary } from '../../Models/Experiment';
 import { mainRouteOf } from '../../Models/Route';
 import { experimentsActions } from '../../Stores/Experiments/Slice';
+import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { selectHostedSession } from '../../Stores/Session/Selectors';
 
 import type { IconName } from '../../Components/Icon';
@@ -38,7 +39,7 @@ export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Pro
   const dispatch = useAppDispatch();
   const { isPhone } = useLayout();
   const { id: experimentId, title } = summary;
-  const busy = useAppSelector(({ recording }) => recording.phase !== 'idle' && recording.experimentId === experimentId);
+  const busy = useAppSelector(state => selectIsRecordingIn(state, experimentId));
 
   const shared = useAppSelector(state => selectHostedSession(state)?.experimentId === experimentId);
   const makeActivity: MenuItem = {

@@ -12,6 +12,7 @@ import type { Phrase } from '../../Models/Fault';
 import type { ActivitySource } from '../../Models/LabActivity';
 
 import { Button } from '../../Components/Button';
+import { FailureMessage } from '../../Components/FailureMessage';
 import { StateMessage } from '../../Components/StateMessage';
 import { Txt } from '../../Components/Txt';
 import { ServerDialog } from '../Shared/ServerDialog';
@@ -56,7 +57,6 @@ export function EmptyShelf({
   onClearFilter,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const phrase = usePhrase();
   if (activities.length > 0) {
     return (
       <StateMessage
@@ -75,11 +75,5 @@ export function EmptyShelf({
       />
     );
   if (source === 'online') return <Unavailable cause={failure} onRetry={retry} />;
-  return (
-    <StateMessage
-      icon="alert-circle-outline"
-      text={phrase(failure)}
-      action={{ label: t('common.retry'), onPress: retry }}
-    />
-  );
+  return <FailureMessage failure={failure} onRetry={retry} />;
 }

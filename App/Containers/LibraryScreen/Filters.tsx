@@ -5,12 +5,11 @@ import { View } from 'react-native';
 import { layout } from '../../Theme';
 import { styles } from './LibraryScreenStyle';
 
-import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import type { ActivityFilter } from '../../Models/ActivitySearch';
 import { SUBJECTS, type Activity } from '../../Models/LabActivity';
 
+import { SearchField } from '../../Components/SearchField';
 import { Select } from '../../Components/Select';
-import { TextField } from '../../Components/TextField';
 
 interface Props {
   activities: readonly Activity[];
@@ -30,13 +29,8 @@ export function Filters({ activities, filter, onChange }: Props): ReactElement {
   return (
     <View style={layout.wrappingRow}>
       <View style={styles.search}>
-        <TextField
-          hideLabel
+        <SearchField
           label={t('common.search')}
-          placeholder={t('common.search')}
-          inputMode="search"
-          autoCorrect={false}
-          maxLength={MAX_NAME_LENGTH}
           value={filter.words}
           onChangeText={words => onChange({ ...filter, words })}
         />

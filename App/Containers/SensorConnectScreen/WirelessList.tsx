@@ -9,7 +9,7 @@ import { layout } from '../../Theme';
 import type { Experiment } from '../../Models/Experiment';
 
 import { View } from 'react-native';
-import { TextField } from '../../Components/TextField';
+import { SearchField } from '../../Components/SearchField';
 import { Txt } from '../../Components/Txt';
 import { RadioStatus } from './RadioStatus';
 import { SensorRow } from './SensorRow';
@@ -36,15 +36,7 @@ export function WirelessList({ experiment }: { experiment: Experiment }): ReactE
       </Txt>
       <RadioStatus />
       {(rows.length >= FILTER_FROM_ROWS || filter !== '') && (
-        <TextField
-          hideLabel
-          label={t('sensorConnect.filter')}
-          placeholder={t('sensorConnect.filter')}
-          autoCorrect={false}
-          autoCapitalize="none"
-          value={filter}
-          onChangeText={setFilter}
-        />
+        <SearchField label={t('sensorConnect.filter')} value={filter} onChangeText={setFilter} />
       )}
       <View>
         {matching.map(sighting => (

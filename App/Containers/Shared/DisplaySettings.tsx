@@ -45,7 +45,7 @@ export function DisplaySettings({ tile, columns, setup = OVER_TIME, onChange }: 
 
   const known = columns.map(column => ({ ...column, unit: shownUnit(column, unitChoices) }));
   const xColumn = kind === 'graph' ? known.find(column => column.id === xColumnIdOf(config, setup)) : undefined;
-  const clock = setup.mode === 'table' ? { name: t('displays.row'), unit: '' } : { name: t('common.time'), unit: 's' };
+  const clock = names.clock(setup);
   const across = xColumn ?? clock;
   const offered = known.filter(column => column !== xColumn);
   const chosen = chosenColumns(config, offered);

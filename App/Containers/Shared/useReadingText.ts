@@ -1,6 +1,7 @@
 import { useNumbers } from '../../Helpers/useNumbers';
 import { useAppSelector } from '../../Stores/Hooks';
 
+import { clamp } from '../../Models/Clamp';
 import { NO_LIMIT, type Measurement } from '../../Models/Measurement';
 import { convert, shownUnit } from '../../Signal/Units';
 import { selectUnits } from '../../Stores/Settings/Selectors';
@@ -23,7 +24,7 @@ export function useReadingText(measurement: Measurement): ReadingText {
       const shown = convert(value, valueUnit, unit);
       if (Number.isNaN(shown)) return null;
       const span = measurement.maxValid === NO_LIMIT ? Math.max(1, 2 * Math.abs(shown)) : high - low;
-      const decimals = Math.max(0, Math.min(span < 10 ? 3 : 2, Math.floor(4.7 - Math.log10(span))));
+      const decimals = clamp(Math.floor(4.7 - Math.log10(span)), 0, span < 10 ? 3 : 2);
       return `${numbers.format(shown, { decimals })} ${unit}`.trim();
     },
   };

@@ -6,15 +6,12 @@ import Share from 'react-native-share';
 import { Fault } from '../../Models/Fault';
 import { newId } from '../../Models/Id';
 import type { DocumentFile, DocumentsPort } from './DocumentsPort';
+import { removeIfThere } from './Removal.native';
 
 const PICKED_NAME = 'picked';
 const ANY_TYPE = 'application/octet-stream';
 
 let swept: Promise<void> | undefined;
-
-async function remove(path: string): Promise<void> {
-  if (await FileSystem.exists(path)) await FileSystem.unlink(path);
-}
 
 /**
  * A folder for one file, in the cache because Android's share provider serves nothing else. A shared file
@@ -23,7 +20,7 @@ async function remove(path: string): Promise<void> {
 async function newFolder(): Promise<string> {
   const root = `${Dirs.CacheDir}/documents`;
   // Files that will not go are left to the system, which empties caches itself.
-  await (swept ??= remove(root).catch(() => undefined));
+  await (swept ??= removeIfThere(root).catch(() => undefined));
   const folder = `${root}/${newId()}`;
   await FileSystem.mkdir(folder);
   return folder;
@@ -83,7 +80,7 @@ export const documents: DocumentsPort = {
       );
       return await documentAt(path, name, type);
     } catch (error) {
-      await remove(folder);
+      await removeIfThere(folder);
       throw error;
     }
   },

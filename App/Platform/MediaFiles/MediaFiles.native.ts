@@ -4,6 +4,7 @@ import { Dirs, FileSystem } from 'react-native-file-access';
 import { applyPatches, patchesWithin } from '../../Models/BytePatch';
 import { newId } from '../../Models/Id';
 import { takingTurns } from '../../Models/Turns';
+import { removeIfThere } from '../Documents/Removal.native';
 import type { MediaFilesPort } from './MediaFilesPort';
 
 const COPY_STEP_BYTES = 512 * 1024;
@@ -17,10 +18,6 @@ function folder(): string {
 
 function pathOf(name: string): string {
   return `${folder()}/${name}`;
-}
-
-async function removeIfThere(path: string): Promise<void> {
-  if (await FileSystem.exists(path)) await FileSystem.unlink(path);
 }
 
 async function writeWhole(name: string, fill: (path: string) => Promise<void>): Promise<void> {

@@ -2,6 +2,7 @@ import { put, select, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Experiment } from '../../Models/Experiment';
 import type { Measurement } from '../../Models/Measurement';
+import { same } from '../../Models/Same';
 import { withMeasurement, withNeedsFilled, withoutInputs, withSensor, type Wiring } from '../../Signal/Binding';
 import { selectIsRecordingHere, selectMeasurements, selectSensors } from '../../Stores/Sensors/Selectors';
 import { selectExperiment } from '../../Stores/Workspace/Selectors';
@@ -15,7 +16,7 @@ function* rewire(change: Rewiring): SagaGenerator<void> {
   if (!experiment || experiment.sourceSessionCode || (yield* select(selectIsRecordingHere))) return;
   const { inputs, setup } = experiment;
   const wiring = { inputs, setup, ...change(experiment, yield* select(selectMeasurements)) };
-  if (JSON.stringify(wiring) !== JSON.stringify({ inputs, setup })) yield* put(workspaceActions.edited(wiring));
+  if (!same(wiring, { inputs, setup })) yield* put(workspaceActions.edited(wiring));
 }
 
 export function* fillNeeds(offered?: readonly Measurement[]): SagaGenerator<void> {

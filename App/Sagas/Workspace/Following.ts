@@ -2,6 +2,7 @@ import { call, delay, flush, put, race, type SagaGenerator, select, take } from 
 
 import type { Experiment } from '../../Models/Experiment';
 import type { Run } from '../../Models/Run';
+import { same } from '../../Models/Same';
 import type { Services } from '../../Services/Services';
 import type { ExperimentContents, VaultChange } from '../../Services/Vault/Vault';
 import { selectRecording } from '../../Stores/Recording/Selectors';
@@ -12,10 +13,6 @@ import { guarded } from '../Guard';
 import { editOf, type Unsaved } from './Saving';
 
 const LOOK_AGAIN_MS = 1000;
-
-function same(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
-}
 
 /** What is unchanged keeps its identity, so that screens do not redraw for it. */
 function keepingUnchanged<Item extends { id: string }>(shown: readonly Item[], stored: readonly Item[]): Item[] {

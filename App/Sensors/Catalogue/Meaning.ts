@@ -1,14 +1,9 @@
 import { COMPONENTS, type Quantity, type VectorComponent } from '../../../contracts/quantities';
 import type { Measurement } from '../../Models/Measurement';
+import { standardUnit } from '../../Signal/UnitSpelling';
 import { quantityOfUnit } from '../../Signal/Units';
 
 export type Meaning = Pick<Measurement, 'name' | 'unit' | 'quantity' | 'component'>;
-
-// prettier-ignore
-const SPELLINGS = new Map([
-  ['m/s^2', 'm/s²'], ['m/s2', 'm/s²'], ['lux', 'lx'], ['Lux', 'lx'], ['degC', '°C'], ['℃', '°C'], ['ºC', '°C'],
-  ['deg', '°'], ['uT', 'µT'], ['uS/cm', 'µS/cm'], ['ohm', 'Ω'], ['BPM', 'bpm'], ['W/m^2', 'W/m²'],
-]);
 
 /** The quantities that their unit alone does not give away. */
 const CLUES: readonly (readonly [unit: string, name: RegExp, quantity: Quantity])[] = [
@@ -38,9 +33,7 @@ export function componentIn(name: string): VectorComponent | undefined {
 
 /** Works out what a channel measures from the name and unit that a device or a user gives it. */
 export function meaningOf(name: string, givenUnit: string): Meaning {
-  // Devices write the micro sign as the Greek letter too.
-  const spelled = givenUnit.replace('\u03BC', 'µ');
-  const unit = name === 'pH' && spelled === '' ? 'pH' : (SPELLINGS.get(spelled) ?? spelled);
+  const unit = name === 'pH' && givenUnit === '' ? 'pH' : standardUnit(givenUnit);
   const clue = CLUES.find(([clueUnit, pattern]) => clueUnit === unit && pattern.test(name));
   // Boards write both grams and gravities as "g", so it must not be converted as either.
   const quantity = clue?.[2] ?? (unit === 'g' ? 'other' : quantityOfUnit(unit));

@@ -3,10 +3,6 @@ import { strFromU8 } from 'fflate';
 /** What every link carries in one write or notification. */
 export const SMALLEST_PACKET = 20;
 
-export function viewOf(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
 /** UTF-8 up to the first zero. Empty if it cannot be read. */
 export function textOf(bytes: Uint8Array): string {
   const end = bytes.indexOf(0);

@@ -1,4 +1,5 @@
 import { MAX_RATE_HZ, MIN_RATE_HZ } from '../../../contracts/limits';
+import { clamp } from '../../Models/Clamp';
 import type { Clock } from '../Sensor';
 import { PATIENCE_MS, pause } from './Gatt';
 
@@ -44,5 +45,5 @@ export class PaceSurvey {
 }
 
 export function rateOfInterval(intervalMs: number): number {
-  return Math.min(MAX_RATE_HZ, Math.max(MIN_RATE_HZ, Math.round(1000 / intervalMs)));
+  return clamp(Math.round(1000 / intervalMs), MIN_RATE_HZ, MAX_RATE_HZ);
 }

@@ -5,7 +5,7 @@ import { type CredentialPorts, Credentials } from './Credentials';
 import { fileCalls } from './FileCalls';
 import { sessionCalls } from './SessionCalls';
 
-export type { Api, Upload } from './Api';
+export type { Api } from './Api';
 
 export function createApi({ ports }: { ports: CredentialPorts }): Api {
   const credentials = new Credentials(ports);

@@ -19,12 +19,8 @@ export function extendRows(all: RunSeries, rowCount: number): void {
   for (const series of all.values()) series.skipTo(rowCount);
 }
 
-export function refuseIfImported(run: Run): void {
-  if (run.state === 'imported') throw new Fault('recording.analysisOnly');
-}
-
 function checkRow(run: Run, row: number): void {
-  refuseIfImported(run);
+  if (run.state === 'imported') throw new Fault('recording.analysisOnly');
   if (run.mode === 'continuous') throw new Fault('recording.readingsFixed');
   if (!Number.isInteger(row) || row < 0) throw new RangeError(`There is no row ${row}`);
 }

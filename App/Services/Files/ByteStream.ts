@@ -1,5 +1,5 @@
+import { joined } from '../../Models/Bytes';
 import type { ReadableFile } from '../../Platform/Documents/DocumentsPort';
-import { joined } from '../Media/Clean/Bytes';
 
 /** Hands over its bytes in order, and waits for each chunk to be taken before it reads on. */
 export type ByteStream = (take: (chunk: Uint8Array) => Promise<void> | void) => Promise<void>;

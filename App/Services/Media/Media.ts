@@ -8,8 +8,7 @@ import type { ReportPicture } from '../../Models/Report';
  */
 export interface Media {
   addPicked(picked: PickedMedia): Promise<MediaItem>;
-  /** `id` is for a download that a tile already names. An item that is already here stays as it is. */
-  addBytes(bytes: Uint8Array, id?: string): Promise<MediaItem>;
+  addBytes(bytes: Uint8Array): Promise<MediaItem>;
   /** Stores an item from a file or a session under its own id. An item that is already here stays as it is. */
   restore(item: MediaItem, bytes: Uint8Array): Promise<void>;
   /** Gives a new item over the same file, so other users of the old item are not affected. */

@@ -36,12 +36,12 @@ export function createMedia({ ports, vault }: MediaNeeds): Media {
     }
   }
 
-  async function add(source: PickedMedia | Uint8Array, id = newId()): Promise<MediaItem> {
+  async function add(source: PickedMedia | Uint8Array): Promise<MediaItem> {
     const file = await checked(source);
     const { format, width, height, byteLength } = file;
     const { type } = MEDIA_FORMATS[format];
-    const item = { id, type, localUri: `${newId()}.${format}`, width, height, byteLength, annotations: [] };
-    return keep((await get(id)) ?? item, file);
+    const item = { id: newId(), type, localUri: `${newId()}.${format}`, width, height, byteLength, annotations: [] };
+    return keep(item, file);
   }
 
   async function get(id: string): Promise<MediaItem | undefined> {

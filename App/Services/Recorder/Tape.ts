@@ -1,3 +1,4 @@
+import { clamp } from '../../Models/Clamp';
 import type { Phrase } from '../../Models/Fault';
 import { MAX_RUN_VALUES } from '../../Models/Run';
 import type { GridSink } from '../../Signal/Resampler';
@@ -57,7 +58,7 @@ export class Tape {
     if (this.origin === null) return 0;
     if (this.isFull()) return this.limit / this.rateHz;
     const seconds = (this.assignment.clock.now() - this.msAt(this.origin)) / 1000;
-    return Math.max(0, Math.min(seconds, this.limit / this.rateHz));
+    return clamp(seconds, 0, this.limit / this.rateHz);
   }
 
   /**

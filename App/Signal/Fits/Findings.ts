@@ -1,3 +1,4 @@
+import { clamp } from '../../Models/Clamp';
 import { FIT_PARAMETERS, type FitResult, type FitType } from '../../Models/FitResult';
 import type { NumberText } from '../NumberText';
 import { frequencyUnit, raised, unitProduct } from '../UnitAlgebra';
@@ -68,7 +69,7 @@ export function consequencesOf({ type, params, errors, xUnit }: FitResult): Cons
 /** Four significant digits, or as many more as it takes to show a `detail` of this size. */
 export function digitsToShow(value: number | null, detail: number | null): number {
   if (!value || !detail) return 7;
-  return Math.max(4, Math.min(12, Math.floor(Math.log10(Math.abs(value))) - Math.floor(Math.log10(detail)) + 1));
+  return clamp(Math.floor(Math.log10(Math.abs(value))) - Math.floor(Math.log10(detail)) + 1, 4, 12);
 }
 
 /** The fit's form with its numbers in place, such as "y = 2·x − 1". */

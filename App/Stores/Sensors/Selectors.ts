@@ -4,6 +4,7 @@ import type { SensorInput } from '../../Models/Experiment';
 import { rateCapHz, type Measurement } from '../../Models/Measurement';
 import type { Calibration } from '../../Models/Run';
 import type { SensorDevice } from '../../Models/SensorDevice';
+import { selectIsRecordingIn } from '../Recording/Selectors';
 import type { RootState } from '../Reducers';
 import type { ConnectedSensor, SensorsState } from './Slice';
 
@@ -71,6 +72,6 @@ export const selectMissedSensors = createSelector(
 );
 
 /** A run keeps the sensors, zero, sign and calibration that it started with, so they cannot change meanwhile. */
-export function selectIsRecordingHere({ recording, workspace }: RootState): boolean {
-  return recording.phase !== 'idle' && recording.experimentId === workspace.experiment?.id;
+export function selectIsRecordingHere(state: RootState): boolean {
+  return selectIsRecordingIn(state, state.workspace.experiment?.id);
 }

@@ -1,4 +1,5 @@
 import { Emitter } from '../../../Models/Emitter';
+import { same } from '../../../Models/Same';
 import type { Extent, Samples } from '../../../Signal/Samples';
 import { isDrawable } from '../../../Signal/Ticks';
 import type { Point } from '../Canvas/Scene';
@@ -53,7 +54,7 @@ export class Viewport {
   }
 
   drawnWith(scales: Scales): void {
-    if (JSON.stringify(scales) === JSON.stringify(this.scales)) return;
+    if (same(scales, this.scales)) return;
     this.scales = scales;
     this.changes.emit();
   }

@@ -1,3 +1,5 @@
+import { clamp } from '../../../Models/Clamp';
+
 /** Browsers cap an element's height, and phones place views in float32, so no scroller is made longer than this. */
 export const LONGEST_TRACK = 1_000_000;
 /** This much of each end of the track is not squeezed. */
@@ -30,7 +32,7 @@ export function scrolled(from: ScrollPlace, track: number, reach: number): Scrol
   const step = track - from.track;
   const stepped = reach > LONGEST_TRACK && Math.abs(step) <= LONGEST_STEP;
   const wanted = stepped ? from.top + step : rescale(track, Math.min(reach, LONGEST_TRACK), reach);
-  const inStep = placeOf(Math.max(0, Math.min(reach, wanted)), reach);
+  const inStep = placeOf(clamp(wanted, 0, reach), reach);
   const nearEnd = inStep.top < TRUE_ENDS || inStep.top > reach - TRUE_ENDS;
   const slack = nearEnd ? 1 : TRUE_ENDS / 2;
   return stepped && Math.abs(inStep.track - track) > slack ? inStep : { top: inStep.top, track };

@@ -92,8 +92,7 @@ export function useDisplayData(experiment: Experiment): DisplayData {
       setup: experiment.setup,
       runs: runs.filter(shown => shown.columns.length > 0).reverse(),
       hint: loading ? t('common.loading') : t(`displays.hints.${hint}`),
-      clockOf: mode =>
-        mode === 'table' ? { name: t('displays.row'), unit: '' } : { name: t('common.time'), unit: 's' },
+      clockOf: mode => names.clock({ mode }),
     };
   }, [t, names, experiment, units, visible, bound, columns, loading, fedRunId, hint]);
 }

@@ -1,7 +1,9 @@
+import { viewOf } from '../../../Models/Bytes';
+import { clamp } from '../../../Models/Clamp';
 import { Fault } from '../../../Models/Fault';
 import { clippingLimits, shareLimits, UNLIMITED, type Limits } from '../../Catalogue/Limits';
 import { meaningOf } from '../../Catalogue/Meaning';
-import { bitsOf, textOf, viewOf } from '../../Wireless/Bytes';
+import { bitsOf, textOf } from '../../Wireless/Bytes';
 import type { Channel } from '../../Wireless/Driver';
 import type { Conversation } from './Conversation';
 import { COMMANDS } from './Frames';
@@ -44,7 +46,7 @@ export function parseChannelInfo(reply: Uint8Array): GoDirectChannel | undefined
       ...meaning,
       ...(isWhole ? UNLIMITED : limitsOf(view.getFloat64(114, true), view.getFloat64(122, true), meaning.unit)),
       key: `channel${reply[6]}.${sensorId}`,
-      maxRateHz: Math.max(1, Math.min(RADIO_CAP_HZ, Math.floor(1e6 / shortestMicros))),
+      maxRateHz: clamp(Math.floor(1e6 / shortestMicros), 1, RADIO_CAP_HZ),
     },
   };
 }

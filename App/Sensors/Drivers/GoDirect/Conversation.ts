@@ -1,3 +1,4 @@
+import { clamp } from '../../../Models/Clamp';
 import type { Characteristic, GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
 import { piecesOf, SMALLEST_PACKET } from '../../Wireless/Bytes';
 import { answeredWithin, PATIENCE_MS, requireCharacteristic } from '../../Wireless/Gatt';
@@ -59,7 +60,7 @@ export class Conversation {
   private isDamaged(frame: Uint8Array): boolean {
     const right = frame[3] === checksumOf(frame);
     const trusted = this.checksumRecord >= TRUSTED_RECORD;
-    this.checksumRecord = Math.max(0, Math.min(BEST_RECORD, this.checksumRecord + (right ? 1 : -1)));
+    this.checksumRecord = clamp(this.checksumRecord + (right ? 1 : -1), 0, BEST_RECORD);
     return trusted && !right;
   }
 

@@ -1,4 +1,5 @@
-import { bitsOf, viewOf } from '../../Wireless/Bytes';
+import { viewOf } from '../../../Models/Bytes';
+import { bitsOf } from '../../Wireless/Bytes';
 import { finiteOrGap } from '../../Wireless/Feed';
 
 export const COMMANDS = {

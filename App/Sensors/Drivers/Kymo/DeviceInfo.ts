@@ -1,10 +1,11 @@
 import { MAX_RATE_HZ, MAX_UNIT_LENGTH } from '../../../../contracts/limits';
+import { viewOf } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import type { ProbePart } from '../../../Models/ProbeKind';
 import { probeKind } from '../../Catalogue/Catalogue';
 import { restingLimits, UNLIMITED, type Limits } from '../../Catalogue/Limits';
 import { meaningOf } from '../../Catalogue/Meaning';
-import { textOf, unsignedAt, viewOf } from '../../Wireless/Bytes';
+import { textOf, unsignedAt } from '../../Wireless/Bytes';
 import type { Channel } from '../../Wireless/Driver';
 import type { Scaling } from './FrameSequencer';
 

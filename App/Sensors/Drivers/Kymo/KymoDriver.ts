@@ -1,7 +1,8 @@
+import { viewOf } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import { rateCapHz } from '../../../Models/Measurement';
 import type { Characteristic, GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
-import { littleEndian, maskOf, viewOf } from '../../Wireless/Bytes';
+import { littleEndian, maskOf } from '../../Wireless/Bytes';
 import type { Channel, Driver, DriverContext, Session } from '../../Wireless/Driver';
 import type { Feed } from '../../Wireless/Feed';
 import { characteristicOf, requireCharacteristic } from '../../Wireless/Gatt';

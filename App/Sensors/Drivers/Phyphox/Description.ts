@@ -1,7 +1,8 @@
 import { unzipSync } from 'fflate';
 
+import { viewOf } from '../../../Models/Bytes';
 import type { GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
-import { textOf, viewOf } from '../../Wireless/Bytes';
+import { textOf } from '../../Wireless/Bytes';
 import { characteristicOf, pause } from '../../Wireless/Gatt';
 
 function phyphoxUuid(part: string): string {

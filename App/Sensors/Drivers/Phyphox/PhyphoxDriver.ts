@@ -1,8 +1,8 @@
+import { viewOf } from '../../../Models/Bytes';
 import type { GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
 import { UNLIMITED } from '../../Catalogue/Limits';
 import { meaningOf } from '../../Catalogue/Meaning';
 import type { Clock } from '../../Sensor';
-import { viewOf } from '../../Wireless/Bytes';
 import type { Channel, Driver, Session } from '../../Wireless/Driver';
 import type { Feed } from '../../Wireless/Feed';
 import { requireCharacteristic } from '../../Wireless/Gatt';

@@ -1,6 +1,7 @@
+import { viewOf } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import type { Characteristic, GattLink } from '../../../Platform/Bluetooth/BluetoothPort';
-import { littleEndian, unsignedAt, viewOf } from '../../Wireless/Bytes';
+import { littleEndian, unsignedAt } from '../../Wireless/Bytes';
 import type { Channel, Driver, Session } from '../../Wireless/Driver';
 import type { Feed } from '../../Wireless/Feed';
 import { requireCharacteristic } from '../../Wireless/Gatt';

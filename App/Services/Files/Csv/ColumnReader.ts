@@ -1,8 +1,8 @@
+import { standardUnit } from '../../../Signal/UnitSpelling';
 import { excerpt, readCell } from './Cell';
 import { swapDayAndMonth, type DateCell, type DateKind, type DateOrder } from './DateCell';
 import { otherMark, type DecimalMark, type NumberCell } from './NumberCell';
 import type { GridColumn } from './NumberGrid';
-import { standardUnit } from './UnitNames';
 
 export type ColumnKind = 'number' | DateKind;
 type Convention = DecimalMark | DateOrder;

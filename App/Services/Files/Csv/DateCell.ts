@@ -1,7 +1,7 @@
 import { parse } from 'date-fns/parse';
 
 import type { Answer } from '../../../Models/DataImport';
-import { inAscii } from './NumberCell';
+import { inAscii } from '../../../Signal/NumberText';
 
 export type DateOrder = Answer<'dateOrder'>;
 

@@ -1,5 +1,6 @@
+import { standardUnit } from '../../../Signal/UnitSpelling';
 import { quantityOfUnit } from '../../../Signal/Units';
-import { isKnownUnit, standardUnit } from './UnitNames';
+import { isKnownUnit } from './UnitNames';
 
 export interface Heading {
   name: string;

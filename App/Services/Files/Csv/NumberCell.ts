@@ -1,4 +1,5 @@
 import type { Answer } from '../../../Models/DataImport';
+import { inAscii } from '../../../Signal/NumberText';
 
 export type DecimalMark = Answer<'decimalMark'>;
 
@@ -30,18 +31,6 @@ function markIn(text: string): DecimalMark | undefined {
 
 export function otherMark(mark: DecimalMark): DecimalMark {
   return mark === 'point' ? 'comma' : 'point';
-}
-
-/** Full-width and Arabic digits, typographic signs and spaces, as ASCII. */
-export function inAscii(text: string): string {
-  if (/^[ -~]*$/.test(text)) return text;
-  return text
-    .replace(/[！-～]/g, wide => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16))
-    .replace(/\u066b/g, '.')
-    .replace(/[−–]/g, '-')
-    .replace(/[\s\u066c’]/g, ' ')
-    .replace(/[\u200e\u200f\u061c]/g, '');
 }
 
 function readBare(text: string): NumberCell | null {

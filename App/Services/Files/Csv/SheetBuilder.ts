@@ -1,12 +1,12 @@
 import { MAX_COLUMNS } from '../../../../contracts/limits';
 import { Fault } from '../../../Models/Fault';
+import { standardUnit } from '../../../Signal/UnitSpelling';
 import { MAX_TABLE_CELLS } from '../Limits';
 import { excerpt, shapeOf } from './Cell';
 import { ColumnReader, type ColumnKind, type Example } from './ColumnReader';
 import { headingText, type Header } from './Header';
 import { readNumberGrid } from './NumberGrid';
 import { labelRuns, type LabelledHeading } from './RunLabels';
-import { standardUnit } from './UnitNames';
 
 export interface SheetColumn extends LabelledHeading {
   kind: ColumnKind;

@@ -5,11 +5,12 @@ import { newId } from '../../../Models/Id';
 import { mapTiles } from '../../../Models/Page';
 import type { Run, RunColumn } from '../../../Models/Run';
 import { isDisplayTile } from '../../../Models/Tile';
+import { standardUnit } from '../../../Signal/UnitSpelling';
 import { pacer, type WorkControl } from '../../../Signal/Work';
 import type { Vault } from '../../Vault/Vault';
 import { isInstant, type Clock } from './Clocks';
 import type { TableRun } from './SheetRuns';
-import { quantityOfImported, standardUnit } from './UnitNames';
+import { quantityOfImported } from './UnitNames';
 
 type NewExperiment = ImportDetails & { now: Date };
 

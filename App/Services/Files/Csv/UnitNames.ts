@@ -1,5 +1,6 @@
 import type { Quantity } from '../../../../contracts/quantities';
 import { TIME_UNITS, type TimeUnit } from '../../../Models/DataImport';
+import { standardUnit } from '../../../Signal/UnitSpelling';
 import { quantityOfUnit } from '../../../Signal/Units';
 
 const TIME_SPELLINGS: Record<TimeUnit, RegExp> = {
@@ -13,24 +14,8 @@ const TIME_SPELLINGS: Record<TimeUnit, RegExp> = {
   d: /^(?:d|days?|tage?|jours?|d[ií]as?)$/i,
 };
 
-const SPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/\^2/, '²'],
-  [/\^3/, '³'],
-  [/\/s(?:2|\/s)$/, '/s²'],
-  [/^[uμ](?=[TSAV]\b)/, 'µ'],
-  [/^(?:deg(?:rees?)? ?|[º˚] ?)([CF]?)$/, '°$1'],
-  [/^℃$/, '°C'],
-  [/^ml$/, 'mL'],
-  [/^lux$/i, 'lx'],
-];
-
 export function timeUnitOf(text: string): TimeUnit | undefined {
   return TIME_UNITS.find(unit => TIME_SPELLINGS[unit].test(text));
-}
-
-/** Kymo's spelling of a unit, so that Settings can convert it. */
-export function standardUnit(unit: string): string {
-  return SPELLINGS.reduce((text, [spelling, symbol]) => text.replace(spelling, symbol), unit.trim());
 }
 
 export function quantityOfImported(unit: string): Quantity {

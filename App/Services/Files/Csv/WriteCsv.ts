@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { clamp } from '../../../Models/Clamp';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
 import type { Samples } from '../../../Signal/Samples';
 import { pacer, type WorkControl } from '../../../Signal/Work';
@@ -91,7 +92,7 @@ function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
 function rowsText(columns: readonly CsvColumn[], from: number, to: number): string {
   const rows = Array.from({ length: to - from }, (): number[] => []);
   for (const { values, length, tidy } of columns) {
-    const part = values.read(from, Math.max(from, Math.min(to, length)));
+    const part = values.read(from, clamp(length, from, to));
     for (let row = 0; row < rows.length; row++) rows[row].push(row < part.length ? tidy(part[row]) : NaN);
   }
   return JSON.stringify(rows).slice(2, -2).replaceAll('],[', LINE_END).replaceAll('null', '') + LINE_END;

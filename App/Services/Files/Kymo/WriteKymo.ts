@@ -11,6 +11,7 @@ import {
   type SeriesListing,
 } from '../../../../contracts/kymoFile';
 import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
+import { joined } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import { inJournalOrder, mediaIdsIn, type JournalEntry } from '../../../Models/JournalEntry';
 import type { MediaItem } from '../../../Models/MediaItem';
@@ -19,7 +20,6 @@ import { storedSeriesOf } from '../../../Models/Run';
 import type { SampleBlock } from '../../../Models/SampleBlock';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
 import { pacer, type WorkControl } from '../../../Signal/Work';
-import { joined } from '../../Media/Clean/Bytes';
 import type { ExperimentContents } from '../../Vault/Vault';
 import { fileOf, streamOf, tallied, type ByteStream } from '../ByteStream';
 import type { Stores } from '../Files';

@@ -1,5 +1,6 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 
+import { viewOf } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import type { ReadableFile } from '../../../Platform/Documents/DocumentsPort';
 import { inPieces, streamOf, type ByteStream } from '../ByteStream';
@@ -37,10 +38,6 @@ const STORED_PIECE_BYTES = 1 << 18;
 
 function damaged(): Fault {
   return new Fault('fileFaults.damaged');
-}
-
-function viewOf(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 function holds(view: DataView, at: number, record: typeof END): boolean {

@@ -1,7 +1,7 @@
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
+import { joined } from '../../../Models/Bytes';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
-import { joined } from '../../Media/Clean/Bytes';
 import { inPieces, type ByteStream } from '../ByteStream';
 import { refuseAbove } from '../Limits';
 

@@ -1,3 +1,4 @@
+import { viewOf } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 
 /** An image without its metadata, and the EXIF orientation (1 to 8) that it had. */
@@ -8,10 +9,6 @@ export interface Stripped {
 
 export function damaged(): Fault {
   return new Fault('media.damaged');
-}
-
-export function viewOf(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 export function tagAt(bytes: Uint8Array, start: number, length = 4): string {
@@ -30,14 +27,4 @@ export function uint32At(bytes: Uint8Array, start: number, littleEndian = false)
 
 export function uint64At(bytes: Uint8Array, start: number): number {
   return uint32At(bytes, start) * 2 ** 32 + uint32At(bytes, start + 4);
-}
-
-export function joined(parts: readonly Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
-  let at = 0;
-  for (const part of parts) {
-    whole.set(part, at);
-    at += part.length;
-  }
-  return whole;
 }

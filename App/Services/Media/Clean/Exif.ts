@@ -1,4 +1,5 @@
-import { tagAt, viewOf } from './Bytes';
+import { viewOf } from '../../../Models/Bytes';
+import { tagAt } from './Bytes';
 
 export const UPRIGHT = 1;
 const ORIENTATION_TAG = 0x0112;

@@ -1,9 +1,10 @@
 import { imageDimensionsFromData } from 'image-dimensions';
 
 import { MAX_IMAGE_PIXELS } from '../../../../contracts/mediaLimits';
+import { joined } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import type { PixelSize } from '../../../Models/MediaItem';
-import { damaged, joined } from './Bytes';
+import { damaged } from './Bytes';
 import { liesOnItsSide, UPRIGHT } from './Exif';
 import { stripGif } from './Gif';
 import { stripJpeg } from './Jpeg';

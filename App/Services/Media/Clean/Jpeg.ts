@@ -1,4 +1,5 @@
-import { damaged, partAt, tagAt, viewOf, type Stripped } from './Bytes';
+import { viewOf } from '../../../Models/Bytes';
+import { damaged, partAt, tagAt, type Stripped } from './Bytes';
 import { orientationIn, orientationSegment, UPRIGHT } from './Exif';
 
 const MARK = 0xff;

@@ -1,4 +1,5 @@
-import { joined, partAt, tagAt, uint32At, viewOf, type Stripped } from './Bytes';
+import { joined, viewOf } from '../../../Models/Bytes';
+import { partAt, tagAt, uint32At, type Stripped } from './Bytes';
 import { orientationIn, UPRIGHT } from './Exif';
 
 const HEADER_BYTES = 12;
