@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as journal from '../../App/Containers/Shared/useJournal';
+import { handDynamometer } from '../../dev/radio/KymoDevice';
 import { choose, startApp, tap, typeInto } from '../support/app';
 
 beforeEach(() => void jest.useFakeTimers());
@@ -60,4 +61,16 @@ test('a run goes on through a screen that fails, and every other screen leads ba
   await pass(100);
   expect(screen.getByRole('button', { name: 'Runs: Run 1' })).toBeOnTheScreen();
   expect(ports.leaving.holds).toBe(0);
+});
+
+test('a sensor that is lost while another screen is in front is still announced', async () => {
+  const { ports } = await startApp();
+  const dynamometer = handDynamometer(() => 100);
+  ports.bluetooth.add(dynamometer);
+  await tapEach('New Experiment', /^Hand dynamometer/, 'Next', 'Next', 'Start');
+  await pass(500);
+  await tap('Journal');
+  act(() => dynamometer.setInRange(false));
+  await pass(5100);
+  expect(screen.getByText('Sensor disconnected – run saved.')).toBeOnTheScreen();
 });
