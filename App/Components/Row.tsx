@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../Helpers/useLayout';
 
-import { layout, palette, size, space } from '../Theme';
+import { layout, lettering, palette, size, space } from '../Theme';
+
+import { longestWordEms } from '../Helpers/TextWidth';
 
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -25,22 +27,25 @@ interface Props {
 }
 
 export function Row({ title, subtitle, icon, onPress, checked, disabled, detail, trailing }: Props): ReactElement {
-  const { largeText } = useLayout();
+  const { fontScale, largeText, isPhone } = useLayout();
   const checkable = checked !== undefined;
-  const lead = icon ?? (checkable ? checkIcon(checked) : undefined);
+  const lead = (largeText && isPhone ? undefined : icon) ?? (checkable ? checkIcon(checked) : undefined);
+  // The detail goes below the title before a word of the title is broken.
+  const flexBasis = longestWordEms([title]) * lettering.body.fontSize * fontScale;
   const content = (
     <>
       {typeof lead === 'string' ? <Icon name={lead} colour={palette.deepAccent} /> : lead}
-      <View style={layout.fill}>
-        <Txt>{title}</Txt>
-        {!!subtitle && (
-          <Txt kind="small" tone="muted">
-            {subtitle}
-          </Txt>
-        )}
-        {largeText && detail}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis }]}>
+          <Txt>{title}</Txt>
+          {!!subtitle && (
+            <Txt kind="small" tone="muted">
+              {subtitle}
+            </Txt>
+          )}
+        </View>
+        {detail}
       </View>
-      {!largeText && detail}
       {!detail && onPress && !checkable && !trailing && <Icon name="chevron-right" colour={palette.pale} />}
     </>
   );
@@ -69,5 +74,7 @@ function checkIcon(checked: boolean): IconName {
 }
 
 const styles = StyleSheet.create({
+  body: { ...layout.wrappingRow, flex: 1, rowGap: 0 },
+  texts: { flexGrow: 1, flexShrink: 1, minWidth: '50%' },
   main: { ...layout.row, flex: 1, gap: space.m, minHeight: size.control, paddingVertical: space.s },
 });

@@ -5,7 +5,7 @@ import { useMirrored } from '../Helpers/useMirrored';
 
 import { lettering, palette } from '../Theme';
 
-import { withUprightFigures } from '../Models/Bidi';
+import { runsRightToLeft, withUprightFigures } from '../Models/Bidi';
 
 export interface TxtProps extends TextProps {
   kind?: Exclude<keyof typeof lettering, 'figures'>;
@@ -29,7 +29,7 @@ export function Txt({
     typeof children === 'string'
       ? withUprightFigures(children, mirrored)
       : Children.map(children, child => (typeof child === 'string' ? withUprightFigures(child, mirrored) : child));
-  const runsFromRight = typeof content === 'string' && content !== children;
+  const runsFromRight = typeof children === 'string' && runsRightToLeft(children, mirrored);
   // Phones swap left and right themselves in a mirrored layout. Browsers do not.
   const start = mirrored && Platform.OS === 'web' ? alignments.right : alignments.left;
   const alignment = centred ? alignments.centre : start;

@@ -2,8 +2,11 @@ const RIGHT_TO_LEFT = /[\u05d0-\u06ff]/;
 const STARTS_RIGHT_TO_LEFT = /^[^A-Za-z\u00c0-\u058f\u0e01-\u1fff\u3041-\ud7ff\u05d0-\u06ff]*[\u05d0-\u06ff]/;
 
 const SYMBOL = '[\\dA-Za-z%°²³µ\\u00c0-\\u052f\\u2070-\\u209c]';
-const LINK = "[-−+.,:/·*^@_=']*[ \\u00a0]?| [-−+*/=±] [-−]?| [-−]";
-const ARGUMENTS = '\\([^()\\u05d0-\\u06ff]*\\)';
+const SPACE = '[ \\u00a0]';
+// Signs with no space, a spaced operator, or the punctuation of an English phrase.
+const LINK = `[-−+.,:/·*^@_=']*|${SPACE}(?:[-−+*/=±]${SPACE})?[-−]?|[.,:]${SPACE}(?=[A-Za-z])`;
+const INSIDE = '[^()\\u05d0-\\u06ff]';
+const ARGUMENTS = `[·*/^]?\\((?:${INSIDE}|\\(${INSIDE}*\\))*\\)`;
 // A hyphen after a Hebrew prefix is no minus sign, so the first branch takes it.
 const PREFIX_OR_FIGURE = new RegExp(
   `[\\u05d0-\\u05ea]-|([-−+±]?${SYMBOL}(?:(?:${LINK})(?:${SYMBOL})|${ARGUMENTS})*)`,

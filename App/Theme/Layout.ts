@@ -4,9 +4,8 @@ import { palette } from './Palette';
 import { size, space } from './Sizes';
 
 export const layout = StyleSheet.create({
-  // Without minWidth, browsers let a long word push its neighbours out, where phones break it.
-  fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1, minWidth: 0 },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   stack: { gap: space.m },
   tightStack: { gap: space.s },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },

@@ -47,7 +47,7 @@ function Passage({ block, type, first }: { block: Block; type: ProseType; first:
       ]}
     >
       {listDepth > 0 && (
-        <Txt tone="accent" style={[own, styles.bold, { minWidth: indent }]}>
+        <Txt tone="accent" style={[own, styles.bold, { minWidth: indent, flexShrink: 0, paddingEnd: space.xs }]}>
           {marker}
         </Txt>
       )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -53,6 +54,7 @@ export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): 
   const { t } = useTranslation();
   const names = useNames();
   const routes = useRoutes();
+  const { largeText } = useLayout();
 
   function columnItems(axis: 'xId' | 'yId', chosen: ColumnData | undefined): MenuItem[] {
     function addFormula(): void {
@@ -81,7 +83,7 @@ export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): 
   }));
   const isPoints = choice.marks === 'points';
   return (
-    <View style={styles.axisBar}>
+    <View style={[largeText && layout.wrappingRow, styles.axisBar]}>
       {runs.length > 1 && <Chip label={t('analysis.run')} face={subject.runName} items={runItems} />}
       <Chip icon="arrow-up" label={t('analysis.yAxis')} face={subject.y.name} items={columnItems('yId', choice.y)} />
       <Chip

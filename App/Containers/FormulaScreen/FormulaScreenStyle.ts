@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   unit: { flex: 2 },
   group: { gap: space.xs },
   keys: { ...layout.wrappingRow, gap: space.xs },
+  keyFace: { flexShrink: 0 },
   key: {
     ...layout.row,
     justifyContent: 'center',

@@ -38,7 +38,7 @@ function Key({ face, detail, onPress }: { face: string; detail?: string; onPress
       onPress={onPress}
       style={styles.key}
     >
-      <Txt figures kind={detail ? 'strong' : 'body'}>
+      <Txt figures kind={detail ? 'strong' : 'body'} style={styles.keyFace}>
         {face}
       </Txt>
       {!!detail && (

@@ -11,5 +11,6 @@ export const styles = StyleSheet.create({
   endSide: { justifyContent: 'flex-end' },
   middle: { width: '28%' },
   position: { ...layout.centred, minHeight: size.control, paddingHorizontal: space.xs },
+  narrowButton: { flex: 1, paddingHorizontal: 0 },
   roomyButton: { minWidth: 150 },
 });

@@ -32,7 +32,7 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
   const position = t('player.position', { number: index + 1, total: pages.length });
   const title = isPhone ? '' : open.title;
   const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
-  const button = wide ? styles.roomyButton : layout.fill;
+  const button = wide ? styles.roomyButton : styles.narrowButton;
 
   function entryFor(page: Page, at: number): MenuItem {
     const count = assessmentsOf([page]).filter(assessment => verdictOf(assessment) === 'unanswered').length;

@@ -38,7 +38,7 @@ function Reading({ input }: { input: SensorInput }): ReactElement {
     return numbers.format(value, steadyStyle({ min: value, max: value }, 4));
   }, 200);
   return (
-    <View accessible role="group" aria-label={`${name}: ${text}`}>
+    <View accessible role="group" aria-label={`${name}: ${text}`} style={styles.reading}>
       <Txt kind="small" tone="muted">
         {name}
       </Txt>

@@ -1,4 +1,4 @@
-import { longestWordEms } from '../../../Helpers/TextWidth';
+import { emsOf, longestWordEms } from '../../../Helpers/TextWidth';
 import { clamp } from '../../../Models/Clamp';
 import type { NumberStyle, NumberText } from '../../../Signal/NumberText';
 import type { Samples } from '../../../Signal/Samples';
@@ -46,7 +46,9 @@ export function rowCountOf(columns: readonly TableColumn[]): number {
 export function metricsOf(columns: readonly TableColumn[], size: Size, look: Look): TableMetrics {
   const textSize = Math.max(Math.round(15 * look.fontScale), textSizeIn(size, look));
   const headHeight = Math.round(textSize * (columns.some(column => column.source) ? 4.6 : 3.4));
-  const leastEms = clamp(longestWordEms(columns.map(column => column.title)), 7, 13);
+  // A title has two lines, which seldom break evenly.
+  const titleEms = columns.map(({ title }) => Math.max(longestWordEms([title]), emsOf(title) * 0.65));
+  const leastEms = clamp(Math.max(...titleEms), 7, 13);
   return {
     textSize,
     headHeight,
