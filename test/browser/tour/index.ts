@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+import { guideFor } from './guide';
+import { analysing, journal, recording, type Stop } from './ownWork';
+import { authoring, files, lab, sharing, upkeep } from './school';
+
+/**
+ * Visits every screen of the demo with real content, and its menus and dialogs.
+ * A stop is named by its route, and then by what is open on it.
+ */
+export async function tour(page: Page, language: string, stop: Stop) {
+  const guide = guideFor(page, language);
+  const isPhone = page.viewportSize()!.width < 600;
+  await page.goto('/');
+  for (const leg of [recording, analysing, journal, sharing, files, lab, ...(isPhone ? [] : [authoring]), upkeep]) {
+    await leg(guide, stop);
+  }
+}
