@@ -3,6 +3,8 @@ import type { ColumnData } from './ColumnData';
 import { Derived, following, type Recipe } from './Derived';
 import type { Samples } from './Samples';
 import { lowerBound } from './Search';
+import { ROWS_PER_STEP } from './Stages';
+import type { Work } from './Work';
 
 type Timed = Pick<ColumnData, 'time' | 'clock'>;
 
@@ -61,21 +63,27 @@ export function overloadsDuring(base: Timed, column: ColumnData, from: number, t
 
 const alignments = new WeakMap<Samples, WeakMap<Samples, Samples>>();
 
-/** A column's values row by row with those of `base`, another column of its run. Graphs and fits share one copy. */
+/**
+ * A column's values row by row with those of `base`, another column of its run. Graphs and fits share one copy.
+ * A long one grows by a step whenever its length is read, so that no frame waits for all of it.
+ */
 export function alignedTo(column: ColumnData, base: ColumnData): Samples {
   if (column.clock === base.clock) return column.values;
   const byTime = alignments.get(column.values) ?? new WeakMap<Samples, Samples>();
   const known = byTime.get(base.time);
   if (known) return known;
   const derived = new Derived(onClockOf(base, column, recipeOf(column.values)));
-  derived.fillTo(Infinity);
-  const aligned = following(
-    derived.series,
-    () => derived.fillTo(Infinity),
-    (from, to) => overloadsDuring(base, column, from, to),
-  );
+  const step = (): void => derived.fillTo(derived.series.length + ROWS_PER_STEP);
+  step();
+  const aligned = following(derived.series, step, (from, to) => overloadsDuring(base, column, from, to));
   alignments.set(column.values, byTime.set(base.time, aligned));
   return aligned;
+}
+
+/** Finishes a column from `alignedTo`. */
+export function* aligning(aligned: Samples, base: Samples): Work<void> {
+  for (let before = -1, rows = 0; rows > before; [before, rows] = [rows, aligned.length])
+    yield rows / (base.length || 1);
 }
 
 /** A typed table has no time, only row numbers. */

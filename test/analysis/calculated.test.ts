@@ -2,7 +2,9 @@ import fc from 'fast-check';
 
 import { createCalculated } from '../../App/Services/Calculated';
 import { alignedTo } from '../../App/Signal/Align';
+import { fitRun } from '../../App/Signal/Fits/RunFit';
 import { Sheet } from '../../App/Signal/Formulas/Sheet';
+import { finishNow } from '../../App/Signal/Work';
 import { column, formula, near, upTo, valuesOf } from './support';
 
 const columnsOf = (formulas, stored) => new Sheet(() => undefined).columnsOf(formulas, stored);
@@ -41,6 +43,15 @@ test('pairs columns on different clocks by time, and invents nothing past their 
   const slow = column('b', [10, 30], { times: [1, 3] });
   expect(worked('a + b', slow, fast)).toEqual([NaN, 11, 21, 31]);
   expect(valuesOf(alignedTo(slow, fast))).toEqual([NaN, 10, 20, 30]);
+});
+
+test('long columns with different times are paired in steps, and a fit waits for every row', () => {
+  const times = upTo(50_000, row => row);
+  const x = column('x', times, { times });
+  const y = column('y', times, { times: times.map(time => time + 0.5) });
+  expect(alignedTo(x, y).length).toBeLessThan(20_000);
+  const request = { runId: 'run', measurementId: y.id, xId: x.id, type: 'linear', range: null };
+  expect(finishNow(fitRun(request, {}, [x, y]))).toMatchObject({ count: 49_999, params: near([1, -0.5], 6) });
 });
 
 test('is overloaded where a column behind it is', () => {

@@ -1,9 +1,10 @@
 import { Fault } from '../../Models/Fault';
 import type { FitRequest, FitResult } from '../../Models/FitResult';
 import type { Run } from '../../Models/Run';
-import { abscissaOf } from '../Align';
+import { abscissaOf, aligning } from '../Align';
 import type { ColumnData } from '../ColumnData';
 import { rangeIn, rangeOf } from '../Points';
+import { stage } from '../Stages';
 import type { Work } from '../Work';
 import { fitCurve } from './Fit';
 
@@ -13,6 +14,7 @@ export function* fitRun(request: FitRequest, run: Run, columns: readonly ColumnD
   const [y, xColumn] = [measurementId, xId].map(id => columns.find(column => column.id === id));
   if (!y || (xId !== null && !xColumn)) throw new Fault('analysis.noSamples');
   const x = abscissaOf(run, y, xColumn);
+  if (xColumn && xColumn.clock !== y.clock) yield* stage(aligning(x.values, y.values), 0, 0);
   const range = request.range ? rangeIn(request.range, x.unit) : rangeOf(x.values);
   if (!range) throw new Fault('analysis.noSamples');
   return {
