@@ -1,16 +1,16 @@
 import createSagaMiddleware, { END } from 'redux-saga';
 
 import { newId } from '../../App/Models/Id';
-import { restarting } from '../../App/Sagas/Guard';
-import { recordingSaga } from '../../App/Sagas/RecordingSaga';
-import { workspaceSaga } from '../../App/Sagas/WorkspaceSaga';
+import { everySaga } from '../../App/Sagas';
 import { createServices } from '../../App/Services/Services';
+import { analysisActions } from '../../App/Stores/Analysis/Slice';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { sensorsActions } from '../../App/Stores/Sensors/Slice';
 import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { openStore } from '../../App/Stores/Store';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakePorts } from '../fakes/ports';
+import { storeRamps } from '../storage/contents';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
@@ -18,9 +18,7 @@ afterEach(() => void jest.useRealTimers());
 async function openTab(ports = fakePorts()) {
   const services = createServices(ports);
   const sagas = createSagaMiddleware();
-  const store = openStore(ports.preferences, sagas, () =>
-    [workspaceSaga, recordingSaga].map(saga => sagas.run(restarting(saga), services)),
-  );
+  const store = openStore(ports.preferences, sagas, () => sagas.run(everySaga, services));
   async function act(...actions) {
     actions.forEach(action => store.dispatch(action));
     await jest.advanceTimersByTimeAsync(50);
@@ -54,4 +52,22 @@ test('a fault in a saga is shown, and its topic goes on answering', async () => 
   await tab.act(recordingActions.startRequested());
   expect(tab.getState().recording.notice).toEqual({ key: 'recording.notConnected' });
   await tab.act({ ...END });
+});
+
+test("a saved fit follows a formula that a session's host or another tab changes", async () => {
+  const tab = await openTab();
+  const { vault } = tab.services;
+  const { experiment, runs } = await storeRamps(vault, [100]);
+  const inputs = [{ symbol: 'F', columnId: 'force', unit: 'N' }];
+  const formulas = expression => ({
+    formulas: [{ id: 'f', name: 'f', unit: 'N', quantity: 'force', expression, inputs }],
+  });
+  await vault.edit(experiment.id, formulas('2 * F'));
+  await tab.act(workspaceActions.openRequested({ experimentId: experiment.id }));
+  await tab.act(
+    analysisActions.fitRequested({ runId: runs[0].id, measurementId: 'f', xId: null, type: 'linear', range: null }),
+  );
+  await vault.edit(experiment.id, formulas('3 * F'));
+  await tab.act();
+  expect(tab.getState().workspace.fits.find(fit => fit.measurementId === 'f').params[0]).toBeCloseTo(300);
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
-import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { layout, size } from '../../Theme';
@@ -15,6 +14,7 @@ import { importActions } from '../../Stores/Import/Slice';
 import type { ScreenProps } from '../Root/ScreenProps';
 
 import { KymoMark } from '../../Assets/Images/KymoMark';
+import { FailureMessage } from '../../Components/FailureMessage';
 import type { MenuItem } from '../../Components/PopupMenu';
 import { StateMessage } from '../../Components/StateMessage';
 import { Txt } from '../../Components/Txt';
@@ -25,13 +25,9 @@ import { QuestionDialog } from './QuestionDialog';
 
 function NoExperiments(): ReactElement {
   const { t } = useTranslation();
-  const phrase = usePhrase();
   const dispatch = useAppDispatch();
   const { recent, failure } = useAppSelector(state => state.experiments);
-  if (failure) {
-    const retry = { label: t('common.retry'), onPress: (): unknown => dispatch(experimentsActions.listRequested()) };
-    return <StateMessage icon="alert-circle-outline" text={phrase(failure)} action={retry} />;
-  }
+  if (failure) return <FailureMessage failure={failure} onRetry={() => dispatch(experimentsActions.listRequested())} />;
   return recent ? <StateMessage icon="chart-timeline-variant" text={t('home.empty')} /> : <StateMessage />;
 }
 

@@ -14,7 +14,6 @@ export function applyMove(router: Router, move: Move): void {
   const { name, params } = move.to;
   if (name === 'Home') router.dispatch(StackActions.popTo('Home'));
   else if (move.how === 'open') router.dispatch(CommonActions.navigate(name, params));
-  else if (move.how === 'replace') router.dispatch(StackActions.replace(name, params));
   // The stack keeps its key, or a browser's history would keep the screens that are gone.
   else
     router.dispatch(state =>

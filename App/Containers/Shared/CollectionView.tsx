@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppSelector } from '../../Stores/Hooks';
+import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { layout } from '../../Theme';
@@ -38,9 +39,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
   const { wide, width, height } = useLayout();
   const focused = useIsFocused();
   const experiment = useAppSelector(selectExperiment);
-  const going = useAppSelector(
-    ({ recording }) => recording.phase !== 'idle' && recording.experimentId === experiment?.id,
-  );
+  const going = useAppSelector(state => selectIsRecordingIn(state, experiment?.id));
   const hasRuns = useAppSelector(state => selectVisibleRuns(state).length > 0);
   const [folded, setFolded] = useState(true);
   if (!experiment) return null;

@@ -2,8 +2,16 @@ import axios, { type AxiosProgressEvent, type AxiosResponse } from 'axios';
 import { strFromU8 } from 'fflate';
 import type { ZodType } from 'zod';
 
-import * as apiSchemas from '../../../contracts/api';
-import * as sessionSchemas from '../../../contracts/session';
+import {
+  catalogueSchema,
+  cloudFileSchema,
+  errorSchema,
+  grantSchema,
+  profileSchema,
+  serverInfoSchema,
+  uploadedMediaSchema,
+} from '../../../contracts/api';
+import { openedSessionSchema, seatSchema } from '../../../contracts/session';
 import { isServerFault, serverFault } from '../../Models/Account';
 import { Fault } from '../../Models/Fault';
 import type { WorkControl } from '../../Signal/Work';
@@ -14,7 +22,16 @@ const REPLY_TIMEOUT_MS = 10_000;
 /** A file may take any time, as long as it keeps moving. */
 const STALL_TIMEOUT_MS = 60_000;
 
-const schemas = { ...apiSchemas, ...sessionSchemas };
+const schemas = {
+  catalogueSchema,
+  cloudFileSchema,
+  grantSchema,
+  profileSchema,
+  serverInfoSchema,
+  uploadedMediaSchema,
+  openedSessionSchema,
+  seatSchema,
+};
 
 export interface Call<Reply> extends WorkControl {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -31,7 +48,7 @@ export interface Call<Reply> extends WorkControl {
 function refusalOf({ status, data }: AxiosResponse<unknown>): Fault {
   try {
     const text = typeof data === 'string' ? data : strFromU8(new Uint8Array(data as ArrayBuffer));
-    const { code, values } = schemas.errorSchema.parse(JSON.parse(text));
+    const { code, values } = errorSchema.parse(JSON.parse(text));
     return serverFault(code, values);
   } catch {
     // The reply came from a proxy, or from some other program at that address.

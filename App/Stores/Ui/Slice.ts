@@ -27,7 +27,7 @@ export const uiSlice = createSlice({
 });
 
 /** `restart` leaves only Home under the destination. */
-export type Move = { how: 'back' } | { how: 'open' | 'replace' | 'restart'; to: Destination };
+export type Move = { how: 'back' } | { how: 'open' | 'restart'; to: Destination };
 
 export const uiActions = {
   ...uiSlice.actions,
