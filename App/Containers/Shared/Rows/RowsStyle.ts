@@ -6,11 +6,10 @@ export const MIN_CELL_WIDTH = 90;
 const MAX_CELL_WIDTH = 240;
 
 export const styles = StyleSheet.create({
-  panel: { flex: 1, overflow: 'hidden', overflow: 'hidden', gap: space.xs },
+  panel: { flex: 1, overflow: 'hidden', gap: space.xs },
   folded: { paddingBottom: space.xs },
   bar: { ...layout.wrappingRow, paddingHorizontal: space.s, paddingTop: space.xs },
   readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 140, columnGap: space.m, rowGap: 0 },
-  reading: { flexShrink: 1 },
   reading: { flexShrink: 1 },
   keep: { minWidth: 130 },
   hint: { padding: space.s },
