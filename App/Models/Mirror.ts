@@ -1,6 +1,7 @@
-import { MAX_COLUMNS, MAX_RUNS } from '../../contracts/limits';
+import { MAX_COLUMNS, MAX_RUNS, MAX_TEXT_LENGTH } from '../../contracts/limits';
 import type { SharedLayout } from '../../contracts/sessionMessages';
 
+import { assessmentsOf, verdictOf } from './Assessment';
 import { unboundInput, type Experiment, type ExperimentEdit } from './Experiment';
 import { mapTiles, type Page } from './Page';
 import { same } from './Same';
@@ -29,7 +30,7 @@ function mirroredTile(own: Tile | undefined, before: Tile | undefined, next: Til
 
 /**
  * Brings a participant's copy up to the host's layout. Only what the host has changed since `before` is touched,
- * and the participant's own answers, predictions and formulas always stay.
+ * and the participant's own formulas stay, as do the answers and predictions on every tile that remains.
  */
 export function mirrorEdit(own: Experiment, before: SharedLayout | undefined, next: SharedLayout): ExperimentEdit {
   const { pages, inputs, formulas, hiddenRunIds, media: _media, ...plain } = changedFields(before, next);
@@ -53,4 +54,12 @@ export function mirrorEdit(own: Experiment, before: SharedLayout | undefined, ne
     );
   }
   return edit;
+}
+
+/** Each question that the participant has answered and the host has now removed, as the text of a note. */
+export function strandedAnswers(own: Experiment, next: SharedLayout): string[] {
+  const remaining = tilesById(next.pages);
+  return assessmentsOf(own.pages)
+    .filter(assessment => verdictOf(assessment) !== 'unanswered' && !remaining.has(assessment.tileId))
+    .map(({ prompt, response }) => `${prompt}\n\n${response}`.slice(-MAX_TEXT_LENGTH));
 }

@@ -85,6 +85,10 @@ test("the host's changes are mirrored, and a participant's answers, sketch, form
   host.dispatch(workspaceActions.edited({ formulas: [], pageIndex: 1 }));
   await eventually(() => experimentOf(guest).pageIndex === 1);
   expect(experimentOf(guest).formulas).toMatchObject([{ id: 'own' }]);
+
+  host.dispatch(workspaceActions.edited({ pages: experimentOf(host).pages.slice(0, 2) }));
+  await eventually(() => experimentOf(guest).pages.length === 2);
+  expect(await guest.services.journal.list(experimentOf(guest).id)).toMatchObject([{ text: 'Which one?\n\nA' }]);
 });
 
 test('each refusal of a join has its own message, and leaves no experiment', async () => {

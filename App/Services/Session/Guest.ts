@@ -1,7 +1,7 @@
 import { v5 } from 'uuid';
 
 import type { ServerMessage, SharedLayout } from '../../../contracts/sessionMessages';
-import { mirrorEdit } from '../../Models/Mirror';
+import { mirrorEdit, strandedAnswers } from '../../Models/Mirror';
 import type { Run } from '../../Models/Run';
 
 import { CopiedRun } from './CopiedRun';
@@ -164,9 +164,12 @@ export class Guest implements Role {
   }
 
   private async mirror(shared: SharedLayout): Promise<void> {
-    const { api, media, vault } = this.venue.needs;
+    const { api, journal, media, vault } = this.venue.needs;
     const layout = { ...shared, hiddenRunIds: shared.hiddenRunIds.map(id => this.copyIdOf(id)) };
     const stored = await vault.open(this.venue.ticket.experimentId);
+    for (const text of stored ? strandedAnswers(stored.experiment, layout) : []) {
+      await journal.saveText(this.venue.ticket.experimentId, undefined, text);
+    }
     const edit = stored ? mirrorEdit(stored.experiment, this.layout, layout) : {};
     if (Object.keys(edit).length > 0) await vault.edit(this.venue.ticket.experimentId, edit);
     this.layout = layout;

@@ -4,6 +4,7 @@ import type { Ports } from '../../Platform/Ports';
 import type { Api } from '../Api';
 import type { Bank } from '../Bank';
 import type { Hub } from '../Hub';
+import type { Journal } from '../Journal';
 import type { Media } from '../Media/Media';
 import type { Vault } from '../Vault';
 
@@ -14,6 +15,7 @@ export interface SessionNeeds {
   api: Api;
   bank: Bank;
   hub: Hub;
+  journal: Pick<Journal, 'saveText'>;
   media: Media;
   vault: Vault;
 }
