@@ -72,7 +72,7 @@ export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): 
   }
 
   const timeItem = {
-    label: t(run.mode === 'table' ? 'displays.row' : 'common.time'),
+    label: names.clock(run).name,
     selected: !choice.x,
     onSelect: () => choice.choose({ xId: null }),
   };

@@ -24,7 +24,7 @@ export interface FitTool {
 const FOLLOW_MS = 120;
 const GROWTH_MS = 1000;
 
-export function useFit({ plotted, x, y }: Subject): FitTool {
+export function useFit({ plotted, x }: Subject): FitTool {
   const dispatch = useAppDispatch();
   const lull = useLull(FOLLOW_MS);
   const saved = useAppSelector(state => fitOf(state.workspace.fits, plotted));

@@ -9,7 +9,6 @@ import { layout } from '../../Theme';
 import { styles } from './FormulaScreenStyle';
 
 import type { Setup } from '../../Models/Experiment';
-import { timeUnitOf } from '../../Signal/Align';
 import { FUNCTION_NAMES, TIME_SYMBOL, usageOf } from '../../Signal/Formulas/Functions';
 import type { FormulaDraft } from './useFormulaDraft';
 
@@ -59,7 +58,7 @@ export function ColumnKeys({
   const names = useNames();
   const symbols = [
     ...offered.map(({ input, column }) => ({ symbol: input.symbol, name: column.name, unit: input.unit })),
-    { symbol: TIME_SYMBOL, name: t(setup.mode === 'table' ? 'displays.row' : 'common.time'), unit: timeUnitOf(setup) },
+    { symbol: TIME_SYMBOL, ...names.clock(setup) },
   ];
   return (
     <View style={styles.group}>
