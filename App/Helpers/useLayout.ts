@@ -12,12 +12,15 @@ interface Layout {
   fontScale: number;
   /** Text is so large that what stood side by side must be stacked. */
   largeText: boolean;
+  /** The window is as low as a phone on its side. */
+  short: boolean;
   width: number;
   height: number;
 }
 
 const WIDE_FROM = 840;
 const BOARD_FROM = 1600;
+const SHORT_BELOW = 480;
 const LARGE_TEXT_FROM = 1.3;
 
 export const PhoneContext = createContext(false);
@@ -28,6 +31,7 @@ export function useLayout(): Layout {
     isPhone: useContext(PhoneContext),
     wide: width >= WIDE_FROM,
     board: width >= BOARD_FROM,
+    short: height < SHORT_BELOW && width > height,
     fontScale,
     largeText: fontScale >= LARGE_TEXT_FROM,
     width,

@@ -12,6 +12,9 @@ export const styles = StyleSheet.create({
     borderStartWidth: 1,
     borderStartColor: palette.hairline,
   },
+  toolColumn: { flexGrow: 0, width: size.sidePanel, borderStartWidth: 1, borderStartColor: palette.hairline },
+  toolColumnContent: { flexGrow: 1 },
+  toolColumnFoot: { flexGrow: 1, justifyContent: 'flex-end', padding: space.s },
   tools: { ...layout.ruled, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', padding: space.xs },
   tool: {
     ...layout.centred,

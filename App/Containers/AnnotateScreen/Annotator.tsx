@@ -37,7 +37,7 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const { ports } = useServices();
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
   const progress = useAppSelector(state => state.journal.annotationsState);
   const editor = useDrafting(original.annotations);
   const { marks, asking } = editor.drafting;
@@ -75,10 +75,10 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
   );
 
   return (
-    <Screen title={t('annotate.title')} body="fill" footer={!wide && footer}>
+    <Screen title={t('annotate.title')} body="fill" footer={!wide && !short && footer}>
       <View style={styles.beside}>
         <View style={layout.fill}>
-          <ToolChoice editor={editor} />
+          {!short && <ToolChoice editor={editor} />}
           <AnnotationCanvas
             uri={uri}
             image={original}
@@ -87,9 +87,16 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
             labelOf={labelOf}
             ports={ports}
           />
-          <ToolStrip editor={editor} />
+          {!short && <ToolStrip editor={editor} />}
         </View>
-        {wide && (
+        {short && (
+          <ScrollView style={styles.toolColumn} contentContainerStyle={styles.toolColumnContent}>
+            <ToolChoice editor={editor} />
+            <ToolStrip editor={editor} />
+            <View style={styles.toolColumnFoot}>{footer}</View>
+          </ScrollView>
+        )}
+        {wide && !short && (
           <View style={styles.side}>
             <Txt role="heading" aria-level={2} kind="strong">
               {t('annotate.marks')}

@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderWidth: 1, borderColor: palette.hairline, borderRadius: radius.tile },
   stack: { padding: space.s, gap: space.s },
   tools: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  besideTools: { flex: 1, flexDirection: 'row' },
+  toolRail: { alignItems: 'center' },
   kind: { flex: 1, minWidth: size.target },
   kindFace: {
     flexDirection: 'row',

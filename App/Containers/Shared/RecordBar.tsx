@@ -31,17 +31,16 @@ interface Props {
 }
 
 const ONE_LINE_FROM = 600;
-const SHORT_BELOW = 480;
 
 /** Start and Stop, the time, the live readings, markers and the run selector. */
 export function RecordBar({ experiment, withReadings, large, children }: Props): ReactElement {
   useObserving();
-  const { width, height, wide, board } = useLayout();
+  const { width, short, wide, board } = useLayout();
   const focused = useIsFocused();
   const recordable = records(experiment);
   const timed = recordable || (!!experiment.sourceSessionCode && experiment.setup.mode === 'continuous');
   const oneLine = width >= ONE_LINE_FROM;
-  const readingsInLine = oneLine && (board || height < SHORT_BELOW || (wide && experiment.inputs.length <= 2));
+  const readingsInLine = oneLine && (board || short || (wide && experiment.inputs.length <= 2));
 
   const readings = recordable && withReadings && focused && experiment.inputs.length > 0 && (
     <LiveReadings experiment={experiment} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
 import { usePhrase } from '../../Helpers/usePhrase';
@@ -100,6 +101,7 @@ function useDataBanners(): Banner[] {
   const phrase = usePhrase();
   const runs = useAppSelector(selectVisibleRuns);
   const { columns, failure, retry } = useRunColumns(runs);
+  const { short } = useLayout();
   const newest = runs.at(-1);
   const count = useTicker(() => missingIn(columns.filter(column => column.runId === newest?.id)), COUNT_EVERY_MS);
 
@@ -111,7 +113,8 @@ function useDataBanners(): Banner[] {
       text: phrase(failure),
       action: { label: t('common.retry'), onPress: retry },
     });
-  if (newest && count > 0)
+  // The list of runs has the count too, and a low window needs the room for the graph.
+  if (newest && count > 0 && !short)
     banners.push({ id: 'missing', text: t('live.runMisses', { run: names.run(newest), count }) });
   return banners;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMeasuredSize } from '../../../Components/Displays/Canvas/useMeasuredSize';
+import { useLayout } from '../../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../Stores/Hooks';
 import { useRoutes } from '../../Root/ScreenProps';
 import { useSnapshot } from '../useSnapshot';
@@ -37,7 +38,7 @@ interface Props {
 /** A narrower tile moves its tools into the menu, all but the one for full screen. */
 const ROOM_FOR_TOOLS = 300;
 
-/** A display under its tools. */
+/** A display under its tools or, in a low window, beside them. */
 export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
@@ -69,19 +70,20 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
       onSelect: () => routes.navigate('Analysis', place),
     });
   }
-  const roomy = bar.width >= ROOM_FOR_TOOLS;
+  const { short } = useLayout();
+  const roomy = !short && bar.width >= ROOM_FOR_TOOLS;
 
   return (
-    <>
-      <View style={styles.tools} onLayout={onLayout}>
-        <View style={styles.kind}>
+    <View style={short ? styles.besideTools : layout.fill}>
+      <View style={short ? styles.toolRail : styles.tools} onLayout={onLayout}>
+        <View style={!short && styles.kind}>
           <PopupMenu
             label={`${t('displays.type')}: ${kindName}`}
             items={roomy ? kinds : [...kinds, ...tools]}
             triggerStyle={styles.kindFace}
           >
             <Icon name={TILE_ICONS[tile.kind]} size={size.inlineIcon} colour={palette.deepAccent} />
-            {bar.width >= ROOM_FOR_TOOLS / 2 && (
+            {!short && bar.width >= ROOM_FOR_TOOLS / 2 && (
               <Txt kind="small" tone="accent" numberOfLines={1} style={layout.shrink}>
                 {kindName}
               </Txt>
@@ -101,9 +103,11 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
           onPress={() => routes.navigate('Presentation', place)}
         />
       </View>
-      <TileBoundary tile={tile}>
-        <DisplayView ref={display} tile={tile} inScroll={inScroll} />
-      </TileBoundary>
+      <View style={layout.fill}>
+        <TileBoundary tile={tile}>
+          <DisplayView ref={display} tile={tile} inScroll={inScroll} />
+        </TileBoundary>
+      </View>
       {adjusting && (
         <Dialog title={t('displays.settings')} cancelLabel={t('common.done')} onCancel={() => setAdjusting(false)}>
           <DisplaySettings
@@ -114,6 +118,6 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
           />
         </Dialog>
       )}
-    </>
+    </View>
   );
 }
