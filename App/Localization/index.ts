@@ -17,9 +17,8 @@ void translator.init({
 });
 
 export async function showLanguage(language: Language): Promise<void> {
-  const load = TRANSLATIONS[language];
-  if (load && !translator.hasResourceBundle(language, 'translation')) {
-    translator.addResourceBundle(language, 'translation', (await load()).default);
+  if (language !== 'en' && !translator.hasResourceBundle(language, 'translation')) {
+    translator.addResourceBundle(language, 'translation', (await TRANSLATIONS[language]()).default);
   }
   await translator.changeLanguage(language);
 }
