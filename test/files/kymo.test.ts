@@ -1,10 +1,12 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { newExperiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
 import { mediaPathOf, type ExperimentManifest } from '../../contracts/kymoFile';
+import { readActivityFile } from '../../server/activities/activityFile';
 import { exampleActivity } from '../activities/examples';
 import { fakeDocument, type FakeDocument } from '../fakes/documents';
 import { fakeStorage } from '../fakes/storage';
@@ -114,6 +116,16 @@ test('an activity travels with its media', async () => {
   const student = newDevice();
   expect(await student.files.open(await phone.files.writeActivity(activity))).toEqual({ kind: 'activity', activity });
   expect(await student.media.read((await student.media.get(video.id))!)).toEqual(await phone.media.read(video));
+});
+
+test("the server's command reads the activity file that the app hands out", async () => {
+  const video = await phone.media.addBytes(sample('located.mp4'));
+  const activity = exampleActivity({ pages: [videoPage(video.id, 0)] });
+  const path = join(tmpdir(), `${newId()}.kymo`);
+  writeFileSync(path, ((await phone.files.writeActivity(activity)) as FakeDocument).bytes);
+  const read = await readActivityFile(path).finally(() => rmSync(path));
+  expect(read.activity).toEqual(activity);
+  expect(read.media.map(({ bytes }) => [...bytes])).toEqual([[...(await phone.media.read(video))]]);
 });
 
 test('a file of format version 1 still opens', async () => {
