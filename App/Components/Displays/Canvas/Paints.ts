@@ -57,6 +57,16 @@ export function hardEdgedPaint(color: string): SkPaint {
   });
 }
 
+export function hardEdgedStroke({ color, width }: Stroke): SkPaint {
+  return kept(`hard|${color}|${width}`, paint => {
+    paint.setColor(Skia.Color(color));
+    paint.setAntiAlias(false);
+    paint.setStyle(PaintStyle.Stroke);
+    paint.setStrokeWidth(width);
+    paint.setStrokeJoin(StrokeJoin.Bevel);
+  });
+}
+
 /** Triangles are not anti-aliased, so this fades the outer `fringe`, a share of a ribbon's width, at each side. */
 export function ribbonPaint(color: string, fringe: number): SkPaint {
   return kept(`ribbon|${color}|${fringe}`, paint => {

@@ -2,6 +2,8 @@ import type { Box } from './Scene';
 
 /** How far a dropped point may lie from the line that replaces it, in dp. */
 const TOLERANCE = 0.12;
+/** How many times its canvas's width a scribble rises and falls. */
+const SCRIBBLE_FROM = 8;
 
 /** The part of a segment that is inside a box, as shares of its length. Empty if `enter` passes `leave`. */
 function crossing(x: number, y: number, dx: number, dy: number, box: Box): { enter: number; leave: number } {
@@ -79,6 +81,18 @@ export function straightened(piece: readonly number[]): number[] {
     kept.push(x, y);
   }
   return kept;
+}
+
+/** Whether a line runs from left to right in strokes so steep that smoothing their edges would not show. */
+export function isScribble(pieces: readonly number[][], width: number): boolean {
+  let travel = 0;
+  for (const piece of pieces) {
+    for (let index = 2; index < piece.length; index += 2) {
+      if (piece[index] < piece[index - 2]) return false;
+      travel += Math.abs(piece[index + 1] - piece[index - 1]);
+    }
+  }
+  return travel > SCRIBBLE_FROM * width;
 }
 
 /** A polygon round each stretch of a band, whose edges are x, top, bottom and so on, each stretch ended by a NaN x. */

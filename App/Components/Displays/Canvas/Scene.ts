@@ -44,6 +44,8 @@ export interface Pen {
   readonly canvas: SkCanvas;
   /** Device pixels in one dp. */
   readonly density: number;
+  /** It draws frame after frame without a graphics processor, where a layer can save time. */
+  readonly keepsLayers: boolean;
   /** Fills the whole canvas. */
   ground(color: string): void;
   line(x1: number, y1: number, x2: number, y2: number, stroke: Stroke): void;
@@ -66,6 +68,17 @@ export interface Pen {
   clipped(box: Box, draw: () => void): void;
   /** Repeats what the frame before drew under this key, or else calls `draw`. A part with text needs a string key. */
   reused(key: object | string, draw: (pen: Pen) => void): void;
+  /** The layer that the frame before had under this key, or a new one. Null without the memory for it. */
+  layer(key: number): Layer | null;
+}
+
+/** Pixels as large as the canvas, which last from one frame to the next. */
+export interface Layer {
+  readonly pen: Pen;
+  wipe(): void;
+  /** Makes what has been drawn so far the image that `show` draws. */
+  publish(): void;
+  show(on: Pen): void;
 }
 
 /** Something that draws itself, on the screen and in a snapshot alike. */

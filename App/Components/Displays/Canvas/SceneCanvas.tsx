@@ -58,7 +58,7 @@ interface SurfaceProps {
 function Surface({ scene, size, lettering, inSoftware }: SurfaceProps): ReactElement {
   const { scale } = useWindowDimensions();
   const [projector] = useState(() => new Projector());
-  const easel = useMemo(() => new Easel(lettering, scale, inSoftware), [lettering, scale, inSoftware]);
+  const easel = useMemo(() => new Easel(lettering, scale, inSoftware, inSoftware), [lettering, scale, inSoftware]);
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);
 
   useEffect(() => projector.run(scene, easel, size), [projector, scene, easel, size]);

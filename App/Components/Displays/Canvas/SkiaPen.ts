@@ -10,10 +10,11 @@ import {
   type SkPicture,
 } from '@shopify/react-native-skia';
 
+import { RasterLayer } from './Layer';
 import type { Lettering } from './Lettering';
-import { hardEdgedPaint, paintOf, ribbonPaint } from './Paints';
-import { bandPolygons, piecesInside, straightened } from './Polyline';
-import type { Box, Pen, Point, Scene, Size, Stroke, TextAnchor, TextLook } from './Scene';
+import { hardEdgedPaint, hardEdgedStroke, paintOf, ribbonPaint } from './Paints';
+import { bandPolygons, isScribble, piecesInside, straightened } from './Polyline';
+import type { Box, Layer, Pen, Point, Scene, Size, Stroke, TextAnchor, TextLook } from './Scene';
 import { Strip } from './Strip';
 
 const ANCHOR_SHARES = { left: 0, center: 0.5, right: 1 };
@@ -36,12 +37,15 @@ function record(size: Size, draw: (canvas: SkCanvas) => void): SkPicture {
 export class Easel {
   private previous = new Map<object | string, SkPicture>();
   private current = new Map<object | string, SkPicture>();
+  private previousLayers = new Map<string, RasterLayer>();
+  private layers = new Map<string, RasterLayer>();
 
   constructor(
     readonly lettering: Lettering,
     readonly density: number,
     /** Without a graphics processor, Skia draws a path faster than thin triangles. */
     readonly inSoftware = false,
+    readonly keepsLayers = false,
   ) {}
 
   /** The caller disposes of the picture. */
@@ -52,6 +56,8 @@ export class Easel {
       this.clear();
       this.previous = this.current;
       this.current = new Map();
+      this.previousLayers = this.layers;
+      this.layers = new Map();
     }
   }
 
@@ -63,14 +69,25 @@ export class Easel {
     return picture;
   }
 
+  layer(key: string, size: Size): Layer | null {
+    const layer =
+      this.previousLayers.get(key) ?? RasterLayer.make(size, this.density, canvas => new SkiaPen(canvas, size, this));
+    this.previousLayers.delete(key);
+    if (layer) this.layers.set(key, layer);
+    return layer;
+  }
+
   clear(): void {
-    this.previous.forEach(picture => picture.dispose());
-    this.previous.clear();
+    for (const kept of [this.previous, this.previousLayers]) {
+      kept.forEach(owned => owned.dispose());
+      kept.clear();
+    }
   }
 }
 
 class SkiaPen implements Pen {
   readonly density: number;
+  readonly keepsLayers: boolean;
 
   constructor(
     readonly canvas: SkCanvas,
@@ -78,6 +95,7 @@ class SkiaPen implements Pen {
     private readonly easel: Easel,
   ) {
     this.density = easel.density;
+    this.keepsLayers = easel.keepsLayers;
   }
 
   ground(color: string): void {
@@ -96,7 +114,8 @@ class SkiaPen implements Pen {
     const lines = pieces.filter(piece => piece.length > 2);
     this.dots(lone, stroke.width * LONE_POINT_RADIUS, stroke.color);
     if (lines.length === 0) return;
-    if (stroke.dashed || this.easel.inSoftware) return this.path(lines, paintOf(stroke));
+    if (stroke.dashed) return this.path(lines, paintOf(stroke));
+    if (this.easel.inSoftware) return this.path(lines, (isScribble(lines, width) ? hardEdgedStroke : paintOf)(stroke));
 
     const pixel = 1 / this.density;
     const ribbonWidth = Math.max(stroke.width, pixel) + pixel;
@@ -164,6 +183,10 @@ class SkiaPen implements Pen {
     this.canvas.drawPicture(
       this.easel.part(typeof key === 'string' ? `${this.easel.lettering.version} ${key}` : key, this.size, draw),
     );
+  }
+
+  layer(key: number): Layer | null {
+    return this.easel.layer(`${key} ${this.size.width} ${this.size.height}`, this.size);
   }
 
   private mesh(vertices: Point[], texture: Point[] | null, paint: SkPaint): void {

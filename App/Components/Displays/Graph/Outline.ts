@@ -20,9 +20,21 @@ export interface Outline {
 const HIDDEN_SWING = 0.9;
 /** A band gives way to the line only after this many calm columns, since each change costs more than it saves. */
 const CALM_COLUMNS = 4;
+const INK_OF_DOT = 30;
 
 export function emptyOutline(): Outline {
   return { line: [], band: [], dots: [], gaps: [] };
+}
+
+/** Roughly how far the pen travels to draw it. */
+export function inkOf({ line, band, dots }: Outline): number {
+  function travel(values: readonly number[], stride: number): number {
+    let sum = 0;
+    for (let index = stride; index < values.length; index++)
+      sum += Math.abs(values[index] - values[index - stride]) || 0;
+    return sum;
+  }
+  return travel(line, 2) + travel(band, 3) + dots.length * INK_OF_DOT;
 }
 
 export function lengthOf({ x, y }: Trace): number {

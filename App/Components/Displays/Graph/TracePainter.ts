@@ -3,7 +3,7 @@ import { palette } from '../../../Theme';
 import { Decimator } from '../../../Signal/Decimation';
 import type { Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
-import { envelopeOutline, exactOutline, lengthOf, rowsIn, type Outline } from './Outline';
+import { envelopeOutline, exactOutline, inkOf, lengthOf, rowsIn, type Outline } from './Outline';
 import { toPixel, toValue, type Scale } from './Scale';
 import { Scatter } from './Scatter';
 
@@ -41,6 +41,17 @@ function basisOf({ x, y, marks }: Trace, view: TraceView): string {
   return `${view.key} ${marks} ${x.revision} ${y.revision}`;
 }
 
+/** Draws in one view what was laid out for another. */
+export function stretched({ canvas }: Pen, made: TraceView, view: TraceView, draw: () => void): void {
+  if (made.key === view.key) return draw();
+  const [left, top] = [toPixel(view.x, toValue(made.x, 0)), toPixel(view.y, toValue(made.y, 0))];
+  canvas.save();
+  canvas.translate(left, top);
+  canvas.scale(toPixel(view.x, toValue(made.x, 1)) - left, toPixel(view.y, toValue(made.y, 1)) - top);
+  draw();
+  canvas.restore();
+}
+
 /** Marks where a growing trace is being written. */
 export function drawHead(pen: Pen, trace: Trace, view: TraceView): void {
   const row = lengthOf(trace) - 1;
@@ -65,6 +76,10 @@ export class TracePainter {
 
   isCurrent(trace: Trace, view: TraceView): boolean {
     return this.outlined?.length === lengthOf(trace) && this.outlined.basis === basisOf(trace, view) && this.isWhole();
+  }
+
+  ink(): number {
+    return this.parts.reduce((sum, part) => sum + inkOf(part), 0);
   }
 
   /** A large scatter takes several calls. */
@@ -103,24 +118,18 @@ export class TracePainter {
     if (color !== this.color) this.parts = this.parts.map(part => ({ ...part }));
     this.color = color;
 
-    const stretched = this.outlined.view.key !== view.key;
-    if (stretched) {
-      const [left, top] = [toPixel(view.x, toValue(x, 0)), toPixel(view.y, toValue(y, 0))];
-      pen.canvas.save();
-      pen.canvas.translate(left, top);
-      pen.canvas.scale(toPixel(view.x, toValue(x, 1)) - left, toPixel(view.y, toValue(y, 1)) - top);
-    }
-    for (const part of this.parts) {
-      const draw = (partPen: Pen): void => {
-        partPen.band(part.band, stroke);
-        partPen.polyline(part.line, stroke);
-        partPen.dots(part.dots, radius, color);
-        drawGaps(partPen, part.gaps, x, y.from, lineWidth * 2);
-      };
-      if (growing && part === this.parts.at(-1)) draw(pen);
-      else pen.reused(part, draw);
-    }
-    if (stretched) pen.canvas.restore();
+    stretched(pen, this.outlined.view, view, () => {
+      for (const part of this.parts) {
+        const draw = (partPen: Pen): void => {
+          partPen.band(part.band, stroke);
+          partPen.polyline(part.line, stroke);
+          partPen.dots(part.dots, radius, color);
+          drawGaps(partPen, part.gaps, x, y.from, lineWidth * 2);
+        };
+        if (growing && part === this.parts.at(-1)) draw(pen);
+        else pen.reused(part, draw);
+      }
+    });
   }
 
   private isWhole(): boolean {

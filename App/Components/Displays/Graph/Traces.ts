@@ -6,11 +6,17 @@ import type { Trace } from './GraphModel';
 import { laneOf, type Frame } from './Markup';
 import { keyOf } from './Scale';
 import { drawHead, type TraceView } from './TracePainter';
+import { underlayOn } from './Underlay';
 import type { Viewport } from './Viewport';
 
 const ALWAYS_OUTLINED = 8;
 /** The longer time is for hundreds of traces, which would otherwise take seconds to catch up. */
 const OUTLINING_MS = { least: 6, most: 30, perTrace: 0.1 };
+/** Traces with less ink than this are drawn sooner than an image of them. */
+const UNDERLAID_FROM = 150_000;
+/** Of each axis's finished traces, these are never underlaid. */
+const IN_FRONT = 4;
+const UNDERLAY_MS = { recording: 5, resting: 60 };
 
 function grown({ x, y, width, height }: Box, by: number): Box {
   return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
@@ -40,17 +46,57 @@ function warmUp(pen: Pen, { lineWidth }: Frame): void {
   });
 }
 
+function roomFor(frame: Frame, { axis, marks }: Trace): Box {
+  // A dot on the plot's edge stays whole.
+  return grown(laneOf(frame, axis), marks === 'points' ? frame.lineWidth * 2 : 1);
+}
+
+/** Draws the older traces through a layer for each axis, if they are many and the newest show them to be heavy. */
+function drawUnderlays(
+  pen: Pen,
+  frame: Frame,
+  all: readonly Trace[],
+  views: readonly TraceView[],
+  viewport: Viewport,
+): { underlaid: Set<Trace>; finished: boolean } {
+  const underlaid = new Set<Trace>();
+  let finished = true;
+  if (!pen.keepsLayers) return { underlaid, finished };
+  const deadline = Date.now() + UNDERLAY_MS[all.some(trace => trace.growing) ? 'recording' : 'resting'];
+
+  views.forEach((view, axis) => {
+    const still = all.filter(trace => trace.axis === axis && !trace.growing);
+    const older = still.slice(IN_FRONT).reverse();
+    if (older.length === 0) return;
+    let ink = 0;
+    for (const trace of still.slice(0, IN_FRONT)) {
+      const painter = viewport.painterOf(trace);
+      if (!painter.isCurrent(trace, view)) painter.outline(trace, view);
+      ink += painter.ink() / IN_FRONT;
+    }
+    const layer = ink * older.length >= UNDERLAID_FROM && pen.layer(axis);
+    if (!layer) return;
+    older.forEach(trace => underlaid.add(trace));
+    pen.clipped(roomFor(frame, older[0]), () => {
+      finished = underlayOn(layer, viewport).draw(pen, older, view, deadline) && finished;
+    });
+  });
+  return { underlaid, finished };
+}
+
 /**
  * Returns whether every trace is up to date. With many runs on show, those
  * that do not fit in this frame's time wait for a later one.
  */
-export function drawTraces(pen: Pen, frame: Frame, traces: readonly Trace[], viewport: Viewport): boolean {
+export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewport: Viewport): boolean {
   const views = frame.y.map((y): TraceView => ({
     x: frame.x,
     y,
     lineWidth: frame.lineWidth,
     key: `${keyOf(frame.x)} ${keyOf(y)} ${frame.lineWidth}`,
   }));
+  const { underlaid, finished } = drawUnderlays(pen, frame, all, views, viewport);
+  const traces = all.filter(trace => !underlaid.has(trace));
   const isCurrent = (trace: Trace): boolean => viewport.painterOf(trace).isCurrent(trace, views[trace.axis]);
   const outline = (trace: Trace): void => viewport.painterOf(trace).outline(trace, views[trace.axis]);
   const waiting: Trace[] = [];
@@ -68,11 +114,9 @@ export function drawTraces(pen: Pen, frame: Frame, traces: readonly Trace[], vie
   // The first trace matters most, so it is drawn last.
   const backToFront = [...traces].reverse();
   for (const trace of backToFront) {
-    // A dot on the plot's edge stays whole.
-    const room = grown(laneOf(frame, trace.axis), trace.marks === 'points' ? frame.lineWidth * 2 : 1);
-    pen.clipped(room, () => viewport.painterOf(trace).draw(pen, trace, views[trace.axis]));
+    pen.clipped(roomFor(frame, trace), () => viewport.painterOf(trace).draw(pen, trace, views[trace.axis]));
   }
   for (const trace of backToFront) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
   if (!traces.some(trace => trace.growing)) warmUp(pen, frame);
-  return traces.every(isCurrent);
+  return finished && traces.every(isCurrent);
 }
