@@ -1,5 +1,5 @@
 const FULL_WIDTH = /[\u1100-\u11ff\u2e80-\ud7af\uff00-\uff60]/g;
-const BOLD_LETTER_EMS = 0.6;
+const BOLD_LETTER_EMS = 0.62;
 
 /** A generous guess at a text's width in font sizes, for choosing a layout before anything is measured. */
 export function emsOf(text: string): number {

@@ -8,7 +8,7 @@ import { accessFaults, layoutFaults } from './tour/faults';
 // TOUR=de checks that a translation fits a small phone.
 const { TOUR } = process.env;
 
-test.use(deviceOf(TOUR ? 'phone' : 'tablet'));
+test.use(TOUR ? { ...deviceOf('phone'), locale: TOUR } : deviceOf('tablet'));
 
 test('no screen, menu or dialog has a serious axe fault, a small target or clipped text', async ({ page }) => {
   test.slow();

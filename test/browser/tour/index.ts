@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { guideFor } from './guide';
 import { analysing, journal, recording, type Stop } from './ownWork';
-import { authoring, files, lab, sharing, upkeep } from './school';
+import { authoring, files, lab, sharing, typing, upkeep } from './school';
 
 /**
  * Visits every screen of the demo with real content, and its menus and dialogs.
@@ -12,7 +12,7 @@ export async function tour(page: Page, language: string, stop: Stop) {
   const guide = guideFor(page, language);
   const isPhone = page.viewportSize()!.width < 600;
   await page.goto('/');
-  for (const leg of [recording, analysing, journal, sharing, files, lab, ...(isPhone ? [] : [authoring]), upkeep]) {
-    await leg(guide, stop);
+  for (const leg of [recording, analysing, journal, sharing, files, lab, authoring, typing, upkeep]) {
+    if (leg !== authoring || !isPhone) await leg(guide, stop);
   }
 }

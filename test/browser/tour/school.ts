@@ -56,7 +56,7 @@ export async function files({ page, tap, see, choose }: Guide, stop: Stop) {
   await tap('common.goBack');
 }
 
-export async function lab({ tap, see, choose }: Guide, stop: Stop) {
+export async function lab({ page, tap, see, choose }: Guide, stop: Stop) {
   await tap('home.openActivity');
   await see(/^Squeezing air.*trapped gas/);
   await stop('Library');
@@ -72,8 +72,9 @@ export async function lab({ tap, see, choose }: Guide, stop: Stop) {
   await stop('Player questions');
   await tap('common.next');
   await tap('keep.button');
+  await page.getByRole('dialog').getByRole('textbox').fill('20');
   await stop('Player point');
-  await tap('common.discard');
+  await tap('common.save');
   await stop('Player keeping');
   await tap('live.stop');
 }
@@ -98,6 +99,17 @@ export async function authoring({ tap, see, choose }: Guide, stop: Stop) {
   await tap('common.goBack');
   await stop('PageBuilder leaving');
   await tap('common.discard');
+}
+
+export async function typing({ tap, see, choose }: Guide, stop: Stop) {
+  await choose('common.menu', 'common.home');
+  await tap('home.newExperiment');
+  await tap('sensorConnect.typeTable');
+  await see('setup.addColumn');
+  await stop('DisplaySetup columns');
+  await tap('common.next');
+  await see('typedTable.cell', 'textbox');
+  await stop('LiveCollection typing');
 }
 
 export async function upkeep({ page, tap, see, choose }: Guide, stop: Stop) {

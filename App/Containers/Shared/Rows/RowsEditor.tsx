@@ -2,12 +2,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, ScrollView, type TextInput, View } from 'react-native';
 
+import { useLayout } from '../../../Helpers/useLayout';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 
-import { layout, palette } from '../../../Theme';
-import { MIN_CELL_WIDTH, styles } from './RowsStyle';
+import { layout, lettering, palette } from '../../../Theme';
+import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, styles } from './RowsStyle';
 
+import { longestWordEms } from '../../../Helpers/TextWidth';
 import type { ColumnData } from '../../../Signal/ColumnData';
 import type { Rows } from './useRows';
 
@@ -28,6 +30,8 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   const names = useNames();
   const numbers = useNumbers();
   const { columns, typedColumns, count } = rows;
+  const titleWidth = longestWordEms(columns.map(names.column)) * lettering.small.fontSize;
+  const cellWidth = Math.min(Math.max(MIN_CELL_WIDTH, titleWidth) * useLayout().fontScale, MAX_CELL_WIDTH);
   const fields = useRef(new Map<number, TextInput | null>());
   const [doomedRow, setDoomedRow] = useState<number | null>(null);
   // The row after the one being typed is there before that is saved, so that Enter has somewhere to go.
@@ -96,7 +100,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   return (
     <View style={layout.fill}>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
-        <View style={[styles.sheet, { width: (columns.length + 1) * MIN_CELL_WIDTH }]}>
+        <View style={[styles.sheet, { width: columns.length * cellWidth + MIN_CELL_WIDTH }]}>
           <View style={styles.head}>
             <View style={styles.number} />
             {columns.map(column => (

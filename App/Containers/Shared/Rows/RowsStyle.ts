@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { layout, palette, size, space } from '../../../Theme';
 
 export const MIN_CELL_WIDTH = 90;
-const MAX_CELL_WIDTH = 240;
+export const MAX_CELL_WIDTH = 240;
 
 export const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden', gap: space.xs },
