@@ -57,7 +57,11 @@ describe('cells as people write them', () => {
       comma: fc.boolean(),
       quoted: fc.boolean(),
       lineEnd: fc.constantFrom('\n', '\r\n', '\r'),
-      above: fc.constantFrom([], [['My lab'], []], [['Device', 'Phone'], ['Rate', '100'], ['Saved', '2025-01-31'], []]),
+      above: fc.constantFrom<string[][]>(
+        [],
+        [['My lab'], []],
+        [['Device', 'Phone'], ['Rate', '100'], ['Saved', '2025-01-31'], []],
+      ),
       trailing: fc.boolean(),
     });
     await fc.assert(
@@ -78,23 +82,48 @@ describe('cells as people write them', () => {
     );
   });
 
-  test('a long table of plain numbers reads the same as with every cell quoted, whatever odd row it has', async () => {
+  test('a long table, with or without words, reads the same as with every cell quoted, whatever odd row it has', async () => {
     const oddRow = fc.array(
-      fc.constantFrom('7', '-0', '1e999', '-1e999', '', '+1', '.5', '007', '1.500', '1,500', '2,25', '1e', '--'),
+      fc.constantFrom(
+        '7',
+        '-0',
+        '1e999',
+        '-1e999',
+        '',
+        '+1',
+        '.5',
+        '007',
+        '1.500',
+        '1,500',
+        '2,25',
+        '1e',
+        '--',
+        'Mean',
+      ),
       { maxLength: 7 },
     );
     const property = fc.asyncProperty(
       fc.constantFrom(',.', ';.', ';,', '\t,'),
       oddRow,
       fc.nat(299),
-      async ([delimiter, mark], odd, at) => {
+      fc.constantFrom([], ['warm'], ['2025-03-30', 'trial 2']),
+      fc.nat(3),
+      async ([delimiter, mark], odd, at, words, place) => {
+        const beside = (cells: string[], added: string[]) => [
+          ...cells.slice(0, place),
+          ...added,
+          ...cells.slice(place),
+        ];
         const rows = Array.from({ length: 300 }, (_, row) =>
-          [row / 4, row * 3, row / 8 - 9].map(value => String(value).replace('.', mark)),
+          beside(
+            [row / 4, row * 3, row / 8 - 9].map(value => String(value).replace('.', mark)),
+            words,
+          ),
         );
         rows[at] = odd.filter(cell => !cell.includes(delimiter));
         const read = (quote: string) =>
           imported(
-            [['a', 'b', 'c'], ...rows]
+            [beside(['a', 'b', 'c'], ['d', 'e'].slice(0, words.length)), ...rows]
               .map(row => `${row.map(cell => quote + cell + quote).join(delimiter)}\n`)
               .join(''),
           ).catch(phraseOf);
@@ -103,11 +132,13 @@ describe('cells as people write them', () => {
     );
     await fc.assert(property, {
       examples: [
-        [',.', ['', '7', ''], 299],
-        [',.', ['', '', '7'], 199],
-        [',.', ['7', '7', '7', '1e999', '7', '7', '7'], 250],
-        [';,', ['7', '1.500', '7'], 250],
-        [';,', ['7', '7', '2,25'], 250],
+        [',.', ['', 'Mean', '7', '7'], 250, ['warm'], 1],
+        [';,', ['7', '7', '2,25', '--', '7'], 250, ['2025-03-30', 'trial 2'], 2],
+        [',.', ['', '7', ''], 299, [], 0],
+        [',.', ['', '', '7'], 199, [], 0],
+        [',.', ['7', '7', '7', '1e999', '7', '7', '7'], 250, [], 0],
+        [';,', ['7', '1.500', '7'], 250, [], 0],
+        [';,', ['7', '7', '2,25'], 250, [], 0],
       ],
     });
   });

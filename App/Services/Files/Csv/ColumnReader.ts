@@ -33,6 +33,7 @@ export class ColumnReader {
   /** The rows that read differently if the column turns out to follow a convention. */
   private readonly doubts: Record<Convention, number[]> = { point: [], comma: [], dayFirst: [], monthFirst: [] };
   private firstValue?: Example;
+  private lastText?: string;
 
   constructor(
     public unit: string,
@@ -51,7 +52,9 @@ export class ColumnReader {
 
   add(cell: string, row: number): void {
     if (this.addPlain(cell, row)) return;
-    const read = readCell(cell);
+    // A column of labels mostly repeats itself.
+    const read = cell === this.lastText ? 'text' : readCell(cell);
+    if (read === 'text') this.lastText = cell;
     if (read === 'gap') return;
     if (read !== 'text' && 'kind' in read) this.addDate(read, cell, row);
     else if (read !== 'text' && this.takesUnit(read.unit)) this.addNumber(read, cell, row);
@@ -59,6 +62,11 @@ export class ColumnReader {
       this.textCount++;
       this.examples.text ??= { row, text: excerpt(cell) };
     }
+  }
+
+  /** It has held only text, dates or clock times. */
+  isWordy(): boolean {
+    return this.valueCount === 0 && (this.textCount > 0 || this.dates !== undefined);
   }
 
   /** Whether values that were read with a decimal mark are what the column's own cells would have given. */

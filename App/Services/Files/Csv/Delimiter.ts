@@ -21,6 +21,7 @@ function score(lines: readonly string[], delimiter: string): number {
 
 /** Lines such as "12,5" under a heading with no comma are one column, not two. */
 function isOneColumn(lines: readonly string[]): boolean {
+  if (lines.every(line => split(line, ',').length > 1)) return false;
   const first = lines.findIndex(line => shapeOf(line) === 'value');
   const heading = lines[first - 1];
   if (heading === undefined || split(heading, ',').length > 1) return false;

@@ -36,6 +36,25 @@ function columnAt(numbers: readonly number[], first: number, stride: number, row
   return { values: values.subarray(0, length), count };
 }
 
+/** Takes one column's cells out of whole lines that have no quotes. It is not the first. Null if a line lacks it. */
+export function cutColumn(lines: string, delimiter: string, column: number): { rest: string; cells: string[] } | null {
+  const cells: string[] = [];
+  let rest = '';
+  let keptFrom = 0;
+  for (let start = 0, end = lines.indexOf('\n'); end >= 0; start = end + 1, end = lines.indexOf('\n', start)) {
+    let before = start - 1;
+    for (let passed = 0; passed < column; passed++) {
+      before = lines.indexOf(delimiter, before + 1);
+      if (before < 0 || before > end) return null;
+    }
+    const next = lines.indexOf(delimiter, before + 1);
+    rest += lines.slice(keptFrom, before);
+    keptFrom = next < 0 || next > end ? end : next;
+    cells.push(lines.slice(before + 1, keptFrom));
+  }
+  return { rest: rest + lines.slice(keptFrom), cells };
+}
+
 /**
  * Reads whole lines of `width` cells, each a plain number or empty, as most of a long log is. Null for any other text.
  * JSON's parser does it natively and makes no string for a cell, which is most of the cost of parsing CSV.

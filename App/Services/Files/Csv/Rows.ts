@@ -78,7 +78,7 @@ export async function readRows(
     // A piece can end between the two characters of a line break.
     const text = afterReturn && raw.startsWith('\n') ? raw.slice(1) : raw;
     afterReturn = raw.endsWith('\r');
-    parser.push(text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text, false);
+    parser.push(text.includes('\r') ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n') : text, false);
   });
   parser.push(decoder.decode(), true);
   return parser.delimiter;
