@@ -4,8 +4,11 @@ function dot(a: Float64Array, b: Float64Array, rows: number): number {
   return sum;
 }
 
-function subtract(target: Float64Array, source: Float64Array, share: number, rows: number): void {
-  for (let row = 0; row < rows; row++) target[row] -= share * source[row];
+/** Also gives the product of what is left with `next`, since without a JIT a second loop costs as much again. */
+function subtract(target: Float64Array, source: Float64Array, share: number, next: Float64Array, rows: number): number {
+  let sum = 0;
+  for (let row = 0; row < rows; row++) sum += (target[row] -= share * source[row]) * next[row];
+  return sum;
 }
 
 /**
@@ -16,14 +19,16 @@ function subtract(target: Float64Array, source: Float64Array, share: number, row
 export function foldRows(columns: readonly Float64Array[], rows: number): void {
   const size = columns.length;
   const triangle = columns.map(() => new Array<number>(size).fill(0));
+  const overlaps = columns.map(column => dot(columns[0], column, rows));
   columns.forEach((column, index) => {
-    const squaredLength = dot(column, column, rows);
+    const squaredLength = overlaps[index];
     const length = Math.sqrt(squaredLength);
     triangle[index][index] = length;
-    for (let later = index + 1; later < size && length !== 0; later++) {
-      const overlap = dot(column, columns[later], rows);
-      triangle[later][index] = overlap / length;
-      subtract(columns[later], column, overlap / squaredLength, rows);
+    const next = columns[index + 1];
+    for (let later = index + 1; later < size; later++) {
+      if (length !== 0) triangle[later][index] = overlaps[later] / length;
+      const share = length === 0 ? 0 : overlaps[later] / squaredLength;
+      overlaps[later] = subtract(columns[later], column, share, next, rows);
     }
   });
   columns.forEach((column, index) => column.set(triangle[index]));
