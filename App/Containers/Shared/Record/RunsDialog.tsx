@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,6 +16,19 @@ import { Dialog } from '../../../Components/Dialog';
 import { NameDialog } from '../../../Components/NameDialog';
 import { RunRow, type RunQuestion } from './RunRow';
 
+const ROWS_AT_A_TIME = 12;
+
+/** Grows to `total` in steps, so that the dialog opens as fast with a hundred runs as with ten. */
+function useRowCount(total: number): number {
+  const [count, setCount] = useState(ROWS_AT_A_TIME);
+  useEffect(() => {
+    if (count >= total) return undefined;
+    const timer = setTimeout(() => setCount(count + ROWS_AT_A_TIME));
+    return () => clearTimeout(timer);
+  }, [count, total]);
+  return count;
+}
+
 export function RunsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -23,6 +36,7 @@ export function RunsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const visible = useAppSelector(selectVisibleRuns);
   const { columns } = useRunColumns(visible);
   const [question, setQuestion] = useState<RunQuestion | null>(null);
+  const listed = runs.slice(-useRowCount(runs.length)).reverse();
   const hide = (hidden: typeof runs): void =>
     void dispatch(workspaceActions.edited({ hiddenRunIds: hidden.map(run => run.id) }));
 
@@ -40,7 +54,7 @@ export function RunsDialog({ onClose }: { onClose: () => void }): ReactElement {
         </View>
       )}
       <View>
-        {[...runs].reverse().map(run => (
+        {listed.map(run => (
           <RunRow
             key={run.id}
             run={run}
