@@ -6,6 +6,7 @@ export function fakeDrawing(): DrawingPort & { desks: Set<DeskListener> } {
     desks,
     ready: () => Promise.resolve(),
     inSoftware: () => false,
+    softwareScreenIn: () => null,
     watchDesk(_view, listener) {
       desks.add(listener);
       return () => void desks.delete(listener);

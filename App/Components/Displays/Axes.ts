@@ -63,8 +63,12 @@ export function titleLook(textSize: number, room: number): TextLook {
   return { size: textSize, color: palette.ink, bold: true, maxWidth: Math.floor(room) };
 }
 
+export function ruleWidth({ density }: Pen): number {
+  return Math.max(1, Math.floor(density)) / density;
+}
+
 export function drawRule(pen: Pen, box: Box, color = GRID_COLOUR): void {
-  const thin = Math.max(1, Math.floor(pen.density)) / pen.density;
+  const thin = ruleWidth(pen);
   pen.rect({ x: pen.snap(box.x), y: pen.snap(box.y), width: box.width || thin, height: box.height || thin }, color);
 }
 

@@ -11,6 +11,11 @@ interface Entry {
   keys: readonly Key[];
 }
 
+export interface Legend {
+  height: number;
+  draw(pen: Pen): void;
+}
+
 const MOST_KEYS = 4;
 /** More than any legend has room for. */
 const MOST_GROUPS_KEYED = 60;
@@ -38,8 +43,8 @@ function drawKeys(pen: Pen, keys: readonly Key[], x: number, y: number, size: nu
   });
 }
 
-/** Draws as many entries as fit in a few rows at the top, then a count of the rest. Returns the height used. */
-export function drawLegend(pen: Pen, traces: readonly Key[], display: Size, size: number): number {
+/** As many entries as fit in a few rows at the top, then a count of the rest. */
+export function legendOf(ruler: Pick<Pen, 'measure'>, traces: readonly Key[], display: Size, size: number): Legend {
   const box = {
     x: space.m,
     y: space.xs,
@@ -47,7 +52,7 @@ export function drawLegend(pen: Pen, traces: readonly Key[], display: Size, size
     height: Math.min(display.height / 5, size * 4.8),
   };
   const entries = entriesOf(traces);
-  if (entries.length === 0) return 0;
+  const steps: ((pen: Pen) => unknown)[] = [];
   const rowHeight = Math.round(size * 1.45);
   const countWidth = size * 3;
   const lastRow = Math.max(1, Math.floor(box.height / rowHeight)) - 1;
@@ -62,23 +67,21 @@ export function drawLegend(pen: Pen, traces: readonly Key[], display: Size, size
       bold: keys.length === 0,
       maxWidth: Math.floor(box.width - keyWidth - countWidth),
     };
-    const width = keyWidth + pen.measure(label, look).width;
+    const width = keyWidth + ruler.measure(label, look).width;
     const reserved = row === lastRow && index < entries.length - 1 ? countWidth : 0;
     if (left > 0 && left + width + reserved > box.width) {
       if (row === lastRow) {
-        pen.text(`+${entries.length - index}`, box.x + left, box.y + (row + 0.5) * rowHeight, {
-          size,
-          color: palette.muted,
-        });
+        const [x, y] = [box.x + left, box.y + (row + 0.5) * rowHeight];
+        steps.push(pen => pen.text(`+${entries.length - index}`, x, y, { size, color: palette.muted }));
         break;
       }
       row++;
       left = 0;
     }
-    const y = box.y + (row + 0.5) * rowHeight;
-    if (keys.length > 0) drawKeys(pen, keys, box.x + left, y, size);
-    pen.text(label, box.x + left + keyWidth, y, look);
+    const [x, y] = [box.x + left, box.y + (row + 0.5) * rowHeight];
+    if (keys.length > 0) steps.push(pen => drawKeys(pen, keys, x, y, size));
+    steps.push(pen => pen.text(label, x + keyWidth, y, look));
     left += width + size;
   }
-  return (row + 1) * rowHeight;
+  return { height: entries.length > 0 ? (row + 1) * rowHeight : 0, draw: pen => steps.forEach(step => step(pen)) };
 }

@@ -4,5 +4,6 @@ import type { DrawingPort } from './DrawingPort';
 export const drawing: DrawingPort = {
   ready: () => Promise.resolve(),
   inSoftware: () => false,
+  softwareScreenIn: () => null,
   watchDesk: () => () => undefined,
 };

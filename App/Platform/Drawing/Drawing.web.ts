@@ -1,20 +1,63 @@
+import type { CanvasKit } from 'canvaskit-wasm';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 
-import type { DeskListener, DrawingPort } from './DrawingPort';
-import { drawInSoftware, hasFastWebGl } from './SoftwareSurface.web';
+import type { DeskListener, DrawingPort, SoftwareScreen } from './DrawingPort';
+import { Raster } from './Raster.web';
 
 const PIXELS_PER_WHEEL_LINE = 32;
+const EMULATED = /swiftshader|llvmpipe|softpipe|basic render/i;
 
 let loading: Promise<void> | undefined;
-let inSoftware = false;
+let softwareKit: CanvasKit | null = null;
+
+/** False too where the browser emulates WebGL on the processor, which takes twice the work of Skia's own rasteriser. */
+function hasFastWebGl(): boolean {
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('webgl2') ?? canvas.getContext('webgl');
+  if (!context) return false;
+  const details = context.getExtension('WEBGL_debug_renderer_info');
+  const renderer = String(context.getParameter(details?.UNMASKED_RENDERER_WEBGL ?? context.RENDERER));
+  context.getExtension('WEBGL_lose_context')?.loseContext();
+  return !EMULATED.test(renderer);
+}
 
 async function loadCanvasKit(): Promise<void> {
   // Skia's own loader remembers a failed download for good, so Retry could never work through it.
   const { default: startCanvasKit } = await import('canvaskit-wasm/bin/full/canvaskit');
   const kit = await startCanvasKit({ locateFile: () => wasmUrl });
-  inSoftware = !hasFastWebGl();
-  if (inSoftware) drawInSoftware(kit);
+  if (!hasFastWebGl()) softwareKit = kit;
   Object.assign(globalThis, { CanvasKit: kit });
+}
+
+function softwareScreenIn(view: unknown): SoftwareScreen | null {
+  const kit = softwareKit;
+  if (!kit || !(view instanceof HTMLElement)) return null;
+  const canvas = view.appendChild(document.createElement('canvas'));
+  Object.assign(canvas.style, { width: '100%', height: '100%' });
+  const context = canvas.getContext('2d');
+  let raster: Raster | undefined;
+
+  const copyOut = (from: Raster, { x, y, width, height } = from.bounds): void =>
+    context?.putImageData(new ImageData(from.bytes(), from.bounds.width), 0, 0, x, y, width, height);
+  canvas.addEventListener('contextrestored', () => raster && copyOut(raster));
+
+  return {
+    show(picture, size, density, retouch) {
+      const [width, height] = [size.width, size.height].map(length => Math.max(1, Math.round(length * density)));
+      if (raster?.bounds.width !== width || raster.bounds.height !== height) {
+        const resized = new Raster(kit, width, height);
+        raster?.dispose();
+        raster = resized;
+        Object.assign(canvas, { width, height });
+      }
+      copyOut(raster, raster.draw(picture, density, retouch));
+    },
+    close() {
+      canvas.remove();
+      raster?.dispose();
+      raster = undefined;
+    },
+  };
 }
 
 function watchDesk(view: unknown, listener: DeskListener): () => void {
@@ -52,6 +95,7 @@ export const drawing: DrawingPort = {
     });
     return loading;
   },
-  inSoftware: () => inSoftware,
+  inSoftware: () => softwareKit !== null,
+  softwareScreenIn,
   watchDesk,
 };

@@ -1,3 +1,5 @@
+import type { SkPicture, SkRect, SkSize } from '@shopify/react-native-skia';
+
 export interface WheelTurn {
   /** The pointer's place in the view. */
   x: number;
@@ -16,11 +18,28 @@ export interface DeskListener {
   key(key: string, shift?: boolean): boolean;
 }
 
+/** How to make a frame out of the one before it. In dp. */
+export interface Retouch {
+  /** What is in this box first moves left, by a whole number of device pixels. */
+  slide?: { box: SkRect; by: number };
+  /** The only parts that are drawn again, at least one. */
+  fresh: SkRect[];
+}
+
+/** A canvas that Skia draws on without a graphics processor, and that keeps its pixels between frames. */
+export interface SoftwareScreen {
+  /** A retouch needs a frame of the same size and density before it. */
+  show(picture: SkPicture, size: SkSize, density: number, retouch?: Retouch): void;
+  close(): void;
+}
+
 export interface DrawingPort {
   /** Resolves once Skia may be imported. After a failure it can be called again. */
   ready(): Promise<void>;
   /** Whether Skia, once ready, has to draw without a graphics processor. */
   inSoftware(): boolean;
+  /** Fills a mounted View with a screen, to use in place of Skia's own view. Null unless Skia draws in software. */
+  softwareScreenIn(view: unknown): SoftwareScreen | null;
   /** Reports the mouse wheel over a mounted View and keys pressed on it. Returns the function that stops. */
   watchDesk(view: unknown, listener: DeskListener): () => void;
 }

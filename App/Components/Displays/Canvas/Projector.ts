@@ -1,7 +1,8 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
 import { Emitter } from '../../../Models/Emitter';
-import type { Scene, Size } from './Scene';
+import type { Retouch, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
+import type { Pen, Scene, Size } from './Scene';
 import type { Easel } from './SkiaPen';
 
 export interface Showing {
@@ -26,9 +27,24 @@ function everyFrame(tick: () => void): () => void {
   };
 }
 
+/** `intact` says that the screen still shows this scene's last frame. */
+export function showOn(screen: SoftwareScreen, scene: Scene, easel: Easel, size: Size, intact: boolean): void {
+  let retouch: Retouch | undefined;
+  const draw = (pen: Pen): void => {
+    if (scene.drawChanges) retouch = scene.drawChanges(pen, size, intact);
+    else scene.draw(pen, size);
+  };
+  const picture = easel.paint({ draw }, size);
+  try {
+    screen.show(picture, size, easel.density, retouch);
+  } finally {
+    picture.dispose();
+  }
+}
+
 /**
- * Watches a scene every frame and paints it when it changes. It is an external store,
- * because React renders those before the same frame is shown.
+ * Watches a scene every frame and paints it when it changes, on a software screen or else for Skia's view.
+ * It is an external store, because React renders those before the same frame is shown.
  */
 export class Projector {
   private showing: Showing = {};
@@ -40,15 +56,17 @@ export class Projector {
   readonly subscribe = this.changes.listen;
 
   /** Returns the function that stops. */
-  run(scene: Scene, easel: Easel, size: Size): () => void {
-    let painted: string | undefined;
+  run(scene: Scene, easel: Easel, size: Size, screen: SoftwareScreen | null): () => void {
+    let painted: { fonts: number; stamp: number | string } | undefined;
     const stop = everyFrame(() => {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
       try {
-        const stamp = `${easel.lettering.version}|${scene.stamp()}`;
-        if (stamp === painted) return;
-        painted = stamp;
+        const [fonts, stamp] = [easel.lettering.version, scene.stamp()];
+        const intact = fonts === painted?.fonts;
+        if (intact && stamp === painted?.stamp) return;
+        painted = { fonts, stamp };
+        if (screen) return showOn(screen, scene, easel, size, intact);
         const picture = easel.paint(scene, size);
         this.undisposed.push(picture);
         this.showing = { picture };

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import type { DrawingPort } from '../../../Platform/Drawing/DrawingPort';
+import type { DrawingPort, Retouch } from '../../../Platform/Drawing/DrawingPort';
 import type { FontsPort } from '../../../Platform/Fonts/FontsPort';
 
 export interface DisplayPorts {
@@ -86,6 +86,11 @@ export interface Scene {
   /** Polled every frame. The scene is drawn again when the answer changes. */
   stamp(): number | string;
   draw(pen: Pen, size: Size): void;
+  /**
+   * Stands in for `draw` on a screen that keeps its pixels. While those of the last
+   * call are `intact`, it may draw only what has changed, and return where that is.
+   */
+  drawChanges?(pen: Pen, size: Size, intact: boolean): Retouch | undefined;
   /** The last drawing left work for the next one. */
   readonly unfinished?: boolean;
 }

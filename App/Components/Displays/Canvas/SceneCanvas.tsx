@@ -2,6 +2,7 @@ import {
   useEffect,
   useImperativeHandle,
   useMemo,
+  useRef,
   useState,
   useSyncExternalStore,
   type ReactElement,
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { layout } from '../../../Theme';
 
+import type { DrawingPort, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
 import { letteringFor, type Lettering } from './Lettering';
 import { Projector } from './Projector';
 import type { DisplayHandle, DisplayPorts, Scene, Size } from './Scene';
@@ -41,9 +43,7 @@ export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactE
 
   return (
     <View testID="canvas" style={layout.fill} onLayout={onLayout}>
-      {active && measured && (
-        <Surface scene={scene} size={size} lettering={lettering} inSoftware={ports.drawing.inSoftware()} />
-      )}
+      {active && measured && <Surface scene={scene} size={size} lettering={lettering} drawing={ports.drawing} />}
     </View>
   );
 }
@@ -52,21 +52,30 @@ interface SurfaceProps {
   scene: Scene;
   size: Size;
   lettering: Lettering;
-  inSoftware: boolean;
+  drawing: DrawingPort;
 }
 
-function Surface({ scene, size, lettering, inSoftware }: SurfaceProps): ReactElement {
+function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElement {
+  const inSoftware = drawing.inSoftware();
+  const host = useRef<View>(null);
+  const screen = useRef<SoftwareScreen>(null);
   const { scale } = useWindowDimensions();
   const [projector] = useState(() => new Projector());
   const easel = useMemo(() => new Easel(lettering, scale, inSoftware, inSoftware), [lettering, scale, inSoftware]);
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);
 
-  useEffect(() => projector.run(scene, easel, size), [projector, scene, easel, size]);
+  useEffect(() => {
+    const opened = drawing.softwareScreenIn(host.current);
+    screen.current = opened;
+    return () => opened?.close();
+  }, [drawing]);
+  useEffect(() => projector.run(scene, easel, size, screen.current), [projector, scene, easel, size]);
   useEffect(() => picture && projector.shown(picture), [projector, picture]);
   useEffect(() => () => easel.clear(), [easel]);
   useEffect(() => () => projector.close(), [projector]);
 
   if (failure) throw failure;
+  if (inSoftware) return <View ref={host} style={styles.surface} />;
   return <SkiaPictureView picture={picture} style={styles.surface} />;
 }
 

@@ -8,6 +8,7 @@ import {
   type SkCanvas,
   type SkPaint,
   type SkPicture,
+  type SkPictureRecorder,
 } from '@shopify/react-native-skia';
 
 import { RasterLayer } from './Layer';
@@ -20,17 +21,23 @@ import { Strip } from './Strip';
 const ANCHOR_SHARES = { left: 0, center: 0.5, right: 1 };
 const LINE_HEIGHT = 1.36;
 const OVERSCAN = 16;
+/** Sends a position halfway between two pixels the same way in every frame, whatever its rounding error. */
+const TIE_BREAK = 1e-3;
 /** In line widths. */
 const LONE_POINT_RADIUS = 0.65;
 
+const idleRecorders: SkPictureRecorder[] = [];
+
 function record(size: Size, draw: (canvas: SkCanvas) => void): SkPicture {
-  const recorder = Skia.PictureRecorder();
+  const recorder = idleRecorders.pop() ?? Skia.PictureRecorder();
   try {
     draw(recorder.beginRecording({ x: 0, y: 0, ...size }));
-    return recorder.finishRecordingAsPicture();
-  } finally {
+  } catch (error) {
     recorder.dispose();
+    throw error;
   }
+  idleRecorders.push(recorder);
+  return recorder.finishRecordingAsPicture();
 }
 
 /** Turns scenes into pictures, and keeps from one frame to the next the parts that a scene reuses. */
@@ -169,7 +176,7 @@ class SkiaPen implements Pen {
   }
 
   snap(position: number): number {
-    return Math.round(position * this.density) / this.density;
+    return Math.round(position * this.density + TIE_BREAK) / this.density;
   }
 
   clipped(box: Box, draw: () => void): void {

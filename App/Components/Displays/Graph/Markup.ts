@@ -1,7 +1,7 @@
 import { palette, space } from '../../../Theme';
 
 import { clamp } from '../../../Models/Clamp';
-import type { Box, Pen, Point } from '../Canvas/Scene';
+import type { Box, Pen, Point, TextLook } from '../Canvas/Scene';
 import type { Curve, GraphMarkup, GraphModel } from './GraphModel';
 import { toPixel, toValue } from './Scale';
 import type { Scales } from './Viewport';
@@ -11,6 +11,8 @@ export interface Frame extends Scales {
   plot: Box;
   textSize: number;
   lineWidth: number;
+  /** While the view follows a recording, the left edge of what slides. */
+  slidesFrom?: number;
 }
 
 const BAND_TINT = `${palette.accent}24`;
@@ -51,47 +53,58 @@ function drawCurve(pen: Pen, frame: Frame, curve: Curve): void {
   pen.clipped(laneOf(frame, axis), () => pen.polyline(points, { color, width: lineWidth * 0.85, dashed }));
 }
 
-/** A label in a dark pill beside a place, kept inside the plot. */
-function drawTag(pen: Pen, { plot, textSize }: Frame, label: string, beside: Point, color: string): Box {
+/** A label in a dark pill. */
+interface Tag extends Box {
+  label: string;
+  look: TextLook;
+}
+
+/** Kept inside the plot. */
+function tagBeside(pen: Pen, { plot, textSize }: Frame, label: string, beside: Point): Tag {
   const look = { size: textSize, color: palette.page, maxWidth: Math.floor(plot.width - space.m) };
   const width = pen.measure(label, look).width + textSize;
   const height = Math.round(textSize * 1.6);
   const right = beside.x + space.xs;
   const x = Math.max(plot.x, right + width <= plot.x + plot.width ? right : beside.x - space.xs - width);
-  const box = { x, y: clamp(beside.y, plot.y, plot.y + plot.height - height), width, height };
-  pen.rect(box, color, space.xs);
-  pen.text(label, x + width / 2, box.y + height / 2, look, 'center');
-  return box;
+  return { label, look, x, y: clamp(beside.y, plot.y, plot.y + plot.height - height), width, height };
 }
 
-export function drawMarkers(pen: Pen, frame: Frame, markers: GraphModel['markers'] = []): void {
-  const { plot, x, textSize } = frame;
-  const shown = markers.filter(marker => marker.x >= x.min && marker.x <= x.max).sort((a, b) => a.x - b.x);
-  const few = shown.length <= MOST_MARKER_TAGS;
-  for (const marker of shown) {
-    const pixel = pen.snap(toPixel(x, marker.x)) + 0.5;
-    pen.line(pixel, plot.y, pixel, plot.y + plot.height, {
-      color: few ? palette.muted : palette.pale,
-      width: 1,
-      dashed: few,
-    });
-  }
-  // Tags that would collide step down a row, and past the third row they wait for a closer zoom.
+function drawTag(pen: Pen, { label, look, ...box }: Tag, color: string): void {
+  pen.rect(box, color, space.xs);
+  pen.text(label, box.x + box.width / 2, box.y + box.height / 2, look, 'center');
+}
+
+export interface PlacedMarker {
+  x: number;
+  pixel: number;
+  tag?: Tag;
+}
+
+/** The markers in view. Tags that would collide step down a row, and past the third row they wait for a closer zoom. */
+export function placeMarkers(pen: Pen, frame: Frame, markers: GraphModel['markers'] = []): PlacedMarker[] {
+  const { plot, x: scale, textSize } = frame;
+  const shown = markers.filter(({ x }) => x >= scale.min && x <= scale.max).sort((a, b) => a.x - b.x);
   const rowEnds = [-Infinity, -Infinity, -Infinity];
-  for (const marker of few ? shown : []) {
-    const pixel = toPixel(x, marker.x);
-    const width = pen.measure(marker.label, { size: textSize, color: palette.page }).width + textSize + space.xs;
-    const row = rowEnds.findIndex(end => end <= (pixel + width > x.to ? pixel - width : pixel));
-    if (row < 0 || !marker.label) continue;
-    const tag = drawTag(
-      pen,
-      frame,
-      marker.label,
-      { x: pixel, y: plot.y + space.xs + row * textSize * 1.8 },
-      palette.muted,
-    );
+  return shown.map(({ x, label }) => {
+    const pixel = toPixel(scale, x);
+    if (shown.length > MOST_MARKER_TAGS || !label) return { x, pixel };
+    const width = pen.measure(label, { size: textSize, color: palette.page }).width + textSize + space.xs;
+    const row = rowEnds.findIndex(end => end <= (pixel + width > scale.to ? pixel - width : pixel));
+    if (row < 0) return { x, pixel };
+    const tag = tagBeside(pen, frame, label, { x: pixel, y: plot.y + space.xs + row * textSize * 1.8 });
     rowEnds[row] = tag.x + tag.width;
+    return { x, pixel, tag };
+  });
+}
+
+export function drawMarkers(pen: Pen, { plot }: Frame, markers: readonly PlacedMarker[]): void {
+  const few = markers.length <= MOST_MARKER_TAGS;
+  const stroke = { color: few ? palette.muted : palette.pale, width: 1, dashed: few };
+  for (const { pixel } of markers) {
+    const x = pen.snap(pixel) + 0.5;
+    pen.line(x, plot.y, x, plot.y + plot.height, stroke);
   }
+  for (const { tag } of markers) if (tag) drawTag(pen, tag, palette.muted);
 }
 
 export function drawOverTraces(pen: Pen, frame: Frame, { curves = [], cursors = [] }: GraphMarkup): void {
@@ -111,6 +124,8 @@ export function drawOverTraces(pen: Pen, frame: Frame, { curves = [], cursors = 
   for (const place of shown.filter(cursor => cursor.label)) {
     const above = clamp(place.y - textSize * 2.3 || plot.y, plot.y, plot.y + plot.height - textSize * 3.6);
     const top = Math.abs(above - taken) < textSize * 1.8 ? taken + textSize * 1.8 : above;
-    taken = drawTag(pen, frame, place.label, { x: place.x, y: top }, palette.ink).y;
+    const tag = tagBeside(pen, frame, place.label, { x: place.x, y: top });
+    drawTag(pen, tag, palette.ink);
+    taken = tag.y;
   }
 }

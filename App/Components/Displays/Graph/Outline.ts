@@ -113,6 +113,8 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
     const banded = column - lastSwing <= CALM_COLUMNS && top <= foot && bottom >= head;
     if (!banded || !band.open) line.push(toPixel(xScale, bucket.entryX), entry);
     if (banded) {
+      // The first column is out of view, and so is a line that ends there.
+      if (column === 0) line.length = 0;
       if (!band.open) line.push(NaN, NaN);
       band.column(edge, Math.max(exit < top ? exit : top, head - 1), Math.min(exit > bottom ? exit : bottom, foot + 1));
     } else {

@@ -16,6 +16,9 @@ const FEW_POINTS = 400;
 const SCATTER_MS = { moving: 6, resting: 40 };
 const MANY_ROWS = 50_000;
 const SMALL_PART = 500;
+/** In line widths. */
+export const HEAD_RADIUS = 2.25;
+export const POINT_RADIUS = 2;
 
 function sizeOf({ line, dots }: Outline): number {
   return line.length / 2 + dots.length;
@@ -35,6 +38,36 @@ export interface TraceView {
   lineWidth: number;
   /** The same for two views that are alike. */
   key: string;
+}
+
+interface Manner {
+  kind: 'scatter' | 'envelope' | 'line' | 'dotted';
+  dotRadius: number;
+}
+
+/** How a trace is drawn, which depends on how crowded its samples are in the whole view. */
+export function mannerOf(trace: Trace, { x, lineWidth }: Pick<TraceView, 'x' | 'lineWidth'>): Manner {
+  const { from, to } = rowsIn(trace, x);
+  const rows = to - from;
+  const covered = toPixel(x, trace.x.at(to - 1)) - toPixel(x, trace.x.at(from));
+  const perColumn = rows > 2 ? (rows - 2) / Math.min(x.to - x.from, covered) : 0;
+  const points = trace.marks === 'points';
+  const dotRadius = lineWidth * (!points ? 1.5 : rows > FEW_POINTS ? 0.9 : POINT_RADIUS);
+  if (!trace.ascending || (points && perColumn > 1 && perColumn < SOLID_FROM)) return { kind: 'scatter', dotRadius };
+  if (perColumn > 1) return { kind: 'envelope', dotRadius };
+  return { kind: points || perColumn * lineWidth * DOTTED_FROM < 1 ? 'dotted' : 'line', dotRadius };
+}
+
+function outlineOf(trace: Trace, { kind }: Manner, decimator: Decimator, x: Scale, y: Scale): Outline {
+  return kind === 'envelope' ? envelopeOutline(trace, decimator, x, y) : exactOutline(trace, x, y, kind === 'dotted');
+}
+
+function drawOutline(pen: Pen, outline: Outline, color: string, { dotRadius }: Manner, view: TraceView): void {
+  const stroke = { color, width: view.lineWidth };
+  pen.band(outline.band, stroke);
+  pen.polyline(outline.line, stroke);
+  pen.dots(outline.dots, dotRadius, color);
+  drawGaps(pen, outline.gaps, view.x, view.y.from, view.lineWidth * 2);
 }
 
 function basisOf({ x, y, marks }: Trace, view: TraceView): string {
@@ -57,7 +90,7 @@ export function drawHead(pen: Pen, trace: Trace, view: TraceView): void {
   const row = lengthOf(trace) - 1;
   const [x, y] = [toPixel(view.x, trace.x.at(row)), toPixel(view.y, trace.y.at(row))];
   const inView = x >= view.x.from && x <= view.x.to + 1 && y >= view.y.to && y <= view.y.from;
-  if (inView) pen.circle(x, y, view.lineWidth * 2.25, trace.color);
+  if (inView) pen.circle(x, y, view.lineWidth * HEAD_RADIUS, trace.color);
 }
 
 /** Draws one pair of series, and works out again only what a new view or new samples change. */
@@ -65,13 +98,15 @@ export class TracePainter {
   outlinedAt = 0;
 
   private readonly decimator: Decimator;
+  private readonly sliceDecimator: Decimator;
   private scatter: Scatter | null = null;
   private parts: Outline[] = [];
-  private outlined: { view: TraceView; basis: string; length: number; rows: number; end: number } | null = null;
+  private outlined: { view: TraceView; basis: string; length: number; manner: Manner; end: number } | null = null;
   private color = '';
 
   constructor({ x, y }: Trace) {
     this.decimator = new Decimator(x, y);
+    this.sliceDecimator = new Decimator(x, y);
   }
 
   isCurrent(trace: Trace, view: TraceView): boolean {
@@ -86,50 +121,40 @@ export class TracePainter {
   outline(trace: Trace, view: TraceView): void {
     const basis = basisOf(trace, view);
     const { from, to } = rowsIn(trace, view.x);
-    const rows = to - from;
+    const manner = mannerOf(trace, view);
     const added = this.outlined?.basis === basis ? to - this.outlined.end : -1;
     const unchanged = added === 0 && this.isWhole();
-    this.outlined = { view, basis, length: lengthOf(trace), rows, end: to };
+    this.outlined = { view, basis, length: lengthOf(trace), manner, end: to };
     this.outlinedAt = Date.now();
     if (unchanged) return;
     if (added < 0) this.scatter = null;
-
-    const covered = toPixel(view.x, trace.x.at(to - 1)) - toPixel(view.x, trace.x.at(from));
-    const perColumn = rows > 2 ? (rows - 2) / Math.min(view.x.to - view.x.from, covered) : 0;
-    const points = trace.marks === 'points';
-    if (!trace.ascending || (points && perColumn > 1 && perColumn < SOLID_FROM))
-      return this.scatterRows(trace, view, from, to);
+    if (manner.kind === 'scatter') return this.scatterRows(trace, view, from, to);
 
     this.scatter = null;
-    this.parts = [
-      perColumn > 1
-        ? envelopeOutline(trace, this.decimator, view.x, view.y)
-        : exactOutline(trace, view.x, view.y, points || perColumn * view.lineWidth * DOTTED_FROM < 1),
-    ];
+    this.parts = [outlineOf(trace, manner, this.decimator, view.x, view.y)];
   }
 
   /** An outline made for another view is stretched to this one. */
-  draw(pen: Pen, { color, marks, growing }: Trace, view: TraceView): void {
+  draw(pen: Pen, { color, growing }: Trace, view: TraceView): void {
     if (!this.outlined) return;
-    const { x, y, lineWidth } = this.outlined.view;
-    const radius = lineWidth * (marks === 'line' ? 1.5 : this.outlined.rows > FEW_POINTS ? 0.9 : 2);
-    const stroke = { color, width: lineWidth };
+    const { manner, view: made } = this.outlined;
     // A part is the key to its picture, so a new colour needs new parts.
     if (color !== this.color) this.parts = this.parts.map(part => ({ ...part }));
     this.color = color;
 
-    stretched(pen, this.outlined.view, view, () => {
+    stretched(pen, made, view, () => {
       for (const part of this.parts) {
-        const draw = (partPen: Pen): void => {
-          partPen.band(part.band, stroke);
-          partPen.polyline(part.line, stroke);
-          partPen.dots(part.dots, radius, color);
-          drawGaps(partPen, part.gaps, x, y.from, lineWidth * 2);
-        };
+        const draw = (partPen: Pen): void => drawOutline(partPen, part, color, manner, made);
         if (growing && part === this.parts.at(-1)) draw(pen);
         else pen.reused(part, draw);
       }
     });
+  }
+
+  /** Draws only what lies in a slice of the view's x-axis. Not for a scatter. */
+  drawSlice(pen: Pen, trace: Trace, view: TraceView, slice: Scale): void {
+    const manner = mannerOf(trace, view);
+    drawOutline(pen, outlineOf(trace, manner, this.sliceDecimator, slice, view.y), trace.color, manner, view);
   }
 
   private isWhole(): boolean {

@@ -4,8 +4,8 @@ import { clamp } from '../../../Models/Clamp';
 import type { Box, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { laneOf, type Frame } from './Markup';
-import { keyOf } from './Scale';
-import { drawHead, type TraceView } from './TracePainter';
+import { keyOf, type Scale } from './Scale';
+import { drawHead, POINT_RADIUS, type TraceView } from './TracePainter';
 import { underlayOn } from './Underlay';
 import type { Viewport } from './Viewport';
 
@@ -48,7 +48,9 @@ function warmUp(pen: Pen, { lineWidth }: Frame): void {
 
 function roomFor(frame: Frame, { axis, marks }: Trace): Box {
   // A dot on the plot's edge stays whole.
-  return grown(laneOf(frame, axis), marks === 'points' ? frame.lineWidth * 2 : 1);
+  const room = grown(laneOf(frame, axis), marks === 'points' ? frame.lineWidth * POINT_RADIUS : 1);
+  const x = frame.slidesFrom ?? room.x;
+  return { ...room, x, width: room.x + room.width - x };
 }
 
 /** Draws the older traces through a layer for each axis, if they are many and the newest show them to be heavy. */
@@ -86,9 +88,9 @@ function drawUnderlays(
 
 /**
  * Returns whether every trace is up to date. With many runs on show, those
- * that do not fit in this frame's time wait for a later one.
+ * that do not fit in this frame's time wait for a later one. Given a `slice` of the x-axis, it may leave out the rest.
  */
-export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewport: Viewport): boolean {
+export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewport: Viewport, slice?: Scale): boolean {
   const views = frame.y.map((y): TraceView => ({
     x: frame.x,
     y,
@@ -97,7 +99,7 @@ export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewpo
   }));
   const { underlaid, finished } = drawUnderlays(pen, frame, all, views, viewport);
   const traces = all.filter(trace => !underlaid.has(trace));
-  const isCurrent = (trace: Trace): boolean => viewport.painterOf(trace).isCurrent(trace, views[trace.axis]);
+  const isCurrent = (trace: Trace): boolean => !!slice || viewport.painterOf(trace).isCurrent(trace, views[trace.axis]);
   const outline = (trace: Trace): void => viewport.painterOf(trace).outline(trace, views[trace.axis]);
   const waiting: Trace[] = [];
   traces.forEach((trace, index) => {
@@ -114,7 +116,10 @@ export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewpo
   // The first trace matters most, so it is drawn last.
   const backToFront = [...traces].reverse();
   for (const trace of backToFront) {
-    pen.clipped(roomFor(frame, trace), () => viewport.painterOf(trace).draw(pen, trace, views[trace.axis]));
+    const [painter, view] = [viewport.painterOf(trace), views[trace.axis]];
+    pen.clipped(roomFor(frame, trace), () =>
+      slice ? painter.drawSlice(pen, trace, view, slice) : painter.draw(pen, trace, view),
+    );
   }
   for (const trace of backToFront) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
   if (!traces.some(trace => trace.growing)) warmUp(pen, frame);

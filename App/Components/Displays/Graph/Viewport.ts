@@ -5,7 +5,7 @@ import { isDrawable } from '../../../Signal/Ticks';
 import type { Point } from '../Canvas/Scene';
 import { Glide } from '../Glide';
 import type { Trace } from './GraphModel';
-import { toValue, type Scale } from './Scale';
+import { isSameScale, toValue, type Scale } from './Scale';
 import { TracePainter } from './TracePainter';
 
 export interface Scales {
@@ -54,7 +54,8 @@ export class Viewport {
   }
 
   drawnWith(scales: Scales): void {
-    if (same(scales, this.scales)) return;
+    const last = this.scales;
+    if (last && isSameScale(scales.x, last.x) && (scales.y === last.y || same(scales.y, last.y))) return;
     this.scales = scales;
     this.changes.emit();
   }

@@ -4,7 +4,7 @@ import { clamp } from '../../../Models/Clamp';
 import { DIGIT_WIDTH, drawRule, drawUprightAxis, fittedTitle, gutterFor, uprightTicks } from '../Axes';
 import type { Box, Pen, Size } from '../Canvas/Scene';
 import { toPixel } from '../Graph/Scale';
-import { drawLegend } from '../Legend';
+import { legendOf } from '../Legend';
 import { textSizeIn, type Look } from '../Look';
 import { cellsFor, readingText, restOf, scaleOf, type Reading } from './Reading';
 
@@ -74,7 +74,9 @@ export function drawBars(pen: Pen, size: Size, readings: readonly Reading[], loo
   const oneSource = readings.every(reading => reading.source === readings[0].source);
   const namedBelow =
     oneSource && keys.length > 1 && size.width / (readings.length * units.length) >= textSize * ROOM_FOR_A_NAME;
-  const top = namedBelow || keys.length === units.length ? 0 : drawLegend(pen, keys, size, textSize);
+  const legend = legendOf(pen, namedBelow || keys.length === units.length ? [] : keys, size, textSize);
+  const top = legend.height;
+  legend.draw(pen);
 
   cellsFor(units.length, { ...size, height: size.height - top }, 1).forEach((cell, index) => {
     const bars = readings.filter(reading => reading.unit === units[index]);

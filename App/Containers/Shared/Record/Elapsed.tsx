@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNumbers } from '../../../Helpers/useNumbers';
-import { useTicker } from '../../../Helpers/useTicker';
 import { useServices } from '../../Root/ServicesContext';
 import { useDisplayData } from '../Display/useDisplayData';
 import { useRecordingHere } from './useRecordingHere';
@@ -14,6 +13,7 @@ import { styles } from '../RecordBarStyle';
 import type { Experiment } from '../../../Models/Experiment';
 import { clockText, secondsOf } from './RunFacts';
 
+import { LiveText, LiveTexts } from '../../../Components/LiveText';
 import { Txt } from '../../../Components/Txt';
 
 /** The time of the run being recorded, or else the length of the newest one on show. */
@@ -23,9 +23,7 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
   const numbers = useNumbers();
   const { phase } = useRecordingHere(experiment.id);
   const newest = useDisplayData(experiment).runs.at(0);
-  const text = useTicker(() =>
-    clockText(phase !== 'idle' ? recorder.elapsedSeconds() : newest ? secondsOf(newest) : 0, numbers),
-  );
+  const seconds = (): number => (phase !== 'idle' ? recorder.elapsedSeconds() : newest ? secondsOf(newest) : 0);
   const going = phase === 'recording' || !!newest?.growing;
 
   return (
@@ -35,7 +33,9 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
         <Txt kind={large ? 'large' : 'strong'}>{t('live.armed')}</Txt>
       ) : (
         <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'}>
-          {text}
+          <LiveTexts read={() => [clockText(seconds(), numbers)]}>
+            <LiveText />
+          </LiveTexts>
         </Txt>
       )}
     </View>

@@ -4,7 +4,6 @@ import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '../../../Helpers/useLayout';
 import { useNumbers } from '../../../Helpers/useNumbers';
-import { useTicker } from '../../../Helpers/useTicker';
 import { useDisplayData } from '../Display/useDisplayData';
 import { useLiveValue } from '../Display/useLiveValue';
 
@@ -14,6 +13,7 @@ import type { Experiment } from '../../../Models/Experiment';
 import { liveReadings, sharingScales } from '../Display/ReadingsOfData';
 
 import { readingText } from '../../../Components/Displays/Readout/Reading';
+import { LiveText, LiveTexts } from '../../../Components/LiveText';
 import { Txt } from '../../../Components/Txt';
 
 /** Any faster, and the last digits blur. */
@@ -21,20 +21,20 @@ const READABLE_MS = 200;
 
 interface ReadingProps {
   name: string;
-  text: string;
+  index: number;
   unit: string;
   color: string;
   wide: boolean;
 }
 
-const Reading = memo(function Reading({ name, text, unit, color, wide }: ReadingProps): ReactElement {
+const Reading = memo(function Reading({ name, index, unit, color, wide }: ReadingProps): ReactElement {
   return (
     <View accessible style={[styles.reading, { borderStartColor: color }]}>
       <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
         {name}
       </Txt>
       <Txt figures kind={wide ? 'heading' : 'strong'} numberOfLines={1} style={wide ? styles.wideValue : styles.value}>
-        {text}{' '}
+        <LiveText index={index} />{' '}
         <Txt kind="small" tone="muted" style={styles.unit}>
           {unit}
         </Txt>
@@ -55,13 +55,6 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
     const sensed = data.known.filter(column => inputs.some(input => input.id === column.id));
     return sharingScales(liveReadings(data, sensed, live));
   }, [data, inputs, live]);
-  const texts = useTicker(
-    () =>
-      read()
-        .map(reading => readingText(reading, numbers))
-        .join(' '),
-    READABLE_MS,
-  ).split(' ');
 
   return (
     <ScrollView
@@ -72,9 +65,11 @@ export function LiveReadings({ experiment }: { experiment: Experiment }): ReactE
       style={styles.readings}
       contentContainerStyle={styles.readingRow}
     >
-      {read().map(({ name, unit, color }, index) => (
-        <Reading key={index} name={name} unit={unit} color={color} text={texts[index]} wide={wide} />
-      ))}
+      <LiveTexts read={() => read().map(reading => readingText(reading, numbers))} everyMs={READABLE_MS}>
+        {read().map(({ name, unit, color }, index) => (
+          <Reading key={index} name={name} unit={unit} color={color} index={index} wide={wide} />
+        ))}
+      </LiveTexts>
     </ScrollView>
   );
 }

@@ -1,0 +1,78 @@
+import { clamp } from '../../../Models/Clamp';
+import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
+import type { Size } from '../Canvas/Scene';
+import type { GraphLayout, GraphParts } from './GraphLayout';
+import type { GraphMarkup, Trace } from './GraphModel';
+import { lengthOf } from './Outline';
+import { keyOf, sliceOf, toPixel, type Scale } from './Scale';
+import { HEAD_RADIUS, mannerOf } from './TracePainter';
+
+/** A slice's outline starts this many columns early, by when it has fallen in with the whole trace's. */
+const RUN_UP = 4;
+/** A new sample can change this many columns before its own. */
+const UNSETTLED = 2;
+
+/** What a frame showed, as far as the next one needs to know. */
+export interface Impression {
+  layout: GraphLayout;
+  lengths: number[];
+  /** The same for two frames in one surround that differ only by new samples and a slide. */
+  key: string;
+}
+
+export interface Changes extends Retouch {
+  /** The part of the x-axis whose traces reach into the fresh boxes. */
+  slice: Scale;
+}
+
+/** Dashes and the cursors' tags are laid out from the plot's edges, so they cannot slide. */
+function isBare({ band, curves = [], cursors = [], strokes = [] }: GraphMarkup, x: Scale): boolean {
+  return !band && cursors.length + strokes.length === 0 && curves.every(({ from, to }) => to < x.min || from > x.max);
+}
+
+/** Null where a trace is a scatter, whose new points may fall anywhere. */
+export function impressionOf(layout: GraphLayout, { model: { traces }, markup }: GraphParts): Impression | null {
+  const { frame, xTicks, markers } = layout;
+  const tickStep = xTicks.length > 1 && (xTicks[1].value - xTicks[0].value).toPrecision(3);
+  const slides = frame.slidesFrom !== undefined && isBare(markup, frame.x);
+  let key = `${frame.slidesFrom} ${tickStep} ${slides || keyOf(frame.x)}`;
+  for (const trace of traces) {
+    const { kind, dotRadius } = mannerOf(trace, frame);
+    if (kind === 'scatter') return null;
+    key += ` ${kind} ${dotRadius} ${trace.x.revision} ${trace.y.revision} ${lengthOf(trace) > 0}`;
+  }
+  for (const { x, pixel, tag } of markers) key += ` ${x} ${tag && (tag.x - pixel).toFixed(2)} ${tag?.y}`;
+  return { layout, key, lengths: traces.map(lengthOf) };
+}
+
+/** Nothing where the whole graph has to be drawn again. */
+export function changesBetween(
+  before: Impression,
+  now: Impression,
+  traces: readonly Trace[],
+  size: Size,
+): Changes | undefined {
+  const { x, plot, lineWidth, textSize, slidesFrom = x.from } = now.layout.frame;
+  const by = x.from - toPixel(x, before.layout.frame.x.min);
+  const shrunk = now.lengths.some((length, index) => length < before.lengths[index]);
+  const alike = now.layout.surround === before.layout.surround && now.key === before.key;
+  if (!alike || shrunk || by < 0 || by > plot.width / 2) return undefined;
+
+  const ends = traces.flatMap((trace, index) => {
+    const lengths = [before.lengths[index], now.lengths[index]];
+    return lengths[0] === lengths[1] ? [] : lengths.map(length => toPixel(x, trace.x.at(length - 1)));
+  });
+  if (by > 0 || ends.length === 0) ends.push(x.to - by, x.to);
+  const overhang = Math.ceil(lineWidth * HEAD_RADIUS);
+  const reach = overhang + UNSETTLED;
+  const left = Math.floor(clamp(Math.min(...ends), x.from, x.to)) - reach;
+  const right = Math.ceil(clamp(Math.max(...ends), x.from, x.to)) + reach;
+  const [y, height] = [plot.y - overhang, plot.height + 2 * overhang];
+  const strip = { x: left, y, width: right - left, height };
+  const slice = sliceOf(x, left - overhang - RUN_UP, right + overhang);
+  if (by === 0) return { slice, fresh: [strip] };
+
+  const box = { x: slidesFrom, y, width: x.to - slidesFrom, height };
+  const labels = { x: 0, y: y + height, width: size.width, height: textSize * 1.7 - overhang };
+  return { slice, slide: { box, by }, fresh: [strip, labels] };
+}

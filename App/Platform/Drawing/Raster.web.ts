@@ -1,0 +1,87 @@
+import type { SkPicture, SkRect } from '@shopify/react-native-skia';
+import type { CanvasKit, SkPicture as KitPicture, MallocObj, Surface } from 'canvaskit-wasm';
+
+import type { Retouch } from './DrawingPort';
+
+const BYTES_PER_PIXEL = 4;
+
+function inPixels({ x, y, width, height }: SkRect, density: number): SkRect {
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map(edge => Math.round(edge * density));
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+function around(one: SkRect, other: SkRect): SkRect {
+  const [x, y] = [Math.min(one.x, other.x), Math.min(one.y, other.y)];
+  const right = Math.max(one.x + one.width, other.x + other.width);
+  const bottom = Math.max(one.y + one.height, other.y + other.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Pixels in CanvasKit's memory, which Skia draws on in software. */
+export class Raster {
+  readonly bounds: SkRect;
+
+  private readonly memory: MallocObj;
+  private readonly surface: Surface;
+
+  constructor(
+    private readonly kit: CanvasKit,
+    width: number,
+    height: number,
+  ) {
+    this.bounds = { x: 0, y: 0, width, height };
+    this.memory = kit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
+    // CanvasKit's own software surface is unpremultiplied, which takes Skia off its fast paths.
+    // The two agree wherever a scene has painted its ground.
+    const format = {
+      colorType: kit.ColorType.RGBA_8888,
+      alphaType: kit.AlphaType.Premul,
+      colorSpace: kit.ColorSpace.SRGB,
+    };
+    const surface = kit.MakeRasterDirectSurface({ width, height, ...format }, this.memory, width * BYTES_PER_PIXEL);
+    if (!surface) {
+      kit.Free(this.memory);
+      throw new Error(`No memory for ${width} × ${height} pixels`);
+    }
+    this.surface = surface;
+  }
+
+  /** Good only until Skia is next called, since its memory moves as it grows. */
+  bytes(): Uint8ClampedArray<ArrayBuffer> {
+    const { buffer, byteOffset, length } = this.memory.toTypedArray();
+    return new Uint8ClampedArray(buffer as ArrayBuffer, byteOffset, length);
+  }
+
+  /** Returns a box round the pixels that changed. */
+  draw(picture: SkPicture, density: number, retouch?: Retouch): SkRect {
+    const { kit } = this;
+    const { slide } = retouch ?? {};
+    const slid = slide ? [this.slide(inPixels(slide.box, density), Math.round(slide.by * density))] : [];
+    const fresh = retouch?.fresh.map(box => inPixels(box, density)) ?? [this.bounds];
+    const canvas = this.surface.getCanvas();
+    if (!retouch) this.bytes().fill(0);
+    for (const { x, y, width, height } of fresh) {
+      canvas.save();
+      canvas.clipRect(kit.XYWHRect(x, y, width, height), kit.ClipOp.Intersect, false);
+      canvas.scale(density, density);
+      // In browsers, each of Skia's objects wraps one of CanvasKit's.
+      canvas.drawPicture((picture as SkPicture & { ref: KitPicture }).ref);
+      canvas.restore();
+    }
+    return [...slid, ...fresh].reduce(around);
+  }
+
+  dispose(): void {
+    this.surface.delete();
+    this.kit.Free(this.memory);
+  }
+
+  private slide(box: SkRect, by: number): SkRect {
+    const bytes = this.bytes();
+    for (let row = box.y; row < box.y + box.height; row++) {
+      const start = (row * this.bounds.width + box.x) * BYTES_PER_PIXEL;
+      bytes.copyWithin(start, start + by * BYTES_PER_PIXEL, start + box.width * BYTES_PER_PIXEL);
+    }
+    return box;
+  }
+}

@@ -1,0 +1,113 @@
+import { letteringFor } from '../../App/Components/Displays/Canvas/Lettering';
+import { showOn } from '../../App/Components/Displays/Canvas/Projector';
+import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
+import type { GraphMarkup, GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
+import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
+import { Viewport } from '../../App/Components/Displays/Graph/Viewport';
+import type { SoftwareScreen } from '../../App/Platform/Drawing/DrawingPort';
+import { Raster } from '../../App/Platform/Drawing/Raster.web';
+import { numberText } from '../../App/Signal/NumberText';
+import { evenTime, seriesOf } from '../../App/Signal/Views';
+import { fakeFonts } from '../fakes/fonts';
+
+const SIZE = { width: 300, height: 160 };
+const FRAMES = 120;
+const look = { numbers: numberText('.'), large: false, fontScale: 1, still: true };
+const lettering = letteringFor(fakeFonts(), 'en');
+const VOLTS = { name: 'Voltage', unit: 'V', range: { min: -2, max: 2 } };
+
+beforeAll(() => lettering.prepare(''));
+
+function screenOf(density: number) {
+  const raster = new Raster(CanvasKit, SIZE.width * density, SIZE.height * density);
+  const easel = new Easel(lettering, density, true);
+  let retouched = 0;
+  const screen: SoftwareScreen = {
+    close: () => raster.dispose(),
+    show(picture, _, __, retouch) {
+      if (retouch) retouched++;
+      raster.draw(picture, density, retouch);
+    },
+  };
+  return {
+    raster,
+    retouched: () => retouched,
+    show: (scene: GraphScene, intact: boolean) => showOn(screen, scene, easel, SIZE, intact),
+  };
+}
+
+/** The pixels of one picture that are lighter or darker than all those within `slack` in the other. */
+function strays(one: Raster, other: Raster, slack: number) {
+  const [{ width }, ours, theirs] = [one.bounds, one.bytes(), other.bytes()];
+  const found = [];
+  for (let at = 0; at < ours.length; at += 4) {
+    if (ours[at] === theirs[at]) continue;
+    const near = [];
+    for (let dy = -slack; dy <= slack; dy++)
+      for (let dx = -slack; dx <= slack; dx++) near.push(theirs[at + (dy * width + dx) * 4]);
+    // A rule is 22 darker than the page.
+    if (ours[at] < Math.min(...near) - 20 || ours[at] > Math.max(...near) + 20)
+      found.push([(at / 4) % width, Math.floor(at / 4 / width)].join());
+  }
+  return found;
+}
+
+interface Case {
+  rateHz: number;
+  density?: number;
+  model?: Partial<GraphModel>;
+  markup?: GraphMarkup;
+  marks?: Trace['marks'];
+  leastRetouched?: number;
+}
+
+const markers = [97, 98.2, 98.5].map(x => ({ x, label: 'Go' }));
+const dashed = { yAt: () => 1.5, from: 0, to: 200, dashed: true };
+
+test.each<[string, Case]>([
+  ['a growing band', { rateHz: 100 }],
+  ['a followed band', { rateHz: 500, model: { followSpan: 3 } }],
+  ['a followed line with markers', { rateHz: 30, model: { followSpan: 4, markers } }],
+  [
+    'points beside a second axis',
+    { rateHz: 5, marks: 'points', density: 1.5, model: { followSpan: 5, yAxes: [VOLTS, VOLTS] } },
+  ],
+  [
+    'an axis that fits the data',
+    { rateHz: 30, density: 2, model: { followSpan: 2, yAxes: [{ name: '', unit: 'V' }] }, leastRetouched: 60 },
+  ],
+  ['a dashed curve', { rateHz: 30, model: { followSpan: 4 }, markup: { curves: [dashed] }, leastRetouched: 0 }],
+])('frames that draw only their changes add up to the whole picture: %s', (_, given) => {
+  const { rateHz, density = 1, markup = {}, marks = 'line', leastRetouched = 100 } = given;
+  const y = seriesOf([]);
+  const trace = {
+    label: 'Run 1',
+    color: '#0000FF',
+    x: evenTime(y, rateHz),
+    y,
+    ascending: true,
+    marks,
+    axis: 0,
+    growing: true,
+  };
+  const model = { xAxis: { name: 'Time', unit: 's' }, yAxes: [VOLTS], traces: [trace], ...given.model };
+  const [live, fresh] = [0, 1].map(
+    () => new GraphScene({ model, markup, viewport: new Viewport(), look, plotLeft: 0 }),
+  );
+  const [kept, whole] = [screenOf(density), screenOf(density)];
+
+  for (let frame = 1; frame <= FRAMES; frame++) {
+    for (let seconds; (seconds = y.length / rateHz) < 96 + frame / 19;) {
+      const noise = rateHz >= 100 ? (y.length % 2) / 2 : 0;
+      y.push(seconds > 99 && seconds < 99.5 ? NaN : Math.sin(seconds * 3) + noise);
+    }
+    kept.show(live, frame > 1);
+    if (frame % 10 > 0) continue;
+    whole.show(fresh, false);
+    const slack = Math.ceil(2 * density);
+    expect([frame, ...strays(kept.raster, whole.raster, slack), ...strays(whole.raster, kept.raster, slack)]).toEqual([
+      frame,
+    ]);
+  }
+  expect(kept.retouched()).toBeGreaterThanOrEqual(leastRetouched);
+});
