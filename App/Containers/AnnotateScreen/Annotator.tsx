@@ -53,7 +53,9 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
     try {
       const lettering = letteringFor(ports.fonts, i18n.language);
       const finished =
-        marks.length > 0 ? await finishedPicture(uri, marks, { image: original, labelOf }, lettering) : null;
+        marks.length > 0
+          ? await finishedPicture(uri, marks, { image: original, labelOf }, lettering, ports.mediaFiles)
+          : null;
       dispatch(journalActions.imageAnnotated({ experimentId, entryId, original, annotations: marks, finished }));
     } catch (error) {
       dispatch(journalActions.annotationsStateChanged('open'));

@@ -1,6 +1,7 @@
 import { openDB, type IDBPDatabase } from 'idb';
 
 import { mimeOfFile } from '../../Models/MediaItem';
+import { overlaid } from './Jpeg.web';
 import type { MediaFilesPort } from './MediaFilesPort';
 import { blobOf, forget } from './Picked.web';
 
@@ -21,6 +22,7 @@ async function put(name: string, parts: (Blob | Uint8Array)[]): Promise<void> {
 }
 
 export const mediaFiles: MediaFilesPort = {
+  overlaid,
   write: (name, bytes) => put(name, [bytes]),
 
   async read(name) {
