@@ -39,10 +39,15 @@ function traceOf(values: ArrayLike<number>, more: Partial<Trace> = {}): Trace {
 }
 
 /** Draws a scene as the screen does, and gives a test for red ink at a point. */
-function inkOf(scene: Pick<Scene, 'draw'>, size = SIZE, inSoftware = false) {
+function inkOf(
+  scene: Pick<Scene, 'draw'>,
+  size = SIZE,
+  inSoftware = false,
+  easel = new Easel(lettering, 1, inSoftware),
+) {
   const surface = Skia.Surface.Make(size.width, size.height)!;
   surface.getCanvas().clear(Skia.Color('white'));
-  surface.getCanvas().drawPicture(new Easel(lettering, 1, inSoftware).paint(scene, size));
+  surface.getCanvas().drawPicture(easel.paint(scene, size));
   const pixels = surface
     .getCanvas()
     .readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })!;
@@ -65,6 +70,28 @@ function graphOf(traces: Trace[], more: Partial<GraphModel> = {}) {
 }
 
 describe('a graph', () => {
+  test('keeps heavy runs in a layer, which follows a zoom and drops a run that is hidden', () => {
+    const easel = new Easel(lettering, 1, true, true);
+    const layers = jest.spyOn(easel, 'layer');
+    const zigzag = Array.from({ length: 200 }, (_, row) => row % 2);
+    const scribbles = Array.from({ length: 24 }, () => traceOf(zigzag, { color: '#0000FF' }));
+    const traces = [...scribbles, traceOf(Array(200).fill(1.2))];
+    const { scene, viewport } = graphOf(traces);
+    function showsOldest() {
+      let inked;
+      do inked = inkOf(scene, SIZE, true, easel);
+      while (scene.unfinished);
+      return inked(200, toPixel(viewport.shown()!.y[0], 1.2));
+    }
+
+    expect(showsOldest()).toBe(true);
+    expect(layers).toHaveBeenCalled();
+    pressKey(viewport, '-');
+    expect(showsOldest()).toBe(true);
+    traces.pop();
+    expect(showsOldest()).toBe(false);
+  });
+
   test.each([
     ['with a graphics processor', false],
     ['in software', true],
