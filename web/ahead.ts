@@ -1,6 +1,7 @@
 import { loadScreen } from '../App/Containers/Root/LoadedScreens';
 import type { Kymo } from '../App/Launch';
 import { translator } from '../App/Localization';
+import { datesIn } from '../App/Localization/Dates';
 
 /** Lets a frame and a waiting tap through. */
 const BREATH_MS = 30;
@@ -18,6 +19,9 @@ async function prepare(kymo: Kymo): Promise<void> {
   const { services } = kymo;
   const steps: (() => Promise<unknown>)[] = [
     () => loadScreen('SensorConnect', services),
+    // The first formatter is the slow one, since it reads the language's calendar.
+    async () => datesIn(translator.language),
+    () => import('../App/Sensors/Wireless'),
     () => loadScreen('DisplaySetup', services),
     () => loadScreen('Library', services),
     () => services.ports.drawing.ready(),
