@@ -5,13 +5,17 @@ import { datesIn } from '../App/Localization/Dates';
 
 /** Lets a frame and a waiting tap through. */
 const BREATH_MS = 30;
+const AFTER_INPUT_MS = 300;
 
-/** Home comes first, and nothing may stall a run. */
+let lastInputAt = -Infinity;
+
+/** Home and the answer to a tap come first, and nothing may stall a run. */
 async function rest({ store }: Kymo): Promise<void> {
   for (;;) {
-    const { experiments, recording } = store.getState();
+    const { recent, failure } = store.getState().experiments;
     await new Promise(resolve => setTimeout(resolve, BREATH_MS));
-    if ((experiments.recent || experiments.failure) && recording.phase === 'idle') return;
+    const busy = store.getState().recording.phase !== 'idle' || performance.now() < lastInputAt + AFTER_INPUT_MS;
+    if ((recent || failure) && !busy) return;
   }
 }
 
@@ -42,6 +46,9 @@ async function prepare(kymo: Kymo): Promise<void> {
 
 /** Loads what a lesson needs next, a piece at a time, while the user is still reading. */
 export function loadAhead(kymo: Kymo): void {
+  for (const type of ['pointerdown', 'pointerup', 'keydown']) {
+    addEventListener(type, () => (lastInputAt = performance.now()), true);
+  }
   // What fails here is tried again, and explained, by the screen that needs it.
   prepare(kymo).catch(console.warn);
 }

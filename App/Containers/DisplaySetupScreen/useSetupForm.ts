@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useFirstFrame } from '../../Helpers/useFirstFrame';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
@@ -43,7 +44,11 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
     onSubmit: apply,
   });
   const onValues = useEffectEvent(apply);
-  useEffect(() => onValues(values), [values]);
+  // The first edit, of the default rate, renders the screens underneath too.
+  const arriving = useFirstFrame();
+  useEffect(() => {
+    if (!arriving) onValues(values);
+  }, [arriving, values]);
 
   function onChange(change: Partial<SetupForm>): void {
     if ('rateHz' in change) dispatch(workspaceActions.rateChosen());

@@ -25,14 +25,18 @@ interface Props {
   children: ReactNode;
 }
 
+/** The header answers a tap at once, and the body follows. */
+function AfterHeader({ children }: { children: ReactNode }): ReactNode {
+  return useFirstFrame() ? null : children;
+}
+
 /** The frame of every screen. The help icon opens the topic named after the route. */
 export function Screen({ title, menu = [], body = 'page', footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
   const { name } = useRoute();
   useEffect(() => routes.setOptions({ title }), [routes, title]);
-  // The header answers a tap at once, and the body follows.
-  const content = useFirstFrame(name !== 'Home') ? null : children;
+  const content = name === 'Home' ? children : <AfterHeader>{children}</AfterHeader>;
 
   const items = [...menu];
   if (name !== 'Home')
