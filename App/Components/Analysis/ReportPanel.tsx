@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useMirrored } from '../../Helpers/useMirrored';
 
 import { layout, lettering, space } from '../../Theme';
 
@@ -29,6 +30,8 @@ export function ReportPanel({ report, children }: { report: Report; children?: R
   const { title, form, equation, lines } = report;
   const { isPhone, board } = useLayout();
   const sized = [isPhone && lettering.small, board && styles.large];
+  // A note follows its name, even a Latin one such as R².
+  const noted = useMirrored() && styles.fromRight;
   const aside = board ? 'body' : 'small';
   return (
     <Panel label={title}>
@@ -51,7 +54,7 @@ export function ReportPanel({ report, children }: { report: Report; children?: R
             aria-label={`${name}: ${value}${note ? `, ${note}` : ''}`}
             style={styles.line}
           >
-            <Txt tone="muted" style={[styles.name, sized]}>
+            <Txt tone="muted" style={[styles.name, sized, !!note && noted]}>
               {name}
               {!!note && <Txt kind={aside} tone="accent">{`  ${note}`}</Txt>}
             </Txt>
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
   close: { gap: space.xs, marginVertical: -space.s },
   line: { ...layout.wrappingRow, rowGap: 0, justifyContent: 'flex-end' },
   name: { flexGrow: 1, flexShrink: 1 },
+  fromRight: { writingDirection: 'rtl' },
   large: { fontSize: lettering.heading.fontSize },
 });

@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
+/** Runs in the page. A menu or dialog takes a few frames to arrive, get its role and fade in. */
+function isAtRest() {
+  const front = [...document.querySelectorAll('[aria-modal]')].at(-1);
+  if (document.querySelector('[aria-haspopup][aria-expanded=true]') && !front?.querySelector('[role=menu]'))
+    return false;
+  const fading = [...(front?.querySelectorAll<HTMLElement>('[style*=opacity]:has(h1)') ?? [])];
+  return !front || (front.role === 'dialog' && fading.every(({ style }) => style.opacity === '1'));
+}
+
 /** What axe rates serious or critical, contrast included. */
 export async function accessFaults(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(async () => {
-    await Promise.all(
-      document
-        .getAnimations()
-        .filter(animation => animation.effect?.getTiming().iterations === 1)
-        .map(animation => animation.finished),
-    );
+  await page.waitForFunction(isAtRest);
+  const { violations } = await page.evaluate(() => {
     const front = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
     return (window as unknown as { axe: typeof axe }).axe.run(front, { resultTypes: ['violations'] });
   });
