@@ -206,11 +206,16 @@ export class Series implements Samples {
     for (let start = tiers.groupCount << GROUP_BITS; start + GROUP_SIZE <= length; start += GROUP_SIZE) {
       let min = Infinity;
       let max = -Infinity;
-      for (let index = start & MASK, end = index + GROUP_SIZE; index < end; index++) {
-        const value = values[index];
-        if (value < min) min = value;
-        if (value > max) max = value;
+      for (let index = start & MASK, end = index + GROUP_SIZE; index < end; index += 4) {
+        const first = values[index];
+        const second = values[index + 1];
+        const third = values[index + 2];
+        const fourth = values[index + 3];
+        min = Math.min(min, first, second, third, fourth);
+        max = Math.max(max, first, second, third, fourth);
       }
+      // On noise, those two are faster than comparisons, but a gap makes them NaN.
+      if (min !== min) ({ min, max } = this.scan(start, start + GROUP_SIZE, { min: Infinity, max: -Infinity }));
       tiers.add(min, max);
     }
     const block = this.spreads.length;
