@@ -6,7 +6,7 @@ import { useLayout } from '../../../Helpers/useLayout';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 
-import { layout, lettering, palette } from '../../../Theme';
+import { layout, lettering, palette, space } from '../../../Theme';
 import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, styles } from './RowsStyle';
 
 import { longestWordEms } from '../../../Helpers/TextWidth';
@@ -30,7 +30,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   const names = useNames();
   const numbers = useNumbers();
   const { columns, typedColumns, count } = rows;
-  const titleWidth = longestWordEms(columns.map(names.column)) * lettering.small.fontSize;
+  const titleWidth = longestWordEms(columns.map(names.column)) * lettering.small.fontSize + space.s;
   const cellWidth = Math.min(Math.max(MIN_CELL_WIDTH, titleWidth) * useLayout().fontScale, MAX_CELL_WIDTH);
   const fields = useRef(new Map<number, TextInput | null>());
   const [doomedRow, setDoomedRow] = useState<number | null>(null);
