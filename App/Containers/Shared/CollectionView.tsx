@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { selectExperiment, selectVisibleRuns } from '../../Stores/Workspace/Sele
 
 import { AdjustmentNote } from './AdjustmentNote';
 import { CalculationNotice } from './CalculationNotice';
+import { InFront } from './InFront';
 import { KeepPanel } from './KeepPanel';
 import { PageView } from './PageView';
 import { ToolButton } from './Record/ToolButton';
@@ -37,7 +37,6 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
   const { t } = useTranslation();
   const routes = useRoutes();
   const { wide, width, height } = useLayout();
-  const focused = useIsFocused();
   const experiment = useAppSelector(selectExperiment);
   const going = useAppSelector(state => selectIsRecordingIn(state, experiment?.id));
   const hasRuns = useAppSelector(state => selectVisibleRuns(state).length > 0);
@@ -59,7 +58,11 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
   return (
     <View style={styles.view}>
       <SessionBar />
-      {collects && focused && <RecordNotices experiment={experiment} />}
+      {collects && (
+        <InFront>
+          <RecordNotices experiment={experiment} />
+        </InFront>
+      )}
       <View style={sideBySide ? styles.sideBySide : layout.fill}>
         <View style={fold && !folded ? styles.covered : layout.fill}>
           <PageView page={page} large={large} />

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,6 +16,7 @@ import { recordingActions } from '../../Stores/Recording/Slice';
 import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
 
 import { Button, type ButtonProps } from '../../Components/Button';
+import { InFront } from './InFront';
 import { Elapsed } from './Record/Elapsed';
 import { LiveReadings } from './Record/LiveReadings';
 import { ToolButton } from './Record/ToolButton';
@@ -36,14 +36,15 @@ const ONE_LINE_FROM = 600;
 export function RecordBar({ experiment, withReadings, large, children }: Props): ReactElement {
   useObserving();
   const { width, short, wide, board } = useLayout();
-  const focused = useIsFocused();
   const recordable = records(experiment);
   const timed = recordable || (!!experiment.sourceSessionCode && experiment.setup.mode === 'continuous');
   const oneLine = width >= ONE_LINE_FROM;
   const readingsInLine = oneLine && (board || short || (wide && experiment.inputs.length <= 2));
 
-  const readings = recordable && withReadings && focused && experiment.inputs.length > 0 && (
-    <LiveReadings experiment={experiment} />
+  const readings = recordable && withReadings && experiment.inputs.length > 0 && (
+    <InFront>
+      <LiveReadings experiment={experiment} />
+    </InFront>
   );
   const tools = (
     <View style={styles.tools}>
@@ -79,11 +80,21 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
   const dispatch = useAppDispatch();
   const { phase, busyExperimentId } = useRecordingHere(experiment.id);
   const unbound = useAppSelector(selectUnboundInputs);
-  const stop = (): void => void dispatch(recordingActions.stopRequested());
+  // The run ends only once its last samples are on the disk.
+  const [saving, setSaving] = useState(false);
+  if (saving && phase === 'idle') setSaving(false);
+
+  function stop(): void {
+    setSaving(true);
+    dispatch(recordingActions.stopRequested());
+  }
 
   if (phase === 'armed')
     return <Button kind="secondary" icon="close" label={t('common.cancel')} onPress={stop} style={style} />;
-  if (phase !== 'idle') return <Button kind="danger" icon="stop" label={t('live.stop')} onPress={stop} style={style} />;
+  if (phase !== 'idle')
+    return (
+      <Button kind="danger" icon={saving ? 'timer-sand' : 'stop'} label={t('live.stop')} onPress={stop} style={style} />
+    );
   const blocked = experiment.inputs.length === 0 || unbound.length > 0 || busyExperimentId !== null;
   return (
     <Button
