@@ -64,7 +64,7 @@ export const PageView = memo(function PageView({ page, large }: Props): ReactEle
     <View style={styles.grid}>
       {tiles.map(tile => (
         <View key={tile.id} style={[styles.cell, placeOf(tile)]}>
-          <View style={[layout.fill, styles.frame]}>
+          <View style={[layout.fill, styles.frame, isDisplayTile(tile) && styles.clearOfCorners]}>
             <TileView tile={tile} large={large} stacked={false} />
           </View>
         </View>

@@ -4,8 +4,10 @@ import { palette, radius, size, space } from '../../Theme';
 
 export const styles = StyleSheet.create({
   grid: { flex: 1, margin: space.xs },
-  cell: { position: 'absolute', padding: space.xs },
+  cell: { position: 'absolute', padding: space.xs, overflow: 'hidden' },
   frame: { overflow: 'hidden', borderWidth: 1, borderColor: palette.hairline, borderRadius: radius.tile },
+  // Cutting the corners off a live canvas would cost a browser more than drawing it.
+  clearOfCorners: { overflow: 'visible', padding: space.xs },
   stack: { padding: space.s, gap: space.s },
   tools: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   besideTools: { flex: 1, flexDirection: 'row' },

@@ -29,12 +29,11 @@ async function loadCanvasKit(): Promise<void> {
   Object.assign(globalThis, { CanvasKit: kit });
 }
 
-function softwareScreenIn(view: unknown): SoftwareScreen | null {
+function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null {
   const kit = softwareKit;
   if (!kit || !(view instanceof HTMLElement)) return null;
-  const canvas = view.appendChild(document.createElement('canvas'));
-  Object.assign(canvas.style, { width: '100%', height: '100%' });
-  const context = canvas.getContext('2d');
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d', { alpha: !opaque });
   let raster: Raster | undefined;
 
   const copyOut = (from: Raster, { x, y, width, height } = from.bounds): void =>
@@ -49,8 +48,17 @@ function softwareScreenIn(view: unknown): SoftwareScreen | null {
         raster?.dispose();
         raster = resized;
         Object.assign(canvas, { width, height });
+        // Stretched to a view of fractional size, it would blur.
+        Object.assign(canvas.style, {
+          position: 'absolute',
+          width: `${width / density}px`,
+          height: `${height / density}px`,
+        });
       }
+      if (!opaque && !retouch) raster.bytes().fill(0);
       copyOut(raster, raster.draw(picture, density, retouch));
+      // An opaque canvas is black until it is drawn on.
+      if (!canvas.parentNode) view.append(canvas);
     },
     close() {
       canvas.remove();

@@ -38,8 +38,11 @@ export interface DrawingPort {
   ready(): Promise<void>;
   /** Whether Skia, once ready, has to draw without a graphics processor. */
   inSoftware(): boolean;
-  /** Fills a mounted View with a screen, to use in place of Skia's own view. Null unless Skia draws in software. */
-  softwareScreenIn(view: unknown): SoftwareScreen | null;
+  /**
+   * Fills a mounted View with a screen, to use in place of Skia's own view. Null unless Skia draws in software.
+   * An `opaque` one costs a browser far less to show, and its pictures must cover it.
+   */
+  softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null;
   /** Reports the mouse wheel over a mounted View and keys pressed on it. Returns the function that stops. */
   watchDesk(view: unknown, listener: DeskListener): () => void;
 }

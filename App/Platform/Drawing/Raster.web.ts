@@ -59,7 +59,6 @@ export class Raster {
     const slid = slide ? [this.slide(inPixels(slide.box, density), Math.round(slide.by * density))] : [];
     const fresh = retouch?.fresh.map(box => inPixels(box, density)) ?? [this.bounds];
     const canvas = this.surface.getCanvas();
-    if (!retouch) this.bytes().fill(0);
     for (const { x, y, width, height } of fresh) {
       canvas.save();
       canvas.clipRect(kit.XYWHRect(x, y, width, height), kit.ClipOp.Intersect, false);

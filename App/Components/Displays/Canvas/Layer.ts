@@ -1,4 +1,4 @@
-import { Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import type { Layer, Pen, Size } from './Scene';
 
@@ -26,8 +26,13 @@ export class RasterLayer implements Layer {
   }
 
   publish(): void {
+    // A snapshot would be unpremultiplied in browsers, and many times slower to draw.
+    const [width, height] = [this.surface.width(), this.surface.height()];
+    const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+    const pixels = this.pen.canvas.readPixels(0, 0, format);
     this.image?.dispose();
-    this.image = this.surface.makeImageSnapshot();
+    this.image =
+      pixels instanceof Uint8Array ? Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4) : null;
   }
 
   show({ canvas, density }: Pen): void {

@@ -91,6 +91,8 @@ export interface Scene {
    * call are `intact`, it may draw only what has changed, and return where that is.
    */
   drawChanges?(pen: Pen, size: Size, intact: boolean): Retouch | undefined;
+  /** It paints a ground, so nothing behind it shows. */
+  readonly opaque?: boolean;
   /** The last drawing left work for the next one. */
   readonly unfinished?: boolean;
 }

@@ -57,6 +57,7 @@ interface SurfaceProps {
 
 function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElement {
   const inSoftware = drawing.inSoftware();
+  const { opaque = false } = scene;
   const host = useRef<View>(null);
   const screen = useRef<SoftwareScreen>(null);
   const { scale } = useWindowDimensions();
@@ -65,10 +66,10 @@ function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElemen
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);
 
   useEffect(() => {
-    const opened = drawing.softwareScreenIn(host.current);
+    const opened = drawing.softwareScreenIn(host.current, opaque);
     screen.current = opened;
     return () => opened?.close();
-  }, [drawing]);
+  }, [drawing, opaque]);
   useEffect(() => projector.run(scene, easel, size, screen.current), [projector, scene, easel, size]);
   useEffect(() => picture && projector.shown(picture), [projector, picture]);
   useEffect(() => () => easel.clear(), [easel]);
@@ -80,5 +81,5 @@ function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  surface: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
+  surface: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -1,4 +1,13 @@
-import { useEffect, useMemo, useRef, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ComponentPropsWithRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTicker } from '../../../Helpers/useTicker';
 import { useLook } from '../Look';
@@ -33,7 +42,6 @@ export function Graph(props: GraphProps): ReactElement {
   );
   const gesture = useGraphGestures(viewport, props);
   const moved = useSyncExternalStore(viewport.subscribe, viewport.isMoved);
-  const summary = useTicker(() => summaryOf(model, moved ? viewport.shown() : null, t, look.numbers), SUMMARY_EVERY_MS);
 
   const face = useRef<View>(null);
   const againstTime = model.traces.every(trace => trace.ascending);
@@ -53,19 +61,19 @@ export function Graph(props: GraphProps): ReactElement {
   return (
     <Direction mirrored={false} style={layout.fill}>
       <GestureDetector gesture={gesture} touchAction={inScroll ? 'pan-y' : 'none'}>
-        <View
+        <Face
           ref={face}
           accessible
           collapsable={false}
           role={Platform.OS === 'web' ? 'img' : 'slider'}
-          aria-label={summary}
+          summary={() => summaryOf(model, moved ? viewport.shown() : null, t, look.numbers)}
           tabIndex={0}
           accessibilityActions={Object.keys(KEY_OF_ACTION).map(name => ({ name }))}
           onAccessibilityAction={event => pressKey(viewport, KEY_OF_ACTION[event.nativeEvent.actionName])}
           style={styles.face}
         >
           <SceneCanvas ref={ref} scene={scene} ports={ports} active={active} />
-        </View>
+        </Face>
       </GestureDetector>
       {(overlay || onPlotChange) && <Overlay viewport={viewport} overlay={overlay} onPlotChange={onPlotChange} />}
       {moved && (
@@ -81,6 +89,11 @@ export function Graph(props: GraphProps): ReactElement {
       )}
     </Direction>
   );
+}
+
+/** The summary changes throughout a run, and this is all that renders for it. */
+function Face({ summary, ...view }: ComponentPropsWithRef<typeof View> & { summary: () => string }): ReactElement {
+  return <View {...view} aria-label={useTicker(summary, SUMMARY_EVERY_MS)} />;
 }
 
 /** A zoom lasts for as long as the axes mean the same. */

@@ -12,6 +12,7 @@ import { toPixel } from './Scale';
 import { drawHint, drawTraces } from './Traces';
 
 export class GraphScene implements Scene {
+  readonly opaque = true;
   unfinished = false;
 
   private frameCount = 0;

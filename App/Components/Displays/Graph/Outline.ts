@@ -122,7 +122,7 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
     }
     if (runsOn) continue;
     band.close(edge + 1);
-    addRow(bucket.to - 1);
+    if (!banded || bucket.to < lengthOf(trace)) addRow(bucket.to - 1);
     if (bucket.hasGap) addGap(outline, edge, edge + 1);
   }
   addRow(buckets[buckets.length - 1].to);

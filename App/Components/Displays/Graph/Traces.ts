@@ -13,7 +13,7 @@ const ALWAYS_OUTLINED = 8;
 /** The longer time is for hundreds of traces, which would otherwise take seconds to catch up. */
 const OUTLINING_MS = { least: 6, most: 30, perTrace: 0.1 };
 /** Traces with less ink than this are drawn sooner than an image of them. */
-const UNDERLAID_FROM = 150_000;
+const UNDERLAID_FROM = 50_000;
 /** Of each axis's finished traces, these are never underlaid. */
 const IN_FRONT = 4;
 const UNDERLAY_MS = { recording: 5, resting: 60 };

@@ -33,6 +33,7 @@ export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
   const look = useLook(large);
   const scene = useMemo(
     (): Scene => ({
+      opaque: true,
       stamp: () =>
         read()
           .map(reading => `${reading.source} ${readingText(reading, look.numbers)}`)
