@@ -18,6 +18,9 @@ const plainNode = {
 };
 
 module.exports = {
+  // Jest would use one worker on two cores.
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...plainNode,
