@@ -41,7 +41,7 @@ export function labelledTicks(range: Extent, mostSteps: number, numbers: NumberT
   return values.map(value => ({ value, label: withMinusSign(numbers.format(value, style)) }));
 }
 
-function widestLabel(ticks: readonly Tick[], textSize: number): number {
+export function widestLabel(ticks: readonly Tick[], textSize: number): number {
   return Math.max(2, ...ticks.map(tick => tick.label.length)) * textSize * DIGIT_WIDTH;
 }
 

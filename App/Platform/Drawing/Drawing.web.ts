@@ -35,9 +35,13 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d', { alpha: !opaque });
   let raster: Raster | undefined;
+  let image: ImageData | undefined;
 
-  const copyOut = (from: Raster, { x, y, width, height } = from.bounds): void =>
-    context?.putImageData(new ImageData(from.bytes(), from.bounds.width), 0, 0, x, y, width, height);
+  const copyOut = (from: Raster, { x, y, width, height } = from.bounds): void => {
+    // A view of CanvasKit's memory is emptied when that memory grows.
+    if (!image?.data.length) image = new ImageData(from.bytes(), from.bounds.width);
+    context?.putImageData(image, 0, 0, x, y, width, height);
+  };
   canvas.addEventListener('contextrestored', () => raster && copyOut(raster));
 
   return {
@@ -47,6 +51,7 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
         const resized = new Raster(kit, width, height);
         raster?.dispose();
         raster = resized;
+        image = undefined;
         Object.assign(canvas, { width, height });
         // Stretched to a view of fractional size, it would blur.
         Object.assign(canvas.style, {

@@ -1,5 +1,6 @@
 import { clamp } from '../../../Models/Clamp';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
+import { widestLabel } from '../Axes';
 import type { Size } from '../Canvas/Scene';
 import type { GraphLayout, GraphParts } from './GraphLayout';
 import type { GraphMarkup, Trace } from './GraphModel';
@@ -23,6 +24,8 @@ export interface Impression {
 export interface Changes extends Retouch {
   /** The part of the x-axis whose traces reach into the fresh boxes. */
   slice: Scale;
+  /** The x-axis's labels are among the fresh boxes. */
+  relabelled?: boolean;
 }
 
 /** Dashes and the cursors' tags are laid out from the plot's edges, so they cannot slide. */
@@ -43,6 +46,19 @@ export function impressionOf(layout: GraphLayout, { model: { traces }, markup }:
   }
   for (const { x, pixel, tag } of markers) key += ` ${x} ${tag && (tag.x - pixel).toFixed(2)} ${tag?.y}`;
   return { layout, key, lengths: traces.map(lengthOf) };
+}
+
+/** Whether the labels are the same ones, and so far from the plot's ends that they can slide with it. */
+function labelsSlide(before: GraphLayout, { frame, xTicks }: GraphLayout, by: number): boolean {
+  const { x, textSize } = frame;
+  const half = widestLabel(xTicks, textSize) / 2 + 2;
+  return (
+    xTicks.length === before.xTicks.length &&
+    xTicks.every(({ value, label }, index) => {
+      const pixel = toPixel(x, value);
+      return label === before.xTicks[index].label && pixel - half >= x.from && pixel + half + 2 * by <= x.to;
+    })
+  );
 }
 
 /** Nothing where the whole graph has to be drawn again. */
@@ -74,5 +90,7 @@ export function changesBetween(
 
   const box = { x: slidesFrom, y, width: x.to - slidesFrom, height };
   const labels = { x: 0, y: y + height, width: size.width, height: textSize * 1.7 - overhang };
-  return { slice, slide: { box, by }, fresh: [strip, labels] };
+  return labelsSlide(before.layout, now.layout, by)
+    ? { slice, slide: { box: { ...box, height: height + labels.height }, by }, fresh: [strip] }
+    : { slice, slide: { box, by }, fresh: [strip, labels], relabelled: true };
 }

@@ -54,7 +54,7 @@ export class GraphScene implements Scene {
 
     pen.ground(palette.page);
     if (!changes) layout.surround.legend.draw(pen);
-    if (!changes || changes.slide) this.drawLevelLabels(pen, size, layout);
+    if (!changes || changes.relabelled) this.drawLevelLabels(pen, size, layout);
     this.drawAxes(pen, size, layout, changes);
     drawUnderTraces(pen, frame, markup);
     this.unfinished = !drawTraces(pen, frame, model.traces, viewport, changes?.slice);
