@@ -16,9 +16,11 @@ export interface Bucket extends Extent {
  * so a scrolling trace does not shimmer, and only the buckets that enter the view or grow are worked out.
  */
 export class Decimator {
-  private buckets: Bucket[] = [];
+  private readonly buckets: Bucket[] = [];
   private firstKey = 0;
-  private basis = '';
+  private width = 0;
+  private xRevision = 0;
+  private yRevision = 0;
   private length = 0;
 
   constructor(
@@ -26,13 +28,16 @@ export class Decimator {
     private readonly y: Samples,
   ) {}
 
+  /** The result holds until the next call. */
   summarise(width: number, firstKey: number, count: number): readonly Bucket[] {
     const { x, y } = this;
     const length = Math.min(x.length, y.length);
-    const basis = `${width}|${x.revision}|${y.revision}`;
+    const unchanged = width === this.width && x.revision === this.xRevision && y.revision === this.yRevision;
     const passed = firstKey - this.firstKey;
-    const reusable = basis === this.basis && length >= this.length && passed >= 0;
-    const buckets = reusable ? this.buckets.slice(passed, passed + count) : [];
+    const reusable = unchanged && length >= this.length && passed >= 0;
+    const { buckets } = this;
+    buckets.splice(0, reusable ? passed : buckets.length);
+    if (buckets.length > count) buckets.length = count;
     while (buckets.length > 0 && buckets[buckets.length - 1].to >= this.length) buckets.pop();
 
     let from = buckets.at(-1)?.to ?? lowerBound(x, firstKey * width, 0, length);
@@ -46,7 +51,11 @@ export class Decimator {
       from = to;
     }
 
-    Object.assign(this, { buckets, firstKey, basis, length });
+    this.firstKey = firstKey;
+    this.width = width;
+    this.xRevision = x.revision;
+    this.yRevision = y.revision;
+    this.length = length;
     return buckets;
   }
 

@@ -1,5 +1,9 @@
 /** Receives grid samples in rising order. The indices that it skips are a gap. */
-export type GridSink = (index: number, value: number) => void;
+export interface GridSink {
+  (index: number, value: number): void;
+  /** Takes consecutive samples in one call, or declines them by giving false. */
+  takeAll?: (index: number, values: ArrayLike<number>) => boolean;
+}
 
 const ROUNDING = 1e-6;
 
@@ -28,6 +32,18 @@ export class Resampler {
     }
     if (span > 0) this.lastPlace = place;
     this.lastValue = value;
+  }
+
+  /** Adds readings that are `step` apart. Those that carry on exactly on the grid need no resampling. */
+  addEven(place: number, step: number, values: ArrayLike<number>, maxSpan: number): void {
+    const count = values.length;
+    if (step === 1 && place === this.next && count > 0 && this.sink.takeAll?.(place, values)) {
+      this.next += count;
+      this.lastPlace = this.next - 1;
+      this.lastValue = values[count - 1];
+      return;
+    }
+    for (let index = 0; index < count; index++) this.add(place + index * step, values[index], maxSpan);
   }
 
   /** For a sensor that reports only changes: the old value holds up to `place`, and this one from there on. */

@@ -38,8 +38,10 @@ export class Series implements Samples {
   }
 
   push(value: number): void {
-    this.openBlock()[this.length & MASK] = value;
-    if (++this.length % GROUP_SIZE === 0) this.summarize();
+    const index = this.length;
+    (this.blocks[index >> BITS] ?? this.openBlock())[index & MASK] = value;
+    this.length = index + 1;
+    if (index % GROUP_SIZE === GROUP_SIZE - 1) this.summarize();
   }
 
   /** `overloadFlags` has one bit for each of `values`. */
@@ -152,7 +154,10 @@ export class Series implements Samples {
       if (stop - index === SIZE) gaps += SIZE - valid;
       else if (valid < SIZE) {
         const values = this.blocks[block];
-        for (; index < stop; index++) if (values[index & MASK] !== values[index & MASK]) gaps++;
+        for (let at = index & MASK, last = at + stop - index; at < last; at++) {
+          const value = values[at];
+          if (value !== value) gaps++;
+        }
       }
       index = stop;
     }

@@ -54,3 +54,24 @@ test('a held value lasts until it changes, and not across a cut', () => {
   });
   expect(grid).toEqual([5, 5, 5, 6, 6, NaN, NaN, 8]);
 });
+
+test('batches give the same grid whether or not the sink takes them whole', () => {
+  const batch = fc.record({ skipped: fc.nat(2), values: fc.array(fc.integer(), { minLength: 1, maxLength: 8 }) });
+  fc.assert(
+    fc.property(fc.integer({ min: -5, max: 5 }), fc.array(batch), (start, batches) => {
+      const [single, whole] = [false, true].map(takesAll => {
+        const grid: number[][] = [];
+        const takeAll = (index: number, values: ArrayLike<number>) =>
+          takesAll && grid.push(...Array.from(values, (value, offset) => [index + offset, value])) > 0;
+        const resampler = new Resampler(Object.assign((...sample: number[]) => void grid.push(sample), { takeAll }));
+        let place = start;
+        for (const { skipped, values } of batches) {
+          resampler.addEven(place + skipped, 1, values, 1.75);
+          place += skipped + values.length;
+        }
+        return grid;
+      });
+      expect(whole).toEqual(single);
+    }),
+  );
+});

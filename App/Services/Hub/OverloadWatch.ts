@@ -26,6 +26,18 @@ export class OverloadWatch {
     if (this.limit !== null && !Number.isNaN(value)) this.clearing ??= setTimeout(() => this.reset(), CLEAR_AFTER_MS);
   }
 
+  seeAll(values: ArrayLike<number>): void {
+    const { minValid, maxValid } = this.measurement;
+    let calm = this.streak === 0 && this.limit === null;
+    for (let index = 0, count = values.length; index < count; index++) {
+      const value = values[index];
+      // With nothing flagged, a value in range changes nothing.
+      if (calm && value >= minValid && value <= maxValid) continue;
+      calm = false;
+      this.see(value);
+    }
+  }
+
   /** A value that is reported once and then holds counts as a sample in every period. */
   seeHeld(value: number, periodMs: number): void {
     clearTimeout(this.holding);

@@ -106,7 +106,7 @@ export class Station {
         const count = values.length;
         if (!channel || count === 0) return;
         if (startIndex > channel.nextIndex) channel.watch.see(NaN);
-        for (let index = 0; index < count; index++) channel.watch.see(values[index]);
+        channel.watch.seeAll(values);
         channel.nextIndex = startIndex + count;
         channel.latest = values[count - 1];
         stream.claimant?.batch(id, startIndex, values);

@@ -30,10 +30,16 @@ export interface Assignment {
 }
 
 const LARGEST_FLOAT32 = NO_LIMIT;
+const LOWEST_FLOAT32 = -NO_LIMIT;
 
-/** Appends the corrected value, flagged by the sensor's own. The limits themselves are in range, and so is a gap. */
-export function recordValue(series: Series, { correction, measurement }: Feed, ownValue: number): void {
-  const value = ownValue * correction.scale + correction.offset;
-  series.push(value > LARGEST_FLOAT32 || value < -LARGEST_FLOAT32 ? NaN : value);
-  if (ownValue < measurement.minValid || ownValue > measurement.maxValid) series.flagOverload(series.length - 1);
+/** Appends the corrected values, flagged by the sensor's own. The limits themselves are in range, and so is a gap. */
+export function recordValues(series: Series, { correction, measurement }: Feed, ownValues: ArrayLike<number>): void {
+  const { scale, offset } = correction;
+  const { minValid, maxValid } = measurement;
+  for (let index = 0, count = ownValues.length; index < count; index++) {
+    const ownValue = ownValues[index];
+    const value = ownValue * scale + offset;
+    series.push(value > LARGEST_FLOAT32 || value < LOWEST_FLOAT32 ? NaN : value);
+    if (ownValue < minValid || ownValue > maxValid) series.flagOverload(series.length - 1);
+  }
 }

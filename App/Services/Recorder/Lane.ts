@@ -43,10 +43,7 @@ export class Lane {
   }
 
   batch(startIndex: number, values: ArrayLike<number>): void {
-    const { resampler, origin, step, maxSpan } = this;
-    for (let index = 0, count = values.length; index < count; index++) {
-      resampler.add(origin + (startIndex + index) * step, values[index], maxSpan);
-    }
+    this.resampler.addEven(this.origin + startIndex * this.step, this.step, values, this.maxSpan);
   }
 
   reading(atMs: number, value: number): void {

@@ -5,7 +5,7 @@ import type { GridSink } from '../../Signal/Resampler';
 import type { Series } from '../../Signal/Series';
 import { crossingOf } from '../../Signal/Trigger';
 import { seriesIn } from '../Bank/Rows';
-import { type Assignment, recordValue } from './Collector';
+import { type Assignment, recordValues } from './Collector';
 import type { Grid } from './Lane';
 import type { Feed } from './Plan';
 
@@ -49,8 +49,10 @@ export class Tape {
   sinks(): GridSink[] {
     return this.tracks.map(track => {
       const wait = this.waitingSink(track);
-      return (index, value) =>
+      const sink: GridSink = (index, value) =>
         this.origin === null ? wait(index, value) : this.record(track, index - this.origin, value);
+      sink.takeAll = (index, values) => this.recordAll(track, index, values);
+      return sink;
     });
   }
 
@@ -114,8 +116,16 @@ export class Tape {
     if (index > series.length && !this.markGap(series, Math.min(index, this.limit))) {
       this.assignment.ended({ key: 'recording.longPause' });
     }
-    if (index === series.length && index < this.limit) recordValue(series, feed, value);
+    if (index === series.length && index < this.limit) recordValues(series, feed, [value]);
     if (series.length === this.limit && this.isFull()) this.assignment.ended(this.limitReason);
+  }
+
+  /** Declines while armed, after a gap and at the run's end, where each sample needs its own decision. */
+  private recordAll({ feed, series }: Track, gridIndex: number, values: ArrayLike<number>): boolean {
+    const follows = this.origin !== null && gridIndex - this.origin === series.length;
+    if (!follows || series.length + values.length >= this.limit) return false;
+    recordValues(series, feed, values);
+    return true;
   }
 
   private isFull(): boolean {
