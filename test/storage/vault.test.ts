@@ -73,6 +73,16 @@ describe.each(DEVICES)('the vault on %s', (_name, newDevice) => {
     expect([await vault.seriesLength(runId, 'force'), await vault.summaries()]).toEqual([0, []]);
   });
 
+  test.each([9, 300_000])('a stage drops the %i values of a run that it leaves out', async length => {
+    const { vault } = openVault(newDevice()());
+    const runId = newId();
+    await vault.stage(async stage => {
+      await stage.append(runId, FORCE, new Float32Array(length));
+      return { experiment: newExperiment(newId(), 'Import', new Date()), runs: [] };
+    });
+    expect(await vault.seriesLength(runId, 'force')).toBe(0);
+  });
+
   test('a stage cannot write over stored work', async () => {
     const { vault } = openVault(newDevice()());
     const { experiment, runs } = await storeRamps(vault, [9]);

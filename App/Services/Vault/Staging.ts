@@ -21,7 +21,7 @@ function openBlock(runId: string, { id, precision }: StoredSeries, startIndex: n
 
 /**
  * Writes blocks in many small transactions, under a lease for each run. Nothing refers
- * to them until one last transaction adds the records and gives up the leases.
+ * to them until one last transaction adds the remaining blocks and the records, and gives up the leases.
  */
 class Staging implements Stage {
   private readonly openBlocks = new Map<string, OpenBlock>();
@@ -58,13 +58,12 @@ class Staging implements Stage {
     for (const { block, count } of this.openBlocks.values()) {
       if (count > 0) this.fullBlocks.push({ ...block, values: block.values.subarray(0, count) });
     }
-    await this.writeBlocks();
+    const keptIds = new Set(staged.runs.map(run => run.id));
     await this.ledger.write(async (reader, changes) => {
-      await this.checkLeases(reader, [...this.leasedIds, ...staged.runs.map(run => run.id)]);
+      await this.checkLeases(reader, [...this.fullBlocks.map(block => block.runId), ...this.leasedIds, ...keptIds]);
+      for (const block of this.fullBlocks) if (keptIds.has(block.runId)) changes.push(putBlock(block));
       for (const runId of this.leasedIds) {
-        changes.push(
-          ...(staged.runs.some(run => run.id === runId) ? [removeRecord('stages', runId)] : abandonStage(runId)),
-        );
+        changes.push(...(keptIds.has(runId) ? [removeRecord('stages', runId)] : abandonStage(runId)));
       }
       await this.addRecords(reader, changes, staged);
     });

@@ -21,7 +21,8 @@ export function readCell(cell: string): NumberCell | DateCell | 'gap' | 'text' {
 export type CellShape = 'value' | 'gap' | 'text';
 
 export function shapeOf(cell: string): CellShape {
-  if (Number(cell) !== 0 && Number.isFinite(Number(cell))) return 'value';
+  const plain = Number(cell);
+  if (plain !== 0 && Number.isFinite(plain)) return 'value';
   const read = readCell(cell);
   return typeof read === 'string' ? read : 'value';
 }

@@ -11,20 +11,24 @@ function split(line: string, delimiter: string): string[] {
   return line.includes('"') ? (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []) : line.split(delimiter);
 }
 
+function isDivided(line: string, delimiter: string): boolean {
+  return line.includes(delimiter) && (!line.includes('"') || split(line, delimiter).length > 1);
+}
+
 /** How much of the text a delimiter turns into numbers and dates. */
 function score(lines: readonly string[], delimiter: string): number {
   return lines
-    .map(line => split(line, delimiter))
-    .flatMap(cells => (cells.length > 1 ? cells : []))
+    .filter(line => isDivided(line, delimiter))
+    .flatMap(line => split(line, delimiter))
     .reduce((length, cell) => length + (shapeOf(cell) === 'value' ? cell.trim().length : 0), 0);
 }
 
 /** Lines such as "12,5" under a heading with no comma are one column, not two. */
 function isOneColumn(lines: readonly string[]): boolean {
-  if (lines.every(line => split(line, ',').length > 1)) return false;
+  if (lines.every(line => isDivided(line, ','))) return false;
   const first = lines.findIndex(line => shapeOf(line) === 'value');
   const heading = lines[first - 1];
-  if (heading === undefined || split(heading, ',').length > 1) return false;
+  if (heading === undefined || isDivided(heading, ',')) return false;
   return lines.slice(first).every(line => shapeOf(line) === 'value' || !line.includes(','));
 }
 
