@@ -1,5 +1,5 @@
 import { fakeStorage } from '../fakes/storage';
-import { imported, newDevice, readTable, refusalOf } from './device';
+import { newDevice, readTable, refusalOf } from './device';
 
 describe('storing a table', () => {
   test('even time is a rate, instants give the start, and corrected units convert', async () => {
