@@ -6,6 +6,7 @@ import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/Fi
 import { newId } from '../Models/Id';
 import { same } from '../Models/Same';
 import type { Services } from '../Services/Services';
+import { quantityOfUnit, type UnitChoices } from '../Signal/Units';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
@@ -19,9 +20,9 @@ const EDITS_SETTLE_MS = 200;
 
 type FitWork = (control?: WorkControl) => Promise<Omit<FitResult, 'id'>>;
 
-function* workFor({ fits }: Services, request: FitRequest): SagaGenerator<FitWork> {
+function* workFor({ fits }: Services, request: FitRequest, ownUnits: UnitChoices = {}): SagaGenerator<FitWork> {
   const { experiment, runs } = yield* select(selectWorkspace);
-  const units = yield* select(selectUnits);
+  const units = { ...(yield* select(selectUnits)), ...ownUnits };
   const run = runs.find(({ id }) => id === request.runId);
   if (!experiment || !run) throw new Fault('storage.runGone');
   return control => fits.make({ request, run, formulas: experiment.formulas, units }, control);
@@ -44,10 +45,14 @@ function* fitAsRequested(services: Services, request: FitRequest): SagaGenerator
 /** Makes a saved fit again. False if its data no longer allows it. */
 function* refit(services: Services, old: FitResult): SagaGenerator<boolean> {
   let fit: Omit<FitResult, 'id'> | undefined;
-  try {
-    fit = yield* call(yield* workFor(services, requestFor(old)));
-  } catch (error) {
-    if (!(error instanceof Fault)) throw error;
+  // The units shown may rule out a fit that its own allow, as °C does a power law made in K.
+  const ownUnits = { [quantityOfUnit(old.xUnit)]: old.xUnit, [quantityOfUnit(old.yUnit)]: old.yUnit };
+  for (const units of [{}, ownUnits]) {
+    try {
+      fit ??= yield* call(yield* workFor(services, requestFor(old), units));
+    } catch (error) {
+      if (!(error instanceof Fault)) throw error;
+    }
   }
   const isSuperseded = !(yield* select(selectWorkspace)).fits.includes(old);
   const renewed = { ...old, ...fit };

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { choose, startApp, tap, typeInto } from '../support/app';
@@ -93,6 +93,10 @@ test('a fit keeps its units where new ones do not allow it, and goes when its ro
   await expectLines('From (°C)', 'Area: 4500 kPa·°C', 'A: 0.3 kPa/K^B');
 
   await tap('Go back');
+  await typeCell('P (kPa), row 1', 15);
+  await waitFor(() => expect(store.getState().workspace.fits[0].params[1]).toBeCloseTo(2, 6));
+  expect(store.getState().workspace.fits[0].xUnit).toBe('K');
+
   await tap('Remove row 1');
   await tap('Remove');
   await screen.findByText(/^A fit no longer suited/);
