@@ -5,8 +5,8 @@ import { Fault, phraseOf } from '../Models/Fault';
 import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
 import { newId } from '../Models/Id';
 import { same } from '../Models/Same';
+import type { FitUnits } from '../Services/Fits';
 import type { Services } from '../Services/Services';
-import { quantityOfUnit, type UnitChoices } from '../Signal/Units';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
@@ -20,9 +20,8 @@ const EDITS_SETTLE_MS = 200;
 
 type FitWork = (control?: WorkControl) => Promise<Omit<FitResult, 'id'>>;
 
-function* workFor({ fits }: Services, request: FitRequest, ownUnits: UnitChoices = {}): SagaGenerator<FitWork> {
+function* workFor({ fits }: Services, request: FitRequest, units: FitUnits): SagaGenerator<FitWork> {
   const { experiment, runs } = yield* select(selectWorkspace);
-  const units = { ...(yield* select(selectUnits)), ...ownUnits };
   const run = runs.find(({ id }) => id === request.runId);
   if (!experiment || !run) throw new Fault('storage.runGone');
   return control => fits.make({ request, run, formulas: experiment.formulas, units }, control);
@@ -31,7 +30,7 @@ function* workFor({ fits }: Services, request: FitRequest, ownUnits: UnitChoices
 function* fitAsRequested(services: Services, request: FitRequest): SagaGenerator<void> {
   const replaced = fitOf((yield* select(selectWorkspace)).fits, request);
   try {
-    const work = yield* workFor(services, request);
+    const work = yield* workFor(services, request, yield* select(selectUnits));
     const fit = yield* call(() => withProgress(work, analysisActions.fitProgressed));
     const isRunKept = (yield* select(selectWorkspace)).runs.some(run => run.id === fit.runId);
     if (isRunKept) yield* put(workspaceActions.fitSaved({ ...fit, id: replaced?.id ?? newId() }));
@@ -46,8 +45,7 @@ function* fitAsRequested(services: Services, request: FitRequest): SagaGenerator
 function* refit(services: Services, old: FitResult): SagaGenerator<boolean> {
   let fit: Omit<FitResult, 'id'> | undefined;
   // The units shown may rule out a fit that its own allow, as °C does a power law made in K.
-  const ownUnits = { [quantityOfUnit(old.xUnit)]: old.xUnit, [quantityOfUnit(old.yUnit)]: old.yUnit };
-  for (const units of [{}, ownUnits]) {
+  for (const units of [yield* select(selectUnits), { xUnit: old.xUnit, yUnit: old.yUnit }]) {
     try {
       fit ??= yield* call(yield* workFor(services, requestFor(old), units));
     } catch (error) {

@@ -105,6 +105,22 @@ test('a fit keeps its units where new ones do not allow it, and goes when its ro
   expect(screen.getByLabelText('P (kPa), row 1')).toHaveDisplayValue('60');
 });
 
+test('a fit of one quantity against itself keeps the unit of each axis', async () => {
+  const { store } = await typeTable({ 'Bath (K)': [100, 200], 'Rod (°C)': [30, 60] });
+  await tap('Analyse');
+  await choose('Fit', /^Power/);
+  await expectLines('A: 0.3 °C/K^B');
+  act(() => void store.dispatch(settingsActions.unitChosen({ quantity: 'temperature', unit: '°C' })));
+
+  await tap('Go back');
+  const before = store.getState().workspace.fits;
+  await typeCell('Rod (°C), row 1', 15);
+  await waitFor(() => expect(store.getState().workspace.fits).not.toBe(before));
+  expect(store.getState().workspace.fits).toMatchObject([
+    { xUnit: 'K', yUnit: '°C', params: [expect.closeTo(0.0015, 8), expect.closeTo(2, 6)] },
+  ]);
+});
+
 test('a fit that is made during a run takes in the samples that follow', async () => {
   jest.useFakeTimers();
   const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));

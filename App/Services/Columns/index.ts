@@ -1,9 +1,9 @@
 import { Emitter } from '../../Models/Emitter';
 import type { Formula } from '../../Models/Experiment';
 import type { Run } from '../../Models/Run';
-import type { ColumnData } from '../../Signal/ColumnData';
-import { conversionBetween, shownUnit, type UnitChoices } from '../../Signal/Units';
-import { converted, evenTime } from '../../Signal/Views';
+import { type ColumnData, inUnit } from '../../Signal/ColumnData';
+import { shownUnit, type UnitChoices } from '../../Signal/Units';
+import { evenTime } from '../../Signal/Views';
 import type { Bank, RunSeries } from '../Bank/Bank';
 import type { Calculated } from '../Calculated/Calculated';
 
@@ -38,14 +38,6 @@ function storedColumns(run: Run, series: RunSeries): ColumnData[] {
   });
 }
 
-function inShownUnit(column: ColumnData, units: UnitChoices): ColumnData {
-  const unit = shownUnit(column, units);
-  const conversion = conversionBetween(column.unit, unit);
-  return conversion && unit !== column.unit
-    ? { ...column, unit, values: converted(column.values, conversion) }
-    : column;
-}
-
 export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pick<Calculated, 'columnsOf'> }): Columns {
   const entries = new WeakMap<RunSeries, Entry>();
   const changes = new Emitter<void>();
@@ -61,7 +53,8 @@ export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pic
     const entry = entryOf(run);
     if (!entry) return NONE;
     if (entry.shown?.units !== units) {
-      entry.shown = { units, columns: [...entry.stored, ...entry.derived].map(column => inShownUnit(column, units)) };
+      const columns = [...entry.stored, ...entry.derived].map(column => inUnit(column, shownUnit(column, units)));
+      entry.shown = { units, columns };
     }
     return entry.shown.columns;
   }
