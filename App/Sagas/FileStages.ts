@@ -5,12 +5,13 @@ import type { WorkControl } from '../Signal/Work';
 import { exportActions } from '../Stores/Export/Slice';
 import type { FileStage } from '../Stores/FileJob';
 import type { importActions } from '../Stores/Import/Slice';
+import type { journalExportActions } from '../Stores/JournalExport/Slice';
 import { guarded } from './Guard';
 import { withProgress } from './Progress';
 
 /** Does one stage of a file's way in or out. After a failure it waits for Retry, so earlier stages are not repeated. */
 export function* fileStage<Result>(
-  actions: typeof exportActions | typeof importActions,
+  actions: typeof exportActions | typeof importActions | typeof journalExportActions,
   stage: FileStage,
   work: (control: WorkControl) => Promise<Result>,
 ): SagaGenerator<Result> {

@@ -1,29 +1,20 @@
 import { call, put, race, take, takeEvery, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
-import { phraseOf } from '../Models/Fault';
 import type { KeptReport, ReportRequest } from '../Models/Report';
 import type { Services } from '../Services/Services';
 import { journalExportActions as actions } from '../Stores/JournalExport/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
+import { fileStage } from './FileStages';
 import { guarded } from './Guard';
-import { withProgress } from './Progress';
 
-function* make({ reports }: Services, subject: ReportRequest): SagaGenerator<KeptReport> {
-  yield* put(actions.stageBegan({ stage: 'make', subject }));
-  return yield* withProgress(control => reports.make(subject, control), actions.progressed);
-}
-
-function* exportJournal(services: Services, subject: ReportRequest | KeptReport): SagaGenerator<void> {
-  try {
-    const report = 'outline' in subject ? yield* make(services, subject) : subject;
-    yield* put(actions.stageBegan({ stage: report.target, subject: report }));
-    const delivered = yield* withProgress(control => services.reports.deliver(report, control), actions.progressed);
-    yield* put(actions.ended(delivered?.url));
-    if (delivered && !delivered.url)
-      yield* put(uiActions.toasted({ tone: 'success', phrase: { key: 'journalExport.done' } }));
-  } catch (error) {
-    yield* put(actions.failed(phraseOf(error)));
-  }
+function* exportJournal({ reports }: Services, subject: ReportRequest | KeptReport): SagaGenerator<void> {
+  const report =
+    'outline' in subject ? yield* fileStage(actions, 'writing', control => reports.make(subject, control)) : subject;
+  const stage = report.target === 'upload' ? 'uploading' : 'sharing';
+  const delivered = yield* fileStage(actions, stage, control => reports.deliver(report, control));
+  yield* put(actions.ended(delivered?.url));
+  if (delivered && !delivered.url)
+    yield* put(uiActions.toasted({ tone: 'success', phrase: { key: 'journalExport.done' } }));
 }
 
 function* listKept({ reports }: Services, { payload }: { payload: { experimentId: string } }): SagaGenerator<void> {

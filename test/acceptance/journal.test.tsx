@@ -93,6 +93,21 @@ test('a failed upload keeps its file across a restart, and Retry sends that file
   expect(await ports.mediaFiles.list()).toEqual([]);
 });
 
+test('Retry beside a failed stage repeats that stage alone', async () => {
+  const { ports } = await openJournal();
+  const render = jest.spyOn(ports.pdf, 'render');
+  jest.spyOn(ports.documents, 'share').mockRejectedValueOnce(new Error('No app took the file'));
+  await addNote('Handed in');
+  await tap('Export journal');
+  await tap('Share');
+  await tap('Retry');
+
+  await screen.findByText('Journal exported');
+  expect(await sharedText(ports)).toContain('Handed in');
+  expect(render).toHaveBeenCalledTimes(1);
+  expect(await ports.mediaFiles.list()).toEqual([]);
+});
+
 test('a note that cannot be stored stays in its dialog', async () => {
   const { ports } = await openJournal();
   const note = 'A long observation. '.repeat(900).trim();

@@ -3,37 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
-import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { space } from '../../Theme';
 import { styles } from './JournalExportScreenStyle';
 
-import { journalExportActions, type ExportJob } from '../../Stores/JournalExport/Slice';
+import type { FileJob } from '../../Stores/FileJob';
+import { journalExportActions } from '../../Stores/JournalExport/Slice';
 
 import { Button } from '../../Components/Button';
 import { Dialog } from '../../Components/Dialog';
-import { StageProgress } from '../../Components/StageProgress';
 import { Txt } from '../../Components/Txt';
+import { JobProgress } from '../Shared/JobProgress';
 
 const CODE_SIZE = 180;
 
-export function JobProgress({ job: { stage, share, failure, subject } }: { job: ExportJob }): ReactElement {
+export function ExportProgress({ job }: { job: FileJob }): ReactElement {
   const { t } = useTranslation();
-  const phrase = usePhrase();
   const dispatch = useAppDispatch();
+  const labels = {
+    writing: t('journalExport.stage.make'),
+    sharing: t('journalExport.stage.share'),
+    uploading: t('journalExport.stage.upload'),
+  };
   return (
     <>
-      {stage !== 'make' && <StageProgress label={t('journalExport.stage.make')} share={1} />}
-      <StageProgress
-        label={t(`journalExport.stage.${stage}`)}
-        share={share}
-        error={failure && phrase(failure)}
-        onRetry={() => dispatch(journalExportActions.requested(subject))}
-      />
+      <JobProgress job={job} labels={labels} onRetry={() => dispatch(journalExportActions.retried())} />
       <Button
         kind="secondary"
-        label={t(failure ? 'common.close' : 'common.cancel')}
+        label={t(job.failure ? 'common.close' : 'common.cancel')}
         onPress={() => dispatch(journalExportActions.dismissed())}
       />
     </>

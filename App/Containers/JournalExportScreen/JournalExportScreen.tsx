@@ -25,7 +25,7 @@ import { TextField } from '../../Components/TextField';
 import { ExperimentGate } from '../Shared/ExperimentGate';
 import { JournalPending } from '../Shared/JournalPending';
 import { Screen } from '../Shared/Screen';
-import { JobProgress, LinkDialog } from './ExportOutcome';
+import { ExportProgress, LinkDialog } from './ExportOutcome';
 import { HAND_OVER, KeptReports } from './KeptReports';
 
 const FORMATS = ['pdf', 'html'] as const;
@@ -78,7 +78,7 @@ function JournalExport({ experiment }: { experiment: Experiment }): ReactElement
 
   if (!journal.entries || entries.length + assessments.length === 0) {
     return (
-      <Screen title={t('journal.export')} footer={job && <JobProgress job={job} />}>
+      <Screen title={t('journal.export')} footer={job && <ExportProgress job={job} />}>
         <KeptReports experimentId={experimentId} />
         {journal.entries ? (
           <StateMessage icon="notebook-outline" text={t('journal.empty')} />
@@ -91,7 +91,7 @@ function JournalExport({ experiment }: { experiment: Experiment }): ReactElement
   }
 
   return (
-    <Screen title={t('journal.export')} footer={job ? <JobProgress job={job} /> : <Targets onExport={exportTo} />}>
+    <Screen title={t('journal.export')} footer={job ? <ExportProgress job={job} /> : <Targets onExport={exportTo} />}>
       <KeptReports experimentId={experimentId} />
       <TextField
         label={t('journalExport.reportTitle')}

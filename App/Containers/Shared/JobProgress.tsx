@@ -6,26 +6,29 @@ import { usePhrase } from '../../Helpers/usePhrase';
 
 import { layout } from '../../Theme';
 
-import type { FileJob } from '../../Stores/FileJob';
+import type { FileJob, FileStage } from '../../Stores/FileJob';
 
 import { StageProgress } from '../../Components/StageProgress';
 
 interface Props {
   job: FileJob;
+  /** In place of the usual names of stages. */
+  labels?: Partial<Record<FileStage, string>>;
   onRetry?: () => void;
 }
 
 /** A bar for each stage that a file has reached. */
-export function JobProgress({ job, onRetry }: Props): ReactElement {
+export function JobProgress({ job, labels, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
+  const labelOf = (stage: FileStage): string => labels?.[stage] ?? t(`fileStages.${stage}`);
   return (
     <View style={layout.stack}>
       {job.finished.map(stage => (
-        <StageProgress key={stage} label={t(`fileStages.${stage}`)} share={1} />
+        <StageProgress key={stage} label={labelOf(stage)} share={1} />
       ))}
       <StageProgress
-        label={t(`fileStages.${job.stage}`)}
+        label={labelOf(job.stage)}
         share={job.share}
         error={job.failure ? phrase(job.failure) : undefined}
         onRetry={onRetry}

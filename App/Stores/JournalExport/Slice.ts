@@ -1,19 +1,10 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Phrase } from '../../Models/Fault';
-import type { KeptReport, ReportRequest, ReportTarget } from '../../Models/Report';
-
-export interface ExportJob {
-  stage: 'make' | ReportTarget;
-  /** From 0 to 1. */
-  share: number;
-  /** What to make, or what has been made. Retry starts from it. */
-  subject: ReportRequest | KeptReport;
-  failure?: Phrase;
-}
+import type { KeptReport, ReportRequest } from '../../Models/Report';
+import { jobReducers, type FileJob } from '../FileJob';
 
 interface JournalExportState {
-  job: ExportJob | null;
+  job: FileJob | null;
   /** Where the last upload can be opened. */
   link: string | null;
   kept: KeptReport[];
@@ -25,15 +16,11 @@ export const journalExportSlice = createSlice({
   name: 'journalExport',
   initialState,
   reducers: {
-    stageBegan(state, { payload }: PayloadAction<Pick<ExportJob, 'stage' | 'subject'>>): void {
-      state.job = { ...payload, share: 0 };
+    ...jobReducers,
+    /** A kept report is only sent again. */
+    requested(state, _subject: PayloadAction<ReportRequest | KeptReport>): void {
+      state.job = null;
       state.link = null;
-    },
-    progressed(state, { payload }: PayloadAction<number>): void {
-      if (state.job) state.job.share = payload;
-    },
-    failed(state, { payload }: PayloadAction<Phrase>): void {
-      if (state.job) state.job.failure = payload;
     },
     ended(state, { payload }: PayloadAction<string | undefined>): void {
       state.job = null;
@@ -53,7 +40,5 @@ export const journalExportSlice = createSlice({
 export const journalExportActions = {
   ...journalExportSlice.actions,
   keptRequested: createAction<{ experimentId: string }>('journalExport/keptRequested'),
-  /** A kept report is only sent again. */
-  requested: createAction<ReportRequest | KeptReport>('journalExport/requested'),
   discardRequested: createAction<KeptReport>('journalExport/discardRequested'),
 };
