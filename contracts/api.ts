@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { type ErrorCode, isErrorCode } from './apiErrors';
-import { MAIL_CODE_LENGTH, MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './apiLimits';
+import {
+  MAIL_CODE_LENGTH,
+  MAX_DEVICE_MARKS,
+  MAX_EMAIL_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './apiLimits';
 import { instantField, nameField, uuidField } from './fields';
 
 export const emailField = z
@@ -42,7 +48,10 @@ export type ServerInfo = z.infer<typeof serverInfoSchema>;
 export const loginSchema = z.object({ email: emailField, password: passwordField });
 export type Login = z.infer<typeof loginSchema>;
 
-export const grantSchema = z.object({ token: tokenField, userId: z.string() });
+/** A device sends back the marks of its earlier sign-ins, so that others' wrong passwords cannot keep it out. */
+export const markedLoginSchema = loginSchema.extend({ marks: z.array(tokenField).max(MAX_DEVICE_MARKS).default([]) });
+
+export const grantSchema = z.object({ token: tokenField, userId: z.string(), mark: tokenField.optional() });
 export type Grant = z.infer<typeof grantSchema>;
 
 export const codeRequestSchema = z.object({ email: emailField, language: z.string().max(35).default('en') });

@@ -7,6 +7,7 @@ export const MAX_UPLOADS_PER_ACCOUNT = 10_000;
 export const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
+export const MAX_DEVICE_MARKS = 20;
 export const MAIL_CODE_LENGTH = 8;
 export const MAIL_CODE_MINUTES = 15;
 export const MAIL_CODE_TRIES = 5;

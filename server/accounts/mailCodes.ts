@@ -3,6 +3,7 @@ import { hash } from '@node-rs/argon2';
 import type { Verification } from '../../contracts/api';
 import { MAIL_CODE_LENGTH, MAIL_CODE_MINUTES, MAIL_CODE_TRIES } from '../../contracts/apiLimits';
 import type { Backend } from '../backend';
+import type { UserRow } from '../database/tables';
 import { refuse } from '../http/refusal';
 import { randomCode } from '../secrets';
 
@@ -20,8 +21,8 @@ export async function issueCode({ db, now }: Backend, email: string): Promise<st
   return code;
 }
 
-/** Uses a code up to create the account or to replace its password. Gives the user's id. */
-export async function redeemCode(backend: Backend, { email, code, password }: Verification): Promise<string> {
+/** Uses a code up to create the account or to replace its password. */
+export async function redeemCode(backend: Backend, { email, code, password }: Verification): Promise<UserRow> {
   const { db, now } = backend;
   // The try is counted before it is judged, so guesses sent at once gain nothing.
   const issued = await db
@@ -37,7 +38,7 @@ export async function redeemCode(backend: Backend, { email, code, password }: Ve
   if (!used) refuse('wrongCode');
 
   const user = await findUser(backend, email);
-  if (!user) return (await addUser(backend, email, password)) ?? refuse('wrongCode');
-  await setPassword(backend, user.id, password);
-  return user.id;
+  if (user) await setPassword(backend, user.id, password);
+  else if (!(await addUser(backend, email, password))) refuse('wrongCode');
+  return (await findUser(backend, email)) ?? refuse('wrongCode');
 }

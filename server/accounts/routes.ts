@@ -4,18 +4,21 @@ import {
   type CodeRequest,
   codeRequestSchema,
   deletionSchema,
+  type Grant,
   loginSchema,
+  markedLoginSchema,
   type Profile,
   verificationSchema,
 } from '../../contracts/api';
 import type { Backend } from '../backend';
 import { causeOf } from '../causes';
-import { allowance } from '../http/rates';
+import { allowance, allowanceOfEach } from '../http/rates';
 import { refuse } from '../http/refusal';
 import { type Mailer, openMailer } from '../mail/mailer';
 import { usageOf } from '../uploads/records';
 
 import { issueCode, redeemCode } from './mailCodes';
+import { genuineMark, newMark } from './marks';
 import { bearerOf, grantToken, revokeToken, signedInUser } from './tokens';
 import { findUser, matchesHash, removeUser } from './users';
 
@@ -27,24 +30,28 @@ function emailOf(request: FastifyRequest): string {
 
 function signInRoutes(app: FastifyInstance, backend: Backend): void {
   // Only failures count, and a class shares one IP address, so its own limit is beyond what people can type.
-  const failures = allowance(
+  const strangers = allowance(
     app,
     { max: 10, minutes: 5, by: request => `${emailOf(request)} ${request.ip}` },
     { max: 200, minutes: 60, by: emailOf },
     { max: 1200, minutes: 1 },
   );
+  // A device that has signed in to the account before is counted alone, so that a student cannot lock a teacher out.
+  const knownDevice = allowanceOfEach(app, { max: 10, minutes: 5 });
 
-  app.post('/auth/login', async request => {
-    const { email, password } = loginSchema.parse(request.body);
-    await failures.check(request);
+  app.post('/auth/login', async (request): Promise<Grant> => {
+    const { email, password, marks } = markedLoginSchema.parse(request.body);
     const user = await findUser(backend, email);
+    const mark = genuineMark(marks, user?.passwordHash);
+    const failures = mark ? knownDevice(mark) : strangers;
+    await failures.check(request);
     if (!(await matchesHash(user?.passwordHash, password)) || !user) {
       await failures.spend(request);
       refuse('wrongLogin');
     }
     // Guesses sent at once all pass the first check.
     await failures.check(request);
-    return grantToken(backend, user.id);
+    return { ...(await grantToken(backend, user.id)), mark: mark ?? newMark(user.passwordHash) };
   });
 
   app.post('/auth/logout', async (request, reply) => {
@@ -98,10 +105,11 @@ function mailCodeRoutes(app: FastifyInstance, backend: Backend, mailer: Mailer |
     });
   }
 
-  app.post('/auth/verify', async request => {
+  app.post('/auth/verify', async (request): Promise<Grant> => {
     const verification = verificationSchema.parse(request.body);
     await guesses.spend(request);
-    return grantToken(backend, await redeemCode(backend, verification));
+    const user = await redeemCode(backend, verification);
+    return { ...(await grantToken(backend, user.id)), mark: newMark(user.passwordHash) };
   });
 }
 

@@ -24,11 +24,22 @@ export function allowance(app: FastifyInstance, ...rates: Rate[]): Allowance {
   async function consult(request: FastifyRequest, increment: boolean): Promise<void> {
     for (const counter of counters) {
       const standing = await counter(request, { increment });
-      if (standing.isAllowed) continue;
-      if (increment ? standing.isExceeded : standing.remaining === 0)
-        refuse('tooFast', { seconds: standing.ttlInSeconds });
+      if (!standing.isAllowed && standing.isExceeded) refuse('tooFast', { seconds: standing.ttlInSeconds });
     }
   }
 
   return { spend: request => consult(request, true), check: request => consult(request, false) };
+}
+
+/** An allowance for each of some holders, such as seats, that a request alone does not name. */
+export function allowanceOfEach(app: FastifyInstance, rate: Omit<Rate, 'by'>): (holder: string) => Allowance {
+  const holders = new WeakMap<FastifyRequest, string>();
+  const { spend, check } = allowance(app, { ...rate, by: request => holders.get(request) ?? '' });
+  return holder => {
+    function held(request: FastifyRequest): FastifyRequest {
+      holders.set(request, holder);
+      return request;
+    }
+    return { spend: request => spend(held(request)), check: request => check(held(request)) };
+  };
 }

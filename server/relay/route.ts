@@ -1,10 +1,10 @@
 import websocket from '@fastify/websocket';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { MAX_FRAME_BYTES } from '../../contracts/sessionLimits';
 import type { Backend } from '../backend';
 import { shareableAddress } from '../http/addresses';
-import { allowance } from '../http/rates';
+import { allowanceOfEach } from '../http/rates';
 import type { OneSession } from '../sessions/routes';
 
 import { Connection } from './connection';
@@ -17,8 +17,7 @@ const CLOSE_MS = 2000;
 export async function relayRoute(app: FastifyInstance, backend: Backend): Promise<void> {
   const rooms = new Rooms(backend);
   const connections = new Set<Connection>();
-  const seatIds = new WeakMap<FastifyRequest, string>();
-  const entries = allowance(app, { max: 120, minutes: 1, by: request => seatIds.get(request) ?? '' });
+  const entriesOf = allowanceOfEach(app, { max: 120, minutes: 1 });
   const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_MS };
 
   await app.register(websocket, {
@@ -39,10 +38,7 @@ export async function relayRoute(app: FastifyInstance, backend: Backend): Promis
       rooms,
       code: request.params.code,
       shareableAddress: () => shareableAddress(backend.settings, request),
-      countEntry(seatId) {
-        seatIds.set(request, seatId);
-        return entries.spend(request);
-      },
+      countEntry: seatId => entriesOf(seatId).spend(request),
     });
     connections.add(connection);
     void connection.ended.then(() => connections.delete(connection));

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
 
 import { WebSocket } from 'ws';
 
@@ -41,6 +42,33 @@ test('a sign-in outlives a relaunch, and is forgotten when the server changes', 
   expect(relaunched.token()).toBe(FIXED_GRANT.token);
   expect(await relaunched.pointAt(server.address)).toBeNull();
   expect([relaunched.token(), await keychain.read('account')]).toEqual([null, null]);
+});
+
+test("another device's wrong passwords keep out nobody who has signed in on this one", async () => {
+  const teachers = [await server.newAccount(), await server.newAccount()];
+  const keychain = fakeKeychain();
+  const [whiteboard, student] = [apiAt(server.address, keychain), apiAt(server.address)];
+  for (const teacher of teachers) {
+    await whiteboard.signIn(teacher);
+    await whiteboard.signOut();
+    for (let n = 0; n < 10; n++)
+      await expect(student.signIn({ ...teacher, password: 'a guess' })).rejects.toThrow('serverErrors.wrongLogin');
+    await expect(student.signIn(teacher)).rejects.toThrow('serverErrors.tooFast');
+  }
+  for (const teacher of teachers)
+    expect((await apiAt(server.address, keychain).signIn(teacher)).id).toBe(teacher.userId);
+});
+
+test("a device's marks go to no other server", async () => {
+  const keychain = fakeKeychain();
+  await apiAt(server.address, keychain).signIn(TEST_LOGIN);
+  let sent: unknown;
+  const other = await otherProgram(async (request, reply) => {
+    sent = await json(request);
+    reply.end(JSON.stringify(FIXED_GRANT));
+  });
+  await apiAt(other.address, keychain).signIn(TEST_LOGIN);
+  expect(sent).toEqual({ ...TEST_LOGIN, marks: [] });
 });
 
 test('a refused token is cleared and announced once, and a wrong password is neither', async () => {

@@ -19,10 +19,16 @@ async function mailFor(task: string, email: string, language = 'en') {
   return eventually(() => server.mails.slice(before).find(mail => mail.to === email));
 }
 
+async function guess(count: number, login: object) {
+  const statuses = [];
+  for (let n = 0; n < count; n++) statuses.push((await post('login', { ...login, password: 'a guess' })).status);
+  return statuses;
+}
+
 test('a login gives a token that works until sign-out, however the address is typed', async () => {
   const account = await server.newAccount();
   const { json } = await post('login', { email: ` ${account.email.toUpperCase()} `, password: account.password });
-  expect(json).toEqual({ token: expect.any(String), userId: account.userId });
+  expect(json).toEqual({ token: expect.any(String), userId: account.userId, mark: expect.any(String) });
   expect((await server.call('GET /auth/account', json.token)).json.email).toBe(account.email);
   expect((await server.call('POST /auth/logout', json.token)).status).toBe(204);
   expect((await server.call('GET /auth/account', json.token)).status).toBe(401);
@@ -81,12 +87,34 @@ test('no reply tells a registered address from an unknown one', async () => {
 
 test("one student's wrong passwords stop that account's guesses and nobody else at the address", async () => {
   const [guessed, classmate] = [await server.newAccount(), await server.newAccount()];
-  const statuses = [];
-  for (let n = 0; n < 30; n++) statuses.push((await post('login', { email: guessed.email, password })).status);
-  expect(statuses).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
+  expect(await guess(30, guessed)).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
   expect(Number((await post('login', guessed)).headers.get('retry-after'))).toBeGreaterThan(0);
   expect((await post('login', classmate)).status).toBe(200);
   expect((await server.call('GET /auth/account', guessed.token)).status).toBe(200);
+});
+
+test('a device that has signed in before gets past a pause, with ten tries of its own', async () => {
+  const teacher = await server.newAccount();
+  const [laptop, labComputer] = [(await post('login', teacher)).json.mark, (await post('login', teacher)).json.mark];
+  for (const marks of [[], [labComputer]]) {
+    expect(await guess(11, { ...teacher, marks })).toEqual([...Array(10).fill(401), 429]);
+    expect((await post('login', { ...teacher, marks })).status).toBe(429);
+  }
+  const { json } = await post('login', { ...teacher, marks: ['stale', laptop] });
+  expect(json).toMatchObject({ userId: teacher.userId, mark: laptop });
+});
+
+test("a mark counts only unchanged, for its own account, and until that account's password changes", async () => {
+  const [teacher, student] = [await server.newAccount(), await server.newAccount()];
+  const [own, others] = [(await post('login', teacher)).json.mark, (await post('login', student)).json.mark];
+  await guess(10, teacher);
+  const marks = [others, `x${own}`, `${own}.x`, `${own}=`, `${own.slice(0, -1)}é`, '.'];
+  expect((await post('login', { ...teacher, marks })).status).toBe(429);
+
+  const renewed = { email: teacher.email, password };
+  const { json } = await post('verify', { ...renewed, code: (await mailFor('reset', teacher.email)).code });
+  expect((await post('login', { ...renewed, marks: [own] })).status).toBe(429);
+  expect((await post('login', { ...renewed, marks: [json.mark] })).status).toBe(200);
 });
 
 test('mail is limited by address and by domain, and an address cannot carry a header', async () => {

@@ -1,5 +1,5 @@
-/** The signed-in user's token, the place in a live session, and the guest's seat that was taken last. */
-export type SecretName = 'account' | 'session' | 'seat';
+/** The signed-in user's token, the marks of earlier sign-ins, the place in a live session, and the last guest's seat. */
+export type SecretName = 'account' | 'marks' | 'session' | 'seat';
 
 export interface KeychainPort {
   /** Null if there is none, or if it can no longer be read. */

@@ -7,10 +7,12 @@ import type { Client } from './Client';
 const CODE_PATHS = { signUp: '/auth/sign-up', reset: '/auth/reset' };
 
 export function accountCalls({ ask, credentials }: Client): AccountCalls {
-  async function enter(path: string, body: Login): Promise<User> {
+  async function enter(path: string, login: Login): Promise<User> {
     const address = credentials.requireAddress();
+    const body = { ...login, marks: await credentials.marksFor(address) };
     const grant = await ask({ method: 'POST', path, address, body, token: null, reply: all => all.grantSchema });
     const user = { id: grant.userId, email: body.email };
+    if (grant.mark) await credentials.keepMark(address, grant.mark);
     await credentials.keep({ address, token: grant.token, user });
     return user;
   }

@@ -1,5 +1,7 @@
+import { MAX_DEVICE_MARKS } from '../../../contracts/apiLimits';
 import { BUILT_IN_SERVER_ADDRESS } from '../../Config/Server';
 import { serverFault, type User } from '../../Models/Account';
+import { Emitter } from '../../Models/Emitter';
 import type { KeychainPort } from '../../Platform/Keychain/KeychainPort';
 import type { OriginPort } from '../../Platform/Origin/OriginPort';
 
@@ -17,8 +19,8 @@ export interface CredentialPorts {
 
 /** Which server the app talks to, and as whom. */
 export class Credentials {
+  readonly refusals = new Emitter<void>();
   private readonly ports: CredentialPorts;
-  private readonly listeners = new Set<() => void>();
   private chosenAddress: string | null = null;
   private pass: Pass | null = null;
 
@@ -61,11 +63,17 @@ export class Credentials {
   async refused(token: string | null): Promise<void> {
     if (token !== this.token()) return;
     await this.forget();
-    this.listeners.forEach(listener => listener());
+    this.refusals.emit();
   }
 
-  onRefused(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
+  /** Marks outlast a sign-out. Like a token, they go only to the server that issued them. */
+  async marksFor(address: string): Promise<string[]> {
+    const [issuer, ...marks] = ((await this.ports.keychain.read('marks')) ?? '').split(' ');
+    return issuer === address ? marks : [];
+  }
+
+  async keepMark(address: string, mark: string): Promise<void> {
+    const latest = [...new Set([mark, ...(await this.marksFor(address))])].slice(0, MAX_DEVICE_MARKS);
+    await this.ports.keychain.write('marks', [address, ...latest].join(' '));
   }
 }

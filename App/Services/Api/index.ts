@@ -14,7 +14,7 @@ export function createApi({ ports }: { ports: CredentialPorts }): Api {
     address: () => credentials.address(),
     pointAt: address => credentials.pointAt(address),
     token: () => credentials.token(),
-    onSignedOut: listener => credentials.onRefused(listener),
+    onSignedOut: credentials.refusals.listen,
     ...accountCalls(client),
     ...fileCalls(client),
     ...sessionCalls(client),
