@@ -3,19 +3,7 @@ import { join, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-const APP_SECTIONS = [
-  'experiment',
-  'join',
-  'library',
-  'help',
-  'settings',
-  'cloud',
-  'import',
-  'sign-in',
-  'account',
-  'author',
-  'licences',
-];
+import { appSections } from '../../contracts/screenPaths';
 
 const CONTENT_POLICY = [
   "default-src 'self'",
@@ -48,7 +36,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
       reply.header('vary', 'accept-encoding');
     },
   });
-  for (const path of ['/', ...APP_SECTIONS.flatMap(section => [`/${section}`, `/${section}/*`])]) {
+  for (const path of ['/', ...appSections().flatMap(section => [`/${section}`, `/${section}/*`])]) {
     app.get(path, (_request, reply) => reply.sendFile('index.html'));
   }
 }

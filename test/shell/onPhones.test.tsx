@@ -11,7 +11,7 @@ import { PopupMenu } from '../../App/Components/PopupMenu';
 import { translator } from '../../App/Localization';
 import { awake } from '../../App/Platform/Awake/Awake.native';
 import { fonts } from '../../App/Platform/Fonts/Fonts.native';
-import { preferences } from '../../App/Platform/Preferences/Preferences.native';
+import { preferences } from '../../App/Platform/Preferences/Preferences';
 import { storage } from '../../App/Platform/Storage/Storage.native';
 import { video } from '../../App/Platform/Video/Video.native';
 import { scaled } from '../../App/Services/Media/Redraw';

@@ -2,8 +2,8 @@ import type { Plugin, Rolldown } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
 import { APP_NAME } from '../../App/Config/Identity.js';
-import { PATHS } from '../../App/Containers/Root/Links.js';
 import { palette } from '../../App/Theme/Palette.js';
+import { appSections } from '../../contracts/screenPaths.js';
 import { ON_DEMAND } from '../onDemand.js';
 
 const LARGEST_FILE_BYTES = 10 * 2 ** 20;
@@ -18,7 +18,6 @@ export const fileNames: Rolldown.OutputOptions = {
 
 /** The manifest and service worker. A new version waits until every tab is closed, so it never reloads a run. */
 export function installable(): Plugin[] {
-  const firstSegments = new Set(Object.values(PATHS).map(path => path.split('/')[0]));
   return VitePWA({
     injectRegister: false,
     manifest: {
@@ -33,7 +32,7 @@ export function installable(): Plugin[] {
       globPatterns: ['**/*.{html,js,css,wasm,ttf,svg}'],
       globIgnores: [`**/${ON_DEMAND}/**`],
       maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
-      navigateFallbackAllowlist: [new RegExp(`^/(${[...firstSegments].join('|')})([/?]|$)`)],
+      navigateFallbackAllowlist: [new RegExp(`^/(${appSections().join('|')})?([/?]|$)`)],
       runtimeCaching: [
         {
           urlPattern: new RegExp(`/assets/${ON_DEMAND}/`),

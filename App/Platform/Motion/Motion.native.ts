@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { accelerometer, SensorTypes, setUpdateIntervalForType, type SensorData } from 'react-native-sensors';
 
 import { STANDARD_GRAVITY } from '../../Signal/Units';
-import { clock } from '../Clock/Clock.native';
+import { clock } from '../Clock/Clock';
 import { untilFirstReading } from './FirstReading';
 import type { MotionPort } from './MotionPort';
 

@@ -1,4 +1,4 @@
-import { clock } from '../Clock/Clock.web';
+import { clock } from '../Clock/Clock';
 import { untilFirstReading } from './FirstReading';
 import type { MotionPort } from './MotionPort';
 

@@ -1,4 +1,0 @@
-import type { ClockPort } from './ClockPort';
-import { steadyClock } from './SteadyClock';
-
-export const clock: ClockPort = steadyClock(() => performance.now());
