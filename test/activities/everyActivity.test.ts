@@ -6,6 +6,8 @@ import { assessmentsOf } from '../../App/Models/Assessment';
 import type { Need } from '../../App/Models/Experiment';
 import { needsOnlyPhone, type Activity } from '../../App/Models/LabActivity';
 import { isBlank, isDisplayTile } from '../../App/Models/Tile';
+import { librarySaga } from '../../App/Sagas/LibrarySaga';
+import { sensorsSaga } from '../../App/Sagas/SensorsSaga';
 import { PROBE_KINDS } from '../../App/Sensors/Catalogue/Catalogue';
 import { vetShelf } from '../../App/Services/Activities/Vetting';
 import { candidatesFor } from '../../App/Signal/Binding';
@@ -15,7 +17,7 @@ import { selectRateCapHz, selectUnboundInputs } from '../../App/Stores/Sensors/S
 import { sensorsActions } from '../../App/Stores/Sensors/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { catalogueProbe, KymoDevice } from '../../dev/radio/KymoDevice';
-import { startHeadless } from './rig';
+import { newRig, RECORDING_SAGAS } from '../support/rig';
 
 function filesIn(folder: string): Activity[] {
   const path = join(__dirname, '../..', folder);
@@ -72,9 +74,6 @@ describe('the library as a whole', () => {
 });
 
 describe('each activity', () => {
-  beforeEach(() => void jest.useFakeTimers());
-  afterEach(() => void jest.useRealTimers());
-
   async function until<Value>(what: string, find: () => Value | Promise<Value>) {
     for (let waited = 0; waited < 60_000; waited += 100) {
       const found = await find();
@@ -118,7 +117,7 @@ describe('each activity', () => {
       expect(tilesOf(activity).filter(tile => !isDisplayTile(tile) && isBlank(tile))).toEqual([]);
       expect(tilesOf(activity).some(isDisplayTile)).toBe(true);
 
-      const { ports, services, store, stop } = await startHeadless();
+      const { ports, services, store } = newRig({ sagas: [...RECORDING_SAGAS, librarySaga, sensorsSaga] });
       const { dispatch, getState } = store;
       const { setup, needs, formulas } = activity;
       dispatch(libraryActions.openRequested(activity));
@@ -178,7 +177,6 @@ describe('each activity', () => {
         setup.mode === 'continuous' ? { mode: setup.mode, rateHz: expect.closeTo(setup.rateHz) } : { mode: setup.mode },
       );
       expect(getState().ui.toast?.tone).not.toBe('error');
-      stop();
     },
   );
 });

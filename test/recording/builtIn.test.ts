@@ -3,7 +3,8 @@ import type { AudioListener } from '../../App/Platform/Microphone/MicrophonePort
 import { connectBuiltIn } from '../../App/Sensors/BuiltIn';
 import { soundHardware } from '../../App/Sensors/BuiltIn/SoundLevel';
 import { ramp } from '../storage/contents';
-import { newRig, pass } from './rig';
+import { newRig } from '../support/rig';
+import { pass } from '../support/time';
 
 async function recording(...deviceIds: string[]) {
   const rig = newRig();

@@ -6,7 +6,9 @@ import { fakeStorage } from '../fakes/storage';
 import { ramp } from '../storage/contents';
 import { mortal } from '../storage/mortal';
 import { DEVICES } from '../storage/stores';
-import { newRig, pass, recordingRig, scriptedSensor, settle } from './rig';
+import { newRig, recordingRig } from '../support/rig';
+import { pass, settle } from '../support/time';
+import { scriptedSensor } from './scriptedSensor';
 
 const isRamp = (values: number[]) => values.every((value, index) => value === index);
 
@@ -36,7 +38,7 @@ test.each(DEVICES)(
         jest.clearAllTimers();
         jest.setSystemTime(killedAt);
 
-        const relaunched = newRig(launch());
+        const relaunched = newRig({ storage: launch() });
         await relaunched.open(experimentId);
         const { values } = await relaunched.saved();
         expect(isRamp(values.force)).toBe(true);
@@ -115,7 +117,7 @@ test('an experiment records and reopens 100 runs, and refuses the next before it
   }
   expect(rig.state().recording.notice).toEqual({ key: 'storage.runLimit', values: { limit: 100 } });
 
-  const relaunched = newRig(rig.ports.storage);
+  const relaunched = newRig({ storage: rig.ports.storage });
   await relaunched.open(experimentId);
   const { runs } = relaunched.state().workspace;
   expect(runs.map(run => run.number)).toEqual(ramp(100, 1));

@@ -1,6 +1,8 @@
 import type { Pacing } from '../../App/Sensors/Sensor';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
-import { newRig, pass, scriptedSensor } from './rig';
+import { newRig } from '../support/rig';
+import { pass } from '../support/time';
+import { scriptedSensor } from './scriptedSensor';
 
 async function watching(pacing?: Pacing) {
   const sensor = scriptedSensor('force', { minValid: -5, maxValid: 900 }, pacing);

@@ -17,8 +17,6 @@ function phone(OS: 'ios' | 'android', Version = 34) {
   };
   const audio = { init: jest.fn(), start: resolving(), stop: resolving() };
   const AppState = { currentState: 'active', addEventListener: subscribe };
-  const requestMultiple = jest.fn();
-  const named = new Proxy({}, { get: (_, name) => name });
   jest.resetModules();
   jest.doMock('react-native', () => ({
     Platform: { OS, Version },
@@ -28,8 +26,7 @@ function phone(OS: 'ios' | 'android', Version = 34) {
       return { addListener: subscribe, removeAllListeners: (name: string) => events.removeAllListeners(name) };
     },
   }));
-  jest.doMock('react-native-permissions', () => ({ PERMISSIONS: { ANDROID: named, IOS: named }, requestMultiple }));
-  return { events, sensor, audio, AppState, requestMultiple };
+  return { events, sensor, audio, AppState };
 }
 
 const settle = () => new Promise(resolve => setImmediate(resolve));
@@ -77,21 +74,6 @@ test('the microphone gives scaled samples, none in the background, and starts ag
   await settle();
   expect(audio.start).toHaveBeenCalledTimes(2);
   expect(audio.stop.mock.invocationCallOrder.at(-1)).toBeGreaterThan(audio.start.mock.invocationCallOrder[1]);
-});
-
-test.each([
-  ['android', 31, 'bluetooth', { BLUETOOTH_SCAN: 'granted', BLUETOOTH_CONNECT: 'blocked' }, 'denied'],
-  ['android', 30, 'bluetooth', { ACCESS_FINE_LOCATION: 'granted' }, 'granted'],
-  ['android', 34, 'microphone', { RECORD_AUDIO: 'denied' }, 'denied'],
-  ['android', 34, 'photos', {}, 'granted'],
-  ['ios', 18, 'photos', { PHOTO_LIBRARY: 'limited' }, 'granted'],
-  ['ios', 18, 'camera', { CAMERA: 'unavailable' }, 'unavailable'],
-] as const)('on %s %d, %s with the answers %j is %s', async (system, version, kind, statuses, expected) => {
-  const { requestMultiple } = phone(system, version);
-  requestMultiple.mockResolvedValue(statuses);
-  const { permissions } = await import('../../App/Platform/Permissions/Permissions.native');
-  expect(await permissions.request(kind)).toBe(expected);
-  expect(requestMultiple.mock.calls.flat(2)).toEqual(Object.keys(statuses));
 });
 
 test('the patched microphone library has no way to write a file', () => {

@@ -4,7 +4,9 @@ import { experimentsActions } from '../../App/Stores/Experiments/Slice';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { ramp } from '../storage/contents';
-import { newRig, pass, recordingRig, scriptedSensor, settle } from './rig';
+import { newRig, recordingRig } from '../support/rig';
+import { pass, settle } from '../support/time';
+import { scriptedSensor } from './scriptedSensor';
 
 const gap = (length: number) => new Array(length).fill(NaN);
 

@@ -3,7 +3,9 @@ import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakeStorage } from '../fakes/storage';
 import { runOf } from '../storage/contents';
-import { newRig, pass, scriptedSensor } from './rig';
+import { newRig } from '../support/rig';
+import { pass } from '../support/time';
+import { scriptedSensor } from './scriptedSensor';
 
 const volume = { id: 'volume', name: 'Volume', unit: 'mL', quantity: 'volume' } as const;
 const mass = { id: 'mass', name: 'Mass', unit: 'g', quantity: 'mass' } as const;
@@ -35,7 +37,7 @@ test('kept rows take the live reading; typed cells can be corrected and rows rem
 
 test('a table is typed with no sensor, and its columns stay in step through a failed save', async () => {
   const storage = fakeStorage();
-  const rig = newRig(storage);
+  const rig = newRig({ storage });
   await rig.prepare([], { mode: 'table', typedColumns: [volume, mass] });
   await rig.act(tableRequested());
   const runId = rig.state().workspace.runs[0].id;

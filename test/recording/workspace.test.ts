@@ -7,7 +7,9 @@ import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakeStorage } from '../fakes/storage';
 import { fitOf, openVault, ramp, storedColumns, storeRamps } from '../storage/contents';
 import { newBrowser } from '../storage/stores';
-import { newRig, pass, recordingRig, scriptedSensor } from './rig';
+import { newRig, recordingRig } from '../support/rig';
+import { pass } from '../support/time';
+import { scriptedSensor } from './scriptedSensor';
 
 const { edited, draftKept, openRequested, runToggled } = workspaceActions;
 
@@ -30,7 +32,7 @@ test('a draft is stored only once it is kept, and every edit after that', async 
 
 test('an edit that could not be saved is shown as failed, kept, and saved with the next', async () => {
   const storage = fakeStorage();
-  const rig = newRig(storage);
+  const rig = newRig({ storage });
   const experimentId = await rig.prepare([]);
   const studentNames = 'x'.repeat(20_000);
   storage.fillDisk();
@@ -76,6 +78,7 @@ test('runs are renamed and deleted, and fits saved and removed', async () => {
 
 test('the recent list follows duplicates and deletions, which also release media', async () => {
   const rig = newRig();
+  const sweep = jest.spyOn(rig.services.media, 'sweep');
   const experimentId = await rig.prepare([]);
   await pass(1000);
   await rig.act(
@@ -86,7 +89,7 @@ test('the recent list follows duplicates and deletions, which also release media
   expect(rig.state().experiments.usedBytes).toBeGreaterThan(0);
   await rig.act(experimentsActions.deleteRequested({ experimentId }));
   expect(rig.state()).toMatchObject({ experiments: { recent: [{ title: 'Copy' }] }, workspace: { experiment: null } });
-  expect(rig.media.sweep).toHaveBeenCalledTimes(1);
+  expect(sweep).toHaveBeenCalledTimes(1);
 });
 
 test('deleting an experiment straight after duplicating it leaves a whole copy', async () => {
@@ -125,7 +128,7 @@ test("two tabs record in one experiment at once, and each shows the other's run 
   const openTab = newBrowser();
   const sensors = [scriptedSensor('force'), scriptedSensor('force')];
   const one = await recordingRig([sensors[0]], {}, openTab());
-  const two = newRig(openTab());
+  const two = newRig({ storage: openTab() });
   two.hub.attach(sensors[1]);
   await two.open(one.experimentId);
   await two.start();

@@ -4,7 +4,8 @@ import type { BackgroundPort } from '../../App/Platform/Background/BackgroundPor
 import type { BluetoothPort, Discovery, GattLink } from '../../App/Platform/Bluetooth/BluetoothPort';
 import { sightingOf, WirelessSensor } from '../../App/Sensors/Wireless';
 import { handDynamometer } from '../../dev/radio/KymoDevice';
-import { pass, settled, stream } from './rig';
+import { pass, settled } from '../support/time';
+import { stream } from './streams';
 
 // Both libraries' own JavaScript runs here. Only their native modules are stood in for.
 

@@ -9,7 +9,8 @@ import { float32 } from '../../dev/radio/Encoding';
 import { microBit } from '../../dev/radio/MicroBit';
 import { descriptionHeader, phyphoxBoard } from '../../dev/radio/PhyphoxBoard';
 import { offerText, uartBoard } from '../../dev/radio/StreamingBoards';
-import { connect, hex, pass, readingsOf, stream } from './rig';
+import { pass } from '../support/time';
+import { connect, hex, readingsOf, stream } from './streams';
 
 describe('phyphox', () => {
   const output = (name: string, more: string) => `<output char="${PHYPHOX_UUIDS.readings}" ${more}>${name}</output>`;

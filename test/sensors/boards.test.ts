@@ -9,7 +9,8 @@ import { microBit } from '../../dev/radio/MicroBit';
 import { Peripheral } from '../../dev/radio/Peripheral';
 import { sensorTag } from '../../dev/radio/SensorTag';
 import { environmentSensor, heartRateStrap, scienceJournalBoard } from '../../dev/radio/StreamingBoards';
-import { connect, hex, pass, readingsOf, settled, stream } from './rig';
+import { pass, settled } from '../support/time';
+import { connect, hex, readingsOf, stream } from './streams';
 
 const G = 9.80665;
 const always = (bytes: string) => () => hex(bytes);

@@ -1,46 +1,20 @@
-import { configureStore, type UnknownAction } from '@reduxjs/toolkit';
-import createSagaMiddleware from 'redux-saga';
+import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { newExperiment, type Experiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
 import { sensorsSaga } from '../../App/Sagas/SensorsSaga';
-import { createHub } from '../../App/Services/Hub';
-import { createRadio } from '../../App/Services/Radio';
-import { recordingActions, recordingSlice } from '../../App/Stores/Recording/Slice';
-import { sensorsActions, sensorsSlice } from '../../App/Stores/Sensors/Slice';
-import { uiSlice } from '../../App/Stores/Ui/Slice';
-import { workspaceActions, workspaceSlice } from '../../App/Stores/Workspace/Slice';
+import { recordingActions } from '../../App/Stores/Recording/Slice';
+import { sensorsActions } from '../../App/Stores/Sensors/Slice';
+import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { catalogueProbe, handDynamometer, KymoDevice } from '../../dev/radio/KymoDevice';
 import type { Peripheral } from '../../dev/radio/Peripheral';
 import { uartBoard } from '../../dev/radio/StreamingBoards';
-import { fakeBluetooth } from '../fakes/bluetooth';
-import { fakeClock } from '../fakes/clock';
-import { fakeMicrophone } from '../fakes/microphone';
-import { fakeMotion } from '../fakes/motion';
-import { fakePermissions } from '../fakes/permissions';
-import { pass } from './rig';
+import { newRig } from '../support/rig';
+import { pass } from '../support/time';
 
 /** The sensors' sagas and services, with an experiment open and no screens. */
 function newApp() {
-  const ports = {
-    bluetooth: fakeBluetooth(),
-    clock: fakeClock(),
-    microphone: fakeMicrophone(),
-    motion: fakeMotion(),
-    permissions: fakePermissions(),
-  };
-  const hub = createHub({ ports });
-  const sagas = createSagaMiddleware();
-  const store = configureStore({
-    reducer: {
-      sensors: sensorsSlice.reducer,
-      workspace: workspaceSlice.reducer,
-      recording: recordingSlice.reducer,
-      ui: uiSlice.reducer,
-    },
-    middleware: defaults => defaults({ immutableCheck: false }).concat(sagas),
-  });
-  sagas.run(sensorsSaga, { ports, hub, radio: createRadio({ ports }) } as never);
+  const { ports, hub, store } = newRig({ sagas: [sensorsSaga] });
   const app = {
     ...ports,
     hub,

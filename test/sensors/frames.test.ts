@@ -4,7 +4,7 @@ import { FrameSequencer } from '../../App/Sensors/Drivers/Kymo/FrameSequencer';
 import { littleEndian } from '../../App/Sensors/Wireless/Bytes';
 import { valuesOfFrames } from '../../dev/inspect/frames';
 import { int16 } from '../../dev/radio/Encoding';
-import { hex } from './rig';
+import { hex } from './streams';
 
 function frame(sequence: number, ...raw: number[]) {
   return Buffer.from([0, ...littleEndian(sequence, 2), ...int16(...raw)]).toString('hex');

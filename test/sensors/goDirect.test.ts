@@ -5,7 +5,8 @@ import { GO_DIRECT_UUIDS } from '../../App/Sensors/Drivers/GoDirect/Conversation
 import { commandFrame, samplesIn } from '../../App/Sensors/Drivers/GoDirect/Frames';
 import { requireCharacteristic } from '../../App/Sensors/Wireless/Gatt';
 import { GoDirectDevice, type FakeChannel } from '../../dev/radio/GoDirectDevice';
-import { connect, hex, pass, settled, stream } from './rig';
+import { pass, settled } from '../support/time';
+import { connect, hex, stream } from './streams';
 
 function dynamometer(force: Partial<FakeChannel> = {}, ...more: FakeChannel[]) {
   return new GoDirectDevice('GDX-HD', '151000C1', [

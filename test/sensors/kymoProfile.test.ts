@@ -6,7 +6,8 @@ import { Fault } from '../../App/Models/Fault';
 import { parseDeviceInfo } from '../../App/Sensors/Drivers/Kymo/DeviceInfo';
 import { KYMO_UUIDS } from '../../App/Sensors/Drivers/Kymo/KymoDriver';
 import { catalogueProbe, handDynamometer, KymoDevice } from '../../dev/radio/KymoDevice';
-import { connect, hex, pass, settled, stream } from './rig';
+import { pass, settled } from '../support/time';
+import { connect, hex, stream } from './streams';
 
 const INFO = '01 00 01 00 05 66 6F 72 63 65 01 00 0A D7 23 3C 00 00 00 00 00 00 48 C2 00 00 48 42 E8 03 00 00';
 

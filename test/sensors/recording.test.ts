@@ -3,8 +3,9 @@ import { GoDirectDevice } from '../../dev/radio/GoDirectDevice';
 import { catalogueProbe, KymoDevice } from '../../dev/radio/KymoDevice';
 import { microBit } from '../../dev/radio/MicroBit';
 import { uartBoard } from '../../dev/radio/StreamingBoards';
-import { newRig, recordingRig } from '../recording/rig';
-import { connect, pass } from './rig';
+import { newRig, recordingRig } from '../support/rig';
+import { pass } from '../support/time';
+import { connect } from './streams';
 
 test('every kind of probe is recorded through an interface unit', async () => {
   const unit = new KymoDevice({ model: 'Link', id: 'A1B2C3', ports: 1 });

@@ -3,33 +3,10 @@ import { sightingOf, WirelessSensor } from '../../App/Sensors/Wireless';
 import type { ChannelLabels } from '../../App/Sensors/Wireless/Labels';
 import { FakeRadio } from '../../dev/radio/FakeRadio';
 import type { Peripheral } from '../../dev/radio/Peripheral';
-
-beforeEach(() => void jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
-afterEach(() => void jest.clearAllTimers());
+import { pass, settled } from '../support/time';
 
 export function hex(text: string) {
   return Uint8Array.from(Buffer.from(text.replaceAll(' ', ''), 'hex'));
-}
-
-/** Lets promises settle between steps. It is far quicker than Jest's own, which yields after every timer. */
-export async function pass(ms: number) {
-  for (let left = ms; ; left -= 25) {
-    await new Promise(setImmediate);
-    if (left <= 0) return;
-    jest.advanceTimersByTime(Math.min(25, left));
-  }
-}
-
-/** Runs the clock until the promise settles. */
-export async function settled<Value>(promise: Promise<Value>) {
-  let pending = true;
-  void promise.catch(() => undefined).then(() => (pending = false));
-  await pass(0);
-  for (let waited = 0; pending; waited += 25) {
-    if (waited > 60_000) throw new Error('The promise never settled');
-    await pass(25);
-  }
-  return promise;
 }
 
 export async function connect(peripheral: Peripheral, labels?: ChannelLabels) {
