@@ -1,3 +1,5 @@
+import { quantityOfUnit } from './Units';
+
 const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\^2/, '²'],
   [/\^3/, '³'],
@@ -14,5 +16,6 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
 
 /** Kymo's spelling of a unit, so that Settings can convert it. */
 export function standardUnit(unit: string): string {
+  if (quantityOfUnit(unit) !== 'other') return unit;
   return SPELLINGS.reduce((text, [spelling, symbol]) => text.replace(spelling, symbol), unit.trim());
 }

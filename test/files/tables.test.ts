@@ -96,6 +96,12 @@ describe('cells as people write them', () => {
         '1,500',
         '2,25',
         '1e',
+        '-',
+        '5.',
+        '-0',
+        '0.30000000000000004',
+        '1.5E-3',
+        '😀',
         '--',
         'Mean',
       ),
@@ -105,7 +111,7 @@ describe('cells as people write them', () => {
       fc.constantFrom(',.', ';.', ';,', '\t,'),
       oddRow,
       fc.nat(299),
-      fc.constantFrom([], ['warm'], ['2025-03-30', 'trial 2']),
+      fc.constantFrom([], ['warm'], ['2025-03-30', 'trial 2'], ['тепло', '1234567890123456789']),
       fc.nat(3),
       async ([delimiter, mark], odd, at, words, place) => {
         const beside = (cells: string[], added: string[]) => [
@@ -138,8 +144,28 @@ describe('cells as people write them', () => {
         [',.', ['7', '7', '7', '1e999', '7', '7', '7'], 250, [], 0],
         [';,', ['7', '1.500', '7'], 250, [], 0],
         [';,', ['7', '7', '2,25'], 250, [], 0],
+        [';,', ['7', '2.000', '7'], 250, [], 0],
       ],
     });
+  });
+
+  test('a decimal of any length is read to the nearest float64', async () => {
+    const decimal = fc.stringMatching(/^-?\d{1,9}\.\d{1,9}$/);
+    await fc.assert(
+      fc.asyncProperty(fc.array(decimal, { minLength: 100 }), async decimals => {
+        const cells = [...Array<string>(60).fill('0.5'), ...decimals];
+        const [, force] = await imported(column(...cells));
+        expect(force).toBe(`F (N): ${cells.map((cell, row) => `${row}=${Number(cell)}`).join(' ')}`);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  test.each(['\n', '\r\n', '\r'])('a long log with %j line ends keeps every row and its number', async lineEnd => {
+    const rows = Array.from({ length: 60_000 }, (_, row) => `${row},${row % 10},${row % 3 ? '' : 'µ'}`);
+    const { preview } = await readTable(['Time (s),F,Note', ...rows, '60000,oops,'].join(lineEnd));
+    expect(preview.runs[0].columns).toMatchObject([{ count: 60_000, mean: 4.5, seconds: 59_999 }]);
+    expect(preview.notes[0].values).toMatchObject({ row: 60_002, text: 'oops' });
   });
 
   test('characters, line ends and quoted line breaks survive the edges of the pieces that a long file is read in', async () => {

@@ -1,4 +1,4 @@
-import type { BatchQueryCommand, NitroSQLiteConnection, SQLiteValue } from 'react-native-nitro-sqlite';
+import type { NitroSQLiteConnection, SQLiteValue } from 'react-native-nitro-sqlite';
 
 import { Fault } from '../../Models/Fault';
 import { takingTurns } from '../../Models/Turns';
@@ -30,7 +30,15 @@ const SELECT_BLOCKS = `SELECT startIndex, count, flags, bytes ${OF_SERIES}`;
 // The library passes on SQLite's message and not its code.
 const DISK_FULL = 'database or disk is full';
 
-function commandFor(change: StorageChange): BatchQueryCommand {
+/** Well within SQLite's limit on one statement. */
+const MAX_PARAMS = 900;
+
+interface Command {
+  query: string;
+  params: SQLiteValue[];
+}
+
+function commandFor(change: StorageChange): Command {
   switch (change.type) {
     case 'putRecord': {
       const { kind, id, owner, json } = change.record;
@@ -50,6 +58,20 @@ function commandFor(change: StorageChange): BatchQueryCommand {
     case 'removeBlocks':
       return { query: 'DELETE FROM blocks WHERE runId = ?', params: [change.runId] };
   }
+}
+
+/** The library compiles every command anew, so rows that go into one table one after another share a statement. */
+function commandsFor(changes: readonly StorageChange[]): Command[] {
+  const commands: Command[] = [];
+  for (const change of changes) {
+    const { query, params } = commandFor(change);
+    const last = commands[commands.length - 1];
+    if (query.startsWith('REPLACE') && last?.query.startsWith(query) && last.params.length < MAX_PARAMS) {
+      last.query += `, ${query.slice(query.indexOf('('))}`;
+      last.params.push(...params);
+    } else commands.push({ query, params });
+  }
+  return commands;
 }
 
 async function rowsOf<Row>(database: SqliteConnection, query: string, ...params: SQLiteValue[]): Promise<Row[]> {
@@ -108,7 +130,7 @@ export function sqliteStorage(connect: () => SqliteConnection): StoragePort {
       withDatabase(async database => {
         const changes: StorageChange[] = [];
         const result = await plan(readerOf(database), changes);
-        if (changes.length > 0) await database.executeBatchAsync(changes.map(commandFor));
+        if (changes.length > 0) await database.executeBatchAsync(commandsFor(changes));
         if (changes.some(change => change.type === 'removeBlocks')) {
           // Shrinking the file needs room of its own. Without it, the freed pages are still reused.
           await database.executeAsync('PRAGMA incremental_vacuum').catch(() => undefined);

@@ -9,14 +9,11 @@ import { putRecord, removeRecord } from './Records';
 import { enrolRuns, putRun } from './Runs';
 import type { Stage, Staged } from './Vault';
 
-interface OpenBlock {
-  block: SampleBlock;
-  count: number;
-}
-
-function openBlock(runId: string, { id, precision }: StoredSeries, startIndex: number): OpenBlock {
-  const values = newValues(precision, BLOCK_SIZE);
-  return { block: { runId, measurementId: id, startIndex, values, overloadFlags: null }, count: 0 };
+/** The end of a series that is being appended to. */
+interface Tail {
+  length: number;
+  /** Its last block, unless that is full. */
+  block?: SampleBlock;
 }
 
 /**
@@ -24,7 +21,7 @@ function openBlock(runId: string, { id, precision }: StoredSeries, startIndex: n
  * to them until one last transaction adds the remaining blocks and the records, and gives up the leases.
  */
 class Staging implements Stage {
-  private readonly openBlocks = new Map<string, OpenBlock>();
+  private readonly tails = new Map<string, Tail>();
   private readonly leasedIds = new Set<string>();
   private fullBlocks: SampleBlock[] = [];
 
@@ -38,25 +35,33 @@ class Staging implements Stage {
   ): Promise<void> {
     const key = runId + series.id;
     const source = typedValues(values);
+    const tail = this.tails.get(key) ?? { length: 0 };
+    this.tails.set(key, tail);
     for (let done = 0; done < source.length;) {
-      const open = this.openBlocks.get(key) ?? openBlock(runId, series, 0);
-      const { block, count } = open;
+      const block = tail.block ?? {
+        runId,
+        measurementId: series.id,
+        startIndex: tail.length,
+        values: newValues(series.precision, BLOCK_SIZE),
+        overloadFlags: null,
+      };
+      const count = tail.length - block.startIndex;
       const part = source.subarray(done, done + BLOCK_SIZE - count);
       block.values.set(part, count);
       for (let index = 0; flags && index < part.length; index++) {
         if (isFlagged(flags, done + index)) block.overloadFlags = withFlag(block.overloadFlags, count + index);
       }
       done += part.length;
-      open.count += part.length;
-      const full = open.count === BLOCK_SIZE;
-      this.openBlocks.set(key, full ? openBlock(runId, series, block.startIndex + BLOCK_SIZE) : open);
+      tail.length += part.length;
+      const full = count + part.length === BLOCK_SIZE;
+      tail.block = full ? undefined : block;
       if (full && this.fullBlocks.push(block) === BLOCKS_PER_BATCH) await this.writeBlocks();
     }
   }
 
   async commit(staged: Staged): Promise<void> {
-    for (const { block, count } of this.openBlocks.values()) {
-      if (count > 0) this.fullBlocks.push({ ...block, values: block.values.subarray(0, count) });
+    for (const { block, length } of this.tails.values()) {
+      if (block) this.fullBlocks.push({ ...block, values: block.values.subarray(0, length - block.startIndex) });
     }
     const keptIds = new Set(staged.runs.map(run => run.id));
     await this.ledger.write(async (reader, changes) => {

@@ -2,7 +2,7 @@ import { standardUnit } from '../../../Signal/UnitSpelling';
 import { excerpt, readCell } from './Cell';
 import { swapDayAndMonth, type DateCell, type DateKind, type DateOrder } from './DateCell';
 import { otherMark, type DecimalMark, type NumberCell } from './NumberCell';
-import type { GridColumn } from './NumberGrid';
+import { fillOf } from './RowSets';
 
 export type ColumnKind = 'number' | DateKind;
 type Convention = DecimalMark | DateOrder;
@@ -40,12 +40,18 @@ export class ColumnReader {
     private readonly allocate: Allocate,
   ) {}
 
+  /** The value of a plain number, written as those before it were. NaN for any other cell. */
+  plainValue(cell: string): number {
+    if (this.valueCount === 0 || (this.mark !== 'point' && cell.includes('.'))) return NaN;
+    const value = Number(this.mark === 'comma' ? cell.replace(',', '.') : cell);
+    return Number.isFinite(value) && (value !== 0 || cell.trim() !== '') ? value : NaN;
+  }
+
   /** Takes a cell if it is empty or a plain number, as nearly all are. */
   addPlain(cell: string, row: number): boolean {
     if (cell === '') return true;
-    if (this.valueCount === 0 || (this.mark !== 'point' && cell.includes('.'))) return false;
-    const value = Number(this.mark === 'comma' ? cell.replace(',', '.') : cell);
-    if (!Number.isFinite(value) || (value === 0 && cell.trim() === '')) return false;
+    const value = this.plainValue(cell);
+    if (Number.isNaN(value)) return false;
     this.put(row, value);
     return true;
   }
@@ -64,21 +70,12 @@ export class ColumnReader {
     }
   }
 
-  /** It has held only text, dates or clock times. */
-  isWordy(): boolean {
-    return this.valueCount === 0 && (this.textCount > 0 || this.dates !== undefined);
-  }
-
-  /** Whether values that were read with a decimal mark are what the column's own cells would have given. */
-  agreesWith(mark: DecimalMark, { values, count }: GridColumn): boolean {
-    if (count === 0) return true;
-    return this.valueCount > 0 && (this.mark ? this.mark === mark : !values.some(value => value % 1));
-  }
-
-  addAll({ values, count }: GridColumn, row: number): void {
+  /** Takes plain values from `row` on. If they are `gapped`, some may be NaN. */
+  addAll(values: Float64Array, row: number, gapped: boolean): void {
+    const { count, end } = gapped ? fillOf(values) : { count: values.length, end: values.length };
     if (count === 0) return;
-    this.extend(row, values.length);
-    this.values.set(values, row);
+    this.extend(row, end);
+    this.values.set(values.subarray(0, end), row);
     this.valueCount += count;
   }
 
@@ -150,6 +147,6 @@ export class ColumnReader {
       this.values = longer;
     }
     if (row > this.length) this.values.fill(NaN, this.length, row);
-    this.length = row + count;
+    if (row + count > this.length) this.length = row + count;
   }
 }

@@ -17,19 +17,22 @@ function isDivided(line: string, delimiter: string): boolean {
 
 /** How much of the text a delimiter turns into numbers and dates. */
 function score(lines: readonly string[], delimiter: string): number {
-  return lines
-    .filter(line => isDivided(line, delimiter))
-    .flatMap(line => split(line, delimiter))
-    .reduce((length, cell) => length + (shapeOf(cell) === 'value' ? cell.trim().length : 0), 0);
+  let length = 0;
+  for (const line of lines) {
+    const cells = line.includes(delimiter) ? split(line, delimiter) : [];
+    if (cells.length > 1) for (const cell of cells) if (shapeOf(cell) === 'value') length += cell.trim().length;
+  }
+  return length;
 }
 
 /** Lines such as "12,5" under a heading with no comma are one column, not two. */
 function isOneColumn(lines: readonly string[]): boolean {
-  if (lines.every(line => isDivided(line, ','))) return false;
+  const isOneCell = (line: string): boolean => !line.includes(',') || shapeOf(line) === 'value';
+  if (!isOneCell(lines[lines.length - 1]) || lines.every(line => isDivided(line, ','))) return false;
   const first = lines.findIndex(line => shapeOf(line) === 'value');
   const heading = lines[first - 1];
   if (heading === undefined || isDivided(heading, ',')) return false;
-  return lines.slice(first).every(line => shapeOf(line) === 'value' || !line.includes(','));
+  return lines.slice(first).every(isOneCell);
 }
 
 export function findDelimiter(head: readonly string[]): string {

@@ -4,11 +4,13 @@ import type { ColumnKind, Example } from './ColumnReader';
 import type { Findings } from './Findings';
 import type { Sheet } from './Sheet';
 import type { SheetColumn } from './SheetBuilder';
+import { timeClaimOf, type TimeClaim } from './TimeWords';
 
 /** A column that holds values. */
 export interface Field extends NamedColumn {
   run: string | number;
   kind: ColumnKind;
+  timeClaim: TimeClaim;
   /** It has several values, all the same. */
   constant: boolean;
   /** Its values by row. What is doubtful in them is asked about only now, so a column that is not used asks nothing. */
@@ -16,8 +18,9 @@ export interface Field extends NamedColumn {
 }
 
 export function namedColumn(name: string, unit: string): NamedColumn {
-  const short = { name: name.slice(0, MAX_NAME_LENGTH), unit: unit.slice(0, MAX_UNIT_LENGTH) };
-  return { ...short, key: `${short.name}\n${short.unit}` };
+  const shortName = name.slice(0, MAX_NAME_LENGTH);
+  const shortUnit = unit.slice(0, MAX_UNIT_LENGTH);
+  return { name: shortName, unit: shortUnit, key: `${shortName}\n${shortUnit}` };
 }
 
 /** A, B, … Z, AA: what a spreadsheet calls a column, in any language. */
@@ -67,7 +70,9 @@ export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, 
     }
     if (examples.text)
       findings.note('importNotes.textCells', { ...quoted(examples.text), column: named.name, cells: textCount });
-    const constant = valueCount > 1 && isConstant(column.cells.read(undefined));
-    return valueCount > 0 ? { ...named, run: column.run, kind: column.kind, constant, read: () => read(column) } : [];
+    if (valueCount === 0) return [];
+    const { run, kind, cells } = column;
+    const constant = valueCount > 1 && isConstant(cells.read(undefined));
+    return { run, kind, timeClaim: timeClaimOf(named), constant, read: () => read(column), ...named };
   });
 }

@@ -20,7 +20,9 @@ type Cover = Record<CellShape, number>;
 
 /** Titles and export details come to an end once this many rows in succession hold values. */
 const BODY_ROWS = 40;
-const MAX_HEAD_ROWS = 400;
+/** The layout is told from at most this many rows, and mostly from the smaller number. */
+export const HEAD_ROWS = 200;
+export const USUAL_HEAD_ROWS = BODY_ROWS + 10;
 const MAX_SYMBOL_LENGTH = 4;
 const IN_BRACKETS = /^[([](.*)[)\]]$/;
 
@@ -33,17 +35,17 @@ export function headingText(cell: string): string {
     .replace(/\s+/g, ' ');
 }
 
-function shapesOfHead(rows: readonly string[][]): CellShape[][] {
+function shapesOfHead(rows: readonly string[][], whole: boolean): CellShape[][] | undefined {
   const shapes: CellShape[][] = [];
   let streak = 0;
-  for (const cells of rows.slice(0, MAX_HEAD_ROWS)) {
+  for (const cells of rows.slice(0, HEAD_ROWS)) {
     const row = cells.map(shapeOf);
     shapes.push(row);
     // "Rate, 100" is a detail of the export, however many like it there are.
     streak = row.includes('value') && (row[0] !== 'text' || row.lastIndexOf('value') > 1) ? streak + 1 : 0;
-    if (streak === BODY_ROWS) break;
+    if (streak === BODY_ROWS) return shapes;
   }
-  return shapes;
+  return whole || shapes.length === HEAD_ROWS ? shapes : undefined;
 }
 
 function coversOf(shapes: readonly CellShape[][]): Cover[] {
@@ -51,23 +53,31 @@ function coversOf(shapes: readonly CellShape[][]): Cover[] {
   const weights: number[] = [];
   let total = 0;
   for (const row of filled.slice(-Math.min(BODY_ROWS, Math.ceil(filled.length / 2)))) {
-    row.forEach((shape, index) => {
-      if (shape !== 'value') return;
+    for (let index = 0; index < row.length; index++) {
+      if (row[index] !== 'value') continue;
       weights[index] = (weights[index] ?? 0) + 1;
       total++;
-    });
+    }
   }
   return shapes.map(row => {
-    const sums: Cover = { value: 0, text: 0, gap: 0 };
-    row.forEach((shape, index) => (sums[shape] += weights[index] ?? 0));
-    return { value: sums.value / total, text: sums.text / total, gap: sums.gap / total };
+    let value = 0;
+    let text = 0;
+    let gap = 0;
+    for (let index = 0; index < row.length; index++) {
+      const weight = weights[index] ?? 0;
+      if (row[index] === 'value') value += weight;
+      else if (row[index] === 'text') text += weight;
+      else gap += weight;
+    }
+    return { value: value / total, text: text / total, gap: gap / total };
   });
 }
 
 function isUnitsRow(cells: readonly string[]): boolean {
   const filled = cells.filter(cell => shapeOf(cell) !== 'gap');
+  if (filled.some(cell => shapeOf(cell) === 'value')) return false;
   const units = filled.filter(cell => IN_BRACKETS.test(cell) || isKnownUnit(cell));
-  return units.length > 0 && units.length >= filled.length / 2 && filled.every(cell => shapeOf(cell) === 'text');
+  return units.length > 0 && units.length >= filled.length / 2;
 }
 
 function hasLabel(cells: readonly string[]): boolean {
@@ -82,9 +92,14 @@ function isMishap(cells: readonly string[], above: readonly string[]): boolean {
   );
 }
 
-/** Finds the header among a table's first rows, past any titles and export details. Null if they hold no values. */
-export function findHeader(rows: readonly string[][]): Header | null {
-  const covers = coversOf(shapesOfHead(rows));
+/**
+ * Finds the header among a table's first rows, past any titles and export details. Null if they hold no values.
+ * Undefined if they are too few to tell, unless they are the `whole` table.
+ */
+export function findHeader(rows: readonly string[][], whole: boolean): Header | null | undefined {
+  const shapes = shapesOfHead(rows, whole);
+  if (!shapes) return undefined;
+  const covers = coversOf(shapes);
   const usual = covers.map(cover => cover.value).filter(share => share > 0);
   const median = usual.sort((a, b) => a - b)[usual.length >> 1];
   if (median === undefined) return null;

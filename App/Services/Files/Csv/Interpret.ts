@@ -12,26 +12,19 @@ import type { Phrase } from '../../../Models/Fault';
 import type { Work } from '../../../Signal/Work';
 import { Findings } from './Findings';
 import { gatherRuns, withDistinctNames, type FileRuns } from './Recordings';
+import { fillOf } from './RowSets';
 import type { Sheet } from './Sheet';
 import { runsOf, type TableColumn, type TableRun } from './SheetRuns';
 
 const FIRST_VALUES = 3;
 
 function summarise({ key, name, unit, values, clock }: TableColumn): PreviewColumn {
+  const { count, sum, start, end } = fillOf(values);
   const firstValues: number[] = [];
-  let sum = 0;
-  let count = 0;
-  let first = 0;
-  let last = 0;
-  for (let index = 0; index < values.length; index++) {
-    const value = values[index];
-    if (Number.isNaN(value)) continue;
-    if (count === 0) first = index;
-    if (count++ < FIRST_VALUES) firstValues.push(value);
-    last = index;
-    sum += value;
+  for (let row = start; row < end && firstValues.length < FIRST_VALUES; row++) {
+    if (!Number.isNaN(values[row])) firstValues.push(values[row]);
   }
-  const seconds = clock ? clock.seconds[last] - clock.seconds[first] : null;
+  const seconds = clock ? clock.seconds[end - 1] - clock.seconds[start] : null;
   return { key, name, unit, count, mean: sum / count, seconds, firstValues };
 }
 

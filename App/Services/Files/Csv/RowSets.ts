@@ -4,9 +4,39 @@ export type Rows = { from: number; to: number } | Uint32Array;
 const FEWEST_STRETCHES = 4;
 const LONGEST_STRETCH = 4;
 
+/** Where a column has values, and what they add up to. */
+export interface Fill {
+  count: number;
+  sum: number;
+  /** The first row with a value, and the row after the last. */
+  start: number;
+  end: number;
+  /** The number of unbroken stretches. */
+  stretches: number;
+}
+
+export function fillOf(values: Float64Array): Fill {
+  const { length } = values;
+  const fill: Fill = { count: 0, sum: 0, start: 0, end: 0, stretches: 0 };
+  for (let row = 0; row < length; row++) {
+    const from = row;
+    let { sum } = fill;
+    // Only NaN differs from itself. Without a JIT, a call to ask would take most of the time.
+    for (let value; row < length && (value = values[row]) === value; row++) sum += value;
+    if (row === from) continue;
+    if (fill.stretches++ === 0) fill.start = from;
+    fill.count += row - from;
+    fill.sum = sum;
+    fill.end = row;
+  }
+  return fill;
+}
+
 /** The rows in [from, to) in which any of the columns has a value. */
 export function rowsWithValues(columns: readonly Float64Array[], from: number, to: number): Rows {
   const parts = columns.map(values => values.subarray(from, to));
+  const first = fillOf(parts[0]);
+  if (parts.length === 1 && first.stretches < 2) return { from: from + first.start, to: from + first.end };
   const used = new Uint8Array(Math.max(...parts.map(part => part.length)));
   for (const part of parts) {
     for (let index = 0; index < part.length; index++) if (!Number.isNaN(part[index])) used[index] = 1;
@@ -32,14 +62,6 @@ export function pick(values: Float64Array, rows: Rows): Float64Array {
 
 /** Whether the values come in many short stretches. */
 export function isScattered(values: Float64Array): boolean {
-  let count = 0;
-  let stretches = 0;
-  let inGap = true;
-  for (let index = 0; index < values.length; index++) {
-    const gap = Number.isNaN(values[index]);
-    if (!gap) count++;
-    if (inGap && !gap) stretches++;
-    inGap = gap;
-  }
+  const { count, stretches } = fillOf(values);
   return stretches >= FEWEST_STRETCHES && count < stretches * LONGEST_STRETCH;
 }

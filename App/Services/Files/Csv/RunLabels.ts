@@ -21,33 +21,33 @@ function longestFirst(labels: readonly string[]): string[] {
 }
 
 /** "Run 1: Force (N)" */
-function byPrefix(texts: readonly string[]): Reading {
+function byPrefix(texts: readonly string[], plain: readonly Heading[]): Reading {
   // A run's name may hold a colon of its own, and its time column shows where the name ends.
   const labels = longestFirst(
     texts.map(text => {
-      const end = Math.max(0, text.lastIndexOf(': '));
-      return timeClaimOf(readHeading(text.slice(end + 2))) === 'plain' ? text.slice(0, end) : '';
+      const end = text.lastIndexOf(': ');
+      return end > 0 && timeClaimOf(readHeading(text.slice(end + 2))) === 'plain' ? text.slice(0, end) : '';
     }),
   );
-  return texts.map(text => {
+  return texts.map((text, index) => {
     const label = labels.find(known => text.startsWith(`${known}: `));
     if (label) return { ...readHeading(text.slice(label.length + 2)), run: label.trim() };
     const [, run, rest] = /^(.+?)(?:: |：)(.+)$/.exec(text) ?? /^(.+?):(?!\d)(.+)$/.exec(text) ?? [];
     const insideBrackets = run !== undefined && /[([][^)\]]*$/.test(run);
     return run === undefined || rest === undefined || insideBrackets
-      ? readHeading(text)
+      ? plain[index]
       : { ...readHeading(rest.trim()), run: run.trim() };
   });
 }
 
 /** "Force (N) Run 1", and beside it "pH Run 1" */
-function bySuffix(texts: readonly string[]): Reading {
+function bySuffix(texts: readonly string[], plain: readonly Heading[]): Reading {
   const labels = longestFirst(
     texts.map(text => (/^.*[)\]] ([^()[\]]+)$/.exec(text) ?? /[)\]] ([^([].*)$/.exec(text))?.[1] ?? ''),
   );
-  return texts.map(text => {
+  return texts.map((text, index) => {
     const run = labels.find(label => text.endsWith(` ${label}`));
-    return run === undefined ? readHeading(text) : { ...readHeading(text.slice(0, -run.length).trim()), run };
+    return run === undefined ? plain[index] : { ...readHeading(text.slice(0, -run.length).trim()), run };
   });
 }
 
@@ -66,21 +66,18 @@ function byTimeName(headings: readonly Heading[]): Reading {
 
 /** A row of run names over the header, each at the first of its columns. */
 function byGroupRow(headings: readonly Heading[], groups: readonly string[]): Reading {
-  return headings.map((heading, index) => ({ ...heading, run: groups[index] || undefined }));
+  return headings.map(({ name, unit }, index) => ({ name, unit, run: groups[index] || undefined }));
 }
 
 /** The same headings again and again, with nothing to name the runs. */
 function byRepetition(headings: readonly Heading[]): Reading {
-  return headings.map((heading, index) => ({
-    ...heading,
-    run: heading.name === headings[0]?.name ? index : undefined,
-  }));
+  return headings.map(({ name, unit }, index) => ({ name, unit, run: name === headings[0]?.name ? index : undefined }));
 }
 
 /** A column that was added by hand belongs to the run before it. */
 function filledIn(reading: Reading): LabelledHeading[] {
   let run = reading.find(heading => heading.run !== undefined)?.run ?? '';
-  return reading.map(heading => ({ ...heading, run: (run = heading.run ?? run) }));
+  return reading.map(({ name, unit, run: own }) => ({ name, unit, run: (run = own ?? run) }));
 }
 
 function isMeasured(heading: Heading): boolean {
@@ -89,6 +86,7 @@ function isMeasured(heading: Heading): boolean {
 
 /** Capstone labels typed columns "Set". Beside whole runs, a label with no time and no measurement in common is no run. */
 function withoutSideLabels(reading: Reading): Reading {
+  if (reading.every(({ run }) => run === undefined)) return reading;
   const timed = new Set(reading.filter(heading => timeClaimOf(heading) === 'plain').map(({ run }) => run));
   const measured = new Set(
     reading.filter(heading => timed.has(heading.run) && isMeasured(heading)).map(({ name }) => name),
@@ -100,6 +98,7 @@ function withoutSideLabels(reading: Reading): Reading {
 
 /** Runs measure the same thing again. "Left: Force" beside "Right: Angle" is one run. */
 function repeatsAcrossRuns(reading: Reading): boolean {
+  if (reading.filter(({ run }) => run !== undefined).length < 2) return false;
   const alike = groupBy(filledIn(reading).filter(isMeasured), ({ name, unit }) => `${name}\n${unit}`);
   return [...alike.values()].some(headings => headings.some(({ run }) => run !== headings[0].run));
 }
@@ -120,7 +119,7 @@ function labelsAll(reading: Reading): boolean {
 /** Reads a header's cells, and tells which run each belongs to when runs stand side by side. */
 export function labelRuns(texts: readonly string[], groups: readonly string[]): LabelledHeading[] {
   const plain = texts.map(readHeading);
-  const written = [byPrefix(texts), withoutSideLabels(bySuffix(texts))];
+  const written = [byPrefix(texts, plain), withoutSideLabels(bySuffix(texts, plain))];
   const startsWithTime = plain.length > 0 && timeClaimOf(plain[0]) !== null;
   return filledIn(
     written.find(labelsTime) ??

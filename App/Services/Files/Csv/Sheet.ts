@@ -50,15 +50,17 @@ export async function readSheet(
 ): Promise<Sheet | null> {
   let header: Header | null | undefined;
   let builder: SheetBuilder | undefined;
+  let head: string[][] = [];
+  function takeHead(rows: string[][], whole: boolean): void {
+    head = head.concat(rows);
+    header = findHeader(head, whole);
+    if (!header) return;
+    builder = new SheetBuilder(header, head.splice(0, header.bodyStart), allowance);
+    builder.addRows(head.splice(0));
+  }
   const sink: RowSink = {
-    takeLines: (lines, delimiter) => builder?.addLines(lines, delimiter) ?? 0,
-    takeRows(rows) {
-      if (header === undefined) {
-        header = findHeader(rows);
-        if (header) builder = new SheetBuilder(header, rows.splice(0, header.bodyStart), allowance);
-      }
-      builder?.addRows(rows);
-    },
+    takeLines: (lines, delimiter) => builder?.addLines(lines, delimiter),
+    takeRows: rows => (header === undefined ? takeHead(rows, false) : builder?.addRows(rows)),
   };
   let parsedBytes = 0;
   const delimiter = await readRows(stream, sink, bytesRead => {
@@ -66,6 +68,7 @@ export async function readSheet(
     parsedBytes = bytesRead;
     return pause(bytesRead);
   });
+  if (header === undefined) takeHead([], true);
   if (!header || !builder) return null;
   const columns = builder.columns();
   refuseSprawl(columns);

@@ -5,7 +5,8 @@ import { MAX_TABLE_CELLS } from '../Limits';
 import { excerpt, shapeOf } from './Cell';
 import { ColumnReader, type ColumnKind, type Example } from './ColumnReader';
 import { headingText, type Header } from './Header';
-import { cutColumn, readNumberGrid } from './NumberGrid';
+import { PlainLines } from './PlainLines';
+import type { Lines, Taken } from './Rows';
 import { labelRuns, type LabelledHeading } from './RunLabels';
 
 export interface SheetColumn extends LabelledHeading {
@@ -23,8 +24,6 @@ const REMARK = /^\s*(?:#(?:\s|$)|```)/;
 const SUMMARY =
   /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|slope|gradient|intercept|min(?:imum)?|max(?:imum)?|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
 const FIRST_CAPACITY = 256;
-/** Each takes a pass over the lines. */
-const MOST_CUT_COLUMNS = 3;
 
 /** Sorts the rows under a header into columns, passing over those that are not data. */
 export class SheetBuilder {
@@ -60,31 +59,11 @@ export class SheetBuilder {
     }
   }
 
-  /**
-   * Takes lines of plain numbers whole, once the columns have shown their decimal mark, and the cells
-   * of any later columns of text or dates one by one. Gives the rows taken.
-   */
-  addLines(lines: string, delimiter: string): number {
-    const wordy = new Map<ColumnReader, string[]>();
-    let rest = lines;
-    for (const [index, reader] of this.readers.entries()) {
-      if (index === 0 || !reader.isWordy()) continue;
-      const cut =
-        wordy.size < MOST_CUT_COLUMNS && !rest.includes('"') && cutColumn(rest, delimiter, index - wordy.size);
-      if (!cut) return 0;
-      wordy.set(reader, cut.cells);
-      rest = cut.rest;
-    }
-    const readers = this.readers.filter(reader => !wordy.has(reader));
-    const mark = readers.find(reader => reader.mark)?.mark ?? 'point';
-    const grid = readNumberGrid(rest, delimiter, mark, readers.length);
-    if (!grid?.columns.every((column, index) => readers[index].agreesWith(mark, column))) return 0;
-    // A row that does not start with a number may be a remark or a total.
-    if (wordy.size > 0 && grid.columns[0].count < grid.rows) return 0;
-    grid.columns.forEach((column, index) => readers[index].addAll(column, this.row));
-    for (const [reader, cells] of wordy) cells.forEach((cell, row) => reader.add(cell, this.row + row));
-    this.row += grid.rows;
-    return grid.rows;
+  /** Takes lines for as long as they are plain, with the result that `addRows` would give. */
+  addLines(lines: Lines, delimiter: string): Taken {
+    const taken = new PlainLines(lines, delimiter, this.readers).readFrom(this.row);
+    this.row += taken.rows;
+    return taken;
   }
 
   columns(): SheetColumn[] {

@@ -5,7 +5,7 @@ import { clockOf, fallsIn, type Clock } from './Clocks';
 import { fieldsOf, type Field } from './Fields';
 import type { Findings } from './Findings';
 import { groupBy } from './GroupBy';
-import { isScattered, pick, rowsWithValues, type Rows } from './RowSets';
+import { fillOf, isScattered, pick, rowsWithValues, type Rows } from './RowSets';
 import type { Sheet } from './Sheet';
 import { pairWithTimes } from './TimeColumns';
 
@@ -42,6 +42,7 @@ function noteUntimed({ clock, columns }: Track, { firstRow }: Sheet, findings: F
   if (!clock) return;
   const { seconds, field } = clock;
   const length = Math.max(...columns.map(({ values }) => values.length));
+  if (fillOf(seconds.subarray(0, length)).count === length) return;
   let first = -1;
   let rows = 0;
   for (let row = 0; row < length; row++) {

@@ -1,7 +1,7 @@
 import { fallsIn, firstOf, inSeconds, instantUnitOf } from './Clocks';
 import type { Field } from './Fields';
 import { groupBy } from './GroupBy';
-import { statedTimeUnit, timeClaimOf } from './TimeWords';
+import { statedTimeUnit } from './TimeWords';
 
 /** A column of values, and the column that gives their time. */
 export interface Timed {
@@ -12,9 +12,14 @@ export interface Timed {
 /** Of time columns side by side, such as a date and the seconds elapsed, the first of these is the most exact. */
 const EXACTNESS = ['elapsed', 'instant', 'dateTime', 'clock', 'stopwatch', 'number', 'shortClock', 'date'] as const;
 
+/** Whether a column of numbers holds Unix time or day numbers. */
+function holdsInstants(field: Field): boolean {
+  return field.timeClaim !== null && instantUnitOf(field) !== undefined;
+}
+
 function sortOf(field: Field): (typeof EXACTNESS)[number] {
   if (field.kind !== 'number') return field.kind;
-  if (timeClaimOf(field) !== null && instantUnitOf(field)) return 'instant';
+  if (holdsInstants(field)) return 'instant';
   return statedTimeUnit(field) ? 'elapsed' : 'number';
 }
 
@@ -32,11 +37,9 @@ function rises(field: Field): boolean {
  * beside another time column to cover much the same span. "Period (s)" must also be the first column.
  */
 function recognise(fields: readonly Field[]): Field[] {
-  const times = fields.filter(
-    field => field.kind !== 'number' || timeClaimOf(field) === 'plain' || sortOf(field) === 'instant',
-  );
+  const times = fields.filter(field => field.kind !== 'number' || field.timeClaim === 'plain' || holdsInstants(field));
   for (const field of fields) {
-    const claim = timeClaimOf(field);
+    const claim = field.timeClaim;
     if (times.includes(field) || !(claim === 'partly' || (claim === 'unit' && field === fields[0])) || !rises(field))
       continue;
     const elapsed = times.find(time => sortOf(time) === 'elapsed');
@@ -46,7 +49,7 @@ function recognise(fields: readonly Field[]): Field[] {
 }
 
 function mostExact(neighbours: readonly Field[]): Field {
-  const rank = (field: Field): number => EXACTNESS.indexOf(sortOf(field)) + (timeClaimOf(field) === 'plain' ? 0 : 0.5);
+  const rank = (field: Field): number => EXACTNESS.indexOf(sortOf(field)) + (field.timeClaim === 'plain' ? 0 : 0.5);
   return neighbours.reduce((best, field) => (rank(field) < rank(best) ? field : best));
 }
 
@@ -62,9 +65,10 @@ function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[]
     else clusters.push([field]);
   });
   const picked = clusters.map(mostExact);
+  if (picked.length < 2) return picked;
   // A date at the far end of the row is not the time of the columns beside it.
-  const best = picked.length > 0 && sortOf(mostExact(picked));
-  return picked.filter(field => sortOf(field) === best || (field.kind === 'number' && sortOf(field) !== 'instant'));
+  const best = sortOf(mostExact(picked));
+  return picked.filter(field => sortOf(field) === best || (field.kind === 'number' && !holdsInstants(field)));
 }
 
 /** Gives each column of values the nearest time column before it, in its own run if that has one. */
@@ -72,8 +76,7 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
   const runs = groupBy(fields, field => field.run);
   const timesByRun = new Map([...runs].map(([run, own]) => [run, timeKey === null ? [] : timesOf(own, timeKey)]));
   const times = new Set([...timesByRun.values()].flat());
-  const isValue = (field: Field): boolean =>
-    field.kind === 'number' && (times.size === 0 || sortOf(field) !== 'instant');
+  const isValue = (field: Field): boolean => field.kind === 'number' && (times.size === 0 || !holdsInstants(field));
 
   const keysByRun = new Map(
     [...runs].map(([run, own]) => [

@@ -1,4 +1,5 @@
 import type { TimeUnit } from '../../../Models/DataImport';
+import { quantityOfUnit } from '../../../Signal/Units';
 import type { Heading } from './Heading';
 import { isKnownUnit, timeUnitOf } from './UnitNames';
 
@@ -34,15 +35,17 @@ export function namesDate(name: string): boolean {
 export function statedTimeUnit({ name, unit }: Heading): TimeUnit | undefined {
   // Science Journal counts milliseconds under this name, and does not say so.
   if (/^relative_time$/i.test(name) && !unit) return 'ms';
-  const words = inWords(name).split(' ');
-  return [unit, ...words.filter(spellsUnit)].map(timeUnitOf).find(Boolean);
+  return timeUnitOf(unit) ?? timeUnitOf(inWords(name).split(' ').find(spellsUnit) ?? '');
 }
 
 /**
  * How far a heading says that its column is the time: `plain` for "Time (s)",
  * `partly` for "Fall time (s)" or "t", and `unit` for "Period (s)".
  */
-export function timeClaimOf({ name, unit }: Heading): 'plain' | 'partly' | 'unit' | null {
+export type TimeClaim = 'plain' | 'partly' | 'unit' | null;
+
+export function timeClaimOf({ name, unit }: Heading): TimeClaim {
+  if (quantityOfUnit(unit) !== 'other') return null;
   const inTime = timeUnitOf(unit) !== undefined;
   if (!inTime && !unit.includes(':') && isKnownUnit(unit)) return null;
   const words = inWords(name);
