@@ -2,7 +2,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { Suspense } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Dimensions, Image, Modal } from 'react-native';
+import { BackHandler, Image, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MenuProvider } from 'react-native-popup-menu';
 
@@ -15,7 +15,7 @@ import { preferences } from '../../App/Platform/Preferences/Preferences';
 import { storage } from '../../App/Platform/Storage/Storage.native';
 import { video } from '../../App/Platform/Video/Video.native';
 import { scaled } from '../../App/Services/Media/Redraw';
-import { startApp, tap } from '../support/app';
+import { startApp, unfold } from '../support/app';
 
 jest.mock('../../node_modules/@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
   activate: jest.fn(),
@@ -29,9 +29,7 @@ jest.mock('react-native-video', () => 'Video');
 afterEach(() => jest.restoreAllMocks());
 
 async function openMenu(name: string) {
-  const frame = screen.UNSAFE_getByType(MenuProvider).findAll(node => node.props.onLayout)[0];
-  frame.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...Dimensions.get('window') } } });
-  await tap(name);
+  await unfold(name);
   await screen.findAllByRole('menuitem');
   // The library places the sheet only once it has measured the trigger and the options.
   const { instance } = screen.UNSAFE_getByType(MenuProvider);

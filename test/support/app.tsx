@@ -53,13 +53,19 @@ export async function typeInto(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(field, text));
 }
 
-/** Opens a popup menu or a drop-down list by its trigger's name, and picks an item. */
-export async function choose(trigger: string | RegExp, item: string | RegExp) {
+/** Opens a popup menu or a drop-down list by its trigger's name. */
+export async function unfold(trigger: string | RegExp) {
   await screen.findByRole('button', { name: trigger });
   for (const provider of screen.UNSAFE_getAllByType(MenuProvider)) {
     const frame = provider.findAll(node => node.props.onLayout)[0];
-    frame.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...Dimensions.get('window') } } });
+    await act(async () =>
+      frame.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, ...Dimensions.get('window') } } }),
+    );
   }
   await tap(trigger);
+}
+
+export async function choose(trigger: string | RegExp, item: string | RegExp) {
+  await unfold(trigger);
   await tap(item, 'menuitem');
 }
