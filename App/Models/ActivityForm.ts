@@ -1,8 +1,9 @@
 import { MAX_RATE_HZ } from '../../contracts/limits';
-import type { Need } from './Experiment';
+import { type Need, sourcesOf } from './Experiment';
 import type { Phrase } from './Fault';
 import { newId } from './Id';
 import { displaysForStudents, type Activity, type Offer } from './LabActivity';
+import { unusedName } from './Naming';
 import { formOfSetup, readSetupForm, type SetupForm } from './SetupForm';
 
 /** All of an activity but its pages, while it is being typed. */
@@ -27,9 +28,8 @@ export function bestRateHz(needs: readonly Need[], offers: readonly Offer[]): nu
 
 /** A second probe of one kind is numbered, so that displays and students can tell the two apart. */
 export function needFor({ maxRateHz: _maxRateHz, ...offer }: Offer, needs: readonly Need[]): Need {
-  let name = offer.name;
-  for (let number = 2; needs.some(need => need.name === name); number++) name = `${offer.name} ${number}`;
-  return { ...offer, id: newId(), name };
+  const isTaken = (name: string): boolean => needs.some(need => need.name === name);
+  return { ...offer, id: newId(), name: unusedName(offer.name, isTaken, number => ` ${number}`) };
 }
 
 export function withNeeds(form: ActivityForm, needs: Need[], offers: readonly Offer[]): ActivityForm {
@@ -41,14 +41,6 @@ export function withNeeds(form: ActivityForm, needs: Need[], offers: readonly Of
     rateHz: Math.min(rateHz ?? MAX_RATE_HZ, bestRateHz(needs, offers)),
   };
   return { ...form, needs, setup };
-}
-
-/** What the chosen mode records or has typed. */
-export function sourcesOf({
-  needs,
-  setup,
-}: Pick<Activity, 'needs'> & { setup: Pick<SetupForm, 'mode' | 'typedColumns'> }): Need[] {
-  return [...(setup.mode === 'continuous' ? [] : setup.typedColumns), ...(setup.mode === 'table' ? [] : needs)];
 }
 
 export function activityFaults({ title, minutes, needs, setup }: ActivityForm): ActivityFaults {

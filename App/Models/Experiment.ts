@@ -1,7 +1,8 @@
 import type { Experiment, SensorInput } from '../../contracts/experiment';
-import type { Need } from '../../contracts/setup';
+import type { Need, Setup } from '../../contracts/setup';
 import type { Column } from '../../contracts/run';
 import type { Measurement } from './Measurement';
+import { unusedName } from './Naming';
 import { singleDisplayPage } from './Page';
 
 export type { Experiment, SensorInput } from '../../contracts/experiment';
@@ -27,12 +28,13 @@ export function latestFirst(a: ExperimentSummary, b: ExperimentSummary): number 
   return Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt);
 }
 
-/** Adds the lowest number that tells a title from the others. */
 export function unusedTitle(wanted: string, others: readonly Pick<Experiment, 'title'>[]): string {
   const taken = new Set(others.map(({ title }) => title));
-  let title = wanted;
-  for (let number = 2; taken.has(title); number++) title = `${wanted} (${number})`;
-  return title;
+  return unusedName(
+    wanted,
+    title => taken.has(title),
+    number => ` (${number})`,
+  );
 }
 
 export function newExperiment(id: string, title: string, now: Date): Experiment {
@@ -59,8 +61,12 @@ export function inputFor({ id, name, unit, quantity, component }: Measurement): 
   return { ...unboundInput({ id, name, unit, quantity, component }), boundTo: id };
 }
 
+/** What a set-up's mode records or has typed. */
+export function sourcesOf({ needs, setup }: { needs: Need[]; setup: Pick<Setup, 'mode' | 'typedColumns'> }): Need[] {
+  return [...(setup.mode === 'continuous' ? [] : setup.typedColumns), ...(setup.mode === 'table' ? [] : needs)];
+}
+
 /** The columns that the next run will have, calculated ones included. */
 export function plannedColumns({ inputs, setup, formulas }: Experiment): Column[] {
-  const typed = setup.mode === 'continuous' ? [] : setup.typedColumns;
-  return [...typed, ...(setup.mode === 'table' ? [] : inputs), ...formulas];
+  return [...sourcesOf({ needs: inputs, setup }), ...formulas];
 }

@@ -4,14 +4,8 @@ import type { SharedLayout } from '../../contracts/sessionMessages';
 import { assessmentsOf, verdictOf } from './Assessment';
 import { unboundInput, type Experiment, type ExperimentEdit } from './Experiment';
 import { mapTiles, type Page } from './Page';
-import { same } from './Same';
+import { changedFields, same } from './Same';
 import { isDisplayTile, type Tile } from './Tile';
-
-/** The fields of `next` that differ from `before`. Without `before`, all of them. */
-export function changedFields<Fields extends object>(before: Fields | undefined, next: Fields): Partial<Fields> {
-  const changes = Object.entries(next).filter(([field, value]) => !same(value, before?.[field as keyof Fields]));
-  return Object.fromEntries(changes) as Partial<Fields>;
-}
 
 function tilesById(pages: readonly Page[] = []): Map<string, Tile> {
   return new Map(pages.flatMap(page => page.tiles).map(tile => [tile.id, tile]));
@@ -22,10 +16,10 @@ function mirroredTile(own: Tile | undefined, before: Tile | undefined, next: Til
     return { ...next, config: { ...next.config, response: own.config.response } };
   }
   if (!own || !isDisplayTile(own) || !isDisplayTile(next)) return next;
-  const sketched = JSON.stringify(own.config.prediction);
-  const isHostsSketch = before && isDisplayTile(before) && JSON.stringify(before.config.prediction) === sketched;
+  const { prediction } = own.config;
+  const isHostsSketch = before && isDisplayTile(before) && same(before.config.prediction, prediction);
   const tile = { ...own, ...changedFields<Tile>(before, next) } as typeof next;
-  return sketched && !isHostsSketch ? { ...tile, config: { ...tile.config, prediction: own.config.prediction } } : tile;
+  return prediction && !isHostsSketch ? { ...tile, config: { ...tile.config, prediction } } : tile;
 }
 
 /**

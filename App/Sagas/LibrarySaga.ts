@@ -50,7 +50,6 @@ function* save(services: Services, activity: Activity): SagaGenerator<void> {
 function* receive(services: Services, { payload }: PayloadAction<Activity>): SagaGenerator<void> {
   yield* call(services.activities.receive, payload);
   yield* announce(services, payload);
-  yield* put(uiActions.moved({ how: 'restart', to: { name: 'Library', params: { tab: 'mine' } } }));
 }
 
 function* remove(services: Services, { payload }: PayloadAction<string>): SagaGenerator<void> {

@@ -1,6 +1,7 @@
 import { put, type SagaGenerator, select, take, takeEvery } from 'typed-redux-saga';
 
 import { phraseOf } from '../Models/Fault';
+import { same } from '../Models/Same';
 import type { HubEvent } from '../Services/Hub/Hub';
 import type { Services } from '../Services/Services';
 import type { RootState } from '../Stores/Reducers';
@@ -30,14 +31,14 @@ export function* observeForViewers({ hub }: Services): SagaGenerator<void> {
     channelOf<HubEvent>(listener => hub.listen(listener)),
     hear,
   );
-  let observed = JSON.stringify(null);
+  let observed: ReturnType<typeof selectWanted> = null;
   let stopObserving: (() => void) | undefined;
   try {
     for (;;) {
       yield* take('*');
       const wanted = yield* select(selectWanted);
-      if (JSON.stringify(wanted) === observed) continue;
-      observed = JSON.stringify(wanted);
+      if (same(wanted, observed)) continue;
+      observed = wanted;
       // The new wish comes first, so that a sensor which both need is never switched off.
       const stopEarlier = stopObserving;
       stopObserving = wanted ? hub.observe(wanted.ids, wanted.rateHz) : undefined;

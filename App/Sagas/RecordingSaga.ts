@@ -7,10 +7,10 @@ import { newId } from '../Models/Id';
 import { checkRunLimit } from '../Models/Run';
 import type { RecorderEvent } from '../Services/Recorder/Recorder';
 import type { Services } from '../Services/Services';
-import { selectRecording } from '../Stores/Recording/Selectors';
+import { selectIsOnShow, selectRecording } from '../Stores/Recording/Selectors';
 import { recordingActions } from '../Stores/Recording/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
-import { selectExperiment, selectWorkspace } from '../Stores/Workspace/Selectors';
+import { selectWorkspace } from '../Stores/Workspace/Selectors';
 import { workspaceActions } from '../Stores/Workspace/Slice';
 import { channelOf } from './Events';
 import { guarded } from './Guard';
@@ -20,8 +20,8 @@ import { editRun } from './Workspace/RunEdits';
 /** A live screen of the experiment shows the reason as a banner. Anywhere else it is a toast. */
 function* announceStop(runId: string | null, reason: Phrase | null): SagaGenerator<void> {
   yield* put(recordingActions.stopped({ runId, reason }));
-  const { viewers, experimentId } = yield* select(selectRecording);
-  const hasBanner = viewers > 0 && (yield* select(selectExperiment))?.id === experimentId;
+  const { experimentId } = yield* select(selectRecording);
+  const hasBanner = yield* select(selectIsOnShow, experimentId);
   if (reason && !hasBanner) yield* put(uiActions.toasted({ tone: 'error', phrase: reason }));
   if (runId && !reason) yield* put(uiActions.toasted({ tone: 'success', phrase: { key: 'recording.saved' } }));
 }

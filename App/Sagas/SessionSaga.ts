@@ -8,8 +8,7 @@ import type { SessionEvent } from '../Services/Session/Session';
 import { accountActions } from '../Stores/Account/Slice';
 import { sessionActions } from '../Stores/Session/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
-import { selectRecording } from '../Stores/Recording/Selectors';
-import { selectExperiment } from '../Stores/Workspace/Selectors';
+import { selectIsOnShow } from '../Stores/Recording/Selectors';
 import { workspaceActions } from '../Stores/Workspace/Slice';
 
 import { channelOf } from './Events';
@@ -41,8 +40,7 @@ function* join(
 /** The experiment's live screen says why in a dialog. Anywhere else it is a toast. */
 function* announceEnd({ api }: Services, { role, ending, experimentId }: LiveSession): SagaGenerator<void> {
   const isOwnDoing = role === 'host' && (ending === 'closed' || ending === 'left');
-  const isOnShow =
-    (yield* select(selectRecording)).viewers > 0 && (yield* select(selectExperiment))?.id === experimentId;
+  const isOnShow = yield* select(selectIsOnShow, experimentId);
   if (isOwnDoing || (role === 'host' && !isOnShow)) yield* put(sessionActions.endingSeen());
   if (isOwnDoing || !isOnShow)
     yield* put(uiActions.toasted({ tone: 'info', phrase: { key: `session.ended.${ending}` } }));

@@ -10,7 +10,8 @@ import { STEPS, useAuthoring } from './useAuthoring';
 import { layout } from '../../Theme';
 import { styles } from './ActivityEditorScreenStyle';
 
-import { bestRateHz, sourcesOf } from '../../Models/ActivityForm';
+import { bestRateHz } from '../../Models/ActivityForm';
+import { sourcesOf } from '../../Models/Experiment';
 import type { Draft } from '../../Services/Activities';
 import { selectUnits } from '../../Stores/Settings/Selectors';
 

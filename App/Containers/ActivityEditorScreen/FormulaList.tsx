@@ -5,7 +5,7 @@ import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
 import type { Authoring } from './useAuthoring';
 
-import { sourcesOf } from '../../Models/ActivityForm';
+import { sourcesOf } from '../../Models/Experiment';
 import { checkFormulas } from '../../Signal/Formulas/Check';
 
 import { FieldFrame } from '../../Components/FieldFrame';

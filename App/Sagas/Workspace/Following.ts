@@ -1,8 +1,7 @@
 import { call, delay, flush, put, race, type SagaGenerator, select, take } from 'typed-redux-saga';
 
-import type { Experiment } from '../../Models/Experiment';
 import type { Run } from '../../Models/Run';
-import { same } from '../../Models/Same';
+import { changedFields, same } from '../../Models/Same';
 import type { Services } from '../../Services/Services';
 import type { ExperimentContents, VaultChange } from '../../Services/Vault/Vault';
 import { selectRecording } from '../../Stores/Recording/Selectors';
@@ -42,11 +41,9 @@ function* refreshRecords(services: Services, unsaved: Unsaved): SagaGenerator<vo
     return;
   }
   const edit = { ...stored.experiment, ...editOf(experiment, unsaved.fields), updatedAt: experiment.updatedAt };
-  const changedFields = Object.entries(edit).filter(
-    ([field, value]) => !same(value, experiment[field as keyof Experiment]),
-  );
+  const changes = changedFields(experiment, edit);
   const fresh = {
-    ...(changedFields.length > 0 && { experiment: { ...experiment, ...Object.fromEntries(changedFields) } }),
+    ...(Object.keys(changes).length > 0 && { experiment: { ...experiment, ...changes } }),
     ...(!same(runs, stored.runs) && { runs: keepingUnchanged(runs, stored.runs) }),
     ...(!sameItems(fits, stored.fits) && { fits: keepingUnchanged(fits, stored.fits) }),
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { activitySchema } from '../../../contracts/activity';
+import { firstIssueOf } from '../../../contracts/firstIssue';
 import { MAX_NAME_LENGTH } from '../../../contracts/limits';
 import { mediaItemSchema } from '../../../contracts/media';
 import { Fault, phraseOf } from '../../Models/Fault';
@@ -19,10 +20,7 @@ export function coverOf(entry: unknown): z.infer<typeof coverSchema> {
 /** Throws a fault that names the first thing wrong. */
 export function vetActivity(entry: unknown): Activity {
   const { data: activity, error } = activitySchema.safeParse(entry);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    throw new Fault('library.malformed', { cause: path.length > 0 ? `${path.join('.')}: ${message}` : message });
-  }
+  if (error) throw new Fault('library.malformed', { cause: firstIssueOf(error) });
   const [fault] = checkFormulas(activity.formulas, [...activity.needs, ...activity.setup.typedColumns]);
   if (fault) throw new Fault(fault.phrase.key, fault.phrase.values);
   return activity;

@@ -3,6 +3,7 @@ import { Fault } from '../../Models/Fault';
 import { newId } from '../../Models/Id';
 import { activityFrom, byTitle, type Activity, type Offer, type Shelf } from '../../Models/LabActivity';
 import { copyPages } from '../../Models/Page';
+import { same } from '../../Models/Same';
 import type { Ports } from '../../Platform/Ports';
 import type { Vault } from '../Vault/Vault';
 import { onlineCatalogue, type OnlineCatalogue, type OnlineNeeds } from './Online';
@@ -79,8 +80,7 @@ export function createActivities(needs: Needs): Activities {
 
     async receive(given) {
       const activity = await vetted({ ...given, id: newId() });
-      const content = JSON.stringify(activity);
-      const known = (await own.list()).some(other => JSON.stringify({ ...other, id: activity.id }) === content);
+      const known = (await own.list()).some(other => same({ ...other, id: activity.id }, activity));
       if (!known) await own.put(activity);
     },
   };

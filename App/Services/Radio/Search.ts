@@ -1,3 +1,4 @@
+import { same } from '../../Models/Same';
 import type { RadioState, Sighting } from '../../Models/SensorDevice';
 import type { Ports } from '../../Platform/Ports';
 import { Neighbourhood } from './Neighbourhood';
@@ -20,12 +21,11 @@ export async function watchRadio(ports: SearchPorts, listener: (state: RadioStat
 function scan({ bluetooth, clock }: SearchPorts, known: Recognition, tell: (event: SearchEvent) => void): () => void {
   if (bluetooth.discovery.kind !== 'scan') return () => undefined;
   const neighbourhood = new Neighbourhood();
-  let told = '[]';
+  let told: Sighting[] = [];
   const list = (): void => {
     const sightings = neighbourhood.list(clock.now());
-    const summary = JSON.stringify(sightings);
-    if (summary !== told) tell({ type: 'sighted', sightings });
-    told = summary;
+    if (!same(sightings, told)) tell({ type: 'sighted', sightings });
+    told = sightings;
   };
   const stopScan = bluetooth.discovery.scan(
     found => known.isSensor(found) && neighbourhood.hear(known.sightingOf(found), clock.now()),

@@ -2,7 +2,7 @@ import { MAX_FRAME_BYTES } from '../../../contracts/sessionLimits';
 import type { ServerMessage } from '../../../contracts/sessionMessages';
 import { isServerFault } from '../../Models/Account';
 import { Fault, phraseOf } from '../../Models/Fault';
-import { changedFields } from '../../Models/Mirror';
+import { changedFields } from '../../Models/Same';
 import { type LiveSession, newSession, type SessionEnding } from '../../Models/Session';
 
 import { Guest } from './Guest';

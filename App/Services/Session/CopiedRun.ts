@@ -1,8 +1,8 @@
 import { valuesOf } from '../../../contracts/sessionFrames';
 import type { SeriesTally, SharedBatch } from '../../../contracts/sessionMessages';
 import { isFault } from '../../Models/Fault';
-import { changedFields } from '../../Models/Mirror';
 import { MAX_RUN_VALUES, type Run } from '../../Models/Run';
+import { changedFields } from '../../Models/Same';
 import { takingTurns } from '../../Models/Turns';
 import type { RunSeries, RunWriter } from '../Bank/Bank';
 

@@ -1,4 +1,5 @@
 import type { Quantity } from '../../../contracts/quantities';
+import { unusedName } from '../../Models/Naming';
 import type { Column } from '../../Models/Run';
 import { unitProduct } from '../UnitAlgebra';
 import { quantityOfUnit } from '../Units';
@@ -27,9 +28,7 @@ export function inputsFor(columns: readonly Column[], kept: readonly Input[]): I
   return columns.map(column => {
     const old = kept.find(input => input.columnId === column.id);
     if (old) return old;
-    const stem = symbolStem(column);
-    let symbol = stem;
-    for (let number = 2; taken.has(symbol) || functionNamed(symbol); number++) symbol = `${stem}${number}`;
+    const symbol = unusedName(symbolStem(column), name => taken.has(name) || !!functionNamed(name), String);
     taken.add(symbol);
     return { symbol, columnId: column.id, unit: column.unit };
   });
