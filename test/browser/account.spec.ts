@@ -35,9 +35,18 @@ test('a teacher signs up on another server, stays signed in for the tab only, an
   await otherTab.goto('/settings');
   await expect(otherTab.getByText(server.address)).toBeVisible();
   await expect(control(otherTab, 'Sign in')).toBeVisible();
-  await otherTab.close();
 
   const { token } = (await server.call('POST /auth/login', undefined, login)).json;
+  for (let n = 0; n < 10; n++) await server.call('POST /auth/login', undefined, { ...login, password: 'a guess' });
+  expect((await server.call('POST /auth/login', undefined, login)).status).toBe(429);
+  // The pause spares this browser, in any tab.
+  await tap(otherTab, 'Sign in');
+  await field(otherTab, 'Email').fill(login.email);
+  await field(otherTab, 'Password').fill(login.password);
+  await otherTab.keyboard.press('Enter');
+  await expect(control(otherTab, 'Sign out')).toBeVisible();
+  await otherTab.close();
+
   const { id } = (await server.call('POST /media', token, formWith('report', 'Cooling.pdf'))).json;
   await tap(page, 'Online storage');
   await tap(page, 'Delete Cooling.pdf');
