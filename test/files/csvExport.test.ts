@@ -7,8 +7,9 @@ import { newId } from '../../App/Models/Id';
 import { LANGUAGE_CODES, LANGUAGES, type DecimalMark } from '../../App/Models/Language';
 import { storedSeriesOf, type Run, type RunColumn } from '../../App/Models/Run';
 import type { UnitChoices } from '../../App/Signal/Units';
+import { isCancellation } from '../../App/Signal/Work';
 import type { FakeDocument } from '../fakes/documents';
-import { runOf } from '../storage/contents';
+import { runOf, storeRamps } from '../storage/contents';
 import { imported, newDevice, notesOn } from './device';
 
 type Recorded = [Partial<Run>, Record<string, number[]>];
@@ -100,6 +101,26 @@ test.each(LANGUAGE_CODES)('runs of every kind import back in %s', async language
     ...['[Kept]', 'V (mL): 3.5=20 9=10', 'Fall time (s): 3.5=1 9=2'],
   ]);
   expect(await notesOn(text)).toEqual([]);
+});
+
+test('an export can be cancelled while its run is still being read', async () => {
+  const { experiment, runs } = await storeRamps(device.vault, [600_000]);
+  const cancel = new AbortController();
+  const { readBlocks } = device.vault;
+  let batches = 0;
+  jest.spyOn(device.vault, 'readBlocks').mockImplementationOnce((runId, seriesId, visit) =>
+    readBlocks(runId, seriesId, blocks => {
+      batches++;
+      cancel.abort();
+      return visit(blocks);
+    }),
+  );
+  const locale = { decimalMark: '.', time: 'Time', measurement: String, run: String } as const;
+  const writing = device.files.writeCsv({ experiment, runs, units: {}, locale }, { signal: cancel.signal });
+  expect(await writing.catch(isCancellation)).toBe(true);
+  expect(batches).toBe(1);
+  expect(device.bank.peek(runs[0].id)).toBeUndefined();
+  expect(await device.bank.using(runs[0], series => series.get('force')?.length)).toBe(600_000);
 });
 
 test('runs with the same name stay apart', async () => {

@@ -1,5 +1,6 @@
 import type { Run } from '../../Models/Run';
 import type { Series } from '../../Signal/Series';
+import type { WorkControl } from '../../Signal/Work';
 import type { NewRun } from '../Vault/Vault';
 
 /** A run's series, by column id or time id. */
@@ -18,8 +19,11 @@ export interface RunWriter {
 
 /** The series that are in memory. A run stays there, as one copy, for as long as anybody holds it. */
 export interface Bank {
-  /** Holds a run, reading it if need be. Follow each load that succeeds with one `release`. */
-  load(run: Run): Promise<RunSeries>;
+  /**
+   * Holds a run, reading it if need be. Follow each load that succeeds with one `release`.
+   * A run's length is not known until it is read, so the progress stays at 0.
+   */
+  load(run: Run, control?: WorkControl): Promise<RunSeries>;
   release(runId: string): void;
   /** Holds a run for as long as `task` takes. */
   using<Result>(run: Run, task: (series: RunSeries) => Promise<Result> | Result): Promise<Result>;

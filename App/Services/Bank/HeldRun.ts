@@ -3,7 +3,7 @@ import { type Run, storedSeriesOf } from '../../Models/Run';
 import { BLOCK_SIZE, type SampleBlock } from '../../Models/SampleBlock';
 import { takingTurns } from '../../Models/Turns';
 import { Series } from '../../Signal/Series';
-import { pacer } from '../../Signal/Work';
+import { pacer, type WorkControl } from '../../Signal/Work';
 import type { SampleChanges, Vault } from '../Vault/Vault';
 import type { RunSeries } from './Bank';
 
@@ -44,11 +44,12 @@ export class HeldRun {
   }
 
   /** Reads each of the run's series that is not here yet. */
-  load(run: Run): Promise<void> {
+  load(run: Run, control?: WorkControl): Promise<void> {
     return this.inTurn(async () => {
+      const pause = pacer(control);
       for (const [id, series] of emptySeriesFor(run)) {
         if (this.series.has(id)) continue;
-        await this.readOn(id, series);
+        await this.readOn(id, series, pause);
         this.series.set(id, series);
       }
       this.loaded = true;
@@ -91,12 +92,11 @@ export class HeldRun {
     return changes;
   }
 
-  private async readOn(id: string, series: Series): Promise<void> {
-    const pause = pacer();
+  private async readOn(id: string, series: Series, pause = pacer()): Promise<void> {
     const take = async (blocks: SampleBlock[]): Promise<void> => {
       for (const [position, block] of blocks.entries()) {
         extend(series, block);
-        if ((position + 1) % BLOCKS_BETWEEN_PAUSES === 0) await pause(0);
+        if (position % BLOCKS_BETWEEN_PAUSES === 0) await pause(0);
       }
     };
     try {

@@ -1,5 +1,6 @@
 import type { Run } from '../../Models/Run';
 import type { ClockPort } from '../../Platform/Clock/ClockPort';
+import type { WorkControl } from '../../Signal/Work';
 import type { Vault } from '../Vault/Vault';
 import type { Bank, RunWriter } from './Bank';
 import { HeldRun } from './HeldRun';
@@ -59,12 +60,12 @@ export function createBank({ ports, vault }: BankNeeds): Bank {
     if (held && --held.holds === 0) runs.delete(runId);
   }
 
-  async function hold(run: Run): Promise<HeldRun> {
+  async function hold(run: Run, control?: WorkControl): Promise<HeldRun> {
     const held = runs.get(run.id) ?? new HeldRun(vault, run.id);
     runs.set(run.id, held);
     held.holds++;
     try {
-      await held.load(run);
+      await held.load(run, control);
       return held;
     } catch (error) {
       release(run.id);
@@ -73,7 +74,7 @@ export function createBank({ ports, vault }: BankNeeds): Bank {
   }
 
   return {
-    load: async run => (await hold(run)).series,
+    load: async (run, control) => (await hold(run, control)).series,
     release,
     using: async (run, task) => {
       const { series } = await hold(run);

@@ -28,9 +28,9 @@ async function withColumns<Result>(
   const pause = pacer(control);
   try {
     for (const run of runs) {
-      // The loading has no measure of its own, but a long one must be seen and open to Cancel.
+      // Many short runs add up to a long wait.
       await pause(0);
-      await bank.load(run);
+      await bank.load(run, control);
       const loaded: RunColumns = { run, columns: [] };
       held.push(loaded);
       loaded.columns = await columns.of(run, experiment.formulas, units);
