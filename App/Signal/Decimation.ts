@@ -36,14 +36,16 @@ export class Decimator {
     const passed = firstKey - this.firstKey;
     const reusable = unchanged && length >= this.length && passed >= 0;
     const { buckets } = this;
-    buckets.splice(0, reusable ? passed : buckets.length);
+    if (!reusable) buckets.length = 0;
+    else if (passed > 0) buckets.splice(0, passed);
     if (buckets.length > count) buckets.length = count;
     while (buckets.length > 0 && buckets[buckets.length - 1].to >= this.length) buckets.pop();
 
-    let from = buckets.at(-1)?.to ?? lowerBound(x, firstKey * width, 0, length);
+    const kept = buckets.at(-1);
+    let from = kept?.to ?? lowerBound(x, firstKey * width, 0, length);
     const end = lowerBoundNear(x, (firstKey + count) * width, length, from, length);
     const anyGap = y.gapCount(from, end) > 0;
-    let usualSize = 0;
+    let usualSize = kept ? kept.to - kept.from : 0;
     for (let key = firstKey + buckets.length; key < firstKey + count && from < end; key++) {
       const to = lowerBoundNear(x, (key + 1) * width, from + usualSize, from, end);
       buckets.push(this.bucketOf(from, to, anyGap));

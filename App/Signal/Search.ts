@@ -14,7 +14,7 @@ export function lowerBound(samples: Samples, value: number, from = 0, to = sampl
 
 /** As `lowerBound`, but it gallops out from a guess, so a good guess costs two reads. */
 export function lowerBoundNear(samples: Samples, value: number, guess: number, from: number, to: number): number {
-  let high = Math.min(to, Math.max(from, guess));
+  let high = guess < from ? from : guess > to ? to : guess;
   let low = high;
   for (let step = 1; low > from && samples.at(low - 1) >= value; step *= 2) {
     high = low - 1;
@@ -24,5 +24,5 @@ export function lowerBoundNear(samples: Samples, value: number, guess: number, f
     low = high + 1;
     high = Math.min(to, high + step);
   }
-  return lowerBound(samples, value, low, high);
+  return low === high ? low : lowerBound(samples, value, low, high);
 }

@@ -24,10 +24,12 @@ function gaplessSpread(values: BlockValues, from: number, to: number): Spread {
   const pivot = count > 0 ? total / Math.ceil(count / stride) : 0;
   let sum = 0;
   let squares = 0;
-  for (let index = from; index < to; index++) {
-    const deviation = values[index] - pivot;
-    sum += deviation;
-    squares += deviation * deviation;
+  // Two at a time, which halves the chain of additions that each wait for the one before.
+  for (let index = from; index < to; index += 2) {
+    const first = values[index] - pivot;
+    const second = index + 1 < to ? values[index + 1] - pivot : 0;
+    sum += first + second;
+    squares += first * first + second * second;
   }
   return { count, pivot, sum, squares };
 }

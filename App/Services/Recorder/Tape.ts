@@ -31,6 +31,7 @@ export class Tape {
   private origin: number | null = null;
   private limit = Infinity;
   private limitReason: Phrase | null = null;
+  private readonly single = new Float64Array(1);
   private overdue = { total: 0, quietMs: 0 };
 
   constructor(
@@ -116,7 +117,10 @@ export class Tape {
     if (index > series.length && !this.markGap(series, Math.min(index, this.limit))) {
       this.assignment.ended({ key: 'recording.longPause' });
     }
-    if (index === series.length && index < this.limit) recordValues(series, feed, [value]);
+    if (index === series.length && index < this.limit) {
+      this.single[0] = value;
+      recordValues(series, feed, this.single);
+    }
     if (series.length === this.limit && this.isFull()) this.assignment.ended(this.limitReason);
   }
 

@@ -10,6 +10,8 @@ const SAME_START_MS = 20;
 const CLEARLY_SLOWER = 1.25;
 /** A hidden tab's timers may run only once a minute while its sensors still report. */
 const SUSPENSION_MS = 90_000;
+/** Fast sensors send hundreds of batches a second, so one delivery is reported for this much of their samples. */
+const REPORT_EVERY_MS = 100;
 
 interface Beginning {
   pacing: Pacing;
@@ -26,6 +28,8 @@ export class Timeline implements SampleSink {
   private readonly lanes = new Map<string, Lane[]>();
   private backlog: (() => void)[] | null = [];
   private advancedAt = Infinity;
+  private periodMs = 0;
+  private unreportedMs = 0;
 
   constructor(
     private readonly plan: Plan,
@@ -48,6 +52,7 @@ export class Timeline implements SampleSink {
     this.plan.feeds.forEach(({ measurement: { id } }, index) => {
       this.lanes.set(id, [...(this.lanes.get(id) ?? []), new Lane(grid, sinks[index])]);
     });
+    this.periodMs = grid.periodMs;
     const backlog = this.backlog;
     this.backlog = null;
     backlog?.forEach(deliver => deliver());
@@ -64,8 +69,17 @@ export class Timeline implements SampleSink {
   }
 
   batch(measurementId: string, startIndex: number, values: ArrayLike<number>): void {
-    const kept = this.backlog ? Array.from(values) : values;
-    this.deliver(measurementId, lane => lane.batch(startIndex, kept));
+    if (this.backlog) {
+      const kept = Array.from(values);
+      return this.deliver(measurementId, lane => lane.batch(startIndex, kept));
+    }
+    this.unreportedMs += values.length * this.periodMs;
+    if (this.unreportedMs >= REPORT_EVERY_MS) {
+      this.unreportedMs = 0;
+      this.onDelivery();
+    }
+    const lanes = this.lanes.get(measurementId) ?? [];
+    for (let index = 0; index < lanes.length; index++) lanes[index].batch(startIndex, values);
   }
 
   reading(measurementId: string, atMs: number, value: number): void {
