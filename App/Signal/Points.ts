@@ -1,4 +1,6 @@
+import { BLOCK_SIZE } from '../Models/SampleBlock';
 import type { Extent, Samples } from './Samples';
+import { pooled, spreadOf, type Spread } from './Spread';
 import { inSteps, ROWS_PER_STEP, stage } from './Stages';
 import { convert } from './Units';
 import type { Work } from './Work';
@@ -67,10 +69,10 @@ export function* pointsIn(xs: Samples, ys: Samples, range: Range): Work<BoundedP
   yield* inSteps(firstRow, endRow, (start, end) => {
     const xRead = xs.read(start, end, xBuffer);
     const yRead = ys.read(start, end, yBuffer);
-    for (let row = 0; row < xRead.length; row++) {
+    for (let row = 0; row < end - start; row++) {
       const xValue = xRead[row];
       const yValue = yRead[row];
-      if (!(xValue >= from && xValue <= to) || Number.isNaN(yValue)) continue;
+      if (!(xValue >= from && xValue <= to) || yValue !== yValue) continue;
       x[count] = xValue;
       y[count++] = yValue;
       if (xValue < xExtent.min) xExtent.min = xValue;
@@ -80,6 +82,13 @@ export function* pointsIn(xs: Samples, ys: Samples, range: Range): Work<BoundedP
     }
   });
   return { x: x.subarray(0, count), y: y.subarray(0, count), xExtent, yExtent };
+}
+
+/** The squared error that the mean alone leaves, which R² is measured against. */
+export function* levelError(y: Float64Array): Work<number> {
+  const spreads: Spread[] = [];
+  yield* inSteps(0, y.length, (start, end) => spreads.push(spreadOf(y, start, end)), BLOCK_SIZE);
+  return pooled(spreads).m2;
 }
 
 /** How many different numbers there are, counting no further than `enough`. */

@@ -60,13 +60,18 @@ function powerOfTwoFrom(least: number): number {
   return 2 ** Math.ceil(Math.log2(least));
 }
 
+/** The usual step between points, and that of the grid on which their spectrum is taken. */
+export function gridOf(points: BoundedPoints): { spacing: number; step: number } {
+  const [spacing, refinement] = spacingOf(points);
+  const mostCells = Math.min(MAX_SPECTRUM_CELLS, MAX_CELLS_PER_POINT * points.x.length);
+  return { spacing, step: Math.max(spacing / refinement, (points.xExtent.max - points.xExtent.min) / (mostCells - 1)) };
+}
+
 /** Points may be uneven, unsorted or have gaps. `taper` weighs each by its place in the range, from 0 to 1. */
 export function* periodogramOf(points: BoundedPoints, taper?: (place: number) => number): Work<Periodogram> {
   const { x, y, xExtent } = points;
   const width = xExtent.max - xExtent.min;
-  const [spacing, refinement] = spacingOf(points);
-  const mostCells = Math.min(MAX_SPECTRUM_CELLS, MAX_CELLS_PER_POINT * x.length);
-  const step = Math.max(spacing / refinement, width / (mostCells - 1));
+  const { spacing, step } = gridOf(points);
   const cells = Math.round(width / step) + 1;
   const padded = Math.max(1.5 * cells, Math.min(8 * cells, SMOOTH_CELLS));
   const signal = new Float64Array(Math.min(MAX_SPECTRUM_CELLS, powerOfTwoFrom(padded)));

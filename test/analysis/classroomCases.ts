@@ -1,3 +1,5 @@
+import { max, min } from 'simple-statistics';
+
 import { FIT_TYPES } from '../../App/Models/FitResult';
 import { curveOf } from '../../App/Signal/Fits/Curves';
 
@@ -41,9 +43,9 @@ function trueCurve(type, random, start, width, count) {
 }
 
 /** Data as a class might record it: even or not, in any order, noisy, near zero or far from it, with gaps. */
-export function classroomCase(seed, type = FIT_TYPES[seed % FIT_TYPES.length]) {
+export function classroomCase(seed, type = FIT_TYPES[seed % FIT_TYPES.length], [fewest, most] = [10, 1500]) {
   const random = randomFrom(seed);
-  const count = Math.round(random.spread(10, 1500));
+  const count = Math.round(random.spread(fewest, most));
   const width = random.spread(0.01, 3000);
   const mayStartAtZero = !['power', 'logarithmic'].includes(type) && random.chance(0.4);
   const start = mayStartAtZero ? 0 : width * random.spread(0.02, type === 'power' ? 10 : 3000);
@@ -55,7 +57,7 @@ export function classroomCase(seed, type = FIT_TYPES[seed % FIT_TYPES.length]) {
   if (random.chance(0.5)) places.sort((a, b) => a - b);
   const x = places.map(place => start + width * place);
   const clean = x.map(trueCurve(type, random, start, width, count));
-  const noise = (Math.max(...clean) - Math.min(...clean)) * random.spread(0.001, 0.1);
+  const noise = (max(clean) - min(clean)) * random.spread(0.001, 0.1);
   const gapFrom = count > 30 && random.chance(0.2) ? random.between(0, count) : Infinity;
   const y = clean.map((value, row) => {
     const read = value + noise * random.normal();

@@ -12,6 +12,7 @@ const RESERVED_ITERATIONS = 20;
 const FIRST_DAMPING = 1e-4;
 const MIN_DAMPING = 1e-12;
 const DAMPING_FACTOR = 10;
+const MAX_STRETCH = 10;
 /** The search ends when a step promises less than this share of the squared error. */
 const TOLERANCE = 1e-12;
 
@@ -21,6 +22,8 @@ export interface Limits {
   highest: number[];
   /** How far one step may move each part of a shape, so that it stays in the valley where it started. */
   reach(shape: readonly number[]): number[];
+  /** The starts are so close that steps need no damping, and may be lengthened where they fall short. */
+  startsClose?: boolean;
 }
 
 export interface Search extends Limits {
@@ -34,6 +37,13 @@ export interface Descent {
   trial: Trial;
   iterations: number;
   converged: boolean;
+}
+
+/** Leaves out each start that is next to an earlier one. */
+export function distinctStarts(starts: Search['starts'], limits: Limits): Search['starts'] {
+  const isAlike = (a: readonly number[], b: readonly number[]): boolean =>
+    limits.reach(a).every((reach, part) => Math.abs(a[part] - b[part]) < reach / 100);
+  return starts.filter((start, index) => !starts.slice(0, index).some(better => isAlike(better, start)));
 }
 
 /**
@@ -65,6 +75,14 @@ function moved(shape: readonly number[], step: readonly number[], limits: Limits
   return shape.map((value, part) => clamp(value + step[part] / excess, limits.lowest[part], limits.highest[part]));
 }
 
+/**
+ * Where the form does not suit the data, as with a sine through a dying swing, each step falls short by the same
+ * factor. The share of its promise that a step `kept` shows the factor, by the parabola through its two ends.
+ */
+function stretchAfter(stretch: number, kept: number): number {
+  return 1 / clamp((2 * stretch - kept) / stretch ** 2, 1 / MAX_STRETCH, 1);
+}
+
 /** Most descents take about five passes, so each pass is given a quarter of the progress that is left. */
 function shareAfter(passes: number): number {
   return 1 - 0.75 ** passes;
@@ -78,14 +96,19 @@ export function* descend(
   roundingError: number,
 ): Work<Descent> {
   let trial = yield* stage(trials(start), 0, shareAfter(1));
-  let damping = FIRST_DAMPING;
+  let damping = limits.startsClose ? MIN_DAMPING : FIRST_DAMPING;
+  let stretch = 1;
   let iterations = 0;
   while (iterations < allowed && trial.squaredError < Infinity) {
     if (trial.squaredError <= roundingError) return { trial, iterations, converged: true };
     const [step, promised] = dampedStep(trial, damping);
     iterations++;
     const before = trial.shape;
-    const shape = moved(before, step, limits);
+    const shape = moved(
+      before,
+      step.map(move => move * stretch),
+      limits,
+    );
     const unnoticeable = Math.max(TOLERANCE, Math.sqrt(roundingError / trial.squaredError));
     if (promised <= unnoticeable || shape.every((value, part) => value === before[part])) {
       const isInside = before.every((value, part) => value > limits.lowest[part] && value < limits.highest[part]);
@@ -94,6 +117,7 @@ export function* descend(
     const next = yield* stage(trials(shape), shareAfter(iterations), shareAfter(iterations + 1));
     const kept = (1 - next.squaredError / trial.squaredError) / promised;
     if (kept > 0) trial = next;
+    stretch = limits.startsClose && kept > 0 ? stretchAfter(stretch, kept) : 1;
     if (kept > 0.5) damping = Math.max(MIN_DAMPING, damping / DAMPING_FACTOR);
     else if (kept <= 0) damping = Math.max(FIRST_DAMPING, damping * DAMPING_FACTOR);
   }

@@ -1,12 +1,13 @@
 import { Fault } from '../../Models/Fault';
 import { FIT_PARAMETERS, type FittedCurve, type FitType } from '../../Models/FitResult';
-import { distinctCount, pointsIn, type BoundedPoints, type Points, type Range } from '../Points';
+import { distinctCount, levelError, pointsIn, type BoundedPoints, type Points, type Range } from '../Points';
 import type { Samples } from '../Samples';
 import { inSteps, stage } from '../Stages';
 import type { Work } from '../Work';
 import { curveOf } from './Curves';
 import { bestDescent } from './Descent';
-import { FORMS, LEVEL } from './Forms';
+import { FORMS } from './Forms';
+import { rehearsed } from './Rehearsal';
 import { obstacleTo, originFor } from './Rules';
 import { searchFor } from './Starts';
 import { sensitivities, type Trial, trialsOn } from './Trial';
@@ -41,7 +42,8 @@ function* bestTrial(type: FitType, points: BoundedPoints, origin: number, roundi
   const searching = searchFor(type, points, origin);
   if (!searching) return yield* trials([]);
   if (points.yExtent.min === points.yExtent.max) throw new Fault('fit.constant');
-  const search = yield* stage(searching, 0, 0.2);
+  const rough = yield* stage(searching, 0, 0.2);
+  const search = yield* stage(rehearsed(rough, type, points, origin), 0.2, 0.2);
   const descent = yield* stage(bestDescent(trials, search, roundingError), 0.2, 1);
   return descent?.converged && isSettled(descent.trial, search.reach(descent.trial.shape), roundingError)
     ? descent.trial
@@ -49,14 +51,14 @@ function* bestTrial(type: FitType, points: BoundedPoints, origin: number, roundi
 }
 
 /** Over a huge spread of x, terms cancel so nearly that rounding can leave the curve far from the one solved for. */
-function* bearsRounding(yAt: (x: number) => number, trial: Trial, { x, y }: Points, levelError: number): Work<boolean> {
+function* bearsRounding(yAt: (x: number) => number, trial: Trial, { x, y }: Points, level: number): Work<boolean> {
   const termSizes = trial.params.map((value, index) => value * Math.hypot(...trial.gradients[index]));
-  if (100 * Number.EPSILON * Math.hypot(...termSizes) <= R2_TOLERANCE * Math.sqrt(levelError)) return true;
+  if (100 * Number.EPSILON * Math.hypot(...termSizes) <= R2_TOLERANCE * Math.sqrt(level)) return true;
   let squaredError = 0;
   yield* inSteps(0, x.length, (start, end) => {
     for (let row = start; row < end; row++) squaredError += (y[row] - yAt(x[row])) ** 2;
   });
-  return Math.abs(squaredError - trial.squaredError) <= R2_TOLERANCE * levelError;
+  return Math.abs(squaredError - trial.squaredError) <= R2_TOLERANCE * level;
 }
 
 /** The least-squares curve through a range. It throws a Fault that says why when there is none. */
@@ -76,9 +78,9 @@ export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range)
   if (!trial || ![trial.squaredError, roundingError, ...spreads].every(Number.isFinite))
     throw new Fault('fit.notConverged');
 
-  const level = yield* stage(trialsOn(points, LEVEL, 0)([]), 0.95, 1);
-  const checking = bearsRounding(curveOf({ type, origin, params: trial.params }), trial, points, level.squaredError);
-  const varies = level.squaredError * R2_TOLERANCE ** 2 > roundingError;
+  const level = yield* stage(levelError(points.y), 0.95, 1);
+  const checking = bearsRounding(curveOf({ type, origin, params: trial.params }), trial, points, level);
+  const varies = level * R2_TOLERANCE ** 2 > roundingError;
   if (varies && !(yield* stage(checking, 1, 1))) throw new Fault('fit.notConverged');
   // Through exact points, an intercept of 1e-16 ± 2e-16 is rounding and not a finding.
   const exactness = 100 * roundingError;
@@ -93,6 +95,6 @@ export function* fitCurve(type: FitType, xs: Samples, ys: Samples, range: Range)
     count,
     params: trial.params.map((value, index) => (isExact && isRounding(Math.abs(value), index) ? 0 : value)),
     errors: spreads.map(spread => (count > size ? spread * Math.sqrt(squaredError / (count - size)) : null)),
-    r2: yExtent.min < yExtent.max ? 1 - squaredError / level.squaredError : null,
+    r2: yExtent.min < yExtent.max ? 1 - squaredError / level : null,
   };
 }

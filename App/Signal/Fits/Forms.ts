@@ -39,14 +39,14 @@ function polynomial(degree: number): Form {
     for (let power = 1; power <= degree; power++) {
       const lower = columns[power - 1];
       const column = columns[power];
-      for (let row = 0; row < u.length; row++) column[row] = lower[row] * u[row];
+      for (let row = 0, rows = u.length; row < rows; row++) column[row] = lower[row] * u[row];
     }
   });
 }
 
 const logarithmic = directForm(2, (u, [constant, logarithm]) => {
   constant.fill(1);
-  for (let row = 0; row < u.length; row++) logarithm[row] = Math.log(u[row]);
+  for (let row = 0, rows = u.length; row < rows; row++) logarithm[row] = Math.log(u[row]);
 });
 
 const exponential: Form = {
@@ -55,7 +55,7 @@ const exponential: Form = {
   shapeAt: [1],
   fill(u, [constant, growth, byRate], [rate]): void {
     constant.fill(1);
-    for (let row = 0; row < u.length; row++) {
+    for (let row = 0, rows = u.length; row < rows; row++) {
       growth[row] = Math.exp(rate * u[row]);
       byRate[row] = u[row] * growth[row];
     }
@@ -72,7 +72,7 @@ const power: Form = {
   columns: 2,
   shapeAt: [1],
   fill(u, [raised, byExponent], [exponent]): void {
-    for (let row = 0; row < u.length; row++) {
+    for (let row = 0, rows = u.length; row < rows; row++) {
       const logarithm = Math.log(u[row]);
       raised[row] = Math.exp(exponent * logarithm);
       byExponent[row] = logarithm * raised[row];
@@ -90,11 +90,11 @@ const sine: Form = {
   shapeAt: [1],
   fill(u, [constant, sin, cos, sinByRate, cosByRate], [rate]): void {
     constant.fill(1);
-    for (let row = 0; row < u.length; row++) {
-      sin[row] = Math.sin(rate * u[row]);
-      cos[row] = Math.cos(rate * u[row]);
-      sinByRate[row] = u[row] * cos[row];
-      cosByRate[row] = -u[row] * sin[row];
+    for (let row = 0, rows = u.length; row < rows; row++) {
+      const place = u[row];
+      const angle = rate * place;
+      sinByRate[row] = place * (cos[row] = Math.cos(angle));
+      cosByRate[row] = -place * (sin[row] = Math.sin(angle));
     }
   },
   parameters([offset, ofSin, ofCos], [rate]): Parameter[] {
@@ -114,7 +114,7 @@ const gaussian: Form = {
   shapeAt: [1, 2],
   fill(u, [constant, bell, byCentre, byWidth], [centre, width]): void {
     constant.fill(1);
-    for (let row = 0; row < u.length; row++) {
+    for (let row = 0, rows = u.length; row < rows; row++) {
       const distance = (u[row] - centre) / width;
       bell[row] = Math.exp(-0.5 * distance * distance);
       byCentre[row] = (bell[row] * distance) / width;
@@ -139,6 +139,3 @@ export const FORMS: Record<FitType, Form> = {
   sine,
   gaussian,
 };
-
-/** The mean alone, whose squared error R² is measured against. */
-export const LEVEL = polynomial(0);

@@ -1,11 +1,13 @@
 import type { FitType } from '../../Models/FitResult';
 import type { BoundedPoints, Points } from '../Points';
-import { peaksOf, periodogramOf } from '../Spectrum';
+import { gridOf } from '../Spectrum';
 import { inSteps, stage } from '../Stages';
-import { finishNow, type Work } from '../Work';
-import { descend, type Descent, type Limits, type Search } from './Descent';
+import type { Work } from '../Work';
+import { descend, distinctStarts, type Descent, type Limits, type Search } from './Descent';
 import { FORMS } from './Forms';
-import { type Trials, trialsOn } from './Trial';
+import { scatterOf } from './Scatter';
+import { lowestTrial, type Trials, trialsOn } from './Trial';
+import { waveRates } from './Waves';
 
 const OUTLINE_POINTS = 64;
 const OUTLINE_ITERATIONS = 6;
@@ -13,7 +15,6 @@ const OUTLINE_ITERATIONS = 6;
 const FEW_POINTS = 200;
 /** A rival start is tried unless its squared error is this many times the best start's. */
 const RIVALRY = 1.5;
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** The mean point of each of a few even stretches of x: the course of the data, with most of its noise gone. */
 function* outlineOf({ x, y, xExtent }: BoundedPoints): Work<Points> {
@@ -39,20 +40,16 @@ function* shortlist(families: number[][][], outline: Trials, limits: Limits, poi
   const isFew = points.x.length <= FEW_POINTS;
   const descents: Descent[] = [];
   for (const shapes of families.filter(family => family.length > 0)) {
-    const { shape } = shapes
-      .map(candidate => finishNow(outline(candidate)))
-      .reduce((best, trial) => (trial.squaredError < best.squaredError ? trial : best));
+    const { shape } = yield* lowestTrial(outline, shapes);
     descents.push(yield* stage(descend(outline, limits, shape, isFew ? 0 : OUTLINE_ITERATIONS, 0), 1, 1));
   }
   const trials = descents.map(descent => descent.trial).sort((a, b) => a.squaredError - b.squaredError || 0);
   const starts = trials
     .filter(trial => isFew || trial.squaredError <= RIVALRY * trials[0].squaredError)
     .map(trial => trial.shape);
-  const isAlike = (a: readonly number[], b: readonly number[]): boolean =>
-    limits.reach(a).every((reach, part) => Math.abs(a[part] - b[part]) < reach / 100);
   return {
     ...limits,
-    starts: starts.filter((start, index) => !starts.slice(0, index).some(better => isAlike(better, start))),
+    starts: distinctStarts(starts, limits),
     iterations: descents.reduce((sum, descent) => sum + descent.iterations, 0),
   };
 }
@@ -69,23 +66,11 @@ function* growthSearch(type: FitType, points: BoundedPoints, origin: number, wid
   return yield* shortlist(families, trialsOn(outline, FORMS[type], origin), limits, points);
 }
 
-/** A few of the points, picked by the golden ratio so that no frequency aliases on them. */
-function scatterOf({ x, y }: Points): Points {
-  const rows = Array.from({ length: 2 * OUTLINE_POINTS }, (_, pick) =>
-    Math.floor(((pick * GOLDEN_RATIO) % 1) * x.length),
-  );
-  return { x: Float64Array.from(rows, row => x[row]), y: Float64Array.from(rows, row => y[row]) };
-}
-
 function* sineSearch(points: BoundedPoints, origin: number): Work<Search> {
-  const periodogram = yield* stage(periodogramOf(points), 0, 0.95);
-  const peaks = yield* stage(peaksOf(periodogram, 7), 0.95, 1);
   const oneCycle = (2 * Math.PI) / (points.xExtent.max - points.xExtent.min);
-  const nyquist = 2 * Math.PI * periodogram.frequencyStep * (periodogram.amplitudes.length - 1);
+  const nyquist = Math.PI / gridOf(points).step;
   const limits: Limits = { lowest: [oneCycle / 100], highest: [nyquist], reach: () => [oneCycle / 2] };
-  const starts = peaks
-    .filter(peak => peak.amplitude >= 0.5 * peaks[0].amplitude)
-    .map(peak => [Math.min(2 * Math.PI * peak.frequency, nyquist - oneCycle / 4)]);
+  const starts = (yield* waveRates(points, origin, nyquist)).map(rate => [Math.min(rate, nyquist - oneCycle / 4)]);
   const isFew = points.x.length <= FEW_POINTS;
   if (!isFew && starts.length === 1) return { ...limits, starts, iterations: 0 };
 
@@ -93,7 +78,7 @@ function* sineSearch(points: BoundedPoints, origin: number): Work<Search> {
   const slowWaves = Array.from({ length: 12 }, (_, index) => [(oneCycle * (index + 1)) / 4]).filter(
     ([rate]) => rate < nyquist,
   );
-  const trials = trialsOn(isFew ? points : scatterOf(points), FORMS.sine, origin);
+  const trials = trialsOn(isFew ? points : scatterOf(points, 2 * OUTLINE_POINTS), FORMS.sine, origin);
   const search = yield* shortlist([slowWaves, ...starts.map(start => [start])], trials, limits, points);
   return isFew ? search : { ...search, starts: [...starts.slice(0, 1), ...search.starts.slice(0, 3)] };
 }
