@@ -58,6 +58,7 @@ test.each<[string, Mark, string]>([
   ['Press **[Start]** now', 'bold', 'Press Start now'],
   ['CO[2]', 'subscript', 'CO~2~'],
   ['e[n + 1]', 'superscript', 'e^n\\ +\\ 1^'],
+  ['e^[n\\ +\\ 1]^', 'superscript', 'en + 1'],
   ['Intro\n[Pour\nStir\n]End', 'numbers', 'Intro\n1. Pour\n2. Stir\nEnd'],
   ['1. P[our\n2. St]ir', 'bullets', '- Pour\n- Stir'],
   ['## Ti[]tle', 'heading', 'Title'],

@@ -1,29 +1,22 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { letteringFor } from '../../App/Components/Displays/Canvas/Lettering';
-import type { Scene } from '../../App/Components/Displays/Canvas/Scene';
 import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
 import { snapshotOf } from '../../App/Components/Displays/Canvas/Snapshot';
 import { pressKey, turnWheel } from '../../App/Components/Displays/Graph/Desk';
-import type { GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
-import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
 import { toPixel, toValue } from '../../App/Components/Displays/Graph/Scale';
 import { Touches } from '../../App/Components/Displays/Graph/Touches';
-import { Viewport } from '../../App/Components/Displays/Graph/Viewport';
 import { drawBars } from '../../App/Components/Displays/Readout/Bars';
 import { drawDigits } from '../../App/Components/Displays/Readout/Digits';
 import { drawMeters } from '../../App/Components/Displays/Readout/Meter';
-import { numberText } from '../../App/Signal/NumberText';
+import { stampOf } from '../../App/Components/Displays/Readout/Reading';
+import type { FitResult } from '../../App/Models/FitResult';
+import { fitCurveIn } from '../../App/Signal/Fits/Curves';
+import type { Extent } from '../../App/Signal/Samples';
 import { noExtent } from '../../App/Signal/Ticks';
 import { evenTime, seriesOf } from '../../App/Signal/Views';
-import { fakeFonts } from '../fakes/fonts';
-
-const SIZE = { width: 400, height: 300 };
-const RED = '#FF0000';
-const look = { numbers: numberText(','), large: false, fontScale: 1, still: true };
-const fonts = fakeFonts();
-const lettering = letteringFor(fonts, 'en');
+import { fonts, graphOf, inkOf, lettering, look, RED, SIZE, traceOf } from './ink';
 
 beforeAll(async () => {
   // Node takes seconds to fetch a large font from a data address.
@@ -32,42 +25,6 @@ beforeAll(async () => {
     .mockImplementation(async address => Skia.Data.fromBytes(Buffer.from(address.split(',')[1], 'base64')));
   await lettering.prepare('');
 });
-
-function traceOf(values: ArrayLike<number>, more: Partial<Trace> = {}): Trace {
-  const y = seriesOf(values);
-  return { label: '', color: RED, x: evenTime(y, 1), y, ascending: true, marks: 'line', axis: 0, ...more };
-}
-
-/** Draws a scene as the screen does, and gives a test for red ink at a point. */
-function inkOf(
-  scene: Pick<Scene, 'draw'>,
-  size = SIZE,
-  inSoftware = false,
-  easel = new Easel(lettering, 1, inSoftware),
-) {
-  const surface = Skia.Surface.Make(size.width, size.height)!;
-  surface.getCanvas().clear(Skia.Color('white'));
-  surface.getCanvas().drawPicture(easel.paint(scene, size));
-  const pixels = surface
-    .getCanvas()
-    .readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul })!;
-  return (x: number, y: number) => {
-    const at = (Math.floor(y) * size.width + Math.floor(x)) * 4;
-    return pixels[at] > 200 && pixels[at + 1] < 130;
-  };
-}
-
-function graphOf(traces: Trace[], more: Partial<GraphModel> = {}) {
-  const model = { xAxis: { name: 'Time', unit: 's' }, yAxes: [{ name: 'Force', unit: 'N' }], traces, ...more };
-  const viewport = new Viewport();
-  const scene = new GraphScene({ model, markup: {}, viewport, look, plotLeft: 0 });
-  const scales = () => {
-    new Easel(lettering, 1).paint(scene, SIZE).dispose();
-    return viewport.shown()!;
-  };
-  const spans = () => [scales().x, ...scales().y].map(({ min, max }) => Number((max - min).toPrecision(6)));
-  return { viewport, scene, scales, spans };
-}
 
 describe('a graph', () => {
   test('keeps heavy runs in a layer, which follows a zoom and drops a run that is hidden', () => {
@@ -108,6 +65,38 @@ describe('a graph', () => {
 
     expect([at(51_234, 8), at(51_234, 4), at(20_000, 1), at(160_000, 1)]).toEqual([true, true, true, true]);
     expect([at(51_234, 8.3), at(55_000, 4), at(130_000, 1)]).toEqual([false, false, false]);
+  });
+
+  test('that follows a run of points shows the newest in every frame, however slow the device', () => {
+    const values = new Float64Array(30_000).fill(1, 29_000);
+    const { scene, viewport } = graphOf([traceOf(values, { marks: 'points', growing: true })], { followSpan: 13_000 });
+    let now = 0;
+    const slowClock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 100));
+    const inked = inkOf(scene);
+    slowClock.mockRestore();
+    const { x, y } = viewport.shown()!;
+    expect(inked(toPixel(x, 29_700), toPixel(y[0], 1))).toBe(true);
+  });
+
+  test.each([
+    ['a wave in each pixel', 1.01, false],
+    ['a wave in four pixels', 4.01, true],
+  ])('never draws a sine fit with %s as a slower one', (_, pixels, solid) => {
+    const axes = {
+      xAxis: { name: '', unit: 's', range: { min: 0, max: 10 } },
+      yAxes: [{ name: '', unit: 'N', range: { min: -2, max: 2 } }],
+    };
+    const { x, y } = graphOf([], axes).scales();
+    const params = [1, (2 * Math.PI) / toValue(x, x.from + pixels), 0, 0];
+    const fit = { type: 'sine', params, origin: 0, rangeStart: 0, rangeEnd: 10, xUnit: 's', yUnit: 'N' } as FitResult;
+    const inked = inkOf(graphOf([], axes, { curves: [{ ...fitCurveIn(fit, 's', 'N')!, color: RED }] }).scene);
+    const reaches = (level: number, palest?: number) =>
+      Array.from({ length: 60 }, (__, step) =>
+        [0, 1, 2, 3, 4].some(column => inked(x.from + step * 5 + column, toPixel(y[0], level), palest)),
+      );
+    expect(reaches(0.95)).not.toContain(!solid);
+    expect([...reaches(0.95, 200), ...reaches(-0.95, 200)]).not.toContain(false);
+    expect(reaches(1.1, 200)).not.toContain(true);
   });
 
   test('gives a second unit its own axis, and a third a lane below', () => {
@@ -259,6 +248,21 @@ test("a bar's height and a meter's arc follow the value", () => {
     const [low, middle, high] = [2, 5, 8].map(value => inked(draw, value));
     expect((high - middle) / (middle - low)).toBeCloseTo(1, 1);
   }
+});
+
+test('a needle on a narrow range is drawn again for a change below the last digit', () => {
+  const seen = { min: 101, max: 102 };
+  const stamps = (range?: Extent) =>
+    new Set(
+      [101.26, 101.34].map(value =>
+        stampOf([{ name: '', unit: 'kPa', source: '', color: RED, value, seen, range }], look.numbers),
+      ),
+    );
+  expect([stamps().size, stamps({ min: 101.2, max: 101.4 }).size]).toEqual([1, 2]);
+});
+
+test('a thick stroke shows its edge while its middle is out of view', () => {
+  expect(inkOf({ draw: pen => pen.polyline([0, -30, 400, -30], { color: RED, width: 100 }) })(200, 10)).toBe(true);
 });
 
 describe('text', () => {

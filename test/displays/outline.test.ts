@@ -78,6 +78,18 @@ describe('a trace against time', () => {
     expect(outline.gaps.map(x => Math.round(x / 10))).toEqual([8, 12]);
   });
 
+  test('a pause in uneven times is crossed by a line, also in a view that holds no sample, but not by points', () => {
+    const x = seriesOf(Float64Array.from({ length: 20_000 }, (_, row) => row / 200 + (row < 10_000 ? 0 : 100)));
+    const crosses = (marks: Trace['marks'], min: number, max: number) => {
+      const trace = traceOf(new Float64Array(20_000), { x, marks });
+      const xScale = { min, max, from: min, to: max };
+      return isInked(envelopeOutline(trace, new Decimator(x, trace.y), xScale, Y_SCALE), 100, 100);
+    };
+    for (const min of [0, 90])
+      for (const max of [110, 200])
+        expect([crosses('line', min, max), crosses('points', min, max)]).toEqual([true, false]);
+  });
+
   test('buckets kept from frame to frame equal fresh ones, while the series grows and the view slides', () => {
     const frame = fc.record({
       added: fc.array(sample, { maxLength: 60 }),
@@ -170,7 +182,7 @@ describe('automatic axes', () => {
   });
 
   test('following keeps to the run being recorded, and y fits what is in view', () => {
-    const model = modelOf([ramp(101, { growing: true }), ramp(500)], { followSpan: 10 });
+    const model = modelOf([ramp(101, { growing: true }), ramp(500), ramp(5)], { followSpan: 10 });
     expect(autoX(model, {})).toEqual({ min: 90, max: 100 });
     expect(autoY(model, {}, 0, { min: 90, max: 100 })).toEqual({ min: 88, max: 101 });
   });

@@ -14,7 +14,8 @@ function wrapped({ text, start, end }: Selected, sign: string): Selected {
   const [before, after] = [text.slice(0, from), text.slice(from + words.length)];
   if (before.endsWith(sign) && after.startsWith(sign)) {
     const at = from - sign.length;
-    return { text: before.slice(0, at) + words + after.slice(sign.length), start: at, end: at + words.length };
+    const plain = words.replaceAll('\\ ', ' ');
+    return { text: before.slice(0, at) + plain + after.slice(sign.length), start: at, end: at + plain.length };
   }
   // Nor any bare space in a subscript or a superscript.
   const inside = sign === WRAPPERS.bold ? words : words.replace(/\\? /g, '\\ ');

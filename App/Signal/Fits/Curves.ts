@@ -21,9 +21,12 @@ export function curveOf({ type, origin, params }: Pick<FittedCurve, 'type' | 'or
 }
 
 export interface DrawnCurve {
+  /** NaN breaks the curve. */
   yAt: Curve;
   from: number;
   to: number;
+  /** Of a curve that repeats. */
+  period?: number;
 }
 
 /** A saved fit on axes in any units. Null when they no longer measure what was fitted. */
@@ -36,5 +39,6 @@ export function fitCurveIn(fit: FitResult, xUnit: string, yUnit: string): DrawnC
     yAt: x => curve(x * inward.scale + inward.offset) * outward.scale + outward.offset,
     from: convert(fit.rangeStart, fit.xUnit, xUnit),
     to: convert(fit.rangeEnd, fit.xUnit, xUnit),
+    period: fit.type === 'sine' ? (2 * Math.PI) / Math.abs(fit.params[1] * inward.scale) : undefined,
   };
 }

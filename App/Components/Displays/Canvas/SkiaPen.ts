@@ -115,7 +115,8 @@ class SkiaPen implements Pen {
 
   polyline(points: ArrayLike<number>, stroke: Stroke): void {
     const { width, height } = this.size;
-    const reach = { x: -OVERSCAN, y: -OVERSCAN, width: width + 2 * OVERSCAN, height: height + 2 * OVERSCAN };
+    const spare = Math.max(OVERSCAN, stroke.width);
+    const reach = { x: -spare, y: -spare, width: width + 2 * spare, height: height + 2 * spare };
     const pieces = piecesInside(points, reach).map(straightened);
     const lone = pieces.filter(piece => piece.length === 2).map(([x, y]) => ({ x, y }));
     const lines = pieces.filter(piece => piece.length > 2);

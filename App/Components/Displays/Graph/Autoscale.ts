@@ -13,6 +13,10 @@ function xExtent(trace: Trace): Extent {
   return trace.ascending ? { min: trace.x.at(0), max: trace.x.at(length - 1) } : trace.x.extent(0, length, noExtent());
 }
 
+function overlap(one: Extent, other: Extent): boolean {
+  return one.min <= other.max && one.max >= other.min;
+}
+
 function sketchExtent({ strokes = [] }: GraphMarkup, coordinate: 0 | 1): Extent {
   const extent = noExtent();
   for (const stroke of strokes) {
@@ -58,7 +62,7 @@ export function autoY(model: GraphModel, markup: GraphMarkup, axis: number, x: E
   const fixed = fixedRange(model.yAxes[axis]);
   if (fixed) return fixed;
   const extents = model.traces
-    .filter(trace => trace.axis === axis)
+    .filter(trace => trace.axis === axis && overlap(xExtent(trace), x))
     .map(trace => {
       const { from, to } = rowsIn(trace, x);
       return trace.y.extent(from, to, noExtent());

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 
+import type { DrawnCurve } from '../../../Signal/Fits/Curves';
 import type { Extent, Samples } from '../../../Signal/Samples';
 import type { DisplayHandle, DisplayPorts } from '../Canvas/Scene';
 
@@ -42,11 +43,7 @@ export interface GraphModel {
   hint?: string;
 }
 
-export interface Curve {
-  /** NaN breaks the curve. */
-  yAt(x: number): number;
-  from: number;
-  to: number;
+export interface Curve extends DrawnCurve {
   dashed?: boolean;
   color?: string;
   /** An index into `yAxes`, 0 by default. */

@@ -17,6 +17,7 @@ export interface Frame extends Scales {
 
 const BAND_TINT = `${palette.accent}24`;
 const MOST_MARKER_TAGS = 40;
+const POINTS_IN_A_WAVE = 16;
 
 export function laneOf({ x, y }: Scales, axis: number): Box {
   const { from, to } = y[axis];
@@ -42,15 +43,28 @@ export function drawUnderTraces(pen: Pen, frame: Frame, { band, strokes = [], st
 
 function drawCurve(pen: Pen, frame: Frame, curve: Curve): void {
   const { x, y, lineWidth } = frame;
-  const { axis = 0, color = palette.ink, dashed } = curve;
+  const { axis = 0, color = palette.ink, dashed, period = Infinity } = curve;
   const first = Math.max(x.from, toPixel(x, curve.from));
   const last = Math.min(x.to, toPixel(x, curve.to));
-  const points: number[] = [];
-  for (let column = first; column < last + 1; column++) {
-    const pixel = Math.min(column, last);
-    points.push(pixel, toPixel(y[axis], curve.yAt(toValue(x, pixel))));
+  if (first > last) return;
+  const lane = laneOf(frame, axis);
+  const levelAt = (pixel: number): number => toPixel(y[axis], curve.yAt(toValue(x, pixel)));
+  const wave = (period / (x.max - x.min)) * lane.width;
+  const step = Math.min(1, wave / POINTS_IN_A_WAVE);
+
+  // Waves that run together are drawn as a tint, through which the data shows.
+  if (wave < lineWidth * 2) {
+    const levels = Array.from({ length: POINTS_IN_A_WAVE }, (_, index) => levelAt(first + index * step));
+    const top = Math.min(...levels);
+    const swing = { x: first, y: top, width: last - first, height: Math.max(...levels) - top };
+    return pen.clipped(lane, () => pen.rect(swing, `${color}55`));
   }
-  pen.clipped(laneOf(frame, axis), () => pen.polyline(points, { color, width: lineWidth * 0.85, dashed }));
+  const points: number[] = [];
+  for (let column = first; column < last + step; column += step) {
+    const pixel = Math.min(column, last);
+    points.push(pixel, levelAt(pixel));
+  }
+  pen.clipped(lane, () => pen.polyline(points, { color, width: lineWidth * 0.85, dashed }));
 }
 
 /** A label in a dark pill. */

@@ -83,10 +83,11 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
   const width = Number(((xScale.max - xScale.min) / columns).toPrecision(7));
   const firstKey = Math.floor(xScale.min / width) - 1;
   const buckets = decimator.summarise(width, firstKey, Math.ceil(columns) + 3);
-  const outline = emptyOutline();
-  if (buckets.length === 0) return outline;
+  if (buckets.length === 0) return exactOutline(trace, xScale, yScale, false);
 
+  const outline = emptyOutline();
   const { line } = outline;
+  const joined = trace.marks === 'line';
   const band = new BandWriter(outline.band);
   const addRow = (row: number): void =>
     void line.push(toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row)));
@@ -96,11 +97,14 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
   const rise = (head - foot) / (yScale.max - floor);
   let lastSwing = -Infinity;
 
-  addRow(buckets[0].from - 1);
+  if (joined) addRow(buckets[0].from - 1);
   for (let column = 0; column < buckets.length; column++) {
     const bucket = buckets[column];
     const edge = firstEdge + column;
-    if (bucket.from === bucket.to) continue;
+    if (bucket.from === bucket.to) {
+      if (!joined) line.push(NaN, NaN);
+      continue;
+    }
     const next = column + 1 < buckets.length ? buckets[column + 1] : null;
     const runsOn = next !== null && next.from < next.to && !bucket.hasGap && !next.hasGap;
     const entry = foot + (bucket.entryY - floor) * rise;
@@ -125,6 +129,6 @@ export function envelopeOutline(trace: Trace, decimator: Decimator, xScale: Scal
     if (!banded || bucket.to < lengthOf(trace)) addRow(bucket.to - 1);
     if (bucket.hasGap) addGap(outline, edge, edge + 1);
   }
-  addRow(buckets[buckets.length - 1].to);
+  if (joined) addRow(buckets[buckets.length - 1].to);
   return outline;
 }

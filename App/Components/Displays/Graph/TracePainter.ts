@@ -162,7 +162,9 @@ export class TracePainter {
   }
 
   private scatterRows(trace: Trace, view: TraceView, from: number, to: number): void {
-    const deadline = Date.now() + (this.scatter ? SCATTER_MS.resting : SCATTER_MS.moving);
+    const allowed = this.scatter ? SCATTER_MS.resting : SCATTER_MS.moving;
+    // A view that follows a run never rests, so rows that were left for later would never be drawn.
+    const deadline = trace.growing && trace.ascending ? Infinity : Date.now() + allowed;
     if (!this.scatter) this.parts = [];
     this.scatter ??= new Scatter(
       trace,

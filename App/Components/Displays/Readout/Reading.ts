@@ -26,6 +26,13 @@ export function readingText({ value, seen }: Reading, numbers: NumberText): stri
   return withMinusSign(numbers.format(value, steadyStyle(seen, READING_DIGITS)));
 }
 
+/** Changes when the readings would look otherwise. On a narrow range, a needle moves by less than the last digit. */
+export function stampOf(readings: readonly Reading[], numbers: NumberText): string {
+  return readings
+    .map(reading => `${reading.source} ${readingText(reading, numbers)} ${reading.range && reading.value}`)
+    .join();
+}
+
 export function captionOf({ name, source }: Pick<Reading, 'name' | 'source'>): string {
   return source && name ? `${source} · ${name}` : source || name;
 }

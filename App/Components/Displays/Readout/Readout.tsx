@@ -9,7 +9,7 @@ import type { DisplayHandle, DisplayPorts, Scene } from '../Canvas/Scene';
 import { drawBars } from './Bars';
 import { drawDigits } from './Digits';
 import { drawMeters } from './Meter';
-import { captionOf, readingText, type Reading } from './Reading';
+import { captionOf, readingText, stampOf, type Reading } from './Reading';
 
 import { View } from 'react-native';
 import { SceneCanvas } from '../Canvas/SceneCanvas';
@@ -34,10 +34,7 @@ export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
   const scene = useMemo(
     (): Scene => ({
       opaque: true,
-      stamp: () =>
-        read()
-          .map(reading => `${reading.source} ${readingText(reading, look.numbers)}`)
-          .join(),
+      stamp: () => stampOf(read(), look.numbers),
       draw(pen, size) {
         pen.ground(palette.page);
         DRAWINGS[kind](pen, size, read(), look);
