@@ -1,26 +1,26 @@
-import { letteringFor } from '../../App/Components/Displays/Canvas/Lettering';
+import { Hatching } from '../../App/Components/Displays/Canvas/Hatching';
 import { showOn } from '../../App/Components/Displays/Canvas/Projector';
 import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
+import { pressKey } from '../../App/Components/Displays/Graph/Desk';
 import type { GraphMarkup, GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
 import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
+import { toPixel } from '../../App/Components/Displays/Graph/Scale';
 import { Viewport } from '../../App/Components/Displays/Graph/Viewport';
 import type { SoftwareScreen } from '../../App/Platform/Drawing/DrawingPort';
 import { Raster } from '../../App/Platform/Drawing/Raster.web';
-import { numberText } from '../../App/Signal/NumberText';
 import { evenTime, seriesOf } from '../../App/Signal/Views';
-import { fakeFonts } from '../fakes/fonts';
+import { randomFrom } from '../analysis/classroomCases';
+import { graphOf, inkOf, lettering, look, traceOf } from './ink';
 
 const SIZE = { width: 300, height: 160 };
 const FRAMES = 120;
-const look = { numbers: numberText('.'), large: false, fontScale: 1, still: true };
-const lettering = letteringFor(fakeFonts(), 'en');
 const VOLTS = { name: 'Voltage', unit: 'V', range: { min: -2, max: 2 } };
 
 beforeAll(() => lettering.prepare(''));
 
-function screenOf(density: number) {
-  const raster = new Raster(CanvasKit, SIZE.width * density, SIZE.height * density);
-  const easel = new Easel(lettering, density, true);
+function screenOf(density: number, keepsLayers = false) {
+  const raster = new Raster(CanvasKit, SIZE.width * density, SIZE.height * density, true);
+  const easel = new Easel(lettering, density, true, keepsLayers);
   let retouched = 0;
   const screen: SoftwareScreen = {
     close: () => raster.dispose(),
@@ -110,4 +110,64 @@ test.each<[string, Case]>([
     ]);
   }
   expect(kept.retouched()).toBeGreaterThanOrEqual(leastRetouched);
+});
+
+test('heavy runs are kept in a layer, which follows a zoom and drops a run that is hidden', () => {
+  const easel = new Easel(lettering, 1, true, true);
+  const layers = jest.spyOn(easel, 'layer');
+  const zigzag = Array.from({ length: 200 }, (_, row) => row % 2);
+  const scribbles = Array.from({ length: 24 }, () => traceOf(zigzag, { color: '#0000FF' }));
+  const traces = [...scribbles, traceOf(Array(200).fill(1.2))];
+  const { scene, viewport } = graphOf(traces);
+  function showsOldest() {
+    let inked;
+    do inked = inkOf(scene, SIZE, true, easel);
+    while (scene.unfinished);
+    return inked(200, toPixel(viewport.shown()!.y[0], 1.2));
+  }
+
+  expect(showsOldest()).toBe(true);
+  expect(layers).toHaveBeenCalled();
+  pressKey(viewport, '-');
+  expect(showsOldest()).toBe(true);
+  traces.pop();
+  expect(showsOldest()).toBe(false);
+});
+
+test.each([
+  ['lines', 200, 1],
+  ['lines and bands', 260, 1.5],
+  ['bands', 1000, 2],
+])('noisy runs look the same in a layer as without one, gaps and all: %s', (_, length, density) => {
+  const { between } = randomFrom(1);
+  const runs = Array.from({ length: 100 }, (__, run) => {
+    const values = Array.from({ length }, (___, row) => between(0, run === 30 && row % 50 === 25 ? 2 : 1));
+    // The newest runs are never in the layer, so they end before the others' gap.
+    return traceOf(run < 4 ? values.slice(0, length * 0.7) : values.fill(NaN, length * 0.8, length * 0.9), {
+      color: '#0000FF',
+    });
+  });
+  const hatched = jest.spyOn(Hatching.prototype, 'add');
+  const [layered, direct] = [true, false].map(keepsLayers => {
+    const [{ scene }, screen] = [
+      graphOf(runs, { yAxes: [{ ...VOLTS, range: { min: -0.4, max: 2 } }] }),
+      screenOf(density, keepsLayers),
+    ];
+    do screen.show(scene, false);
+    while (scene.unfinished);
+    return screen.raster;
+  });
+  expect(hatched).toHaveBeenCalledTimes(96);
+  hatched.mockRestore();
+  const slack = Math.ceil(2 * density);
+  expect([...strays(layered, direct, slack), ...strays(direct, layered, slack)]).toEqual([]);
+});
+
+test('a white line on a clear screen has no dark fringe', () => {
+  const raster = new Raster(CanvasKit, SIZE.width, SIZE.height, false);
+  raster.bytes().fill(0);
+  const stroke = { color: '#FFFFFF', width: 3 };
+  raster.draw(new Easel(lettering, 1, true).paint({ draw: pen => pen.line(0, 0, 90, 20, stroke) }, SIZE), 1);
+  const edges = raster.bytes().filter((_, at, all) => at % 4 === 0 && all[at + 3] > 0 && all[at + 3] < 255);
+  expect(new Set(edges)).toEqual(new Set([255]));
 });

@@ -48,7 +48,7 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
     show(picture, size, density, retouch) {
       const [width, height] = [size.width, size.height].map(length => Math.max(1, Math.round(length * density)));
       if (raster?.bounds.width !== width || raster.bounds.height !== height) {
-        const resized = new Raster(kit, width, height);
+        const resized = new Raster(kit, width, height, opaque);
         raster?.dispose();
         raster = resized;
         image = undefined;

@@ -28,14 +28,14 @@ export class Raster {
     private readonly kit: CanvasKit,
     width: number,
     height: number,
+    opaque: boolean,
   ) {
     this.bounds = { x: 0, y: 0, width, height };
     this.memory = kit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
-    // CanvasKit's own software surface is unpremultiplied, which takes Skia off its fast paths.
-    // The two agree wherever a scene has painted its ground.
+    // A browser wants unpremultiplied pixels, which take Skia off its fast paths. On a ground, the two are the same.
     const format = {
       colorType: kit.ColorType.RGBA_8888,
-      alphaType: kit.AlphaType.Premul,
+      alphaType: opaque ? kit.AlphaType.Premul : kit.AlphaType.Unpremul,
       colorSpace: kit.ColorSpace.SRGB,
     };
     const surface = kit.MakeRasterDirectSurface({ width, height, ...format }, this.memory, width * BYTES_PER_PIXEL);
@@ -63,7 +63,8 @@ export class Raster {
       canvas.save();
       canvas.clipRect(kit.XYWHRect(x, y, width, height), kit.ClipOp.Intersect, false);
       canvas.scale(density, density);
-      // In browsers, each of Skia's objects wraps one of CanvasKit's.
+      // The library documents no way to the CanvasKit picture that it wraps. Its own surfaces are unpremultiplied and
+      // two to five times slower, and a serialised picture carries its fonts, which would be parsed in every frame.
       canvas.drawPicture((picture as SkPicture & { ref: KitPicture }).ref);
       canvas.restore();
     }

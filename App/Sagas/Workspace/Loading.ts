@@ -8,8 +8,8 @@ import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
 import { workspaceActions, workspaceSlice } from '../../Stores/Workspace/Slice';
 import { guarded } from '../Guard';
 
-/** Screens redraw once for each batch, so a hundred runs do not cost a hundred redraws. */
-const RUNS_PER_BATCH = 20;
+/** Screens draw every run again after each batch, so a batch is this many times the runs before it. */
+const BATCH_GROWTH = 10;
 
 /** Holds the visible runs in the bank, the newest first, and lets the others go. */
 export function* loadVisibleRuns({ bank }: Services): SagaGenerator<void> {
@@ -34,7 +34,7 @@ export function* loadVisibleRuns({ bank }: Services): SagaGenerator<void> {
       yield* put(workspaceActions.runsLoaded([...heldIds]));
       for (const id of releasedIds) bank.release(id);
     } else if (missing.length > 0) {
-      yield* all(missing.slice(heldIds.size > 0 ? -RUNS_PER_BATCH : -1).map(run => call(load, run)));
+      yield* all(missing.slice(-Math.max(1, heldIds.size * BATCH_GROWTH)).map(run => call(load, run)));
       yield* put(workspaceActions.runsLoaded([...heldIds]));
     } else {
       yield* take(changes);

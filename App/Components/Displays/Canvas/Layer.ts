@@ -1,11 +1,13 @@
 import { AlphaType, ColorType, Skia, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
-import type { Layer, Pen, Size } from './Scene';
+import { Hatching } from './Hatching';
+import type { Layer, Pen, Scribble, Size, Stroke } from './Scene';
 
 export class RasterLayer implements Layer {
   readonly pen: Pen;
 
-  private image: SkImage | null = null;
+  private hatching?: Hatching;
+  private readonly images: SkImage[] = [];
 
   private constructor(
     private readonly surface: SkSurface,
@@ -21,7 +23,13 @@ export class RasterLayer implements Layer {
     return surface && new RasterLayer(surface, penOn);
   }
 
+  hatch(scribble: Scribble, stroke: Stroke): void {
+    this.hatching ??= new Hatching(this.surface.width(), this.surface.height(), this.pen.density);
+    this.hatching.add(scribble, stroke);
+  }
+
   wipe(): void {
+    this.hatching = undefined;
     this.pen.canvas.clear(Skia.Color('transparent'));
   }
 
@@ -29,22 +37,24 @@ export class RasterLayer implements Layer {
     // A snapshot would be unpremultiplied in browsers, and many times slower to draw.
     const [width, height] = [this.surface.width(), this.surface.height()];
     const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
-    const pixels = this.pen.canvas.readPixels(0, 0, format);
-    this.image?.dispose();
-    this.image =
-      pixels instanceof Uint8Array ? Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4) : null;
+    const hatched = this.hatching && new Uint8Array(this.hatching.pixels.buffer);
+    this.images.splice(0).forEach(image => image.dispose());
+    for (const pixels of [hatched, this.pen.canvas.readPixels(0, 0, format)]) {
+      const image =
+        pixels instanceof Uint8Array && Skia.Image.MakeImage(format, Skia.Data.fromBytes(pixels), width * 4);
+      if (image) this.images.push(image);
+    }
   }
 
   show({ canvas, density }: Pen): void {
-    if (!this.image) return;
     canvas.save();
     canvas.scale(1 / density, 1 / density);
-    canvas.drawImage(this.image, 0, 0);
+    this.images.forEach(image => canvas.drawImage(image, 0, 0));
     canvas.restore();
   }
 
   dispose(): void {
-    this.image?.dispose();
+    this.images.forEach(image => image.dispose());
     this.surface.dispose();
   }
 }

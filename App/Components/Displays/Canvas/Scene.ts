@@ -72,9 +72,17 @@ export interface Pen {
   layer(key: number): Layer | null;
 }
 
+/** A line that runs from left to right and a band, in the forms that the pen takes. */
+export interface Scribble {
+  line: readonly number[];
+  band: readonly number[];
+}
+
 /** Pixels as large as the canvas, which last from one frame to the next. */
 export interface Layer {
   readonly pen: Pen;
+  /** Far quicker than the pen, under whose drawing it lies. The colour must be opaque. */
+  hatch(scribble: Scribble, stroke: Stroke): void;
   wipe(): void;
   /** Makes what has been drawn so far the image that `show` draws. */
   publish(): void;

@@ -21,6 +21,8 @@ const HIDDEN_SWING = 0.9;
 /** A band gives way to the line only after this many calm columns, since each change costs more than it saves. */
 const CALM_COLUMNS = 4;
 const INK_OF_DOT = 30;
+/** A ragged trace has a spike in this many pixel columns, on average. */
+const COLUMNS_PER_SPIKE = 20;
 
 export function emptyOutline(): Outline {
   return { line: [], band: [], dots: [], gaps: [] };
@@ -35,6 +37,14 @@ export function inkOf({ line, band, dots }: Outline): number {
     return sum;
   }
   return travel(line, 2) + travel(band, 3) + dots.length * INK_OF_DOT;
+}
+
+/** Whether it is so full of spikes that smoothing its edges would not show. */
+export function isRagged({ line, band, dots }: Outline, { from, to }: Scale): boolean {
+  let spikes = band.length / 3;
+  for (let index = 3; index < line.length - 2; index += 2)
+    if ((line[index] - line[index - 2]) * (line[index] - line[index + 2]) > 1) spikes++;
+  return dots.length === 0 && spikes * COLUMNS_PER_SPIKE > to - from;
 }
 
 export function lengthOf({ x, y }: Trace): number {

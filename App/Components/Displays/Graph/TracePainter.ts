@@ -1,9 +1,9 @@
 import { palette } from '../../../Theme';
 
 import { Decimator } from '../../../Signal/Decimation';
-import type { Pen } from '../Canvas/Scene';
+import type { Layer, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
-import { envelopeOutline, exactOutline, inkOf, lengthOf, rowsIn, type Outline } from './Outline';
+import { envelopeOutline, exactOutline, inkOf, isRagged, lengthOf, rowsIn, type Outline } from './Outline';
 import { toPixel, toValue, type Scale } from './Scale';
 import { Scatter } from './Scatter';
 
@@ -24,11 +24,12 @@ function sizeOf({ line, dots }: Outline): number {
   return line.length / 2 + dots.length;
 }
 
-function drawGaps(pen: Pen, gaps: readonly number[], xScale: Scale, foot: number, height: number): void {
+function drawGaps(pen: Pen, { gaps }: Outline, { x, y, lineWidth }: TraceView): void {
+  const height = lineWidth * 2;
   for (let index = 0; index < gaps.length; index += 2) {
-    const [left, right] = [Math.max(xScale.from, gaps[index]), Math.min(xScale.to, gaps[index + 1])];
+    const [left, right] = [Math.max(x.from, gaps[index]), Math.min(x.to, gaps[index + 1])];
     if (left <= right)
-      pen.rect({ x: left, y: foot - height, width: Math.max(2, right - left), height }, palette.caution);
+      pen.rect({ x: left, y: y.from - height, width: Math.max(2, right - left), height }, palette.caution);
   }
 }
 
@@ -67,7 +68,7 @@ function drawOutline(pen: Pen, outline: Outline, color: string, { dotRadius }: M
   pen.band(outline.band, stroke);
   pen.polyline(outline.line, stroke);
   pen.dots(outline.dots, dotRadius, color);
-  drawGaps(pen, outline.gaps, view.x, view.y.from, view.lineWidth * 2);
+  drawGaps(pen, outline, view);
 }
 
 function basisOf({ x, y, marks }: Trace, view: TraceView): string {
@@ -149,6 +150,14 @@ export class TracePainter {
         else pen.reused(part, draw);
       }
     });
+  }
+
+  /** Takes the view that it was last outlined for. */
+  drawOnLayer(layer: Layer, trace: Trace, view: TraceView): void {
+    const [outline] = this.parts;
+    if (this.scatter || !isRagged(outline, view.x)) return this.draw(layer.pen, trace, view);
+    layer.hatch(outline, { color: trace.color, width: view.lineWidth });
+    drawGaps(layer.pen, outline, view);
   }
 
   /** Draws only what lies in a slice of the view's x-axis. Not for a scatter. */

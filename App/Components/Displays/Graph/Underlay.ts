@@ -31,7 +31,7 @@ class Underlay {
       const painter = this.viewport.painterOf(trace);
       if (!painter.isCurrent(trace, target)) painter.outline(trace, target);
       if (!painter.isCurrent(trace, target)) break;
-      painter.draw(this.layer.pen, trace, target);
+      painter.drawOnLayer(this.layer, trace, target);
       this.drawn.push({ painter, look: lookOf(trace) });
       if (Date.now() >= deadline) break;
     }

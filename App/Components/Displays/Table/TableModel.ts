@@ -54,7 +54,10 @@ export function metricsOf(columns: readonly TableColumn[], size: Size, look: Loo
     headHeight,
     rowHeight: Math.round(textSize * 2.1),
     bodyHeight: Math.max(1, size.height - headHeight),
-    columnWidth: Math.max(Math.round(textSize * leastEms), Math.floor((size.width - RAIL_WIDTH) / columns.length)),
+    columnWidth: Math.max(
+      Math.round(textSize * leastEms),
+      Math.floor((size.width - RAIL_WIDTH) / (columns.length || 1)),
+    ),
   };
 }
 
