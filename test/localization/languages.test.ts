@@ -1,5 +1,6 @@
 import { showLanguage, translator } from '../../App/Localization';
 import { LANGUAGE_CODES } from '../../App/Models/Language';
+import { MAX_TABLE_CELLS } from '../../App/Services/Files/Limits';
 import { PLURAL_ENDING, stringsIn } from './strings';
 
 const placeholdersOf = (text: string) => [...new Set(text.match(/{{.*?}}/g))].sort();
@@ -43,3 +44,13 @@ test.each(LANGUAGE_CODES)('choosing %s loads its own file', async language => {
   await showLanguage(language);
   expect(translator.t('home.empty')).toBe(stringsIn('App/Localization', language).get('home.empty'));
 });
+
+test.each(['ja', 'ko', 'zh-Hans', 'zh-Hant'] as const)(
+  '%s counts the limit of cells in ten thousands',
+  async language => {
+    await showLanguage(language);
+    expect(translator.t('fileFaults.tooManyValues', { millions: MAX_TABLE_CELLS / 1e6 })).toMatch(
+      new RegExp(`[(（]${MAX_TABLE_CELLS / 1e4} ?[万萬만]`),
+    );
+  },
+);

@@ -18,7 +18,7 @@ import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
 import { CloudFileRow } from './CloudFileRow';
 
-function NoFiles(): ReactElement {
+function NoFiles({ canSave }: { canSave: boolean }): ReactElement {
   const { t } = useTranslation();
   const phrase = usePhrase();
   const routes = useRoutes();
@@ -33,7 +33,11 @@ function NoFiles(): ReactElement {
     const retry = { label: t('common.retry'), onPress: (): unknown => dispatch(cloudActions.listRequested()) };
     return <StateMessage icon="cloud-off-outline" text={phrase(failure)} action={retry} />;
   }
-  return files ? <StateMessage icon="cloud-outline" text={t('cloud.empty')} /> : <StateMessage />;
+  return files ? (
+    <StateMessage icon="cloud-outline" text={t(canSave ? 'cloud.none' : 'cloud.empty')} />
+  ) : (
+    <StateMessage />
+  );
 }
 
 export default function CloudFilesScreen({ route }: ScreenProps<'CloudFiles'>): ReactElement {
@@ -75,7 +79,7 @@ export default function CloudFilesScreen({ route }: ScreenProps<'CloudFiles'>): 
         renderItem={({ item }) => <CloudFileRow file={item} />}
         contentContainerStyle={styles.list}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={NoFiles}
+        ListEmptyComponent={<NoFiles canSave={!!experiment} />}
         ListHeaderComponent={
           user && (
             <Txt role="heading" aria-level={2} tone="muted" style={styles.owner}>
