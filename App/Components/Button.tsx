@@ -15,12 +15,14 @@ export interface ButtonProps {
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
 
-export function Button({ label, onPress, kind = 'primary', icon, disabled, busy, style }: ButtonProps): ReactElement {
+export function Button(props: ButtonProps): ReactElement {
+  const { label, onPress, kind = 'primary', icon, disabled, busy, maxFontSizeMultiplier, style } = props;
   return (
     <Tappable
       aria-label={label}
@@ -33,6 +35,7 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled, busy,
       <Txt
         centred
         kind={kind === 'primary' || kind === 'danger' ? 'strong' : 'body'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[layout.shrink, { color: INKS[kind] }]}
       >
         {label}

@@ -65,6 +65,11 @@ export function Question({ assessment, onAnswer, stacked, large }: Props): React
 
   return (
     <TileScroll stacked={stacked} followEnd={stage === 'answered'}>
+      {!onAnswer && (
+        <View style={styles.notice}>
+          <Notice icon="tablet" text={t('assessment.needsTablet')} />
+        </View>
+      )}
       <Direction mirrored={startsRightToLeft(prompt)} style={styles.question}>
         <Txt kind="strong" style={[type, styles.prompt]}>
           {prompt}
@@ -72,11 +77,6 @@ export function Question({ assessment, onAnswer, stacked, large }: Props): React
         {answerField()}
         <View role="status">{judged && <Feedback verdict={verdict} feedback={feedback} type={type} />}</View>
       </Direction>
-      {!onAnswer && (
-        <View style={styles.notice}>
-          <Notice icon="tablet" text={t('assessment.needsTablet')} />
-        </View>
-      )}
     </TileScroll>
   );
 }
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   question: { flexGrow: 1 },
   prompt: { marginBottom: space.s },
   writing: { flexGrow: 1, color: palette.ink, textAlignVertical: 'top' },
-  notice: { marginTop: space.s },
+  notice: { marginBottom: space.s },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useRoutes } from '../Root/ScreenProps';
@@ -27,11 +28,12 @@ interface ChipProps {
 }
 
 function Chip({ label, face, icon, items }: ChipProps): ReactElement {
+  const growth = useBarGrowth();
   return (
     <View style={styles.chipSlot}>
       <PopupMenu label={`${label}: ${face}`} items={items} triggerStyle={styles.chip}>
         {icon && <Icon name={icon} size={size.inlineIcon} colour={palette.deepAccent} />}
-        <Txt kind="small" numberOfLines={1} style={layout.shrink}>
+        <Txt kind="small" numberOfLines={1} maxFontSizeMultiplier={growth} style={layout.shrink}>
           {face}
         </Txt>
         <Icon name="menu-down" size={size.inlineIcon} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { usePhrase } from '../../Helpers/usePhrase';
 
 import { layout, palette, size } from '../../Theme';
@@ -25,10 +26,11 @@ interface ToolProps {
 }
 
 function ToolFace({ icon, label, on }: ToolProps): ReactElement {
+  const growth = useBarGrowth();
   return (
     <View style={[styles.tool, on && styles.toolOn]}>
       <Icon name={icon} size={size.inlineIcon} colour={on ? palette.ink : palette.deepAccent} />
-      <Txt centred kind="small">
+      <Txt centred kind="small" maxFontSizeMultiplier={growth}>
         {label}
       </Txt>
     </View>

@@ -36,18 +36,18 @@ const WIDEST_SHAPE = 3;
 function EntryPicture({
   entry,
   name,
+  sideBySide,
   onDialog,
-}: Pick<Props, 'entry' | 'onDialog'> & { name: string }): ReactElement | null {
+}: Pick<Props, 'entry' | 'onDialog'> & { name: string; sideBySide: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const { wide } = useLayout();
   const mediaId = mediaIdOf(entry);
   if (!mediaId) return null;
 
   const shape = entry.item ? Math.min(WIDEST_SHAPE, entry.item.width / entry.item.height) : 0;
   const frame = [
     styles.picture,
-    wide && styles.halfPicture,
-    { aspectRatio: Math.max(shape, NARROWEST_SHAPE[wide ? 'sideBySide' : 'stacked']) },
+    sideBySide && styles.halfPicture,
+    { aspectRatio: Math.max(shape, NARROWEST_SHAPE[sideBySide ? 'sideBySide' : 'stacked']) },
   ];
   const view = <MediaView mediaId={mediaId} label={name} />;
   if (entry.item?.type !== 'photo') return <View style={frame}>{view}</View>;
@@ -67,7 +67,8 @@ export function EntryRow({ entry, index, last, onDialog }: Props): ReactElement 
   const dates = useDates();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
-  const { wide } = useLayout();
+  const { wide, short } = useLayout();
+  const sideBySide = wide || short;
   const ids = { experimentId: entry.experimentId, entryId: entry.id };
   const name = t(`journal.entry.${sortOfEntry(entry)}`, { number: index + 1 });
   const write = (): unknown => dispatch(journalActions.writingBegan({ entryId: entry.id }));
@@ -116,8 +117,8 @@ export function EntryRow({ entry, index, last, onDialog }: Props): ReactElement 
         />
         <PopupMenu label={t('common.optionsFor', { name })} items={menu} />
       </View>
-      <View style={wide ? styles.sideBySide : layout.tightStack}>
-        <EntryPicture entry={entry} name={name} onDialog={onDialog} />
+      <View style={sideBySide ? styles.sideBySide : layout.tightStack}>
+        <EntryPicture entry={entry} name={name} sideBySide={sideBySide} onDialog={onDialog} />
         {entry.text ? (
           <Txt selectable style={styles.words}>
             {entry.text}

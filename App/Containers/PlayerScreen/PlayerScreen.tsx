@@ -8,7 +8,7 @@ import { ExperimentGate } from '../Shared/ExperimentGate';
 import { StepBar } from './StepBar';
 
 export function Player({ experiment }: { experiment: Experiment }): ReactElement {
-  return <CollectionScreen experiment={experiment} below={<StepBar experiment={experiment} />} />;
+  return <CollectionScreen experiment={experiment} steps={<StepBar experiment={experiment} />} />;
 }
 
 export default function PlayerScreen({ route: { params } }: ScreenProps<'Player'>): ReactElement {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
@@ -19,10 +20,11 @@ import { Button } from '../../Components/Button';
 import { PopupMenu, type MenuItem } from '../../Components/PopupMenu';
 import { Txt } from '../../Components/Txt';
 
-/** The wizard's foot: Back, the place among the pages, which opens their list, and Next. */
+/** Back, the place among the pages, which opens their list, and Next: a foot or, in a low window, a rail. */
 export function StepBar({ experiment }: { experiment: Experiment }): ReactElement {
   const { t } = useTranslation();
-  const { isPhone, wide } = useLayout();
+  const { isPhone, wide, short } = useLayout();
+  const growth = useBarGrowth();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const lacksSensor = useAppSelector(state => selectUnboundInputs(state).length > 0);
@@ -30,9 +32,12 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
   const open = openPageOf(experiment);
   const index = pages.indexOf(open);
   const position = t('player.position', { number: index + 1, total: pages.length });
-  const title = isPhone ? '' : open.title;
+  const title = isPhone || short ? '' : open.title;
   const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
-  const button = wide ? styles.roomyButton : styles.narrowButton;
+  const button = {
+    maxFontSizeMultiplier: growth,
+    style: short ? styles.railButton : wide ? styles.roomyButton : styles.narrowButton,
+  };
 
   function entryFor(page: Page, at: number): MenuItem {
     const count = assessmentsOf([page]).filter(assessment => verdictOf(assessment) === 'unanswered').length;
@@ -44,22 +49,63 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
     };
   }
 
+  const progress = (
+    <View aria-hidden style={short ? styles.railProgress : styles.progress}>
+      {pages.map((page, at) => (
+        <View key={page.id} style={[styles.ahead, at <= index && styles.reached]} />
+      ))}
+    </View>
+  );
+  const back = (
+    <Button
+      {...button}
+      kind="secondary"
+      label={t('common.back')}
+      disabled={index === 0}
+      onPress={() => turnTo(index - 1)}
+    />
+  );
+  const place = (
+    <PopupMenu label={`${title} ${position}`.trim()} items={pages.map(entryFor)} triggerStyle={styles.position}>
+      {!!title && (
+        <Txt kind="small" tone="accent" numberOfLines={1}>
+          {title}
+        </Txt>
+      )}
+      <Txt centred aria-live="polite" kind="strong" maxFontSizeMultiplier={growth}>
+        {position}
+      </Txt>
+    </PopupMenu>
+  );
+  const next =
+    index < pages.length - 1 ? (
+      <Button {...button} label={t('common.next')} onPress={() => turnTo(index + 1)} />
+    ) : (
+      <Button
+        {...button}
+        label={t('player.finish')}
+        onPress={() => routes.navigate('JournalExport', { experimentId })}
+      />
+    );
+
+  if (short) {
+    return (
+      <View style={styles.rail}>
+        {progress}
+        <ScrollView contentContainerStyle={styles.railControls}>
+          {back}
+          {place}
+          {next}
+        </ScrollView>
+      </View>
+    );
+  }
   return (
     <View>
-      <View aria-hidden style={styles.progress}>
-        {pages.map((page, at) => (
-          <View key={page.id} style={[styles.ahead, at <= index && styles.reached]} />
-        ))}
-      </View>
+      {progress}
       <View style={styles.foot}>
         <View style={styles.side}>
-          <Button
-            kind="secondary"
-            label={t('common.back')}
-            disabled={index === 0}
-            onPress={() => turnTo(index - 1)}
-            style={button}
-          />
+          {back}
           {wide && inputs.length > 0 && (
             <Button
               kind="plain"
@@ -70,29 +116,8 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
             />
           )}
         </View>
-        <View style={styles.middle}>
-          <PopupMenu label={`${title} ${position}`.trim()} items={pages.map(entryFor)} triggerStyle={styles.position}>
-            {!!title && (
-              <Txt kind="small" tone="accent" numberOfLines={1}>
-                {title}
-              </Txt>
-            )}
-            <Txt aria-live="polite" kind="strong">
-              {position}
-            </Txt>
-          </PopupMenu>
-        </View>
-        <View style={[styles.side, styles.endSide]}>
-          {index < pages.length - 1 ? (
-            <Button label={t('common.next')} onPress={() => turnTo(index + 1)} style={button} />
-          ) : (
-            <Button
-              label={t('player.finish')}
-              onPress={() => routes.navigate('JournalExport', { experimentId })}
-              style={button}
-            />
-          )}
-        </View>
+        <View style={styles.middle}>{place}</View>
+        <View style={[styles.side, styles.endSide]}>{next}</View>
       </View>
     </View>
   );

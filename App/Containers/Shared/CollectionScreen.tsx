@@ -17,11 +17,11 @@ import { Screen } from './Screen';
 interface Props {
   experiment: Experiment;
   above?: ReactNode;
-  below?: ReactNode;
+  steps?: ReactNode;
 }
 
 /** The frame of Live Collection and the activity player: the open page, under the experiment's menu. */
-export function CollectionScreen({ experiment, above, below }: Props): ReactElement {
+export function CollectionScreen({ experiment, above, steps }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [task, setTask] = useState<'rename' | 'sketch' | null>(null);
@@ -40,8 +40,7 @@ export function CollectionScreen({ experiment, above, below }: Props): ReactElem
       ) : (
         <>
           {above}
-          <CollectionView page={page} />
-          {below}
+          <CollectionView page={page} steps={steps} />
         </>
       )}
       {task === 'rename' && (

@@ -7,9 +7,11 @@ import { useAppSelector } from '../../Stores/Hooks';
 import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useRoutes } from '../Root/ScreenProps';
 
-import { layout } from '../../Theme';
+import { layout, size } from '../../Theme';
 import { styles } from './CollectionViewStyle';
+import { sheetWidth } from './Rows/RowsStyle';
 
+import { records } from '../../Models/Display';
 import type { Page } from '../../Models/Page';
 import { isDisplayTile } from '../../Models/Tile';
 import { selectExperiment, selectVisibleRuns } from '../../Stores/Workspace/Selectors';
@@ -19,6 +21,7 @@ import { CalculationNotice } from './CalculationNotice';
 import { InFront } from './InFront';
 import { KeepPanel } from './KeepPanel';
 import { PageView } from './PageView';
+import { LiveReadings } from './Record/LiveReadings';
 import { ToolButton } from './Record/ToolButton';
 import { RecordBar } from './RecordBar';
 import { RecordNotices } from './RecordNotices';
@@ -30,29 +33,46 @@ interface Props {
   large?: boolean;
   /** Tool buttons in place of those for Analysis and the Journal. */
   tools?: ReactNode;
+  /** The player's Back and Next, for the foot or, in a low window, the side. */
+  steps?: ReactNode;
 }
 
+/** Below this width, the record bar's one line is full. */
+const ROOM_FOR_A_READING = 740;
+
 /** A page of the open experiment with all that recording on it needs. It fills its parent. */
-export function CollectionView({ page, large, tools }: Props): ReactElement | null {
+export function CollectionView({ page, large, tools, steps }: Props): ReactElement | null {
   const { t } = useTranslation();
   const routes = useRoutes();
-  const { wide, width, height } = useLayout();
+  const { wide, short, width, height } = useLayout();
   const experiment = useAppSelector(selectExperiment);
   const going = useAppSelector(state => selectIsRecordingIn(state, experiment?.id));
   const hasRuns = useAppSelector(state => selectVisibleRuns(state).length > 0);
   const [folded, setFolded] = useState(true);
   if (!experiment) return null;
 
-  const experimentId = experiment.id;
+  const { id: experimentId, inputs, formulas } = experiment;
   const displays = page.tiles.filter(isDisplayTile);
   const collects = displays.length > 0 || going;
   const showsLiveValues =
     (going || !hasRuns) && displays.some(({ kind }) => kind === 'digits' || kind === 'meter' || kind === 'bar');
-  const { mode } = experiment.setup;
+  const { mode, typedColumns } = experiment.setup;
+  const hasReadings = collects && mode === 'continuous' && !showsLiveValues && records(experiment) && inputs.length > 0;
+  const readingsBeside = short && (inputs.length > 1 || width < ROOM_FOR_A_READING);
+  const readings = hasReadings && (
+    <InFront>
+      <LiveReadings experiment={experiment} upright={readingsBeside} />
+    </InFront>
+  );
   const hasRows = displays.length > 0 && !experiment.sourceSessionCode && mode !== 'continuous';
   const sideBySide = wide || width > height;
-  const isCrowded = mode === 'keep' && !sideBySide && page.tiles.length > 1;
+  const isCrowded = mode === 'keep' && (sideBySide ? short : page.tiles.length > 1);
   const fold = isCrowded ? { folded, toggle: () => setFolded(!folded) } : undefined;
+  const columnCount = (mode === 'keep' ? inputs.length : 0) + typedColumns.length + formulas.length;
+  const rowsBeside = fold
+    ? [styles.beside, folded ? styles.narrow : layout.fill]
+    : [styles.beside, styles.upToHalf, { width: Math.max(size.sidePanel, 0.36 * width, sheetWidth(columnCount) + 1) }];
+  const rowsBelow = [styles.below, fold ? !folded && layout.fill : styles.tall];
   const tileId = displays.find(tile => tile.kind === 'graph')?.id;
 
   return (
@@ -68,10 +88,12 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
           <PageView page={page} large={large} />
         </View>
         {hasRows && (
-          <View style={sideBySide ? styles.beside : [styles.below, fold ? !folded && layout.fill : styles.tall]}>
+          <View style={sideBySide ? rowsBeside : rowsBelow}>
             {mode === 'keep' ? <KeepPanel fold={fold} /> : <TypedTable />}
           </View>
         )}
+        {readingsBeside && readings}
+        {short && steps}
       </View>
       {collects && (
         <View style={styles.notes}>
@@ -80,7 +102,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
         </View>
       )}
       {(collects || !!tools) && (
-        <RecordBar experiment={experiment} large={large} withReadings={mode === 'continuous' && !showsLiveValues}>
+        <RecordBar experiment={experiment} large={large} readings={!readingsBeside && readings}>
           {tools ?? (
             <>
               <ToolButton
@@ -97,6 +119,7 @@ export function CollectionView({ page, large, tools }: Props): ReactElement | nu
           )}
         </RecordBar>
       )}
+      {!short && steps}
     </View>
   );
 }

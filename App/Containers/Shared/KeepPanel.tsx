@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
@@ -30,20 +31,24 @@ import { RowsEditor } from './Rows/RowsEditor';
 function Reading({ input }: { input: SensorInput }): ReactElement {
   const numbers = useNumbers();
   const column = { ...input, unit: shownUnit(input, useAppSelector(selectUnits)) };
-  const name = useNames().column(column);
-  const { wide } = useLayout();
+  const names = useNames();
+  const { wide, short } = useLayout();
+  const growth = useBarGrowth();
   const live = useLiveValue([input]);
   const text = useTicker(() => {
     const value = live(column);
     return numbers.format(value, steadyStyle({ min: value, max: value }, 4));
   }, 200);
   return (
-    <View accessible role="group" aria-label={`${name}: ${text}`} style={styles.reading}>
-      <Txt kind="small" tone="muted">
-        {name}
+    <View accessible role="group" aria-label={`${names.column(column)}: ${text}`} style={styles.reading}>
+      <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth}>
+        {names.measurement(column.name)}
       </Txt>
-      <Txt figures kind={wide ? 'large' : 'heading'}>
-        {text}
+      <Txt figures kind={wide && !short ? 'large' : 'heading'} maxFontSizeMultiplier={growth}>
+        {text}{' '}
+        <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth} style={styles.unit}>
+          {column.unit}
+        </Txt>
       </Txt>
     </View>
   );
@@ -58,6 +63,7 @@ interface Props {
 export function KeepPanel({ fold }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const growth = useBarGrowth();
   const inputs = useAppSelector(state => state.workspace.experiment?.inputs) ?? [];
   const recording = useAppSelector(selectRecording);
   const run = useAppSelector(state =>
@@ -110,6 +116,7 @@ export function KeepPanel({ fold }: Props): ReactElement {
           busy={recording.phase === 'starting'}
           disabled={inputs.length === 0}
           onPress={keep}
+          maxFontSizeMultiplier={growth}
           style={styles.keep}
         />
       </View>

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRecordingHere } from './Record/useRecordingHere';
@@ -16,15 +17,13 @@ import { recordingActions } from '../../Stores/Recording/Slice';
 import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
 
 import { Button, type ButtonProps } from '../../Components/Button';
-import { InFront } from './InFront';
 import { Elapsed } from './Record/Elapsed';
-import { LiveReadings } from './Record/LiveReadings';
 import { ToolButton } from './Record/ToolButton';
 import { RunSelector } from './RunSelector';
 
 interface Props {
   experiment: Experiment;
-  withReadings: boolean;
+  readings: ReactNode;
   large?: boolean;
   /** More tool buttons. */
   children?: ReactNode;
@@ -33,7 +32,7 @@ interface Props {
 const ONE_LINE_FROM = 600;
 
 /** Start and Stop, the time, the live readings, markers and the run selector. */
-export function RecordBar({ experiment, withReadings, large, children }: Props): ReactElement {
+export function RecordBar({ experiment, readings, large, children }: Props): ReactElement {
   useObserving();
   const { width, short, wide, board } = useLayout();
   const recordable = records(experiment);
@@ -41,11 +40,6 @@ export function RecordBar({ experiment, withReadings, large, children }: Props):
   const oneLine = width >= ONE_LINE_FROM;
   const readingsInLine = oneLine && (board || short || (wide && experiment.inputs.length <= 2));
 
-  const readings = recordable && withReadings && experiment.inputs.length > 0 && (
-    <InFront>
-      <LiveReadings experiment={experiment} />
-    </InFront>
-  );
   const tools = (
     <View style={styles.tools}>
       {recordable && <MarkerButton />}
@@ -80,6 +74,7 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
   const dispatch = useAppDispatch();
   const { phase, busyExperimentId } = useRecordingHere(experiment.id);
   const unbound = useAppSelector(selectUnboundInputs);
+  const look = { style, maxFontSizeMultiplier: useBarGrowth() };
   // The run ends only once its last samples are on the disk.
   const [saving, setSaving] = useState(false);
   if (saving && phase === 'idle') setSaving(false);
@@ -90,10 +85,10 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
   }
 
   if (phase === 'armed')
-    return <Button kind="secondary" icon="close" label={t('common.cancel')} onPress={stop} style={style} />;
+    return <Button kind="secondary" icon="close" label={t('common.cancel')} onPress={stop} {...look} />;
   if (phase !== 'idle')
     return (
-      <Button kind="danger" icon={saving ? 'timer-sand' : 'stop'} label={t('live.stop')} onPress={stop} style={style} />
+      <Button kind="danger" icon={saving ? 'timer-sand' : 'stop'} label={t('live.stop')} onPress={stop} {...look} />
     );
   const blocked = experiment.inputs.length === 0 || unbound.length > 0 || busyExperimentId !== null;
   return (
@@ -102,7 +97,7 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
       label={t('live.start')}
       disabled={blocked}
       onPress={() => dispatch(recordingActions.startRequested())}
-      style={style}
+      {...look}
     />
   );
 }

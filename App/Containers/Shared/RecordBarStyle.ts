@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { palette, size, space } from '../../Theme';
 
+export const READING_NAME_SIZE = 13;
+export const VALUE_WIDTHS = { usual: 88, wide: 140 };
+
 export const styles = StyleSheet.create({
   bar: {
     borderTopWidth: 1,
@@ -30,10 +33,16 @@ export const styles = StyleSheet.create({
   toolLabel: { fontSize: 13, maxWidth: '100%' },
   readings: { flexGrow: 0, marginBottom: space.xs, marginEnd: -space.m },
   readingRow: { gap: space.s },
+  lowReadings: { maxHeight: 100 },
+  readingGrid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, rowGap: 2 },
+  gridCell: { flexDirection: 'row', alignItems: 'baseline', gap: space.s, minWidth: 168 },
+  symbol: { minWidth: 22 },
+  uprightReadings: { flexGrow: 0, maxWidth: '30%' },
+  readingColumn: { gap: space.xs, padding: space.xs, paddingEnd: space.s },
   reading: { borderStartWidth: 3, paddingStart: 6 },
-  readingName: { fontSize: 13 },
-  value: { minWidth: 88 },
-  wideValue: { minWidth: 140 },
+  readingName: { fontSize: READING_NAME_SIZE },
+  value: { minWidth: VALUE_WIDTHS.usual },
+  wideValue: { minWidth: VALUE_WIDTHS.wide },
   unit: { fontWeight: '400' },
   marker: { paddingStart: space.l },
 });

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
@@ -51,6 +52,7 @@ function Status({ session }: Props): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
+  const growth = useBarGrowth();
   const [isLeaving, setLeaving] = useState(false);
   const isWell = connected && (role === 'host' || state === 'live');
 
@@ -68,13 +70,19 @@ function Status({ session }: Props): ReactElement {
         size={size.inlineIcon}
         colour={isWell ? palette.deepAccent : palette.caution}
       />
-      <Txt kind="small" aria-live={role === 'guest' ? 'polite' : 'off'} style={layout.fill}>
+      <Txt
+        kind="small"
+        aria-live={role === 'guest' ? 'polite' : 'off'}
+        maxFontSizeMultiplier={growth}
+        style={layout.fill}
+      >
         {statusText()}
       </Txt>
       <Button
         kind="plain"
         label={t(role === 'host' ? 'common.open' : 'session.leave')}
         onPress={() => (role === 'host' ? routes.navigate('ShareSession', { experimentId }) : setLeaving(true))}
+        maxFontSizeMultiplier={growth}
         style={styles.action}
       />
       {isLeaving && (

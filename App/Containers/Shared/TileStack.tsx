@@ -17,7 +17,7 @@ interface Props {
 }
 
 const FULL_HEIGHTS: Record<DisplayKind, number> = { graph: 340, bar: 320, meter: 320, digits: 220, table: 320 };
-const LEAST_HEIGHT = 220;
+const LEAST_HEIGHT = 160;
 
 /** A page as one column. Start brings its first display into view, from under the instructions. */
 export function TileStack({ tiles, children }: Props): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMeasuredSize } from '../../../Components/Displays/Canvas/useMeasuredSize';
+import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useLayout } from '../../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../../Stores/Hooks';
 import { useRoutes } from '../../Root/ScreenProps';
@@ -71,7 +72,8 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
     });
   }
   const { short } = useLayout();
-  const roomy = !short && bar.width >= ROOM_FOR_TOOLS;
+  const growth = useBarGrowth();
+  const roomy = short ? bar.height >= (tools.length + 2) * size.target : bar.width >= ROOM_FOR_TOOLS;
 
   return (
     <View style={short ? styles.besideTools : layout.fill}>
@@ -84,7 +86,7 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
           >
             <Icon name={TILE_ICONS[tile.kind]} size={size.inlineIcon} colour={palette.deepAccent} />
             {!short && bar.width >= ROOM_FOR_TOOLS / 2 && (
-              <Txt kind="small" tone="accent" numberOfLines={1} style={layout.shrink}>
+              <Txt kind="small" tone="accent" numberOfLines={1} maxFontSizeMultiplier={growth} style={layout.shrink}>
                 {kindName}
               </Txt>
             )}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useServices } from '../../Root/ServicesContext';
 import { useDisplayData } from '../Display/useDisplayData';
@@ -21,6 +22,7 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
   const { t } = useTranslation();
   const { recorder } = useServices();
   const numbers = useNumbers();
+  const growth = useBarGrowth();
   const { phase } = useRecordingHere(experiment.id);
   const newest = useDisplayData(experiment).runs.at(0);
   const seconds = (): number => (phase !== 'idle' ? recorder.elapsedSeconds() : newest ? secondsOf(newest) : 0);
@@ -30,9 +32,11 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
     <View accessible role="timer" style={layout.row}>
       <View style={[styles.lamp, going && styles.lit, phase === 'armed' && styles.primed]} />
       {phase === 'armed' ? (
-        <Txt kind={large ? 'large' : 'strong'}>{t('live.armed')}</Txt>
+        <Txt kind={large ? 'large' : 'strong'} maxFontSizeMultiplier={growth}>
+          {t('live.armed')}
+        </Txt>
       ) : (
-        <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'}>
+        <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'} maxFontSizeMultiplier={growth}>
           <LiveTexts read={() => [clockText(seconds(), numbers)]}>
             <LiveText />
           </LiveTexts>

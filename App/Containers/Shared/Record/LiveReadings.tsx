@@ -2,14 +2,18 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useLayout } from '../../../Helpers/useLayout';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useDisplayData } from '../Display/useDisplayData';
 import { useLiveValue } from '../Display/useLiveValue';
 
-import { styles } from '../RecordBarStyle';
+import { space } from '../../../Theme';
+import { READING_NAME_SIZE, styles, VALUE_WIDTHS } from '../RecordBarStyle';
 
+import { emsOf } from '../../../Helpers/TextWidth';
 import type { Experiment } from '../../../Models/Experiment';
+import { inputsFor } from '../../../Signal/Formulas/Suggest';
 import { liveReadings, sharingScales } from '../Display/ReadingsOfData';
 
 import { readingText } from '../../../Components/Displays/Readout/Reading';
@@ -19,23 +23,32 @@ import { Txt } from '../../../Components/Txt';
 /** Any faster, and the last digits blur. */
 const READABLE_MS = 200;
 
+const ARRANGEMENTS = {
+  row: { horizontal: true, style: styles.readings, contentContainerStyle: styles.readingRow },
+  grid: { style: [styles.readings, styles.lowReadings], contentContainerStyle: styles.readingGrid },
+  column: { style: styles.uprightReadings, contentContainerStyle: styles.readingColumn },
+};
+
 interface ReadingProps {
   name: string;
   index: number;
   unit: string;
   color: string;
   wide: boolean;
+  inGrid: boolean;
 }
 
-const Reading = memo(function Reading({ name, index, unit, color, wide }: ReadingProps): ReactElement {
+const Reading = memo(function Reading({ name, index, unit, color, wide, inGrid }: ReadingProps): ReactElement {
+  const growth = useBarGrowth();
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: growth };
   return (
-    <View accessible style={[styles.reading, { borderStartColor: color }]}>
-      <Txt kind="small" tone="muted" numberOfLines={1} style={styles.readingName}>
+    <View accessible style={[styles.reading, inGrid && styles.gridCell, { borderStartColor: color }]}>
+      <Txt {...line} kind="small" tone="muted" style={inGrid ? styles.symbol : styles.readingName}>
         {name}
       </Txt>
-      <Txt figures kind={wide ? 'heading' : 'strong'} numberOfLines={1} style={wide ? styles.wideValue : styles.value}>
+      <Txt {...line} figures kind={wide ? 'heading' : 'strong'} style={wide ? styles.wideValue : styles.value}>
         <LiveText index={index} />{' '}
-        <Txt kind="small" tone="muted" style={styles.unit}>
+        <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth} style={styles.unit}>
           {unit}
         </Txt>
       </Txt>
@@ -43,31 +56,40 @@ const Reading = memo(function Reading({ name, index, unit, color, wide }: Readin
   );
 });
 
-/** What each sensor reads now, whether or not a run is going. */
-export function LiveReadings({ experiment }: { experiment: Experiment }): ReactElement {
+function rowWidth(readings: readonly { name: string }[], wide: boolean): number {
+  const valueWidth = VALUE_WIDTHS[wide ? 'wide' : 'usual'];
+  return readings.reduce((sum, { name }) => sum + space.m + Math.max(valueWidth, emsOf(name) * READING_NAME_SIZE), 0);
+}
+
+/** What each sensor reads now, whether or not a run is going. Too many for one row stand in a grid, by their symbols. */
+export function LiveReadings({ experiment, upright }: { experiment: Experiment; upright: boolean }): ReactElement {
   const { t } = useTranslation();
   const numbers = useNumbers();
-  const { wide } = useLayout();
+  const { wide, width, fontScale } = useLayout();
   const data = useDisplayData(experiment);
   const { inputs } = experiment;
   const live = useLiveValue(inputs);
-  const read = useMemo(() => {
-    const sensed = data.known.filter(column => inputs.some(input => input.id === column.id));
-    return sharingScales(liveReadings(data, sensed, live));
-  }, [data, inputs, live]);
+  const sensed = useMemo(() => data.known.filter(({ id }) => inputs.some(input => input.id === id)), [data, inputs]);
+  const read = useMemo(() => sharingScales(liveReadings(data, sensed, live)), [data, sensed, live]);
+
+  const readings = read();
+  const inGrid = !upright && readings.length > 1 && fontScale * rowWidth(readings, wide) > width;
+  const arrangement = ARRANGEMENTS[upright ? 'column' : inGrid ? 'grid' : 'row'];
+  const names = inGrid ? inputsFor(sensed, []).map(({ symbol }) => symbol) : readings.map(({ name }) => name);
 
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('live.readings')}
-      tabIndex={0}
-      style={styles.readings}
-      contentContainerStyle={styles.readingRow}
-    >
+    <ScrollView {...arrangement} role="group" aria-label={t('live.readings')} tabIndex={0}>
       <LiveTexts read={() => read().map(reading => readingText(reading, numbers))} everyMs={READABLE_MS}>
-        {read().map(({ name, unit, color }, index) => (
-          <Reading key={index} name={name} unit={unit} color={color} index={index} wide={wide} />
+        {readings.map(({ unit, color }, index) => (
+          <Reading
+            key={index}
+            name={names[index]}
+            unit={unit}
+            color={color}
+            index={index}
+            wide={wide && !upright}
+            inGrid={inGrid}
+          />
         ))}
       </LiveTexts>
     </ScrollView>

@@ -7,7 +7,7 @@ import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 
 import { layout, lettering, palette, space } from '../../../Theme';
-import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, styles } from './RowsStyle';
+import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, sheetWidth, styles } from './RowsStyle';
 
 import { longestWordEms } from '../../../Helpers/TextWidth';
 import type { ColumnData } from '../../../Signal/ColumnData';
@@ -100,7 +100,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   return (
     <View style={layout.fill}>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
-        <View style={[styles.sheet, { width: columns.length * cellWidth + MIN_CELL_WIDTH }]}>
+        <View style={[styles.sheet, { width: sheetWidth(columns.length, cellWidth) }]}>
           <View style={styles.head}>
             <View style={styles.number} />
             {columns.map(column => (

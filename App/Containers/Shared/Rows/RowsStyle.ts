@@ -5,13 +5,19 @@ import { layout, palette, size, space } from '../../../Theme';
 export const MIN_CELL_WIDTH = 90;
 export const MAX_CELL_WIDTH = 240;
 
+/** The row's number and its Remove button take one more narrow cell. */
+export function sheetWidth(columnCount: number, cellWidth = MIN_CELL_WIDTH): number {
+  return columnCount * cellWidth + MIN_CELL_WIDTH;
+}
+
 export const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden', gap: space.xs },
   folded: { paddingBottom: space.xs },
   bar: { ...layout.wrappingRow, paddingHorizontal: space.s, paddingTop: space.xs },
   readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 140, columnGap: space.m, rowGap: 0 },
   reading: { flexShrink: 1 },
-  keep: { minWidth: 130 },
+  unit: { fontWeight: '400' },
+  keep: { minWidth: 114, paddingHorizontal: space.s },
   hint: { padding: space.s },
 
   sheet: { flexGrow: 1 },
