@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { isInBackground } from './useInBackground';
+
 /**
  * Polls something that changes outside React, such as a reading's text or the elapsed time,
  * and renders again only when the result differs.
@@ -15,7 +17,7 @@ export function useTicker<Value extends string | number | boolean | null | undef
     shown.current = { read, value };
   });
   const poll = useCallback(() => {
-    if (!Object.is(shown.current.read(), shown.current.value)) setTick(tick => tick + 1);
+    if (!isInBackground() && !Object.is(shown.current.read(), shown.current.value)) setTick(tick => tick + 1);
   }, []);
   useEffect(() => {
     const timer = setInterval(poll, everyMs);

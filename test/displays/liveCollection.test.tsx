@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
 import { newExperiment, type Experiment } from '../../App/Models/Experiment';
@@ -159,4 +160,25 @@ test('a fault while drawing stays in its tile, and Retry brings the tile back', 
   expect(screen.getByRole('button', { name: 'Runs: Run 1' })).toBeOnTheScreen();
   await tap('Retry');
   expect(spoken(/^Graph of/)).toContain('ends at 2');
+});
+
+test('a graph is not watched while the app is in the background, and is drawn again on its return', async () => {
+  const { series } = await withFedRun([1, 2]);
+  const [stamp, draw] = [jest.spyOn(GraphScene.prototype, 'stamp'), jest.spyOn(GraphScene.prototype, 'draw')];
+  async function moveTo(state: AppStateStatus) {
+    AppState.currentState = state;
+    const listeners = jest.mocked(AppState.addEventListener).mock.calls;
+    act(() => listeners.forEach(([, listener]) => listener(state)));
+    [stamp, draw].forEach(spy => spy.mockClear());
+    series.push(series.length + 1);
+    await pass(1100);
+  }
+  layOut();
+  await waitFor(() => expect(draw).toHaveBeenCalled());
+
+  await moveTo('background');
+  expect(stamp).not.toHaveBeenCalled();
+  await moveTo('active');
+  expect(draw).toHaveBeenCalled();
+  expect(spoken(/^Graph of/)).toContain('ends at 4');
 });

@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useInBackground } from '../../../Helpers/useInBackground';
+
 import { layout } from '../../../Theme';
 
 import type { DrawingPort, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
@@ -61,6 +63,7 @@ function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElemen
   const host = useRef<View>(null);
   const screen = useRef<SoftwareScreen>(null);
   const { scale } = useWindowDimensions();
+  const unseen = useInBackground();
   const [projector] = useState(() => new Projector());
   const easel = useMemo(() => new Easel(lettering, scale, inSoftware, inSoftware), [lettering, scale, inSoftware]);
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);
@@ -70,7 +73,11 @@ function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElemen
     screen.current = opened;
     return () => opened?.close();
   }, [drawing, opaque]);
-  useEffect(() => projector.run(scene, easel, size, screen.current), [projector, scene, easel, size]);
+  // In the background, iOS calls for one frame after another with no pause, and Skia's view drops what it is given.
+  useEffect(
+    () => (unseen ? undefined : projector.run(scene, easel, size, screen.current)),
+    [projector, scene, easel, size, unseen],
+  );
   useEffect(() => picture && projector.shown(picture), [projector, picture]);
   useEffect(() => () => easel.clear(), [easel]);
   useEffect(() => () => projector.close(), [projector]);
