@@ -19,11 +19,13 @@ import { runsOf, type TableColumn, type TableRun } from './SheetRuns';
 const FIRST_VALUES = 3;
 
 function summarise({ key, name, unit, values, clock }: TableColumn): PreviewColumn {
-  const { count, sum, start, end } = fillOf(values);
+  const { count, start, end } = fillOf(values);
   const firstValues: number[] = [];
   for (let row = start; row < end && firstValues.length < FIRST_VALUES; row++) {
     if (!Number.isNaN(values[row])) firstValues.push(values[row]);
   }
+  let sum = 0;
+  for (let row = start; row < end; row++) sum += values[row] || 0;
   const seconds = clock ? clock.seconds[end - 1] - clock.seconds[start] : null;
   return { key, name, unit, count, mean: sum / count, seconds, firstValues };
 }

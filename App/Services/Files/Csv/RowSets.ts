@@ -4,10 +4,9 @@ export type Rows = { from: number; to: number } | Uint32Array;
 const FEWEST_STRETCHES = 4;
 const LONGEST_STRETCH = 4;
 
-/** Where a column has values, and what they add up to. */
-export interface Fill {
+/** Where a column has values. */
+interface Fill {
   count: number;
-  sum: number;
   /** The first row with a value, and the row after the last. */
   start: number;
   end: number;
@@ -17,16 +16,14 @@ export interface Fill {
 
 export function fillOf(values: Float64Array): Fill {
   const { length } = values;
-  const fill: Fill = { count: 0, sum: 0, start: 0, end: 0, stretches: 0 };
+  if (!values.includes(NaN)) return { count: length, start: 0, end: length, stretches: Math.min(1, length) };
+  const fill: Fill = { count: 0, start: 0, end: 0, stretches: 0 };
   for (let row = 0; row < length; row++) {
     const from = row;
-    let { sum } = fill;
-    // Only NaN differs from itself. Without a JIT, a call to ask would take most of the time.
-    for (let value; row < length && (value = values[row]) === value; row++) sum += value;
+    while (row < length && !Number.isNaN(values[row])) row++;
     if (row === from) continue;
     if (fill.stretches++ === 0) fill.start = from;
     fill.count += row - from;
-    fill.sum = sum;
     fill.end = row;
   }
   return fill;

@@ -7,8 +7,8 @@ import { MAX_ROW_LENGTH } from '../Limits';
 import { findDelimiter } from './Delimiter';
 import { HEAD_ROWS, USUAL_HEAD_ROWS } from './Header';
 
-export const LINE_FEED = 10;
-export const CARRIAGE_RETURN = 13;
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
 
 /** Small enough that a piece's cells are collected young. */
 const PIECE_BYTES = 1 << 16;

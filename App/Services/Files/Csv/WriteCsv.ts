@@ -8,7 +8,7 @@ import type { CsvLocale, RunColumns } from '../Files';
 import { shapeOf } from './Cell';
 import { groupBy } from './GroupBy';
 import { readHeading } from './Heading';
-import { POWERS_OF_TEN, readNumber } from './NumberCell';
+import { readNumber } from './NumberCell';
 
 interface CsvColumn {
   heading: string;
@@ -22,6 +22,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 const BATCH_CELLS = 1 << 13;
 const APPEND_LENGTH = 1 << 19;
+/** The powers of ten that a float64 holds exactly. */
+const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, power) => Number(`1e${power}`));
 
 function rounded(value: number, digits: number): number {
   const scale = POWERS_OF_TEN[digits - 1 - Math.floor(Math.log10(Math.abs(value || 1)))];
