@@ -16,6 +16,7 @@ import { Tiers } from './Tiers';
 const BITS = BLOCK_BITS;
 const SIZE = 1 << BITS;
 const MASK = SIZE - 1;
+/** `summarize` spells out a group of this size. */
 const GROUP_BITS = 4;
 const GROUP_SIZE = 1 << GROUP_BITS;
 
@@ -209,16 +210,14 @@ export class Series implements Samples {
     const { tiers, length } = this;
     const values = this.blocks[(length - 1) >> BITS];
     for (let start = tiers.groupCount << GROUP_BITS; start + GROUP_SIZE <= length; start += GROUP_SIZE) {
-      let min = Infinity;
-      let max = -Infinity;
-      for (let index = start & MASK, end = index + GROUP_SIZE; index < end; index += 4) {
-        const first = values[index];
-        const second = values[index + 1];
-        const third = values[index + 2];
-        const fourth = values[index + 3];
-        min = Math.min(min, first, second, third, fourth);
-        max = Math.max(max, first, second, third, fourth);
-      }
+      const at = start & MASK;
+      // prettier-ignore
+      const a = values[at], b = values[at + 1], c = values[at + 2], d = values[at + 3],
+        e = values[at + 4], f = values[at + 5], g = values[at + 6], h = values[at + 7],
+        i = values[at + 8], j = values[at + 9], k = values[at + 10], l = values[at + 11],
+        m = values[at + 12], n = values[at + 13], o = values[at + 14], p = values[at + 15];
+      let min = Math.min(a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p);
+      let max = Math.max(a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p);
       // On noise, those two are faster than comparisons, but a gap makes them NaN.
       if (min !== min) ({ min, max } = this.scan(start, start + GROUP_SIZE, { min: Infinity, max: -Infinity }));
       tiers.add(min, max);
