@@ -3,7 +3,10 @@ function find(text: string, character: string, from: number): number {
   return at < 0 ? text.length : at;
 }
 
-/** Gives the text of cells by their place in the `bytes` of whole lines. It must be asked for each that is not ASCII, in order. */
+/**
+ * Gives the text of cells by their place in the `bytes` of whole lines.
+ * Cells must be asked for in order, and only ASCII ones may be passed over.
+ */
 export class CellCutter {
   /** The byte after the last cell that was cut. */
   end = 0;
