@@ -117,7 +117,7 @@ For CSV, check the preview, and correct the time column or a unit if need be. Wh
     markdown: `
 With an account, you can keep experiments on your school's Kymo server. Only you see them.
 
-To save one, choose [[home.exportData]] in its menu, then [[dataExport.formats.kymo]] and [[dataExport.toCloud]], and confirm it there. Kymo asks before it replaces a newer copy. Tap a file in the list to open a copy on this device.
+To save one, open it, choose [[home.cloudFiles]] in its menu, and press the button at the foot. Kymo asks before it replaces a newer copy. Tap a file in the list to open a copy on this device.
 
 For another cloud service, export a [[dataExport.formats.kymo]] to it through the share sheet, and open it later with [[cloud.otherServices]].`,
   },

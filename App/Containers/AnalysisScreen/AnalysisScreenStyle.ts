@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { layout, palette, radius, size, space } from '../../Theme';
 
 export const styles = StyleSheet.create({
-  axisBar: { ...layout.row, gap: space.xs, paddingHorizontal: space.s, paddingVertical: space.xs, ...layout.ruled },
-  chipSlot: { flexShrink: 1, minWidth: size.target + size.icon },
+  axisBar: { ...layout.row, gap: 0, paddingHorizontal: space.s, paddingVertical: space.xs, ...layout.ruled },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  chipSlot: { minWidth: size.target, maxWidth: '100%' },
   chip: { ...layout.row, gap: 0, minHeight: size.target, paddingStart: space.xs, borderRadius: radius.control },
 
   beside: { flexDirection: 'row' },

@@ -25,18 +25,28 @@ interface ChipProps {
   face: string;
   icon?: IconName;
   items: MenuItem[];
+  /** Its colour alone shows that it opens a list. */
+  tight?: boolean;
 }
 
-function Chip({ label, face, icon, items }: ChipProps): ReactElement {
+const ROOM_FOR_THREE = 480;
+
+function Chip({ label, face, icon, items, tight }: ChipProps): ReactElement {
   const growth = useBarGrowth();
   return (
     <View style={styles.chipSlot}>
       <PopupMenu label={`${label}: ${face}`} items={items} triggerStyle={styles.chip}>
         {icon && <Icon name={icon} size={size.inlineIcon} colour={palette.deepAccent} />}
-        <Txt kind="small" numberOfLines={1} maxFontSizeMultiplier={growth} style={layout.shrink}>
+        <Txt
+          kind="small"
+          tone={tight ? 'accent' : 'ink'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={growth}
+          style={layout.shrink}
+        >
           {face}
         </Txt>
-        <Icon name="menu-down" size={size.inlineIcon} />
+        {!tight && <Icon name="menu-down" size={size.inlineIcon} />}
       </PopupMenu>
     </View>
   );
@@ -56,7 +66,7 @@ export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): 
   const { t } = useTranslation();
   const names = useNames();
   const routes = useRoutes();
-  const { largeText } = useLayout();
+  const tight = useLayout().width < ROOM_FOR_THREE && runs.length > 1;
 
   function columnItems(axis: 'xId' | 'yId', chosen: ColumnData | undefined): MenuItem[] {
     function addFormula(): void {
@@ -85,16 +95,24 @@ export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): 
   }));
   const isPoints = choice.marks === 'points';
   return (
-    <View style={[largeText && layout.wrappingRow, styles.axisBar]}>
-      {runs.length > 1 && <Chip label={t('analysis.run')} face={subject.runName} items={runItems} />}
-      <Chip icon="arrow-up" label={t('analysis.yAxis')} face={subject.y.name} items={columnItems('yId', choice.y)} />
-      <Chip
-        icon="arrow-right"
-        label={t('analysis.xAxis')}
-        face={subject.x.name}
-        items={[timeItem, ...columnItems('xId', choice.x)]}
-      />
-      <View style={layout.fill} />
+    <View style={styles.axisBar}>
+      <View style={styles.chips}>
+        {runs.length > 1 && <Chip label={t('analysis.run')} face={subject.runName} items={runItems} />}
+        <Chip
+          tight={tight}
+          icon="arrow-up"
+          label={t('analysis.yAxis')}
+          face={subject.y.name}
+          items={columnItems('yId', choice.y)}
+        />
+        <Chip
+          tight={tight}
+          icon="arrow-right"
+          label={t('analysis.xAxis')}
+          face={subject.x.name}
+          items={[timeItem, ...columnItems('xId', choice.x)]}
+        />
+      </View>
       <IconButton
         small
         icon="chart-scatter-plot"

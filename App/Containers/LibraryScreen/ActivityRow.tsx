@@ -69,7 +69,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Pro
   const facts = [
     t(`library.subjects.${subject}`),
     t(`library.levels.${level}`),
-    t('library.minutes', { minutes }),
+    t('library.minutes', { minutes }).replace(' ', '\u00a0'),
     needsOnlyPhone(activity) ? t('library.builtInOnly') : [...sensors].join(', '),
   ];
 
@@ -88,7 +88,7 @@ export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Pro
               </Txt>
             )}
             <Txt kind="small" tone="accent" style={styles.facts}>
-              {facts.join(' · ')}
+              {facts.join('\u00a0· ')}
             </Txt>
           </View>
         </Tappable>

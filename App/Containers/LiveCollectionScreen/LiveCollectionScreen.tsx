@@ -6,7 +6,6 @@ import type { ScreenProps } from '../Root/ScreenProps';
 import { Player } from '../PlayerScreen/PlayerScreen';
 import { CollectionScreen } from '../Shared/CollectionScreen';
 import { ExperimentGate } from '../Shared/ExperimentGate';
-import { PageTurner } from '../Shared/PageTurner';
 
 /** An address does not tell whether its experiment is a lab activity, so one that is gets the player here too. */
 export default function LiveCollectionScreen({ route }: ScreenProps<'LiveCollection'>): ReactElement {
@@ -16,7 +15,7 @@ export default function LiveCollectionScreen({ route }: ScreenProps<'LiveCollect
         mainRouteOf(experiment) === 'Player' ? (
           <Player experiment={experiment} />
         ) : (
-          <CollectionScreen experiment={experiment} above={<PageTurner experiment={experiment} />} />
+          <CollectionScreen experiment={experiment} />
         )
       }
     </ExperimentGate>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useExperimentMenu } from './Record/useExperimentMenu';
 
@@ -11,19 +12,21 @@ import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 import { NameDialog } from '../../Components/NameDialog';
 import { CollectionView } from './CollectionView';
+import { PageTurner } from './PageTurner';
 import { PredictionSketch } from './PredictionSketch';
 import { Screen } from './Screen';
 
 interface Props {
   experiment: Experiment;
-  above?: ReactNode;
+  /** In place of the plain page turner. */
   steps?: ReactNode;
 }
 
 /** The frame of Live Collection and the activity player: the open page, under the experiment's menu. */
-export function CollectionScreen({ experiment, above, steps }: Props): ReactElement {
+export function CollectionScreen({ experiment, steps }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { short } = useLayout();
   const [task, setTask] = useState<'rename' | 'sketch' | null>(null);
   const page = openPageOf(experiment);
   const graph = page.tiles.filter(isDisplayTile).find(tile => tile.kind === 'graph');
@@ -32,6 +35,7 @@ export function CollectionScreen({ experiment, above, steps }: Props): ReactElem
     sketch: graph && (() => setTask('sketch')),
   });
   const finish = (): void => setTask(null);
+  const turner = !steps && <PageTurner experiment={experiment} upright={short} />;
 
   return (
     <Screen title={experiment.title} body="fill" menu={menu}>
@@ -39,8 +43,8 @@ export function CollectionScreen({ experiment, above, steps }: Props): ReactElem
         <PredictionSketch tile={graph} onClose={finish} />
       ) : (
         <>
-          {above}
-          <CollectionView page={page} steps={steps} />
+          {!short && turner}
+          <CollectionView page={page} steps={steps ?? (short && turner)} />
         </>
       )}
       {task === 'rename' && (

@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { useIsFocused } from '@react-navigation/native';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useMediaItem, type Showable } from './useMediaItem';
 
@@ -82,7 +83,8 @@ const VIEWS = { photo: Picture, gif: Animation, video: Film };
 export function MediaView({ mediaId, label }: { mediaId: string; label: string }): ReactElement {
   const phrase = usePhrase();
   const data = useMediaItem(mediaId);
-  if (!data) return <StateMessage />;
+  const mayArrive = useAppSelector(({ session: { current } }) => current?.role === 'guest' && current.transferring);
+  if (!data || ('key' in data && mayArrive)) return <StateMessage />;
   if ('key' in data) return <StateMessage icon="image-off-outline" text={phrase(data)} />;
   const Content = VIEWS[data.item.type];
   return (

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { layout } from '../../Theme';
+import { styles } from './PageViewStyle';
 
 import type { Experiment } from '../../Models/Experiment';
 import { openPageOf } from '../../Models/Page';
@@ -14,26 +16,33 @@ import { IconButton } from '../../Components/IconButton';
 import { Txt } from '../../Components/Txt';
 
 /** Steps through an experiment's pages, if it has more than one. */
-export function PageTurner({ experiment }: { experiment: Experiment }): ReactElement | null {
+export function PageTurner({
+  experiment,
+  upright,
+}: {
+  experiment: Experiment;
+  upright?: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const growth = useBarGrowth();
   const { pages } = experiment;
   if (pages.length < 2) return null;
 
   const page = openPageOf(experiment);
   const index = pages.indexOf(page);
-  const place = t('live.pageOf', { number: index + 1, total: pages.length });
+  const place = t(upright ? 'player.position' : 'live.pageOf', { number: index + 1, total: pages.length });
   const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
   return (
-    <View style={[layout.row, layout.ruled]}>
+    <View style={upright ? styles.uprightTurner : [layout.row, layout.ruled]}>
       <IconButton
         icon="chevron-left"
         label={t('live.previousPage')}
         disabled={index === 0}
         onPress={() => turnTo(index - 1)}
       />
-      <Txt centred aria-live="polite" numberOfLines={1} style={layout.fill}>
-        {page.title ? `${place} · ${page.title}` : place}
+      <Txt centred aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={growth} style={!upright && layout.fill}>
+        {page.title && !upright ? `${place} · ${page.title}` : place}
       </Txt>
       <IconButton
         icon="chevron-right"

@@ -9,6 +9,12 @@ export const styles = StyleSheet.create({
   // Cutting the corners off a live canvas would cost a browser more than drawing it.
   clearOfCorners: { overflow: 'visible', padding: space.xs },
   stack: { padding: space.s, gap: space.s },
+  uprightTurner: {
+    alignItems: 'center',
+    paddingHorizontal: space.s,
+    borderStartWidth: 1,
+    borderStartColor: palette.hairline,
+  },
   tools: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   besideTools: { flex: 1, flexDirection: 'row' },
   toolRail: { alignItems: 'center' },

@@ -14,7 +14,7 @@ export interface Showable {
 }
 
 /** In a shared session, a tile may arrive before its picture. */
-const LOOK_AGAIN_MS = 2000;
+const LOOK_AGAIN_MS = 500;
 
 async function showableOf(media: Media, mediaId: string): Promise<Showable> {
   const item = await media.get(mediaId);

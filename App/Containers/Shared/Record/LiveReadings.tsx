@@ -23,6 +23,9 @@ import { Txt } from '../../../Components/Txt';
 /** Any faster, and the last digits blur. */
 const READABLE_MS = 200;
 
+/** Wide enough for most readings, so that the graph beside them is not resized as they change. */
+const COLUMN_WIDTH = 132;
+
 const ARRANGEMENTS = {
   row: { horizontal: true, style: styles.readings, contentContainerStyle: styles.readingRow },
   grid: { style: [styles.readings, styles.lowReadings], contentContainerStyle: styles.readingGrid },
@@ -66,6 +69,7 @@ export function LiveReadings({ experiment, upright }: { experiment: Experiment; 
   const { t } = useTranslation();
   const numbers = useNumbers();
   const { wide, width, fontScale } = useLayout();
+  const textScale = Math.min(fontScale, useBarGrowth() ?? Infinity);
   const data = useDisplayData(experiment);
   const { inputs } = experiment;
   const live = useLiveValue(inputs);
@@ -73,12 +77,18 @@ export function LiveReadings({ experiment, upright }: { experiment: Experiment; 
   const read = useMemo(() => sharingScales(liveReadings(data, sensed, live)), [data, sensed, live]);
 
   const readings = read();
-  const inGrid = !upright && readings.length > 1 && fontScale * rowWidth(readings, wide) > width;
+  const inGrid = !upright && readings.length > 1 && textScale * rowWidth(readings, wide) > width;
   const arrangement = ARRANGEMENTS[upright ? 'column' : inGrid ? 'grid' : 'row'];
   const names = inGrid ? inputsFor(sensed, []).map(({ symbol }) => symbol) : readings.map(({ name }) => name);
 
   return (
-    <ScrollView {...arrangement} role="group" aria-label={t('live.readings')} tabIndex={0}>
+    <ScrollView
+      {...arrangement}
+      style={[arrangement.style, upright && { minWidth: textScale * COLUMN_WIDTH }]}
+      role="group"
+      aria-label={t('live.readings')}
+      tabIndex={0}
+    >
       <LiveTexts read={() => read().map(reading => readingText(reading, numbers))} everyMs={READABLE_MS}>
         {readings.map(({ unit, color }, index) => (
           <Reading

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden', gap: space.xs },
   folded: { paddingBottom: space.xs },
   bar: { ...layout.wrappingRow, paddingHorizontal: space.s, paddingTop: space.xs },
-  readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 140, columnGap: space.m, rowGap: 0 },
+  readings: { ...layout.wrappingRow, flexGrow: 1, flexShrink: 1, flexBasis: 118, columnGap: space.m, rowGap: 0 },
   reading: { flexShrink: 1 },
   unit: { fontWeight: '400' },
   keep: { minWidth: 114, paddingHorizontal: space.s },
