@@ -27,7 +27,8 @@ export function useLook(large = false): Look {
 export function textSizeIn({ width, height }: Size, { large, fontScale }: Look): number {
   const room = Math.min(width, height * 1.8);
   const usual = large ? clamp(room / 40, 14, 30) : clamp(room / 60, 13, 18);
-  return Math.round(Math.min(usual * fontScale, Math.max(12, room / 16)));
+  const most = Math.max(clamp(room / 16, 12, usual), room / 21);
+  return Math.round(Math.min(usual * fontScale, most));
 }
 
 export function lineWidthIn(size: Size, look: Look): number {
