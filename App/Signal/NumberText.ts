@@ -8,7 +8,7 @@ export interface NumberStyle {
 
 export interface NumberText {
   decimalMark: DecimalMark;
-  /** No grouping, so that a number reads the same with either mark. A missing value is a dash. */
+  /** For showing: a true minus, and no grouping, so that it reads the same with either mark. No value is a dash. */
   format(value: number | null | undefined, style?: NumberStyle): string;
   /** Takes either decimal mark. Null if the text is not one finite number. */
   parse(text: string): number | null;
@@ -50,7 +50,7 @@ export function numberText(decimalMark: DecimalMark): NumberText {
     format(value, { digits = 4, decimals } = {}) {
       if (value === null || value === undefined || !Number.isFinite(value)) return NO_VALUE;
       const text = decimals === undefined ? significant(value, digits) : value.toFixed(decimals);
-      return (Number(text) === 0 ? text.replace('-', '') : text).replace('.', decimalMark);
+      return text.replace(/-/g, Number(text) === 0 ? '' : '−').replace('.', decimalMark);
     },
   };
 }

@@ -27,7 +27,7 @@ test('a unit, a rate and a language apply, and outlast a restart', async () => {
   await choose('Fit', /^Linear/);
   await tap('Cursor', 'switch');
   await tap('Second cursor', 'switch');
-  await expectLines('Mean: 56.75 °F', 'Standard deviation: 5.809 °F', 'Intercept: 50 °F', /^Δ T: -?4.5 °F/);
+  await expectLines('Mean: 56.75 °F', 'Standard deviation: 5.809 °F', 'Intercept: 50 °F', /^Δ T: −?4.5 °F/);
 
   await choose('Menu', 'Settings');
   await choose(/^Language/, 'Deutsch');

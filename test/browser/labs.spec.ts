@@ -47,7 +47,7 @@ async function plotFormula(page, axis, expression) {
 /** Waits for a panel's line to have this unit, and gives its number. */
 async function figure(page, name, unit = '') {
   const label = await control(page, new RegExp(`^${name}\\b.*: .*${unit}(,|$)`), 'group').getAttribute('aria-label');
-  return parseFloat(label.split(': ')[1]);
+  return parseFloat(label.split(': ')[1].replaceAll('−', '-'));
 }
 
 test('Boyle’s law: pressure against 1/V is a line whose slope is P·V', async ({ page }) => {

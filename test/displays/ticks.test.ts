@@ -18,10 +18,10 @@ const anyMagnitude = fc
 const anyRange = fc.tuple(anyMagnitude, anyMagnitude).map(([min, span]) => ({ min, max: min + Math.abs(span) }));
 
 test('ticks are round, and written with the decimal mark', () => {
-  expect(labelsOf(-0.23, 0.41, 4)).toEqual(['-0,2', '0,0', '0,2', '0,4']);
+  expect(labelsOf(-0.23, 0.41, 4)).toEqual(['−0,2', '0,0', '0,2', '0,4']);
   expect(labelsOf(0.1, 0.3, 2)).toEqual(['0,1', '0,2', '0,3']);
   expect(labelsOf(101_324, 101_327, 3)).toEqual(['101324', '101325', '101326', '101327']);
-  expect(labelsOf(0, 3.2e-19, 4)).toEqual(['0', '1e-19', '2e-19', '3e-19']);
+  expect(labelsOf(0, 3.2e-19, 4)).toEqual(['0', '1e−19', '2e−19', '3e−19']);
 });
 
 test('at any zoom, each tick lies in the range and its label reads back as its own value', () => {
@@ -56,7 +56,7 @@ test('an automatic range holds the data and can be drawn, also when the data is 
 test("a reading's decimal places follow the largest value seen", () => {
   expect(numbers.format(0.5, steadyStyle({ min: -12, max: 3 }, 4))).toBe('0,50');
   expect(numbers.format(101_325.4, steadyStyle({ min: 0, max: 101_400 }, 4))).toBe('101325');
-  expect(numbers.format(1.602e-19, steadyStyle({ min: 0, max: 2e-19 }, 4))).toBe('1,602e-19');
+  expect(numbers.format(1.602e-19, steadyStyle({ min: 0, max: 2e-19 }, 4))).toBe('1,602e−19');
 });
 
 test('a search from any guess finds the first value that is not less', () => {

@@ -29,16 +29,11 @@ export function titleOf({ name, unit }: { name: string; unit: string }): string 
   return unit && name && unit !== name ? `${name} (${unit})` : name || unit;
 }
 
-/** A true minus is as wide as a digit, and can be seen from afar. */
-export function withMinusSign(number: string): string {
-  return number.replace(/^-/, '−');
-}
-
 export function labelledTicks(range: Extent, mostSteps: number, numbers: NumberText): Tick[] {
   const { values, style } = ticksOf(range, mostSteps);
   // One tick alone gives no sense of scale.
   if (values.length < 2 && mostSteps < 5) return labelledTicks(range, mostSteps + 1, numbers);
-  return values.map(value => ({ value, label: withMinusSign(numbers.format(value, style)) }));
+  return values.map(value => ({ value, label: numbers.format(value, style) }));
 }
 
 export function widestLabel(ticks: readonly Tick[], textSize: number): number {

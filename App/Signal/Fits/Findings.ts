@@ -1,6 +1,6 @@
 import { clamp } from '../../Models/Clamp';
 import { FIT_PARAMETERS, type FitResult, type FitType } from '../../Models/FitResult';
-import type { NumberText } from '../NumberText';
+import { inAscii, type NumberText } from '../NumberText';
 import { frequencyUnit, raised, unitProduct } from '../UnitAlgebra';
 
 export interface Finding<Name extends string = string> {
@@ -76,7 +76,7 @@ export function digitsToShow(value: number | null, detail: number | null): numbe
 export function equationOf(fit: FitResult, numbers: NumberText): string {
   // Beside e^, the e of 2e-7 would be misread.
   const written = (value: number, digits: number): string =>
-    numbers.format(value, { digits }).replace(/e(-?\d+)/, (_, power: string) => `×10${raised(Number(power))}`);
+    numbers.format(value, { digits }).replace(/e(−?\d+)/, (_, power: string) => `×10${raised(Number(inAscii(power)))}`);
   const texts = new Map(
     parametersOf(fit).map(({ name, value, error }) => [name, written(value, digitsToShow(value, error))]),
   );
@@ -87,5 +87,5 @@ export function equationOf(fit: FitResult, numbers: NumberText): string {
       : `(x − ${written(fit.origin, digitsToShow(fit.origin, (fit.rangeEnd - fit.rangeStart) / 1e5))})`,
   );
   const filled = FORM_TEXTS[fit.type].replace(/[A-Za-z]+/g, word => texts.get(word) ?? word);
-  return `y = ${filled.replace(/\+ -/g, '− ').replace(/− -/g, '+ ').replace(/-/g, '−')}`;
+  return `y = ${filled.replace(/\+ −/g, '− ').replace(/− −/g, '+ ')}`;
 }

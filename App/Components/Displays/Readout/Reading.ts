@@ -1,7 +1,6 @@
 import type { NumberText } from '../../../Signal/NumberText';
 import type { Extent } from '../../../Signal/Samples';
 import { isDrawable, isEmpty, rangeAround, steadyStyle } from '../../../Signal/Ticks';
-import { withMinusSign } from '../Axes';
 import type { Box, Size } from '../Canvas/Scene';
 
 /** One value on a digits, meter or bar display. */
@@ -23,7 +22,7 @@ const HEADROOM = 1.1;
 const NOISE_SHARE = 0.015;
 
 export function readingText({ value, seen }: Reading, numbers: NumberText): string {
-  return withMinusSign(numbers.format(value, steadyStyle(seen, READING_DIGITS)));
+  return numbers.format(value, steadyStyle(seen, READING_DIGITS));
 }
 
 /** Changes when the readings would look otherwise. On a narrow range, a needle moves by less than the last digit. */

@@ -2,7 +2,6 @@ import { emsOf, longestWordEms } from '../../../Helpers/TextWidth';
 import { clamp } from '../../../Models/Clamp';
 import type { NumberStyle, NumberText } from '../../../Signal/NumberText';
 import type { Samples } from '../../../Signal/Samples';
-import { withMinusSign } from '../Axes';
 import type { Size } from '../Canvas/Scene';
 import { textSizeIn, type Look } from '../Look';
 
@@ -64,7 +63,7 @@ export function metricsOf(columns: readonly TableColumn[], size: Size, look: Loo
 function cellsOf({ values, style }: TableColumn, from: number, to: number, numbers: NumberText): string[] {
   const written = style();
   const cells = from < values.length ? values.read(from, Math.min(to, values.length)) : [];
-  return Array.from(cells, value => withMinusSign(numbers.format(value, written)));
+  return Array.from(cells, value => numbers.format(value, written));
 }
 
 export function windowOf(
