@@ -3,7 +3,7 @@ import { defineConfig } from 'vite';
 import { compileHints } from './web/bundling/compileHints.mjs';
 import { iconsInUse } from './web/bundling/icons.mjs';
 import { fileNames, installable } from './web/bundling/installable.mjs';
-import { quietBackHandler, withoutAlertPictures, worklets } from './web/bundling/nativeSources.mjs';
+import { withoutPhoneOnlyCode, worklets } from './web/bundling/nativeSources.mjs';
 
 const PLAIN_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 const extensions = [...PLAIN_EXTENSIONS.map(extension => `.web${extension}`), ...PLAIN_EXTENSIONS, '.json'];
@@ -16,7 +16,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: 'web',
     define,
-    plugins: [withoutAlertPictures(), quietBackHandler(), worklets(), iconsInUse(), compileHints(), installable()],
+    plugins: [withoutPhoneOnlyCode(), worklets(), iconsInUse(), compileHints(), installable()],
     resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
     server: { host: '127.0.0.1' },
     optimizeDeps: {
@@ -24,7 +24,7 @@ export default defineConfig(({ mode }) => {
         moduleTypes,
         resolve: { extensions },
         transform: { define },
-        plugins: [withoutAlertPictures()],
+        plugins: [withoutPhoneOnlyCode()],
         external: ['react-native/Libraries/Image/AssetRegistry'],
       },
     },

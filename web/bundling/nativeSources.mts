@@ -19,25 +19,26 @@ export function worklets(): Plugin {
   };
 }
 
-/** The drop-down alert `require()`s its stock pictures, which Kymo's toast does not draw. */
-export function withoutAlertPictures(): Plugin {
+/** What libraries do for phones alone, and the code that takes its place. */
+const PHONE_ONLY = [
+  // The drop-down alert's stock pictures, which Kymo's toast does not draw.
+  { file: /react-native-dropdownalert\/DropdownAlert/, code: /require\('\.\/assets\/\w+\.png'\)/g, instead: '0' },
+  // The dialog library listens for Android's Back key everywhere, which react-native-web logs as an error.
+  { file: /react-native-web\/.*\/BackHandler\//, code: /console\.error\(.*\);/, instead: '' },
+  // The icons look for an asset registry, which browsers lack, in a way that bundles all of react-native-web.
+  { file: /vector-icons\/common\/.*\/asset-registry/, code: /require\('react-native'\)/, instead: '{}' },
+];
+
+export function withoutPhoneOnlyCode(): Plugin {
   return {
-    name: 'kymo:alert-pictures',
+    name: 'kymo:phone-only',
     enforce: 'pre',
     transform: {
-      filter: { id: /react-native-dropdownalert\/DropdownAlert/ },
-      handler: source => ({ code: source.replace(/require\('\.\/assets\/\w+\.png'\)/g, '0'), map: null }),
-    },
-  };
-}
-
-/** The dialog and menu libraries listen for Android's Back key everywhere, which react-native-web logs as an error. */
-export function quietBackHandler(): Plugin {
-  return {
-    name: 'kymo:back-handler',
-    transform: {
-      filter: { id: /react-native-web\/.*\/BackHandler\// },
-      handler: source => ({ code: source.replace(/console\.error\(.*\);/, ''), map: null }),
+      filter: { id: PHONE_ONLY.map(({ file }) => file) },
+      handler(source, id) {
+        const part = PHONE_ONLY.find(({ file }) => file.test(id));
+        return part && { code: source.replace(part.code, part.instead), map: null };
+      },
     },
   };
 }
