@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
-import { MenuProvider } from 'react-native-popup-menu';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { closeOpenMenu } from '../Helpers/useMenuBack';
@@ -12,6 +11,7 @@ import { layout, palette, radius, size, space } from '../Theme';
 
 import { Button, type ButtonProps } from './Button';
 import { Direction } from './Direction';
+import { MenuLayer } from './Menu/MenuAnchor';
 import { Txt } from './Txt';
 
 interface Props {
@@ -41,7 +41,7 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
     >
       {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
       <GestureHandlerRootView style={layout.fill}>
-        <MenuProvider skipInstanceCheck>
+        <MenuLayer>
           <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
             <Direction
               style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
@@ -64,7 +64,7 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
               </View>
             </Direction>
           </KeyboardAvoidingView>
-        </MenuProvider>
+        </MenuLayer>
       </GestureHandlerRootView>
     </Modal>
   );

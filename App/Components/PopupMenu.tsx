@@ -1,11 +1,11 @@
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Menu, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, palette, size, space } from '../Theme';
 
 import { Icon, type IconName } from './Icon';
-import { MenuSheet, SheetExit } from './MenuSheet';
+import { SheetExit } from './Menu/Anchoring';
+import { MenuAnchor } from './Menu/MenuAnchor';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
 
@@ -31,42 +31,27 @@ interface Props {
   disabled?: boolean;
 }
 
-const PLAIN_TRIGGER = { TriggerTouchableComponent: View };
-
 export function PopupMenu({ label, items, children, triggerStyle, disabled }: Props): ReactElement {
   const [opened, setOpened] = useState(false);
-  // Each opening gets a new sheet, even if the last one is still mounted.
-  const [openings, setOpenings] = useState(0);
   const close = (): void => setOpened(false);
-
-  function open(): void {
-    setOpenings(openings + 1);
-    setOpened(true);
-  }
+  const height = items.reduce((sum, { hint }) => sum + size.control + (hint ? space.m : 0), 0);
+  const trigger = (
+    <Tappable
+      aria-label={label}
+      aria-haspopup="menu"
+      aria-expanded={opened}
+      disabled={disabled}
+      onPress={() => setOpened(true)}
+      style={triggerStyle ?? styles.trigger}
+    >
+      {children ?? <Icon name="dots-vertical" />}
+    </Tappable>
+  );
 
   return (
-    <Menu
-      opened={opened}
-      onBackdropPress={close}
-      renderer={MenuSheet}
-      rendererProps={{ key: openings, label, onDismiss: close }}
-    >
-      <MenuTrigger customStyles={PLAIN_TRIGGER}>
-        <Tappable
-          aria-label={label}
-          aria-haspopup="menu"
-          aria-expanded={opened}
-          disabled={disabled}
-          onPress={open}
-          style={triggerStyle ?? styles.trigger}
-        >
-          {children ?? <Icon name="dots-vertical" />}
-        </Tappable>
-      </MenuTrigger>
-      <MenuOptions>
-        {opened && items.map((item, index) => <Option key={index} item={item} onChosen={close} />)}
-      </MenuOptions>
-    </Menu>
+    <MenuAnchor label={label} opened={opened} trigger={trigger} height={height} onDismiss={close}>
+      {opened && items.map((item, index) => <Option key={index} item={item} onChosen={close} />)}
+    </MenuAnchor>
   );
 }
 
@@ -79,15 +64,13 @@ function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): R
     item.onSelect();
   }
 
-  // The library mounts a menu twice, first out of sight for its height, which a blank gives sooner.
-  if (!exit && Platform.OS === 'web' && !hint) return <View style={styles.option} />;
   return (
     <Tappable
       role="menuitem"
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-current={selected}
       disabled={disabled}
-      onPress={() => (exit ? exit(choose) : choose())}
+      onPress={() => exit(choose)}
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}

@@ -1,5 +1,4 @@
 import { I18nextProvider } from 'react-i18next';
-import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { KymoApp } from '../../App/App';
@@ -15,12 +14,10 @@ const kymo = launch({ ...webPorts, ...simulatedPorts() });
 
 mount(
   <SafeAreaProvider>
-    <MenuProvider skipInstanceCheck>
-      <KymoApp kymo={kymo} />
-      <I18nextProvider i18n={translator}>
-        <ApparatusPanel hub={kymo.services.hub} />
-      </I18nextProvider>
-    </MenuProvider>
+    <KymoApp kymo={kymo} />
+    <I18nextProvider i18n={translator}>
+      <ApparatusPanel hub={kymo.services.hub} />
+    </I18nextProvider>
   </SafeAreaProvider>,
 );
 loadAhead(kymo);

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useWindowDimensions } from 'react-native';
-import { MenuProvider } from 'react-native-popup-menu';
 
 import { PhoneContext } from '../../Helpers/useLayout';
 import { MirroredContext } from '../../Helpers/useMirrored';
@@ -19,6 +18,7 @@ import { selectDecimalMark } from '../../Stores/Settings/Selectors';
 import type { Router } from './Moves';
 
 import { Direction } from '../../Components/Direction';
+import { MenuLayer } from '../../Components/Menu/MenuAnchor';
 import { ExportDialog } from '../Shared/ExportDialog';
 import { ScreenStack } from './ScreenStack';
 import { Toaster } from './Toaster';
@@ -47,7 +47,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
         <MirroredContext value={readsRightToLeft(language)}>
           <StatusBar barStyle="dark-content" />
           <RunGuard />
-          <MenuProvider>
+          <MenuLayer>
             <Direction style={layout.fill}>
               <ScreenStack router={router} />
               <ErrorBoundary fallback={null}>
@@ -57,7 +57,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
                 <Toaster />
               </ErrorBoundary>
             </Direction>
-          </MenuProvider>
+          </MenuLayer>
         </MirroredContext>
       </NumbersContext>
     </PhoneContext>

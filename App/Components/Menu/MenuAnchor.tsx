@@ -1,0 +1,69 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Menu, MenuOptions, MenuProvider, MenuTrigger } from 'react-native-popup-menu';
+
+import { useMenuBack } from '../../Helpers/useMenuBack';
+
+import { SheetExit, type MenuAnchorProps } from './Anchoring';
+import { MenuSheet } from './MenuSheet';
+
+interface RendererProps {
+  layouts: Record<'windowLayout' | 'triggerLayout' | 'optionsLayout', LayoutRectangle>;
+  children: ReactNode;
+  onDismiss: () => void;
+}
+
+const PLAIN_TRIGGER = { TriggerTouchableComponent: View };
+
+function PlacedSheet({ layouts, ...sheet }: RendererProps): ReactElement {
+  const { windowLayout, triggerLayout, optionsLayout } = layouts;
+  useMenuBack(sheet.onDismiss);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.unmirrored]}>
+      <MenuSheet {...sheet} area={windowLayout} trigger={triggerLayout} height={optionsLayout.height} />
+    </View>
+  );
+}
+
+/** The library keeps a closed menu mounted for a moment, in which it would take a second tap. */
+function Renderer({ onDismiss, ...sheet }: RendererProps): ReactElement | null {
+  const [ending, setEnding] = useState<{ action: () => void } | null>(null);
+  useEffect(() => {
+    ending?.action();
+  }, [ending]);
+  const exit = (action: () => void): void => setEnding({ action });
+  if (ending) return null;
+  return (
+    <SheetExit value={exit}>
+      <PlacedSheet {...sheet} onDismiss={() => exit(onDismiss)} />
+    </SheetExit>
+  );
+}
+
+/** Shows a menu's options beside its trigger, over the nearest `MenuLayer`. */
+export function MenuAnchor({ opened, trigger, children, onDismiss }: MenuAnchorProps): ReactElement {
+  // Each opening gets a new sheet, even if the last one is still mounted.
+  const [openings, setOpenings] = useState(0);
+  return (
+    <Menu
+      opened={opened}
+      onOpen={() => setOpenings(openings + 1)}
+      onBackdropPress={onDismiss}
+      renderer={Renderer}
+      rendererProps={{ key: openings, onDismiss }}
+    >
+      <MenuTrigger customStyles={PLAIN_TRIGGER}>{trigger}</MenuTrigger>
+      <MenuOptions>{children}</MenuOptions>
+    </Menu>
+  );
+}
+
+/** The app has one, and so has each dialog, which is a window of its own. */
+export function MenuLayer({ children }: { children: ReactNode }): ReactElement {
+  return <MenuProvider skipInstanceCheck>{children}</MenuProvider>;
+}
+
+const styles = StyleSheet.create({
+  // On a phone set to Arabic or Hebrew, `left` would otherwise count from the right.
+  unmirrored: { direction: 'ltr', pointerEvents: 'box-none' },
+});
