@@ -18,6 +18,7 @@ import { stackAt } from './StackAt';
 
 import { StateMessage } from '../../Components/StateMessage';
 import HomeScreen from '../HomeScreen/HomeScreen';
+import { FrontWatch } from '../Shared/InFront';
 import { Screen } from '../Shared/Screen';
 import { LazyScreen } from './LazyScreen';
 
@@ -49,7 +50,11 @@ function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 function contain({ children }: { children: ReactElement }): ReactElement {
-  return <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>;
+  return (
+    <FrontWatch>
+      <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>
+    </FrontWatch>
+  );
 }
 
 export function ScreenStack({ router }: { router: Router }): ReactElement {

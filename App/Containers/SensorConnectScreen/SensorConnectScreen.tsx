@@ -1,11 +1,11 @@
-import { useCallback, type ReactElement } from 'react';
-
-import { useFocusEffect } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useLayout } from '../../Helpers/useLayout';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
+import { useInFront } from '../Shared/InFront';
 import { useLiveMeasurements } from '../Shared/useLiveMeasurements';
 
 import { layout } from '../../Theme';
@@ -31,12 +31,12 @@ import { WirelessList } from './WirelessList';
 
 function useSearch(): void {
   const dispatch = useAppDispatch();
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(sensorsActions.searchStarted());
-      return () => void dispatch(sensorsActions.searchStopped());
-    }, [dispatch]),
-  );
+  const inFront = useInFront();
+  useEffect(() => {
+    if (!inFront) return undefined;
+    dispatch(sensorsActions.searchStarted());
+    return () => void dispatch(sensorsActions.searchStopped());
+  }, [dispatch, inFront]);
 }
 
 function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'new' }): ReactElement {

@@ -1,4 +1,4 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -42,11 +42,9 @@ function WayBack({ kind, text, experimentId }: Props): ReactElement {
 export function OngoingBar(): ReactElement | null {
   const { t } = useTranslation();
   const { name, params } = useRoute();
-  const focused = useIsFocused();
   const phase = useAppSelector(state => state.recording.phase);
   const recordedId = useAppSelector(state => state.recording.experimentId);
   const session = useAppSelector(state => state.session.current);
-  if (!focused) return null;
 
   const collects = name === 'LiveCollection' || name === 'Player';
   if (phase !== 'idle' && recordedId && !collects) {

@@ -12,6 +12,7 @@ import { styles } from './ScreenStyle';
 
 import type { MenuItem } from '../../Components/PopupMenu';
 import { TitleBar } from '../../Components/TitleBar';
+import { InFront } from './InFront';
 import { OngoingBar } from './OngoingBar';
 
 interface Props {
@@ -25,18 +26,45 @@ interface Props {
   children: ReactNode;
 }
 
+function Body({ title, body = 'page', footer, children }: Omit<Props, 'menu'>): ReactElement {
+  const routes = useRoutes();
+  useEffect(() => routes.setOptions({ title }), [routes, title]);
+  return (
+    <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
+      <InFront>
+        <OngoingBar />
+      </InFront>
+      {body === 'fill' ? (
+        <View style={layout.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[layout.measure, body === 'wide' && styles.wide, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {!!footer && (
+        <View style={styles.foot}>
+          <View style={[layout.measure, styles.footContent]}>{footer}</View>
+        </View>
+      )}
+    </SafeAreaView>
+  );
+}
+
 /** The header answers a tap at once, and the body follows. */
 function AfterHeader({ children }: { children: ReactNode }): ReactNode {
   return useFirstFrame() ? null : children;
 }
 
 /** The frame of every screen. The help icon opens the topic named after the route. */
-export function Screen({ title, menu = [], body = 'page', footer, children }: Props): ReactElement {
+export function Screen({ menu = [], ...page }: Props): ReactElement {
   const { t } = useTranslation();
   const routes = useRoutes();
   const { name } = useRoute();
-  useEffect(() => routes.setOptions({ title }), [routes, title]);
-  const content = name === 'Home' ? children : <AfterHeader>{children}</AfterHeader>;
+  const body = <Body {...page} />;
 
   const items = [...menu];
   if (name !== 'Home')
@@ -44,35 +72,16 @@ export function Screen({ title, menu = [], body = 'page', footer, children }: Pr
   if (name !== 'Settings') {
     items.push({ label: t('common.settings'), icon: 'cog-outline', onSelect: () => routes.navigate('Settings') });
   }
-  const measure = [layout.measure, body === 'wide' && styles.wide];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TitleBar
-        title={title}
+        title={page.title}
         menu={items}
         onBack={name === 'Home' ? undefined : routes.goBack}
         onHelp={name === 'Help' ? undefined : () => routes.push('Help', { topic: name })}
       />
-      <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
-        <OngoingBar />
-        {body === 'fill' ? (
-          <View style={layout.fill}>{content}</View>
-        ) : (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[measure, styles.content]}
-          >
-            {content}
-          </ScrollView>
-        )}
-        {!!footer && (
-          <View style={styles.foot}>
-            <View style={[layout.measure, styles.footContent]}>{footer}</View>
-          </View>
-        )}
-      </SafeAreaView>
+      {name === 'Home' ? body : <AfterHeader>{body}</AfterHeader>}
     </KeyboardAvoidingView>
   );
 }
