@@ -24,7 +24,7 @@ async function prepare(kymo: Kymo): Promise<void> {
   const steps: (() => Promise<unknown>)[] = [
     () => loadScreen('SensorConnect', services),
     // The first formatter is the slow one, since it reads the language's calendar.
-    async () => datesIn(translator.language),
+    async () => datesIn(translator.language).day(new Date().toISOString()),
     () => import('../App/Sensors/Wireless'),
     () => loadScreen('DisplaySetup', services),
     () => loadScreen('Library', services),

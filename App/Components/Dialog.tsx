@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useWords } from '../Helpers/useWords';
 
 import { closeOpenMenu } from '../Helpers/useMenuBack';
 
@@ -27,7 +28,7 @@ interface Props {
 
 /** Shown for as long as it is mounted. A tap outside does not close it, so typed text is not lost by a slip. */
 export function Dialog({ title, message, children, confirm, cancelLabel, onCancel, wide }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal

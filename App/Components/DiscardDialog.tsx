@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../Helpers/useWords';
 
 import { Dialog } from './Dialog';
 
 export function DiscardDialog({ onDiscard, onKeep }: { onDiscard: () => void; onKeep: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Dialog
       title={t('unsaved.title')}

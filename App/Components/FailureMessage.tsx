@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '../Helpers/usePhrase';
+import { useWords } from '../Helpers/useWords';
 
 import type { Phrase } from '../Models/Fault';
 
@@ -9,7 +9,7 @@ import { StateMessage } from './StateMessage';
 
 /** Why a screen or list could not be loaded, with Retry. */
 export function FailureMessage({ failure, onRetry }: { failure: Phrase; onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   return (
     <StateMessage

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../Helpers/useWords';
 
 import { MAX_NAME_LENGTH } from '../../contracts/limits';
 
@@ -16,7 +17,7 @@ interface Props {
 
 /** Asks for one name, as when renaming. */
 export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [typed, setTyped] = useState(initial);
   const name = typed.trim();
 

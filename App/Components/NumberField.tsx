@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
 import { useNumbers } from '../Helpers/useNumbers';
+import { useWords } from '../Helpers/useWords';
 
 import { lettering } from '../Theme';
 
@@ -27,7 +27,7 @@ function sameNumber(a: number | null, b: number | null): boolean {
 
 /** Takes either decimal mark. */
 export function NumberField({ value, onChange, label, unit, positive, error, ...field }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const numbers = useNumbers();
   // What was typed stays on show for as long as it is being edited, or until `value` changes from outside.
   const [typed, setTyped] = useState<{ text: string; over: number | null } | null>(null);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../Helpers/useWords';
 
 import { layout, size } from '../Theme';
 
@@ -21,7 +22,7 @@ export interface SelectProps<Value> extends FieldTexts {
 
 /** A drop-down list. */
 export function Select<Value>({ options, value, onChange, disabled, ...texts }: SelectProps<Value>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const chosen = options.find(option => option.value === value);
   const face = chosen?.label ?? t('common.choose');
   const items = options.map(option => ({

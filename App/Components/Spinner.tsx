@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+
+import { useWords } from '../Helpers/useWords';
 
 import { palette } from '../Theme';
 
@@ -10,7 +11,7 @@ interface Props {
 }
 
 export function Spinner({ large, label }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <ActivityIndicator
       aria-label={label ?? t('common.loading')}

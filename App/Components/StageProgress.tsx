@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
+
+import { useWords } from '../Helpers/useWords';
 
 import { layout, palette, space } from '../Theme';
 
@@ -18,7 +19,7 @@ interface Props {
 
 /** One stage of long work. */
 export function StageProgress({ label, share, error, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const percent = Math.floor(share * 100);
   return (
     <View style={layout.tightStack}>

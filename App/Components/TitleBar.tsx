@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useLayout } from '../Helpers/useLayout';
+import { useWords } from '../Helpers/useWords';
 
 import { layout, lettering, palette, size, space } from '../Theme';
 
@@ -23,7 +23,7 @@ interface Props {
 const MAX_GROWTH = 1.5;
 
 export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { width, fontScale } = useLayout();
   const titleWidth = emsOf(title) * lettering.heading.fontSize * Math.min(fontScale, MAX_GROWTH);
   const cramped = titleWidth > width - size.target * 3 - space.s;

@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from './useWords';
 
 import { namesIn, type Names } from '../Localization/Names';
 
 export function useNames(): Names {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return useMemo(() => namesIn(t), [t]);
 }

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Phrase } from '../Models/Fault';
 import { useNumbers } from './useNumbers';
+import { useWords } from './useWords';
 
 /** Translates a phrase that a saga or service made, with its fractions in the user's decimal mark. */
 export function usePhrase(): (phrase: Phrase) => string {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const numbers = useNumbers();
   return useCallback(
     ({ key, values = {} }) => {

@@ -5,7 +5,10 @@ export interface Dates {
 
 const DAY = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
-export function datesIn(language: string): Dates {
+// Making a formatter is slow, and every row of a list asks for one.
+const made: Record<string, Dates> = {};
+
+function makeDates(language: string): Dates {
   // The device knows the region, so it decides for its own language.
   const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
   const locale = deviceLocale.startsWith(`${language}-`) ? deviceLocale : language;
@@ -15,4 +18,8 @@ export function datesIn(language: string): Dates {
     day: instant => day.format(new Date(instant)),
     dayAndTime: instant => dayAndTime.format(new Date(instant)),
   };
+}
+
+export function datesIn(language: string): Dates {
+  return (made[language] ??= makeDates(language));
 }

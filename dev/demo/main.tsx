@@ -1,9 +1,8 @@
-import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { KymoApp } from '../../App/App';
 import { launch } from '../../App/Launch';
-import { translator } from '../../App/Localization';
+import { WordsProvider } from '../../App/Helpers/useWords';
 import { webPorts } from '../../App/Platform/Adapters.web';
 import { loadAhead } from '../../web/ahead';
 import { mount } from '../../web/mount';
@@ -15,9 +14,9 @@ const kymo = launch({ ...webPorts, ...simulatedPorts() });
 mount(
   <SafeAreaProvider>
     <KymoApp kymo={kymo} />
-    <I18nextProvider i18n={translator}>
+    <WordsProvider>
       <ApparatusPanel hub={kymo.services.hub} />
-    </I18nextProvider>
+    </WordsProvider>
   </SafeAreaProvider>,
 );
 loadAhead(kymo);

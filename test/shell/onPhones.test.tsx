@@ -1,14 +1,13 @@
 import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { Suspense } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { BackHandler, Image, Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MenuProvider } from 'react-native-popup-menu';
 
 import { Dialog } from '../../App/Components/Dialog';
 import { PopupMenu } from '../../App/Components/PopupMenu';
-import { translator } from '../../App/Localization';
+import { WordsProvider } from '../../App/Helpers/useWords';
 import { awake } from '../../App/Platform/Awake/Awake.native';
 import { fonts } from '../../App/Platform/Fonts/Fonts.native';
 import { preferences } from '../../App/Platform/Preferences/Preferences';
@@ -49,11 +48,11 @@ test('Android’s Back closes an open menu, and does not leave the screen', asyn
 test('a dialog has its own gesture root, and Back closes its menu before the dialog', async () => {
   const onCancel = jest.fn();
   render(
-    <I18nextProvider i18n={translator}>
+    <WordsProvider>
       <Dialog title="Graph" onCancel={onCancel}>
         <PopupMenu label="Axis" items={[{ label: 'Time', onSelect: jest.fn() }]} />
       </Dialog>
-    </I18nextProvider>,
+    </WordsProvider>,
   );
   const back = () => act(async () => void screen.UNSAFE_getByType(Modal).props.onRequestClose());
   expect(screen.UNSAFE_getByType(Modal).findAllByType(GestureHandlerRootView)).toHaveLength(1);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -8,7 +9,7 @@ import { Button } from '../Button';
 import { StageProgress } from '../StageProgress';
 
 export function WorkProgress({ share, onCancel }: { share: number; onCancel?: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={layout.row}>
       <View style={layout.fill}>

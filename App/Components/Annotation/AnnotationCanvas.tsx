@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useMeasuredSize } from '../Displays/Canvas/useMeasuredSize';
 import { useDeskCursor } from './useDeskCursor';
 import { useFingers } from './useFingers';
@@ -27,7 +27,7 @@ interface Props extends Pick<Board, 'drafting' | 'image' | 'act'>, Pick<Sheet, '
 
 /** A photo to draw and measure on. It fills its parent. */
 export function AnnotationCanvas({ uri, image, drafting, act, labelOf, ports }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const surface = useRef<View>(null);
   const { size: view, onLayout } = useMeasuredSize();
   const [gaze, setGaze] = useState(WHOLE_IMAGE);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -16,7 +16,7 @@ import { TypedColumnFields } from './TypedColumnFields';
 /** How an experiment or activity collects its data. Read the result with `readSetupForm`. */
 export function SetupFields(props: Omit<TimingProps, 'errorOf'>): ReactElement {
   const { form, onChange, capHz } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const { faults } = readSetupForm(form, capHz);
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './SetupStyle';
 
@@ -22,7 +22,7 @@ export interface TimingProps extends SetupPart {
 }
 
 function ThresholdFields({ form, onChange, errorOf, inputs, units }: TimingProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const trigger = inputs.find(input => input.id === form.triggerId);
   const ownUnit = trigger?.unit ?? '';
@@ -72,7 +72,7 @@ function ThresholdFields({ form, onChange, errorOf, inputs, units }: TimingProps
 /** The sample rate, and when a run starts and stops. */
 export function TimingFields(props: TimingProps): ReactElement {
   const { form, onChange, errorOf, capHz } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const numbers = useNumbers();
   return (
     <>

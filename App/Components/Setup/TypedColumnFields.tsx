@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 import { styles } from './SetupStyle';
@@ -18,7 +19,7 @@ import { TextField } from '../TextField';
 
 /** Names the columns that the user will type. */
 export function TypedColumnFields({ form, onChange, errorOf }: SetupPart): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const columns = form.typedColumns;
   const error = errorOf('typedColumns');
 

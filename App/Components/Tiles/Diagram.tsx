@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Svg } from 'react-native-svg';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -12,7 +13,7 @@ import { StateMessage } from '../StateMessage';
 
 /** The default export, because the drawings load only when a page shows one. */
 export default function Diagram({ name, label }: { name: string; label: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const Drawing = DIAGRAMS.get(name);
   if (!Drawing) return <StateMessage icon="image-off-outline" text={t('tiles.unknownDiagram')} />;
   return (

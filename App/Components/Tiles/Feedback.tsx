@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { useAnnouncement } from '../../Helpers/useAnnouncement';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout, palette, radius, space } from '../../Theme';
 
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function Feedback({ verdict, feedback = '', type }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const look = LOOKS[verdict];
   const small = proseType(type.fontSize * 0.86);
   const judgement = verdict === 'given' ? '' : `${t(`assessment.${verdict}`)} `;

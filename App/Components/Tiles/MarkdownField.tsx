@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCaret } from '../../Helpers/useCaret';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -31,7 +31,7 @@ export function MarkdownField({
   value: string;
   onChange: (markdown: string) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [field, rewrite] = useCaret(value, text => onChange(text.length > MAX_TEXT_LENGTH ? value : text));
   return (
     <View style={layout.tightStack}>

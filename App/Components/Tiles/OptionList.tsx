@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout, palette, radius, size, space } from '../../Theme';
 
@@ -60,7 +61,7 @@ export function OptionMenu({
   type,
   onChoose,
 }: Required<Props>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const face = response ?? t('common.choose');
   const items = options.map(option => ({
     label: option,

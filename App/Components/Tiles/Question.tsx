@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useProseType } from './Prose';
 
 import { lettering, palette, space } from '../../Theme';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function Question({ assessment, onAnswer, stacked, large }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const type = useProseType(large);
   const [stage, setStage] = useState<'untouched' | 'typing' | 'answered'>('untouched');
   const { prompt, response, feedback } = assessment;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -21,7 +22,7 @@ interface Props {
 }
 
 function OptionFields({ assessment, onChange, showFaults }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { options, correctIndex } = assessment;
   const nameOf = (index: number): string => t('tileForm.option', { number: index + 1 });
   const faulty = showFaults && questionFaults(assessment).includes('options');
@@ -74,7 +75,7 @@ function OptionFields({ assessment, onChange, showFaults }: Props): ReactElement
 
 export function QuestionFields(props: Props): ReactElement {
   const { assessment, onChange, showFaults } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       <Choice

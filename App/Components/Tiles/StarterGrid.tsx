@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { size, space } from '../../Theme';
 
@@ -21,7 +22,7 @@ const NARROWEST = 104;
 const MOST_IN_A_ROW = 4;
 
 export function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [room, setRoom] = useState<number>(size.dialog);
   const perRow = clamp(Math.floor(room / NARROWEST), 1, MOST_IN_A_ROW);
   const width = Math.floor((room + space.s) / perRow) - space.s;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useAccountForm } from '../Shared/useAccountForm';
 import { useAccountJob } from '../Shared/useAccountJob';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './AccountAccessScreenStyle';
 
@@ -22,14 +23,14 @@ interface StepProps {
 }
 
 export function EmailStep({ task, email }: StepProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const dispatch = useAppDispatch();
   const { busy, error } = useAccountJob('code');
   const { fields, submit } = useAccountForm({
     schema: codeRequestSchema,
     kinds: ['email'],
     email,
-    onSubmit: request => dispatch(accountActions.codeRequested({ ...request, task, language: i18n.language })),
+    onSubmit: request => dispatch(accountActions.codeRequested({ ...request, task, language })),
   });
   return (
     <View style={styles.step}>
@@ -42,7 +43,7 @@ export function EmailStep({ task, email }: StepProps): ReactElement {
 }
 
 export function CodeStep({ task, email, onAgain }: StepProps & { onAgain: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { busy, error } = useAccountJob('verify');
   const { fields, submit } = useAccountForm({

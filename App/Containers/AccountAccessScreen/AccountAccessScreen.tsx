@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { accountActions } from '../../Stores/Account/Slice';
 import type { ScreenProps } from '../Root/ScreenProps';
@@ -10,7 +11,7 @@ import { AccountPage } from '../Shared/AccountPage';
 import { CodeStep, EmailStep } from './AccessSteps';
 
 export default function AccountAccessScreen({ route }: ScreenProps<'AccountAccess'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { codeSentTo, sendsMail } = useAppSelector(state => state.account);
   const [lastEmail, setLastEmail] = useState('');

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../../Helpers/useWords';
 
 import type { Authoring } from './useAuthoring';
 
@@ -12,7 +13,7 @@ import { Select } from '../../Components/Select';
 import { TextField } from '../../Components/TextField';
 
 export function AboutFields({ form, change, errorOf }: Authoring): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       <TextField

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../../Helpers/useWords';
 
 import type { ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
@@ -16,7 +17,7 @@ import { Editor } from './Editor';
 export default function ActivityEditorScreen({
   route: { key, params = {} },
 }: ScreenProps<'ActivityEditor'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { activities } = useServices();
   const {
     data: draft,

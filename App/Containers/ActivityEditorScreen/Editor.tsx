@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import { STEPS, useAuthoring } from './useAuthoring';
 
@@ -26,7 +26,7 @@ import { FormulaList } from './FormulaList';
 import { NeedFields } from './NeedFields';
 
 export function Editor({ activity, isCopy, offers }: Draft): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const { wide } = useLayout();
   const units = useAppSelector(selectUnits);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import type { Authoring } from './useAuthoring';
 
 import { sourcesOf } from '../../Models/Experiment';
@@ -14,7 +14,7 @@ import { Row } from '../../Components/Row';
 
 /** Formulas are written in an experiment, where they can be tried on data. Here they are kept or dropped. */
 export function FormulaList({ form, change }: Authoring): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const phrase = usePhrase();
   const { formulas } = form;

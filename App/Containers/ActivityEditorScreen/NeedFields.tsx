@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import type { Authoring } from './useAuthoring';
 
 import { palette, size } from '../../Theme';
@@ -19,7 +19,7 @@ import { Row } from '../../Components/Row';
 import { Txt } from '../../Components/Txt';
 
 export function NeedFields({ form, offers, change, errorOf }: Authoring): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const { needs } = form;
   const setNeeds = (next: Need[]): void => change(withNeeds(form, next, offers));

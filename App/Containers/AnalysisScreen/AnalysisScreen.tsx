@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { type ScreenProps, useRoutes } from '../Root/ScreenProps';
 import { useRunColumns } from '../Shared/useRunColumns';
@@ -31,7 +31,7 @@ interface Props {
 }
 
 function RunAnalysis({ experiment, tileId, runs }: Props & { runs: Run[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const lastShownId = useAppSelector(state => selectVisibleRuns(state).at(-1)?.id);
@@ -78,7 +78,7 @@ function RunAnalysis({ experiment, tileId, runs }: Props & { runs: Run[] }): Rea
 }
 
 function ExperimentAnalysis(props: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const runs = useAppSelector(selectRuns);
   const { id: experimentId, formulas } = props.experiment;

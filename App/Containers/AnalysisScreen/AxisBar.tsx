@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { layout, palette, size } from '../../Theme';
@@ -63,7 +63,7 @@ interface Props {
 
 /** Chooses the run and the column on each axis. */
 export function AxisBar({ run, runs, onRun, columns, subject, choice }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const routes = useRoutes();
   const tight = useLayout().width < ROOM_FOR_THREE && runs.length > 1;

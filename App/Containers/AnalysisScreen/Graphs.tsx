@@ -1,8 +1,8 @@
 import { type ReactElement, type Ref, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useServices } from '../Root/ServicesContext';
 import { useInFront } from '../Shared/InFront';
 
@@ -43,7 +43,7 @@ function useMarkup({ range, extent, curve, plot, cursor: { cursors, tangent } }:
 }
 
 function useSecondModel({ subject, secondGraph, plot, spectrum, residuals }: Analysis): GraphModel | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const shownX = secondGraph === 'residuals' ? plot?.x : undefined;
   return useMemo(() => {
     const { x, y, colour, plotted } = subject;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLull } from '../../Helpers/useLull';
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './AnalysisScreenStyle';
 
@@ -17,7 +17,7 @@ type Limits = Record<keyof Range, number | null>;
 const TYPING_MS = 400;
 
 export function RangeFields({ analysis: { subject, range, extent, select } }: { analysis: Analysis }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lull = useLull(TYPING_MS);
   // What is typed stands, sound or not, until the range changes.
   const [typed, setTyped] = useState<{ limits: Limits; over: Range | null } | null>(null);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 
 import type { Findings } from './Findings';
 import type { Analysis } from './useAnalysis';
@@ -16,7 +16,7 @@ import { CalculationNotice } from '../Shared/CalculationNotice';
 
 /** A panel for each tool that is on, over the statistics. */
 export function Results({ analysis, findings }: { analysis: Analysis; findings: Findings }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const { statistics, spectrum, residuals, fit, cursor, secondGraph, showSecondGraph } = analysis;
   const { fitting } = fit;

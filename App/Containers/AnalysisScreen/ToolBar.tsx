@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout, palette, size } from '../../Theme';
 import { styles } from './AnalysisScreenStyle';
@@ -52,7 +52,7 @@ function Tool({ onPress, ...face }: ToolProps & { onPress: () => void }): ReactE
 }
 
 function useFitItems({ fit, range, statistics: { result } }: Analysis): MenuItem[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const items = FIT_TYPES.map((type): MenuItem => {
     const obstacle =
@@ -69,7 +69,7 @@ function useFitItems({ fit, range, statistics: { result } }: Analysis): MenuItem
 }
 
 export function ToolBar({ analysis, onSnapshot }: { analysis: Analysis; onSnapshot: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { fit, cursor, secondGraph, showSecondGraph } = analysis;
   const hasCursor = cursor.cursors.length > 0;
   const hasSpectrum = secondGraph === 'spectrum';

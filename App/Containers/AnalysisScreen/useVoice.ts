@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 
 import type { Voice } from './Reports';
 
 export function useVoice(): Voice {
-  return { t: useTranslation().t, numbers: useNumbers() };
+  return { t: useWords().t, numbers: useNumbers() };
 }

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useJournal } from '../Shared/useJournal';
@@ -26,7 +26,7 @@ import { Annotator } from './Annotator';
 type Params = RouteParams['Annotate'];
 
 function PhotoGate({ mediaId, ...params }: Params & { mediaId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const found = useMediaItem(mediaId);
   if (found && 'item' in found) return <Annotator {...params} original={found.item} uri={found.uri} />;
@@ -38,7 +38,7 @@ function PhotoGate({ mediaId, ...params }: Params & { mediaId: string }): ReactE
 }
 
 function Annotate(params: Params): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const { experimentId, entryId } = params;

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
@@ -33,7 +33,7 @@ import { ToolChoice, ToolStrip } from './Tools';
 type Props = RouteParams['Annotate'] & { original: MediaItem; uri: string };
 
 export function Annotator({ experimentId, entryId, original, uri }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const { ports } = useServices();
@@ -51,7 +51,7 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
   async function save(): Promise<void> {
     dispatch(journalActions.annotationsStateChanged('saving'));
     try {
-      const lettering = letteringFor(ports.fonts, i18n.language);
+      const lettering = letteringFor(ports.fonts, language);
       const finished =
         marks.length > 0
           ? await finishedPicture(uri, marks, { image: original, labelOf }, lettering, ports.mediaFiles)

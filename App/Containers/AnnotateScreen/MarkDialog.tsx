@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../../Helpers/useWords';
 
 import type { Editor } from './useDrafting';
 
@@ -12,7 +13,7 @@ import { TextField } from '../../Components/TextField';
 
 /** Asks for a text's words, or for a scale bar's real length. */
 export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act'] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [mark, setMark] = useState(asked);
   const [tried, setTried] = useState(false);
   const errors = {

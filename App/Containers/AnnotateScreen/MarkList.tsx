@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import type { Editor } from './useDrafting';
 import { useMarkLabel } from './useMarkLabel';
@@ -21,7 +22,7 @@ export function MarkList({
 }: {
   editor: Editor;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const labelOf = useMarkLabel(marks);
   if (marks.length === 0) return <Txt tone="muted">{t('annotate.noMarks')}</Txt>;
 

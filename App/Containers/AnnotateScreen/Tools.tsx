@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import type { Editor } from './useDrafting';
 
 import { layout } from '../../Theme';
@@ -30,7 +30,7 @@ export const TOOL_ICONS: Record<Tool, IconName> = {
 };
 
 export function ToolChoice({ editor: { drafting, act } }: { editor: Editor }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isPhone } = useLayout();
   return (
     <View role="radiogroup" aria-label={t('annotate.tools')} style={styles.tools}>
@@ -57,7 +57,7 @@ export function ToolChoice({ editor: { drafting, act } }: { editor: Editor }): R
 
 /** How to use the chosen tool, its colour, and undo. */
 export function ToolStrip({ editor: { drafting, act, undo, redo } }: { editor: Editor }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const full = drafting.marks.length >= MAX_ANNOTATIONS;
   const inks = (Object.keys(INKS) as Ink[]).map(ink => ({
     label: t(`annotate.ink.${ink}`),

@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 
 import { degreesOf, pixelLengthOf, realLengthOf, scaleBarIn, type Annotation } from '../../Models/Annotation';
 
 /** Gives a mark's words, or what it measures by the scale bar among `marks`. A drawing has no label. */
 export function useMarkLabel(marks: readonly Annotation[]): (mark: Annotation) => string {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const numbers = useNumbers();
   const bar = scaleBarIn(marks);
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../Helpers/useDates';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
 import { useTicker } from '../../Helpers/useTicker';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useReadingText } from '../Shared/useReadingText';
@@ -42,7 +42,7 @@ function AdjustedReading({ input, measurement }: BoundInput): ReactElement {
 
 /** The zero, sign and calibration in force, each with its way to change and reset. */
 export function Adjustments({ experiment, bound, onCalibrate }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const numbers = useNumbers();
   const dispatch = useAppDispatch();

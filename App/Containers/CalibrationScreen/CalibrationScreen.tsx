@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useLiveMeasurements } from '../Shared/useLiveMeasurements';
+
+import { useWords } from '../../Helpers/useWords';
 
 import type { Experiment } from '../../Models/Experiment';
 import { selectBoundInputs } from '../../Stores/Sensors/Selectors';
@@ -17,7 +18,7 @@ import { Adjustments } from './Adjustments';
 import { CalibrationSteps } from './CalibrationSteps';
 
 function Calibration({ experiment, inputId }: { experiment: Experiment; inputId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const bound = useAppSelector(selectBoundInputs).find(({ input }) => input.id === inputId);
   const [pointCount, setPointCount] = useState(0);

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useReadingText } from '../Shared/useReadingText';
 import { useRecentReadings } from './useRecentReadings';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 import { styles } from './CalibrationScreenStyle';
@@ -56,7 +57,7 @@ const STEPS: Partial<Record<Quantity, readonly Step[]>> = {
 
 /** One page for each point: bring the sensor to a standard, wait, and say what it should read. */
 export function CalibrationSteps({ experiment, bound, pointCount, onEnd }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { clock } = useServices().ports;
   const { input, measurement } = bound;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDates } from '../../Helpers/useDates';
 import { useMegabytes } from '../../Helpers/useMegabytes';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import type { CloudFile } from '../../../contracts/api';
@@ -14,7 +14,7 @@ import { PopupMenu, type MenuItem } from '../../Components/PopupMenu';
 import { Row } from '../../Components/Row';
 
 export function CloudFileRow({ file }: { file: CloudFile }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const megabytes = useMegabytes();
   const dispatch = useAppDispatch();

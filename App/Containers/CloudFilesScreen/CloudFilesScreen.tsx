@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
@@ -19,7 +19,7 @@ import { Screen } from '../Shared/Screen';
 import { CloudFileRow } from './CloudFileRow';
 
 function NoFiles({ canSave }: { canSave: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
@@ -41,7 +41,7 @@ function NoFiles({ canSave }: { canSave: boolean }): ReactElement {
 }
 
 export default function CloudFilesScreen({ route }: ScreenProps<'CloudFiles'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const user = useAppSelector(state => state.account.user);
   const files = useAppSelector(state => state.cloud.files);

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
@@ -20,7 +20,7 @@ const FORMATS = [
 ] as const;
 
 function ExportForm({ experimentId }: { experimentId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const runs = useAppSelector(selectRuns);

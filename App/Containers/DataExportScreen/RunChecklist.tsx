@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../Helpers/useDates';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './DataExportScreenStyle';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function RunChecklist({ runs, leftOutIds, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dates = useDates();
   if (runs.length === 0) return <StateMessage icon="table-off" text={t('dataExport.noRuns')} />;

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useSetupForm } from './useSetupForm';
@@ -26,7 +26,7 @@ import { Screen } from '../Shared/Screen';
 import { DisplayTypeChoice } from './DisplayTypeChoice';
 
 function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'new' }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { isPhone, wide } = useLayout();
   const units = useAppSelector(selectUnits);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import type { Experiment } from '../../Models/Experiment';
@@ -12,7 +12,7 @@ import { TILE_ICONS } from '../../Components/TileIcons';
 
 /** A phone picks the type of the open page's first display. */
 export function DisplayTypeChoice({ experiment }: { experiment: Experiment }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const tile = experiment.pages[experiment.pageIndex]?.tiles.find(isDisplayTile);
   if (!tile) return null;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import type { Formula } from '../../Models/Experiment';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export function DeleteDialog({ formula: { id, name }, formulas, onDeleted, onCancel }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const fits = useAppSelector(state => state.workspace.fits);
   const readers = formulas.filter(other => other.inputs.some(input => input.columnId === id));

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCaret } from '../../Helpers/useCaret';
 import { useLayout } from '../../Helpers/useLayout';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { type ScreenProps, useRoutes } from '../Root/ScreenProps';
 import { useFormulaDraft } from './useFormulaDraft';
@@ -36,7 +36,7 @@ interface Props {
 }
 
 function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const { wide } = useLayout();
   const dispatch = useAppDispatch();
@@ -127,7 +127,7 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
 }
 
 export default function FormulaScreen({ route: { params } }: ScreenProps<'Formula'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   // The form, with its guard against leaving, is gone before the screen is left.
   const [isDone, setDone] = useState(false);

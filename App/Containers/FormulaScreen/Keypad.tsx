@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Selected } from '../../Helpers/useCaret';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 import { styles } from './FormulaScreenStyle';
@@ -30,7 +30,7 @@ export function withKeyTyped({ text, start, end }: Selected, before: string, aft
 const SIGNS = ['+', '−', '×', '/', '^', '(', ')', 'π'];
 
 function Key({ face, detail, onPress }: { face: string; detail?: string; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Tappable
       aria-label={t('formula.insert', { text: detail ? `${face} ${detail}` : face })}
@@ -54,7 +54,7 @@ export function ColumnKeys({
   setup,
   insert,
 }: Pick<FormulaDraft, 'offered'> & { setup: Setup; insert: Insert }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const symbols = [
     ...offered.map(({ input, column }) => ({ symbol: input.symbol, name: column.name, unit: input.unit })),
@@ -75,7 +75,7 @@ export function ColumnKeys({
 }
 
 export function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.group}>
       <Txt role="heading" aria-level={2} kind="small" tone="muted">

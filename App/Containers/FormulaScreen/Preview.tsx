@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 import { useRunColumns } from '../Shared/useRunColumns';
 
 import type { Formula } from '../../Models/Experiment';
@@ -22,7 +22,7 @@ const SHOWN_VALUES = 4;
 
 /** The first values that a formula gives, as a check before it is saved. */
 export function Preview({ run, formula }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
   const { columns } = useRunColumns([run]);

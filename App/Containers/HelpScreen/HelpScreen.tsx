@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
 import { styles } from './HelpScreenStyle';
@@ -22,7 +22,7 @@ import { TopicList } from './TopicList';
 const IN_ENGLISH: ViewProps & { lang: string } = { lang: 'en' };
 
 function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [words, setWords] = useState('');
   const searching = words.trim() !== '';
   const find = useMemo(() => (searching ? topicFinder(topics) : null), [searching, topics]);
@@ -50,14 +50,14 @@ function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
 }
 
 function Article({ topic, topics }: { topic: HelpTopic; topics: HelpTopic[] }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const routes = useRoutes();
   return (
     <Screen title={t('help.title')}>
       <Txt role="heading" aria-level={2} kind="heading">
         {topic.title}
       </Txt>
-      {i18n.language !== 'en' && <Notice icon="translate" text={t('help.inEnglish')} />}
+      {language !== 'en' && <Notice icon="translate" text={t('help.inEnglish')} />}
       <View {...IN_ENGLISH}>
         <RichText markdown={topic.markdown} />
       </View>
@@ -68,7 +68,7 @@ function Article({ topic, topics }: { topic: HelpTopic; topics: HelpTopic[] }): 
 }
 
 export default function HelpScreen({ route }: ScreenProps<'Help'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const topics = useMemo(
     () => Object.values(HELP).flatMap(group => group.map(source => translatedTopic(source, t))),
     [t],

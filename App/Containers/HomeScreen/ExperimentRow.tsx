@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDates } from '../../Helpers/useDates';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -33,7 +33,7 @@ function iconOf({ labActivityId, sourceSessionCode }: ExperimentSummary): IconNa
 }
 
 export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const routes = useRoutes();
   const dispatch = useAppDispatch();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { lettering, palette, size, space } from '../../Theme';
@@ -22,7 +22,7 @@ interface HomeAction {
 }
 
 export function HomeActions(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const { wide, width, height, fontScale, largeText } = useLayout();
   const actions: HomeAction[] = [

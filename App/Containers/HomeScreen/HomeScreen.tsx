@@ -1,8 +1,8 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { layout, size } from '../../Theme';
@@ -24,7 +24,7 @@ import { HomeActions } from './HomeActions';
 import { QuestionDialog } from './QuestionDialog';
 
 function NoExperiments(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { recent, failure } = useAppSelector(state => state.experiments);
   if (failure) return <FailureMessage failure={failure} onRetry={() => dispatch(experimentsActions.listRequested())} />;
@@ -32,7 +32,7 @@ function NoExperiments(): ReactElement {
 }
 
 const Welcome = memo(function Welcome(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { wide } = useLayout();
   return (
     <View style={[styles.top, wide && styles.roomyTop]}>
@@ -64,7 +64,7 @@ function Recent({ onAsk }: { onAsk: (question: Question) => void }): ReactElemen
 }
 
 export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const [question, setQuestion] = useState<Question | null>(null);
 

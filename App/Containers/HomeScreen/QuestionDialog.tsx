@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { experimentsActions } from '../../Stores/Experiments/Slice';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 export function QuestionDialog({ question, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { id: experimentId, title } = question.about;
 

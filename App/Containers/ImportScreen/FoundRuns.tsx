@@ -1,10 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './ImportScreenStyle';
 
@@ -22,7 +22,7 @@ interface Props {
 const FIRST_RUNS = 3;
 
 function FoundColumn({ name, unit, count, seconds, firstValues }: Omit<PreviewColumn, 'key'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
   const values = firstValues.map(value => numbers.format(value, { digits: 6 }));
@@ -43,7 +43,7 @@ function FoundColumn({ name, unit, count, seconds, firstValues }: Omit<PreviewCo
 
 /** The runs as they will be imported. */
 export const FoundRuns = memo(function FoundRuns({ runs, units }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const { wide } = useLayout();
   const [all, setAll] = useState(false);

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { importActions } from '../../Stores/Import/Slice';
@@ -14,7 +14,7 @@ import { Screen } from '../Shared/Screen';
 import { TablePreview } from './TablePreview';
 
 function Opening({ fileName, onCancel }: { fileName: string; onCancel: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const job = useAppSelector(state => state.import.job);
   // What is wrong with the file itself would only be found again.
@@ -33,7 +33,7 @@ function Opening({ fileName, onCancel }: { fileName: string; onCancel: () => voi
 }
 
 export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const fileName = useAppSelector(state => state.import.fileName);
   const preview = useAppSelector(state => state.import.preview);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 
 import { ANSWERS, type Answer, type ImportChoices, type ImportPreview } from '../../Models/DataImport';
 
@@ -16,7 +16,7 @@ interface Props {
 
 /** What the file leaves open, and what was left out of it. */
 export function Remarks({ preview: { questions, refusal, notes }, choices, onChoose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   return (
     <>

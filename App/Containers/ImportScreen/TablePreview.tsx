@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -35,7 +35,7 @@ interface Props {
 }
 
 function ImportButton({ disabled, onPress }: { disabled: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const { job, stale } = useAppSelector(state => state.import);
@@ -49,7 +49,7 @@ function ImportButton({ disabled, onPress }: { disabled: boolean; onPress: () =>
 }
 
 export function TablePreview({ fileName, preview }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { wide } = useLayout();
   const choices = useAppSelector(state => state.import.choices);

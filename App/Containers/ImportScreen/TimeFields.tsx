@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 
 import { TIME_UNITS, type ImportChoices, type ImportPreview } from '../../Models/DataImport';
 
@@ -17,7 +17,7 @@ const UNIT_OPTIONS = TIME_UNITS.map(unit => ({ value: unit, label: unit }));
 
 /** Which column is the time, and what it counts. */
 export function TimeFields({ preview: { candidates, times }, choices, onChoose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const found = choices.timeKey === undefined && times.length > 0;
   const automatic = found

@@ -1,9 +1,10 @@
 import { useFormik } from 'formik';
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useAccountJob } from '../Shared/useAccountJob';
 import { useSessionRequest } from '../Shared/useSessionRequest';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './JoinSessionScreenStyle';
 
@@ -27,7 +28,7 @@ import { ServerGate } from '../Shared/ServerGate';
 import { StillHosting } from '../Shared/StillHosting';
 
 function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const serverAddress = useAppSelector(state => state.account.serverAddress);
   const request = useSessionRequest();
@@ -95,7 +96,7 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
 }
 
 export default function JoinSessionScreen({ route }: ScreenProps<'JoinSession'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const hosted = useAppSelector(selectHostedSession);
   return (
     <Screen title={t('home.joinSession')}>

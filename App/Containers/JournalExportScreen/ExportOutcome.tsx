@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { space } from '../../Theme';
@@ -19,7 +19,7 @@ import { JobProgress } from '../Shared/JobProgress';
 const CODE_SIZE = 180;
 
 export function ExportProgress({ job }: { job: FileJob }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const labels = {
     writing: t('journalExport.stage.make'),
@@ -39,7 +39,7 @@ export function ExportProgress({ job }: { job: FileJob }): ReactElement {
 }
 
 export function LinkDialog({ link }: { link: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   return (
     <Dialog

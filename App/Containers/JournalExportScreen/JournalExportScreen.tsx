@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useJournal } from '../Shared/useJournal';
@@ -31,7 +31,7 @@ import { HAND_OVER, KeptReports } from './KeptReports';
 const FORMATS = ['pdf', 'html'] as const;
 
 function Targets({ onExport }: { onExport: (target: ReportTarget) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const signedIn = useAppSelector(state => state.account.user !== null);
   return (
@@ -49,7 +49,7 @@ function Targets({ onExport }: { onExport: (target: ReportTarget) => void }): Re
 }
 
 function JournalExport({ experiment }: { experiment: Experiment }): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const dispatch = useAppDispatch();
   const { id: experimentId, studentNames = '' } = experiment;
   const journal = useJournal(experimentId);
@@ -71,9 +71,7 @@ function JournalExport({ experiment }: { experiment: Experiment }): ReactElement
       entries,
       assessments,
     };
-    dispatch(
-      journalExportActions.requested({ experimentId, format, target, outline: outlineOf(work, t, i18n.language) }),
-    );
+    dispatch(journalExportActions.requested({ experimentId, format, target, outline: outlineOf(work, t, language) }));
   }
 
   if (!journal.entries || entries.length + assessments.length === 0) {

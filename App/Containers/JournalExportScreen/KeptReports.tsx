@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { useDates } from '../../Helpers/useDates';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import type { KeptReport } from '../../Models/Report';
@@ -19,7 +19,7 @@ export const HAND_OVER =
     : ({ key: 'journalExport.share', icon: 'share-variant-outline' } as const);
 
 function KeptRow({ report }: { report: KeptReport }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const dispatch = useAppDispatch();
   const menu: MenuItem[] = [
@@ -46,7 +46,7 @@ function KeptRow({ report }: { report: KeptReport }): ReactElement {
 
 /** The exports that were made but have not reached their target. */
 export function KeptReports({ experimentId }: { experimentId: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { kept, job } = useAppSelector(state => state.journalExport);
   const waiting = kept.filter(report => report.experimentId === experimentId);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../Helpers/useDates';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -39,7 +39,7 @@ function EntryPicture({
   sideBySide,
   onDialog,
 }: Pick<Props, 'entry' | 'onDialog'> & { name: string; sideBySide: boolean }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mediaId = mediaIdOf(entry);
   if (!mediaId) return null;
 
@@ -63,7 +63,7 @@ function EntryPicture({
 }
 
 export function EntryRow({ entry, index, last, onDialog }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const routes = useRoutes();
   const dispatch = useAppDispatch();

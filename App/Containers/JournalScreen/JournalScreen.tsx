@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useJournal } from '../Shared/useJournal';
@@ -33,7 +33,7 @@ function Entries({
   entries: ListedEntry[];
   onDialog: (dialog: EntryDialog) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const list = useRef<FlatList<ListedEntry>>(null);
   const countBefore = useRef(entries.length);
 
@@ -60,7 +60,7 @@ function Entries({
 }
 
 function Journal({ experimentId }: { experimentId: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const { height } = useLayout();

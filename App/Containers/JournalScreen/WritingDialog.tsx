@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { styles } from './JournalScreenStyle';
@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function WritingDialog({ experimentId, writing, entry }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const dispatch = useAppDispatch();
   const stored = entry?.text ?? '';

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -35,7 +35,7 @@ const EMBLEMS: Record<Subject, IconName> = {
 };
 
 export const ActivityRow = memo(function ActivityRow({ activity, onDelete }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const routes = useRoutes();
   const dispatch = useAppDispatch();

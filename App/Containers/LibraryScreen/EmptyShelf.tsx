@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import type { ShelfState } from './useShelf';
 
@@ -29,7 +29,7 @@ interface UnavailableProps {
 }
 
 function Unavailable({ cause, onRetry }: UnavailableProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const lacksServer = useAppSelector(state => state.account.serverAddress === null);
   const [choosing, setChoosing] = useState(false);
@@ -56,7 +56,7 @@ export function EmptyShelf({
   shelf: { activities, loading, failure, retry },
   onClearFilter,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (activities.length > 0) {
     return (
       <StateMessage

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 import { styles } from './LibraryScreenStyle';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 export function Filters({ activities, filter, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const quantities = new Set(activities.flatMap(activity => activity.needs.map(need => need.quantity)));
   // A choice made on another tab still applies, so it stays on show.
   if (filter.sensor && filter.sensor !== 'builtIn') quantities.add(filter.sensor);

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import type { ScreenProps } from '../Root/ScreenProps';
 import { useShelf } from './useShelf';
@@ -25,7 +25,7 @@ import { Filters } from './Filters';
 import { ShelfNotices } from './ShelfNotices';
 
 export default function LibraryScreen({ route, navigation }: ScreenProps<'Library'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { isPhone, wide } = useLayout();
   const source = ACTIVITY_SOURCES.find(tab => tab === route.params?.tab) ?? 'preloaded';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import type { ShelfState } from './useShelf';
 
 import { layout } from '../../Theme';
@@ -21,7 +21,7 @@ export function ShelfNotices({
 }: {
   shelf: ShelfState;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const [explaining, setExplaining] = useState(false);
   const listed = activities.length > 0;

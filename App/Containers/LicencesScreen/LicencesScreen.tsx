@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './LicencesScreenStyle';
 
@@ -13,7 +14,7 @@ import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
 
 export default function LicencesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [open, setOpen] = useState<(typeof licences.works)[number] | null>(null);
   return (
     <Screen title={t('licences.title')} body="fill">

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { usePageEditing } from '../Shared/PageEditor/usePageEditing';
@@ -20,7 +20,7 @@ import { Screen } from '../Shared/Screen';
 import { TabletOnly } from '../Shared/TabletOnly';
 
 function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const editing = usePageEditing(experiment.pages, experiment.pageIndex);
@@ -50,7 +50,7 @@ function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
 }
 
 export default function PageBuilderScreen({ route: { params } }: ScreenProps<'PageBuilder'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <TabletOnly title={t('builder.title')}>
       <ExperimentGate {...params}>{experiment => <PageBuilder experiment={experiment} />}</ExperimentGate>

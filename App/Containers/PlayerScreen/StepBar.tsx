@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -22,7 +22,7 @@ import { Txt } from '../../Components/Txt';
 
 /** Back, the place among the pages, which opens their list, and Next: a foot or, in a low window, a rail. */
 export function StepBar({ experiment }: { experiment: Experiment }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isPhone, wide, short } = useLayout();
   const growth = useBarGrowth();
   const routes = useRoutes();

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useWords } from '../../Helpers/useWords';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 
 import { styles } from './PresentationScreenStyle';
@@ -26,7 +26,7 @@ export default function PresentationScreen({ route }: ScreenProps<'Presentation'
 }
 
 function Presentation({ experiment, tileId }: { experiment: Experiment; tileId?: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   useEffect(() => routes.setOptions({ title: experiment.title }), [routes, experiment.title]);
 

@@ -2,9 +2,9 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { useMirrored } from '../../Helpers/useMirrored';
+import { useWords } from '../../Helpers/useWords';
 
 import { palette } from '../../Theme';
 
@@ -37,7 +37,7 @@ const WINDOW_TITLE = {
 };
 
 function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen title={APP_NAME}>
       <StateMessage

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useQuery } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 
@@ -26,7 +26,7 @@ const MAX_LABEL_LENGTH = 60;
 
 /** Says what a board's bare channel carries. */
 export function LabelDialog({ bareId, measurement, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const { radio } = useServices();

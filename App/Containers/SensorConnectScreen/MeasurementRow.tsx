@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
 import { useTicker } from '../../Helpers/useTicker';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
@@ -55,7 +55,7 @@ function LiveValue({ measurement, input }: { measurement: Measurement; input: Se
 }
 
 export function MeasurementRow({ measurement, device, experiment }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const routes = useRoutes();
   const dispatch = useAppDispatch();

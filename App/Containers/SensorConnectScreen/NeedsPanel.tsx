@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { layout, palette } from '../../Theme';
@@ -28,7 +28,7 @@ import { Select } from '../../Components/Select';
 import { Txt } from '../../Components/Txt';
 
 function NeedLine({ experiment, input }: { experiment: Experiment; input: SensorInput }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const sensors = useAppSelector(selectConnectedSensors);
@@ -78,7 +78,7 @@ function NeedLine({ experiment, input }: { experiment: Experiment; input: Sensor
 
 /** The columns that an activity asks for, and those whose sensor is away. */
 export function NeedsPanel({ experiment }: { experiment: Experiment }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const unbound = useAppSelector(selectUnboundInputs);
   const missed = useAppSelector(selectMissedSensors);

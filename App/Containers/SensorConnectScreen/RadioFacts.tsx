@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../Helpers/useWords';
 
 import { palette, size } from '../../Theme';
 import { styles } from './SensorConnectScreenStyle';
@@ -48,7 +48,7 @@ interface Props extends Pick<Sighting, 'rssi' | 'batteryPct'> {
 }
 
 export function RadioFacts({ rssi, batteryPct, connected }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const strength = rssi === undefined ? undefined : signalStrength(rssi);
   const signal = strength ? t(`sensorConnect.strength.${strength}`) : NO_VALUE;
   const battery = batteryPct === undefined ? NO_VALUE : t('common.percent', { percent: batteryPct });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 import { styles } from './SensorConnectScreenStyle';
@@ -22,7 +23,7 @@ const TO_RETRY: readonly RadioState[] = ['denied', 'locationOff', 'failed'];
 
 /** What the search is doing, or why it cannot run. */
 export function RadioStatus(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const scans = useServices().radio.discovery === 'scan';
   const state = useAppSelector(({ sensors }) => sensors.radio);

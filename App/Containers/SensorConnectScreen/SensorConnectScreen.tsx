@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
@@ -40,7 +40,7 @@ function useSearch(): void {
 }
 
 function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'new' }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { wide } = useLayout();
   const { radio } = useServices();
   const routes = useRoutes();

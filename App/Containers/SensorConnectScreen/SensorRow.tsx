@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 
@@ -47,7 +47,7 @@ function LinkIcon({ sighting, link }: { sighting: Sighting; link?: LinkState }):
 }
 
 function Failure({ failure }: { failure: Phrase }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const dispatch = useAppDispatch();
   const mendable = useServices().ports.permissions.canOpenSettings && /denied$/i.test(failure.key);
@@ -64,7 +64,7 @@ function Failure({ failure }: { failure: Phrase }): ReactElement {
 
 /** A sensor and, once it is connected, the measurements that it offers. */
 export function SensorRow({ sighting, experiment, builtIn }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { address, supported, rssi } = sighting;
   const name = useNames().measurement(sighting.model);

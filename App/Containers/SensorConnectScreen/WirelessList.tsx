@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useWirelessRows } from './useWirelessRows';
 
 import { layout } from '../../Theme';
@@ -22,7 +22,7 @@ function plain(text: string): string {
 }
 
 export function WirelessList({ experiment }: { experiment: Experiment }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const rows = useWirelessRows();
   const [filter, setFilter] = useState('');

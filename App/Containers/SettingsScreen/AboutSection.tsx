@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useMegabytes } from '../../Helpers/useMegabytes';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
@@ -12,7 +12,7 @@ import { Button } from '../../Components/Button';
 import { Panel, PanelLine } from '../../Components/Panel';
 
 export function AboutSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const megabytes = useMegabytes();

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './SettingsScreenStyle';
 
@@ -15,7 +16,7 @@ import { DeletionDialog } from './DeletionDialog';
 import { OnlineStorageDialog } from './OnlineStorageDialog';
 
 function SignedIn({ email }: { email: string }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const [dialog, setDialog] = useState<'storage' | 'deletion' | null>(null);
   return (
@@ -47,7 +48,7 @@ function SignedIn({ email }: { email: string }): ReactElement {
 }
 
 export function AccountSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const user = useAppSelector(state => state.account.user);
   return (

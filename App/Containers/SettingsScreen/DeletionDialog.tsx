@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useAccountForm } from '../Shared/useAccountForm';
 import { useAccountJob } from '../Shared/useAccountJob';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { deletionSchema } from '../../../contracts/api';
 import { accountActions } from '../../Stores/Account/Slice';
@@ -11,7 +12,7 @@ import { Dialog } from '../../Components/Dialog';
 import { Notice } from '../../Components/Notice';
 
 export function DeletionDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { busy, error } = useAccountJob('deletion');
   const { fields, submit } = useAccountForm({

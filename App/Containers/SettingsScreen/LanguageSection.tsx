@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { LANGUAGE_CODES, LANGUAGES, languageOfDevice, type Language } from '../../Models/Language';
@@ -10,7 +10,7 @@ import { Panel } from '../../Components/Panel';
 import { Select, type Option } from '../../Components/Select';
 
 export function LanguageSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { language, deviceLocale } = useAppSelector(state => state.settings);
   const options: Option<Language | null>[] = [

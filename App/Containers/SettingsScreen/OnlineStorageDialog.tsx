@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../Helpers/useDates';
 import { useMegabytes } from '../../Helpers/useMegabytes';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useAccountJob } from '../Shared/useAccountJob';
 
@@ -18,7 +18,7 @@ import { Txt } from '../../Components/Txt';
 
 /** How much of the account's storage is used, and the uploads that anyone with their link can open. */
 export function OnlineStorageDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const megabytes = useMegabytes();
   const dates = useDates();

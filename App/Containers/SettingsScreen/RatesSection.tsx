@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { styles } from './PreferencesStyle';
@@ -16,7 +16,7 @@ import { Txt } from '../../Components/Txt';
 const RATES = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000].map(value => ({ value, label: `${value} Hz` }));
 
 export function RatesSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const rates = useAppSelector(state => state.settings.rates);
   return (

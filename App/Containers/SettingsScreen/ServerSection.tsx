@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../Stores/Hooks';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './SettingsScreenStyle';
 
@@ -11,7 +12,7 @@ import { Txt } from '../../Components/Txt';
 import { ServerDialog } from '../Shared/ServerDialog';
 
 export function ServerSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const address = useAppSelector(state => state.account.serverAddress);
   const [isChoosing, setChoosing] = useState(false);
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './SettingsScreenStyle';
 
@@ -13,7 +14,7 @@ import { ServerSection } from './ServerSection';
 import { UnitsSection } from './UnitsSection';
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Screen title={t('common.settings')}>
       <View style={styles.sections}>

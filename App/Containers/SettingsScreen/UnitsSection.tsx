@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { styles } from './PreferencesStyle';
@@ -17,7 +17,7 @@ import { Select } from '../../Components/Select';
 const SHOWN_AT_FIRST = 3;
 
 export function UnitsSection(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
   const [all, setAll] = useState(false);

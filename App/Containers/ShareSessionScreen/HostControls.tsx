@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../Stores/Hooks';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { MAX_PARTICIPANTS } from '../../../contracts/sessionLimits';
 import type { LiveSession, Participant } from '../../Models/Session';
@@ -17,7 +18,7 @@ import { Txt } from '../../Components/Txt';
 import { SessionProblem } from '../Shared/SessionProblem';
 
 function Participants({ participants, connected }: LiveSession): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const [unwanted, setUnwanted] = useState<Participant | null>(null);
   function remove({ id }: Participant): void {
@@ -62,7 +63,7 @@ function Participants({ participants, connected }: LiveSession): ReactElement {
 /** The connection's state, the lock, Close, and who has joined. */
 export function HostControls({ session, busy }: { session: LiveSession; busy: boolean }): ReactElement {
   const { connected, problem, transferring, locked } = session;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const [isClosing, setClosing] = useState(false);
   const sending = transferring && <Notice icon="upload-outline" text={t('session.sending')} />;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../Helpers/useDates';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 
 import { palette, size, space } from '../../Theme';
@@ -24,7 +24,7 @@ export function Invitation({
   joinUrl,
   expiresAt,
 }: { code: string } & NonNullable<LiveSession['invitation']>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const { width, height, wide, board } = useLayout();
   const serverAddress = useAppSelector(state => state.account.serverAddress);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { type ScreenProps, useRoutes } from '../Root/ScreenProps';
 import { useSessionRequest } from '../Shared/useSessionRequest';
@@ -32,7 +32,7 @@ interface Props {
 }
 
 function Start({ experiment, busy, error }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(state => state.account.user !== null);
@@ -52,7 +52,7 @@ function Start({ experiment, busy, error }: Props): ReactElement {
 }
 
 function Hosting({ experiment, session, busy }: Props & { session: LiveSession }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const { wide } = useLayout();
   const invitation = session.invitation ? <Invitation code={session.code} {...session.invitation} /> : <StateMessage />;
@@ -85,7 +85,7 @@ function Hosting({ experiment, session, busy }: Props & { session: LiveSession }
 }
 
 export default function ShareSessionScreen({ route }: ScreenProps<'ShareSession'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const session = useAppSelector(selectHostedSession);
   const request = useSessionRequest();
   return (

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { isUnencrypted } from '../../Models/Account';
 import { accountActions } from '../../Stores/Account/Slice';
@@ -13,7 +14,7 @@ import { ServerGate } from './ServerGate';
 
 /** The frame of the screens that end in a sign-in. It asks for a server if there is none, and leaves once signed in. */
 export function AccountPage({ title, children }: { title: string; children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const isFocused = useIsFocused();

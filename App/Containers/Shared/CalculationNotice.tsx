@@ -1,6 +1,6 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useServices } from '../Root/ServicesContext';
 
 import { WorkProgress } from '../../Components/Analysis/WorkProgress';
@@ -8,7 +8,7 @@ import { Notice } from '../../Components/Notice';
 
 /** The progress of calculated columns over a long run. It shows nothing once they are complete. */
 export function CalculationNotice(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { calculated } = useServices();
   const calculation = useSyncExternalStore(calculated.listen, calculated.progress);
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useExperimentMenu } from './Record/useExperimentMenu';
 
@@ -24,7 +24,7 @@ interface Props {
 
 /** The frame of Live Collection and the activity player: the open page, under the experiment's menu. */
 export function CollectionScreen({ experiment, steps }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { short } = useLayout();
   const [task, setTask] = useState<'rename' | 'sketch' | null>(null);

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useRoutes } from '../Root/ScreenProps';
@@ -42,7 +42,7 @@ const ROOM_FOR_A_READING = 740;
 
 /** A page of the open experiment with all that recording on it needs. It fills its parent. */
 export function CollectionView({ page, large, tools, steps }: Props): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const { wide, short, width, height } = useLayout();
   const experiment = useAppSelector(selectExperiment);

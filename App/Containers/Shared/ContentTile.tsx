@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { isBlank, type AssessmentTile, type AuthoredTile, type MediaTile } from '../../Models/Tile';
@@ -23,7 +23,7 @@ interface Look {
 }
 
 function Picture({ tile }: { tile: MediaTile }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { mediaId, caption } = tile.config;
   const label = caption || t(`tileKinds.${tile.kind}`);
   if (mediaId) return <MediaView mediaId={mediaId} label={label} />;
@@ -60,7 +60,7 @@ function Content({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement
 
 /** The inside of a text, image, video or assessment tile. Answers go to the open experiment as they are given. */
 export function ContentTile({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (isBlank(tile)) return <StateMessage icon={TILE_ICONS[tile.kind]} text={t('tiles.blank')} />;
   return (
     <Suspense fallback={<StateMessage />}>

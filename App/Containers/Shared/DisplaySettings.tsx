@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 
 import { layout } from '../../Theme';
@@ -37,7 +37,7 @@ const USUAL_FOLLOW_SECONDS = 10;
 
 /** The form for a display's type, measurements, axes and ranges. */
 export function DisplaySettings({ tile, columns, setup = OVER_TIME, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const unitChoices = useAppSelector(selectUnits);
   const { kind, config } = tile;
@@ -138,7 +138,7 @@ export function DisplaySettings({ tile, columns, setup = OVER_TIME, onChange }: 
 }
 
 function FollowFields({ seconds, onChange }: { seconds?: number; onChange: (seconds?: number) => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [typed, setTyped] = useState<number | null | undefined>(seconds);
 
   function change(next: typeof typed): void {

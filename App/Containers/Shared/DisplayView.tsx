@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNumbers } from '../../Helpers/useNumbers';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useDisplayData } from './Display/useDisplayData';
@@ -51,7 +51,7 @@ export function DisplayView({ tile, inScroll, ...view }: Props): ReactElement | 
 }
 
 function GraphDisplay({ experiment, config, ...view }: KindProps & Pick<Props, 'inScroll'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const data = useDisplayData(experiment);
   const fits = useAppSelector(state => state.workspace.fits);
   const graph = useMemo(() => {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDates } from '../../Helpers/useDates';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -23,7 +23,7 @@ interface Props {
 }
 
 function Opening({ experimentId, flow }: Omit<Props, 'children'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const dates = useDates();
   const routes = useRoutes();

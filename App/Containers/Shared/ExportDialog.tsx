@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDates } from '../../Helpers/useDates';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { exportActions, RESOLUTIONS, type Resolution } from '../../Stores/Export/Slice';
@@ -13,7 +13,7 @@ import { JobProgress } from './JobProgress';
 
 /** One dialog whose content changes, because iOS cannot present a second while the first is closing. */
 function JobDialog({ job }: { job: FileJob }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   const dispatch = useAppDispatch();
   const conflict = useAppSelector(state => state.export.conflict);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 
 import { layout } from '../../Theme';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** A bar for each stage that a file has reached. */
 export function JobProgress({ job, labels, onRetry }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const labelOf = (stage: FileStage): string => labels?.[stage] ?? t(`fileStages.${stage}`);
   return (

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
@@ -7,6 +6,7 @@ import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
 import { useTicker } from '../../Helpers/useTicker';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useLiveValue } from './Display/useLiveValue';
 import { useRows } from './Rows/useRows';
@@ -61,7 +61,7 @@ interface Props {
 
 /** The live readings, the Keep button and the points kept so far. Unless folded, it fills its parent. */
 export function KeepPanel({ fold }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const growth = useBarGrowth();
   const inputs = useAppSelector(state => state.workspace.experiment?.inputs) ?? [];

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -29,7 +29,7 @@ const WITH_A_DISPLAY = STARTER_NAMES.filter(name => STARTERS[name].some(slot => 
 
 /** Starter layouts for the open page of the open experiment, and the way into the Page Builder. */
 export function LayoutChooser(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const experiment = useAppSelector(selectExperiment);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { usePicker, type Picker } from './usePicker';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 function CameraDialog({ picker }: { picker: Picker }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { Viewfinder } = useServices().ports.camera;
   const [facing, setFacing] = useState<'back' | 'front'>('back');
@@ -59,7 +59,7 @@ function CameraDialog({ picker }: { picker: Picker }): ReactElement {
 }
 
 export function MediaPicker({ filter, onPicked }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const picker = usePicker();
   const { owner, step } = picker;

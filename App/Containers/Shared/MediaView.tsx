@@ -1,9 +1,9 @@
 import { Suspense, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useIsFocused } from '@react-navigation/native';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useMediaItem, type Showable } from './useMediaItem';
@@ -33,7 +33,7 @@ function Picture({ uri, label }: { uri: string; label: string }): ReactElement {
 }
 
 function Animation({ uri, still, label }: Shown): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [paused, setPaused] = useState(false);
   return (
     <>
@@ -52,7 +52,7 @@ function Animation({ uri, still, label }: Shown): ReactElement {
 
 /** The player is made only when it is asked for, since a device has few video decoders. */
 function Film({ uri, still, label }: Shown): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { Player } = useServices().ports.video;
   const [state, setState] = useState<'still' | 'playing' | 'failed'>('still');
   if (!useIsFocused() && state === 'playing') setState('still');

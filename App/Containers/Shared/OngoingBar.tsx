@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useReturnTo } from './useReturnTo';
 
@@ -24,7 +24,7 @@ interface Props {
 }
 
 function WayBack({ kind, text, experimentId }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const open = useReturnTo(experimentId);
   const { icon, colour, backgroundColor } = LOOKS[kind];
   return (
@@ -40,7 +40,7 @@ function WayBack({ kind, text, experimentId }: Props): ReactElement {
 
 /** Tells of a run or a session on the screens that do not show it, and leads back to it. */
 export function OngoingBar(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { name, params } = useRoute();
   const phase = useAppSelector(state => state.recording.phase);
   const recordedId = useAppSelector(state => state.recording.experimentId);

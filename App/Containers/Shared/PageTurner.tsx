@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
 import { layout } from '../../Theme';
@@ -23,7 +23,7 @@ export function PageTurner({
   experiment: Experiment;
   upright?: boolean;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const growth = useBarGrowth();
   const { pages } = experiment;

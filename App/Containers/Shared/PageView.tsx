@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 
 import { layout } from '../../Theme';
@@ -39,7 +39,7 @@ function placeOf({ x, y, w, h }: Tile): ViewStyle {
 
 /** A page of the open experiment: its grid, or on a phone one column. It fills its parent. */
 export const PageView = memo(function PageView({ page, large }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isPhone, width } = useLayout();
   const tiles = inReadingOrder(page.tiles);
   const stacked = isPhone || width < STACKED_BELOW;

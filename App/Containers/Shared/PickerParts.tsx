@@ -1,10 +1,10 @@
 import { Suspense, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 
@@ -18,7 +18,7 @@ const LENS_SHARE_OF_WINDOW = 0.5;
 
 /** Says why the camera or the gallery gave nothing. */
 export function PickerNotice({ step }: { step: PickerStep }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const phrase = usePhrase();
   const dispatch = useAppDispatch();
   const { canOpenSettings } = useServices().ports.permissions;

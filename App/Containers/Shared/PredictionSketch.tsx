@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useInFront } from './InFront';
@@ -33,7 +33,7 @@ interface Props {
 const AXES = ['y', 'x'] as const;
 
 function Sketching({ experiment, tile, onClose }: Props & { experiment: Experiment }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const view = { ports: useServices().ports, active: useInFront(), large: useLayout().board };
   const [ranges, setRanges] = useState<DisplayConfig['ranges']>(tile.config.ranges);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -14,7 +14,7 @@ import { Notice } from '../../Components/Notice';
 
 /** Shown while the open experiment lacks a sensor. One tap reconnects the ones that it used last. */
 export function ReconnectNotice(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const phrase = usePhrase();
   const routes = useRoutes();

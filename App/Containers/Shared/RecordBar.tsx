@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRecordingHere } from './Record/useRecordingHere';
 import { useObserving } from './useObserving';
@@ -70,7 +70,7 @@ export function RecordBar({ experiment, readings, large, children }: Props): Rea
 }
 
 function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<ButtonProps, 'style'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { phase, busyExperimentId } = useRecordingHere(experiment.id);
   const unbound = useAppSelector(selectUnboundInputs);
@@ -104,7 +104,7 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
 
 /** A marker is set at once under the next number, since the moment would pass while a name was typed. */
 function MarkerButton(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const run = useAppSelector(({ workspace, recording }) => workspace.runs.find(({ id }) => id === recording.runId));
   const mark = (): void =>

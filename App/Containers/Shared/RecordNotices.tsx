@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -7,6 +6,7 @@ import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useTicker } from '../../Helpers/useTicker';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useRecordingHere } from './Record/useRecordingHere';
@@ -35,7 +35,7 @@ const COUNT_EVERY_MS = 1000;
 
 function useSensorBanners(experiment: Experiment): Banner[] {
   const { id: experimentId, inputs, setup } = experiment;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
   const phrase = usePhrase();
@@ -96,7 +96,7 @@ function useSensorBanners(experiment: Experiment): Banner[] {
 }
 
 function useDataBanners(): Banner[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const phrase = usePhrase();
   const runs = useAppSelector(selectVisibleRuns);

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 
 import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
@@ -11,7 +11,7 @@ import { ToolButton } from './Record/ToolButton';
 
 /** A button that says which runs are on show, and opens the list to toggle, rename and delete them. */
 export function RunSelector(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const visible = useAppSelector(selectVisibleRuns);
   const [open, setOpen] = useState(false);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useServices } from '../Root/ServicesContext';
 import { usePicker } from './usePicker';
 
@@ -10,7 +10,7 @@ import { Lens, PickerNotice } from './PickerParts';
 
 /** Reads a QR code with the camera. It shows nothing where the camera port has no scanner. */
 export function ScanCodeButton({ onCode }: { onCode: (text: string) => void }): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { CodeScanner } = useServices().ports.camera;
   const picker = usePicker();
   if (!CodeScanner) return null;

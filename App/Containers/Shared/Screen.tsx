@@ -1,10 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useFirstFrame } from '../../Helpers/useFirstFrame';
+import { useWords } from '../../Helpers/useWords';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { layout } from '../../Theme';
@@ -61,7 +61,7 @@ function AfterHeader({ children }: { children: ReactNode }): ReactNode {
 
 /** The frame of every screen. The help icon opens the topic named after the route. */
 export function Screen({ menu = [], ...page }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const { name } = useRoute();
   const body = <Body {...page} />;

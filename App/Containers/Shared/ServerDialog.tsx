@@ -1,8 +1,9 @@
 import { useFormik } from 'formik';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useAccountJob } from './useAccountJob';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { serverAddressOf } from '../../Models/Account';
 import { accountActions } from '../../Stores/Account/Slice';
@@ -15,7 +16,7 @@ import { ScanCodeButton } from './ScanCodeButton';
 
 /** Asks for the server's address, or scans it, and closes once a Kymo server has answered there. */
 export function ServerDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const { serverAddress, chosenAddress, user } = useAppSelector(state => state.account);
   const { busy, error } = useAccountJob('server', onClose);

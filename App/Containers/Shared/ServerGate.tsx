@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLayout } from '../../Helpers/useLayout';
+import { useWords } from '../../Helpers/useWords';
 import { useAppSelector } from '../../Stores/Hooks';
 
 import { MARK_SIZE, styles } from './ServerGateStyle';
@@ -20,7 +20,7 @@ interface Props {
 
 /** A form that needs a server, under Kymo's mark. It asks for a server if there is none, and else names it. */
 export function ServerGate({ children, shortcut }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { short } = useLayout();
   const address = useAppSelector(state => state.account.serverAddress);
   const [isChoosing, setChoosing] = useState(false);

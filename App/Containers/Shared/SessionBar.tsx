@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -28,7 +28,7 @@ interface Props {
 }
 
 function Ending({ session, ending }: Props & { ending: SessionEnding }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const say = usePhrase();
   const dispatch = useAppDispatch();
   const dismiss = (): void => void dispatch(sessionActions.endingSeen());
@@ -49,7 +49,7 @@ function Ending({ session, ending }: Props & { ending: SessionEnding }): ReactEl
 
 function Status({ session }: Props): ReactElement {
   const { role, code, experimentId, connected, state, participantCount, transferring } = session;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const growth = useBarGrowth();
@@ -98,7 +98,7 @@ function Status({ session }: Props): ReactElement {
 }
 
 function Notices({ session: { problem, overloadedIds, incompleteRunIds, transferring } }: Props): ReactElement[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const overloaded = useAppSelector(selectExperiment)?.inputs.filter(({ id }) => overloadedIds.includes(id)) ?? [];

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNames } from '../../Helpers/useNames';
+import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRows } from './Rows/useRows';
 
@@ -20,7 +20,7 @@ import { RowsEditor } from './Rows/RowsEditor';
 
 /** The open experiment's table of typed values. It fills its parent. */
 export function TypedTable(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const tables = useAppSelector(selectVisibleRuns).filter(run => run.mode === 'table');

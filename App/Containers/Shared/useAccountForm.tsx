@@ -1,7 +1,8 @@
 import { useFormik } from 'formik';
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { MAIL_CODE_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../../contracts/apiLimits';
 
@@ -38,7 +39,7 @@ export function useAccountForm<Values>({ schema, kinds, email = '', onSubmit }: 
   fields: ReactElement;
   submit: () => void;
 } {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const inputs = useRef<(TextInput | null)[]>([]);
   const [showsPassword, setShowsPassword] = useState(false);
   const form = useFormik({

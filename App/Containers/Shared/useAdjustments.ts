@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDates } from '../../Helpers/useDates';
+import { useWords } from '../../Helpers/useWords';
 
 import { lacksScale } from '../../Signal/Calibrating';
 import type { BoundInput } from '../../Stores/Sensors/Selectors';
@@ -8,7 +8,7 @@ type Adjusted = Omit<BoundInput, 'input'> & Partial<Pick<BoundInput, 'input'>>;
 
 /** Lists what stands between a sensor's own value and the one recorded. */
 export function useAdjustments(): (adjusted: Adjusted) => string[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dates = useDates();
   return ({ input, measurement, device, calibration }) => {
     const notes: string[] = [];

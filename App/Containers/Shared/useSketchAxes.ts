@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useWords } from '../../Helpers/useWords';
 import { useDisplayData } from './Display/useDisplayData';
 import { useLiveValue } from './Display/useLiveValue';
 
@@ -34,7 +34,7 @@ export function useSketchAxes(
   config: DisplayConfig,
   ranges: DisplayConfig['ranges'],
 ): GraphModel {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const data = useDisplayData(experiment);
   const live = useLiveValue(experiment.inputs);
   const [reading] = useState(() => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useAccountForm } from '../Shared/useAccountForm';
 import { useAccountJob } from '../Shared/useAccountJob';
+
+import { useWords } from '../../Helpers/useWords';
 
 import { styles } from './SignInScreenStyle';
 
@@ -17,7 +18,7 @@ import { Txt } from '../../Components/Txt';
 import { AccountPage } from '../Shared/AccountPage';
 
 export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const sendsMail = useAppSelector(state => state.account.sendsMail);
   const { busy, error } = useAccountJob('signIn');

@@ -8,9 +8,9 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useInBackground } from '../../../Helpers/useInBackground';
+import { useWords } from '../../../Helpers/useWords';
 
 import { layout } from '../../../Theme';
 
@@ -35,7 +35,7 @@ interface Props {
 
 /** Fills its parent with a scene. */
 export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactElement {
-  const lettering = letteringFor(ports.fonts, useTranslation().i18n.language);
+  const lettering = letteringFor(ports.fonts, useWords().language);
   const { size, measured, onLayout } = useMeasuredSize();
   useImperativeHandle(ref, () => ({ snapshot: caption => snapshotOf(scene, size, lettering, caption) }), [
     scene,

@@ -8,8 +8,8 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTicker } from '../../../Helpers/useTicker';
+import { useWords } from '../../../Helpers/useWords';
 import { useLook } from '../Look';
 import { useGraphGestures } from './useGraphGestures';
 
@@ -33,7 +33,7 @@ const KEY_OF_ACTION: Record<string, string> = { increment: '+', decrement: '-', 
 
 export function Graph(props: GraphProps): ReactElement {
   const { model, markup = NO_MARKUP, overlay, onPlotChange, plotLeft = 0, ports, large, active, inScroll, ref } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const look = useLook(large);
   const viewport = useViewport(model);
   const scene = useMemo(

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTicker } from '../../../Helpers/useTicker';
+import { useWords } from '../../../Helpers/useWords';
 import { useLook } from '../Look';
 
 import { layout, palette } from '../../../Theme';
@@ -29,7 +29,7 @@ interface Props {
 
 /** Digits, analog meters or a bar graph. */
 export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const look = useLook(large);
   const scene = useMemo(
     (): Scene => ({

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTicker } from '../../../Helpers/useTicker';
+import { useWords } from '../../../Helpers/useWords';
 import { useMeasuredSize } from '../Canvas/useMeasuredSize';
 import { useLook } from '../Look';
 import { useLongScroll } from './useLongScroll';
@@ -34,7 +34,7 @@ const PINNED_FACE = [0];
 
 /** A table of any length. Only the rows in view exist: they stay pinned while an empty track scrolls beneath. */
 export function Table({ columns, hint, ports, large, active = true, ref }: Props): ReactElement {
-  const { language } = useTranslation().i18n;
+  const { language } = useWords();
   const look = useLook(large);
   const { size, onLayout } = useMeasuredSize();
   const [left, setLeft] = useState(0);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import { lettering, palette, space } from '../../../Theme';
 
@@ -15,7 +16,7 @@ interface Props {
 
 /** The head and the rows in view, as real text for screen readers. The metrics already follow the system's text size. */
 export function TableFace({ shown, metrics, rowCount }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { textSize, rowHeight, headHeight, bodyHeight, columnWidth } = metrics;
   const indent = { paddingStart: shown.firstColumn * columnWidth };
   const headText = [styles.text, { fontSize: Math.round(textSize * 0.87) }];

@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMeasuredSize } from '../../../Components/Displays/Canvas/useMeasuredSize';
 import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useLayout } from '../../../Helpers/useLayout';
+import { useWords } from '../../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../../Stores/Hooks';
 import { useRoutes } from '../../Root/ScreenProps';
 import { useSnapshot } from '../useSnapshot';
@@ -41,7 +41,7 @@ const ROOM_FOR_TOOLS = 300;
 
 /** A display under its tools or, in a low window, beside them. */
 export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const takeSnapshot = useSnapshot();

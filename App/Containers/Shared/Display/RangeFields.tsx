@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import { layout, space } from '../../../Theme';
 
@@ -26,7 +27,7 @@ interface Limits {
 
 /** An axis fits the data until both limits are typed, the lower first. */
 export function RangeFields({ name, unit, range, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [limits, setLimits] = useState<Limits | null>(range ?? null);
   const wrong =
     limits !== null && limits.min !== null && limits.max !== null && !isDrawable({ min: limits.min, max: limits.max });

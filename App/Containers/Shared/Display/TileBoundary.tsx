@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import { styles } from '../PageViewStyle';
 
@@ -10,7 +11,7 @@ import type { Tile } from '../../../Models/Tile';
 import { Notice } from '../../../Components/Notice';
 
 function Failure({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.failure}>
       <Notice

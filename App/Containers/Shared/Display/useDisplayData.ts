@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useNames } from '../../../Helpers/useNames';
+import { useWords } from '../../../Helpers/useWords';
 import { useAppSelector } from '../../../Stores/Hooks';
 import { useRunColumns } from '../useRunColumns';
 
@@ -61,7 +61,7 @@ function useHint({ id, setup, inputs, hiddenRunIds, sourceSessionCode }: Experim
 }
 
 export function useDisplayData(experiment: Experiment): DisplayData {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const units = useAppSelector(selectUnits);
   const visible = useAppSelector(selectVisibleRuns);

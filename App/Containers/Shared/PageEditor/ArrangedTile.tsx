@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useMirrored } from '../../../Helpers/useMirrored';
+import { useWords } from '../../../Helpers/useWords';
 import { useTileDrag, type Cell, type DragReports } from './useTileDrag';
 
 import { styles } from './PageEditorStyle';
@@ -38,7 +38,7 @@ const CORNERS = ['first', 'last'] as const;
 
 export const ArrangedTile = memo(function ArrangedTile(props: Props): ReactElement {
   const { tile, columns, cell, selected, held, onPull, onDrop, onNudge, onSelect, onEdit, onDelete } = props;
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mirrored = useMirrored();
   const tileId = tile.id;
   const { grips, place } = useTileDrag({ tileId, frame: tile, cell, held, onPull, onDrop }, mirrored);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import { styles } from './PageEditorStyle';
 
@@ -18,7 +19,7 @@ export function MediaFields({
   tile: MediaTile;
   onChange: (tile: MediaTile) => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { caption } = tile.config;
   const captioned = (text: string): MediaTile => ({ ...tile, config: { ...tile.config, caption: text } });
   return (

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import type { PageEditing } from './usePageEditing';
 
@@ -36,7 +37,7 @@ interface Props {
 
 /** Arranges the pages of an experiment or of an activity. It fills its parent. */
 export function PageEditor({ editing, columns, setup, guarded, children }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [chosenId, choose] = useState<string>();
   const [dialog, setDialog] = useState<'tile' | 'layout' | null>(null);
   const table = useRef<View>(null);

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import type { PageEditing } from './usePageEditing';
 
@@ -22,7 +23,7 @@ export function PageMenu({
 }: {
   editing: PageEditing;
 }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [renaming, setRenaming] = useState(false);
   const page = pages[pageIndex];
   const others = pages.filter(other => other !== page);

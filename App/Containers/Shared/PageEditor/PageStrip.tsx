@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useMirrored } from '../../../Helpers/useMirrored';
+import { useWords } from '../../../Helpers/useWords';
 import type { PageEditing } from './usePageEditing';
 
 import { layout, space } from '../../../Theme';
@@ -18,7 +18,7 @@ import { PageMiniature } from '../../../Components/Tiles/PageMiniature';
 const THUMB_WIDTH = 72;
 
 export function PageStrip({ editing: { pages, pageIndex, turnTo, setPages } }: { editing: PageEditing }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const mirrored = useMirrored();
   const scroller = useRef<ScrollView>(null);
 

@@ -1,6 +1,7 @@
 import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useWords } from '../../../Helpers/useWords';
 
 import { questionFaults, tidied } from '../../../Models/Assessment';
 import type { Setup } from '../../../Models/Experiment';
@@ -26,7 +27,7 @@ interface Props {
 }
 
 export function TileDialog({ tile: given, columns, setup, guarded, onSave, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [doubting, setDoubting] = useState(false);
   const { values, dirty, submitCount, setValues, submitForm } = useFormik<{ tile: Tile }>({
     initialValues: { tile: given },

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { useNames } from '../../../Helpers/useNames';
+import { useWords } from '../../../Helpers/useWords';
 
 import { layout, palette, size } from '../../../Theme';
 import { styles } from './PageEditorStyle';
@@ -24,7 +24,7 @@ interface Props {
 const INERT = Platform.OS === 'web' ? { inert: true } : {};
 
 function Outline({ tile, columns }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
 
   function shownBy({ config: { measurementIds, axes } }: DisplayTile): string {

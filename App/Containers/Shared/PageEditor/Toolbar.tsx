@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLayout } from '../../../Helpers/useLayout';
+import { useWords } from '../../../Helpers/useWords';
 import type { PageEditing } from './usePageEditing';
 
 import { size } from '../../../Theme';
@@ -27,7 +27,7 @@ interface Props {
 }
 
 export function Toolbar({ editing, onAdd, onLayout }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { wide } = useLayout();
   const { undo, redo } = editing;
   const used = openPageOf(editing).tiles.length;

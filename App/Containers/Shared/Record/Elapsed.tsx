@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useNumbers } from '../../../Helpers/useNumbers';
+import { useWords } from '../../../Helpers/useWords';
 import { useServices } from '../../Root/ServicesContext';
 import { useDisplayData } from '../Display/useDisplayData';
 import { useRecordingHere } from './useRecordingHere';
@@ -19,7 +19,7 @@ import { Txt } from '../../../Components/Txt';
 
 /** The time of the run being recorded, or else the length of the newest one on show. */
 export function Elapsed({ experiment, large }: { experiment: Experiment; large?: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { recorder } = useServices();
   const numbers = useNumbers();
   const growth = useBarGrowth();

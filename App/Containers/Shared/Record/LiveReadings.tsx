@@ -1,10 +1,10 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useLayout } from '../../../Helpers/useLayout';
 import { useNumbers } from '../../../Helpers/useNumbers';
+import { useWords } from '../../../Helpers/useWords';
 import { useDisplayData } from '../Display/useDisplayData';
 import { useLiveValue } from '../Display/useLiveValue';
 
@@ -66,7 +66,7 @@ function rowWidth(readings: readonly { name: string }[], wide: boolean): number 
 
 /** What each sensor reads now, whether or not a run is going. Too many for one row stand in a grid, by their symbols. */
 export function LiveReadings({ experiment, upright }: { experiment: Experiment; upright: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const numbers = useNumbers();
   const { wide, width, fontScale } = useLayout();
   const textScale = Math.min(fontScale, useBarGrowth() ?? Infinity);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDates } from '../../../Helpers/useDates';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useTicker } from '../../../Helpers/useTicker';
+import { useWords } from '../../../Helpers/useWords';
 import { useAppDispatch } from '../../../Stores/Hooks';
 
 import { palette, size } from '../../../Theme';
@@ -34,7 +34,7 @@ const COUNT_EVERY_MS = 500;
 
 /** A run to switch on or off, with its markers below it. */
 export function RunRow({ run, shown, columns, onAsk }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const numbers = useNumbers();
   const dates = useDates();

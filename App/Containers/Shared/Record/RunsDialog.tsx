@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNames } from '../../../Helpers/useNames';
+import { useWords } from '../../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../../Stores/Hooks';
 import { useRunColumns } from '../useRunColumns';
 
@@ -30,7 +30,7 @@ function useRowCount(total: number): number {
 }
 
 export function RunsDialog({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const runs = useAppSelector(selectRuns);
   const visible = useAppSelector(selectVisibleRuns);
@@ -70,7 +70,7 @@ export function RunsDialog({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 function QuestionDialog({ question, onClose }: { question: RunQuestion; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const dispatch = useAppDispatch();
   const runName = useNames().run(question.run);
   const runId = question.run.id;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useLayout } from '../../../Helpers/useLayout';
+import { useWords } from '../../../Helpers/useWords';
 import { useRoutes } from '../../Root/ScreenProps';
 
 import type { Experiment } from '../../../Models/Experiment';
@@ -18,7 +17,7 @@ export function useExperimentMenu(
   { id: experimentId, sourceSessionCode }: Experiment,
   { rename, sketch }: Tasks,
 ): MenuItem[] {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isPhone } = useLayout();
   const routes = useRoutes();
   const own = sourceSessionCode === undefined;

@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
+import { useWords } from '../../../Helpers/useWords';
 
 import type { Rows } from './useRows';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** Asks for the values that go with the readings just kept. Discarding removes the point. */
 export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
   const { columns, typedColumns } = rows;

@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, ScrollView, type TextInput, View } from 'react-native';
 
 import { useLayout } from '../../../Helpers/useLayout';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
+import { useWords } from '../../../Helpers/useWords';
 
 import { layout, lettering, palette, space } from '../../../Theme';
 import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, sheetWidth, styles } from './RowsStyle';
@@ -26,7 +26,7 @@ interface Props {
 
 /** Typed cells can be corrected and rows removed. Readings and calculated values are only shown. */
 export function RowsEditor({ rows, mode }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
   const { columns, typedColumns, count } = rows;
