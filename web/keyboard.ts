@@ -1,3 +1,5 @@
+import { afterPaint } from '../App/Helpers/AfterPaint';
+
 const REMEMBERED = 50;
 // A text field is passed over, since it would bring up a touch screen's keyboard.
 const RETURNED_TO = ':is(header, main, [aria-modal]) :not(input, textarea, :disabled)';
@@ -22,14 +24,20 @@ function keepFocus(): void {
     if (target instanceof HTMLElement) trail = [target, ...trail.filter(each => each !== target)].slice(0, REMEMBERED);
   });
 
-  new MutationObserver(() => {
-    if (trail.length === 0 || isShown(trail[0])) return;
+  const isLost = (): boolean => trail.length > 0 && !isShown(trail[0]);
+  function handOn(): void {
+    if (!isLost()) return;
     const front = shown('[aria-modal]').at(-1) ?? document.body;
     const earlier = trail.find(each => front.contains(each) && isShown(each) && each.matches(RETURNED_TO));
     const heir = earlier ?? shown('h1, main', front).at(0);
     if (heir && !earlier) heir.tabIndex = -1;
     heir?.focus({ preventScroll: true });
-  }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-hidden'] });
+  }
+
+  // Moving the focus lays the page out, so it waits for the frame, unless a key comes first.
+  const changes = new MutationObserver(() => isLost() && afterPaint(handOn));
+  changes.observe(document.body, { subtree: true, childList: true, attributeFilter: ['aria-hidden'] });
+  document.addEventListener('keydown', handOn, true);
 }
 
 /** A menu opens at its chosen item, or else at its first. */

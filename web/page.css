@@ -35,6 +35,16 @@ body {
   background: #fff url('/icon.svg') center / 96px no-repeat;
 }
 
+[data-tappable] {
+  cursor: pointer;
+  touch-action: manipulation;
+  user-select: none;
+}
+
+[data-tappable]:active {
+  opacity: 0.6;
+}
+
 :focus-visible {
   outline: 3px solid #0a6b5c;
   outline-offset: -3px;

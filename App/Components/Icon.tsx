@@ -1,4 +1,3 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +5,9 @@ import { useMirrored } from '../Helpers/useMirrored';
 
 import { palette, size as sizes } from '../Theme';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+import { Glyph } from './Glyph';
+
+export type IconName = ComponentProps<typeof Glyph>['name'];
 
 interface Props {
   name: IconName;
@@ -19,7 +20,7 @@ const DIRECTIONAL = new Set<IconName>(['chevron-left', 'chevron-right', 'undo', 
 /** Decoration only: the control around it carries the name. */
 export const Icon = memo(function Icon({ name, size = sizes.icon, colour = palette.ink }: Props): ReactElement {
   const flipped = useMirrored() && DIRECTIONAL.has(name);
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colour} style={flipped && styles.flipped} />;
+  return <Glyph aria-hidden name={name} size={size} color={colour} style={flipped && styles.flipped} />;
 });
 
 const styles = StyleSheet.create({ flipped: { transform: [{ scaleX: -1 }] } });

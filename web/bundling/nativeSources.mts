@@ -25,8 +25,6 @@ const PHONE_ONLY = [
   { file: /react-native-dropdownalert\/DropdownAlert/, code: /require\('\.\/assets\/\w+\.png'\)/g, instead: '0' },
   // The dialog library listens for Android's Back key everywhere, which react-native-web logs as an error.
   { file: /react-native-web\/.*\/BackHandler\//, code: /console\.error\(.*\);/, instead: '' },
-  // The icons look for an asset registry, which browsers lack, in a way that bundles all of react-native-web.
-  { file: /vector-icons\/common\/.*\/asset-registry/, code: /require\('react-native'\)/, instead: '{}' },
 ];
 
 export function withoutPhoneOnlyCode(): Plugin {
