@@ -10,6 +10,7 @@
     <title>Kymo</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <script async src="/early.js"></script>
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -40,16 +40,6 @@ function keepFocus(): void {
   document.addEventListener('keydown', handOn, true);
 }
 
-/** A menu opens at its chosen item, or else at its first. */
-function enterMenu({ target, relatedTarget }: FocusEvent): void {
-  const sheet = (target as HTMLElement).closest('[aria-modal]');
-  const menu = sheet?.querySelector('[role=menu]');
-  if (!menu || sheet?.contains(relatedTarget as Node | null)) return;
-  const items = shown(MEMBER, menu);
-  // The modal is still placing the focus itself.
-  queueMicrotask(() => (items.find(item => item.matches('[aria-current=true]')) ?? items.at(0))?.focus());
-}
-
 function moveWithinGroup(event: KeyboardEvent): void {
   const target = event.target as HTMLElement;
   const group = target.matches(MEMBER) && !event.altKey && target.closest(GROUP);
@@ -73,6 +63,5 @@ function moveWithinGroup(event: KeyboardEvent): void {
 /** What phones do by themselves for a keyboard or screen reader, and react-native-web does not. */
 export function assistKeyboard(): void {
   keepFocus();
-  document.addEventListener('focusin', enterMenu);
   document.addEventListener('keydown', moveWithinGroup);
 }

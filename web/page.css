@@ -35,6 +35,38 @@ body {
   background: #fff url('/icon.svg') center / 96px no-repeat;
 }
 
+/* A screen that is not in front keeps its layout, so that going back only has to paint it. */
+[data-layer][aria-hidden='true'] {
+  content-visibility: hidden;
+  z-index: -1;
+}
+
+@supports not (content-visibility: hidden) {
+  [data-layer][aria-hidden='true'] {
+    display: none;
+  }
+}
+
+[data-menu] {
+  position: fixed;
+  inset: 0;
+  outline: none;
+}
+
+[data-menu]:not([aria-modal]) {
+  visibility: hidden;
+}
+
+[data-menu][aria-modal] > * {
+  animation: slide-down 120ms;
+}
+
+@keyframes slide-down {
+  from {
+    translate: 0 -8px;
+  }
+}
+
 [data-tappable] {
   cursor: pointer;
   touch-action: manipulation;

@@ -1,8 +1,9 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, palette, size, space } from '../Theme';
 
+import { Direction } from './Direction';
 import { Icon, type IconName } from './Icon';
 import { SheetExit } from './Menu/Anchoring';
 import { MenuAnchor } from './Menu/MenuAnchor';
@@ -33,7 +34,7 @@ interface Props {
 
 export function PopupMenu({ label, items, children, triggerStyle, disabled }: Props): ReactElement {
   const [opened, setOpened] = useState(false);
-  const close = (): void => setOpened(false);
+  const close = useCallback(() => setOpened(false), []);
   const height = items.reduce((sum, { hint }) => sum + size.control + (hint ? space.m : 0), 0);
   const trigger = (
     <Tappable
@@ -48,29 +49,33 @@ export function PopupMenu({ label, items, children, triggerStyle, disabled }: Pr
     </Tappable>
   );
 
+  const options = <Options items={items} />;
   return (
-    <MenuAnchor label={label} opened={opened} trigger={trigger} height={height} onDismiss={close}>
-      {opened && items.map((item, index) => <Option key={index} item={item} onChosen={close} />)}
-    </MenuAnchor>
+    <MenuAnchor label={label} opened={opened} trigger={trigger} options={options} height={height} onDismiss={close} />
   );
 }
 
-function Option({ item, onChosen }: { item: MenuItem; onChosen: () => void }): ReactElement {
-  const { label, icon, hint, selected, disabled, danger } = item;
+const Options = memo(function Options({ items }: Pick<Props, 'items'>): ReactElement {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Direction role="menu">
+        {items.map((item, index) => (
+          <Option key={index} {...item} />
+        ))}
+      </Direction>
+    </ScrollView>
+  );
+});
+
+function Option({ label, icon, hint, selected, disabled, danger, onSelect }: MenuItem): ReactElement {
   const exit = useContext(SheetExit);
-
-  function choose(): void {
-    onChosen();
-    item.onSelect();
-  }
-
   return (
     <Tappable
       role="menuitem"
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-current={selected}
       disabled={disabled}
-      onPress={() => exit(choose)}
+      onPress={() => exit(onSelect)}
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}

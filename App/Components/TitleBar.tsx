@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -22,17 +22,33 @@ interface Props {
 
 const MAX_GROWTH = 1.5;
 
-export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
+const Start = memo(function Start({ onBack }: Pick<Props, 'onBack'>): ReactElement {
   const { t } = useWords();
+  return (
+    <View style={styles.start}>
+      {onBack && <IconButton icon="chevron-left" label={t('common.goBack')} onPress={onBack} />}
+    </View>
+  );
+});
+
+const End = memo(function End({ onHelp, menu }: Pick<Props, 'onHelp' | 'menu'>): ReactElement {
+  const { t } = useWords();
+  return (
+    <View style={styles.end}>
+      {onHelp && <IconButton icon="help-circle-outline" label={t('common.screenHelp')} onPress={onHelp} />}
+      <PopupMenu label={t('common.menu')} items={menu} />
+    </View>
+  );
+});
+
+export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
   const { width, fontScale } = useLayout();
   const titleWidth = emsOf(title) * lettering.heading.fontSize * Math.min(fontScale, MAX_GROWTH);
   const cramped = titleWidth > width - size.target * 3 - space.s;
   return (
     <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.ground}>
       <View style={styles.bar}>
-        <View style={styles.start}>
-          {onBack && <IconButton icon="chevron-left" label={t('common.goBack')} onPress={onBack} />}
-        </View>
+        <Start onBack={onBack} />
         <Txt
           role="heading"
           kind={cramped ? 'strong' : 'heading'}
@@ -43,10 +59,7 @@ export function TitleBar({ title, onBack, onHelp, menu }: Props): ReactElement {
         >
           {title}
         </Txt>
-        <View style={styles.end}>
-          {onHelp && <IconButton icon="help-circle-outline" label={t('common.screenHelp')} onPress={onHelp} />}
-          <PopupMenu label={t('common.menu')} items={menu} />
-        </View>
+        <End onHelp={onHelp} menu={menu} />
       </View>
     </SafeAreaView>
   );

@@ -1,15 +1,14 @@
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement } from 'react';
 
 export interface MenuAnchorProps {
   label: string;
   opened: boolean;
   trigger: ReactElement;
+  options: ReactElement;
   /** About how high the options are. */
   height: number;
-  /** The options. */
-  children: ReactNode;
   onDismiss: () => void;
 }
 
-/** Takes the sheet away, and then acts. */
+/** Closes the menu, and then acts. */
 export const SheetExit = createContext((action: () => void): void => action());

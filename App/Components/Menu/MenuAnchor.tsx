@@ -1,11 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Menu, MenuOptions, MenuProvider, MenuTrigger } from 'react-native-popup-menu';
 
 import { useMenuBack } from '../../Helpers/useMenuBack';
+import { useSheetStyle } from './useSheetStyle';
+
+import { space } from '../../Theme';
 
 import { SheetExit, type MenuAnchorProps } from './Anchoring';
-import { MenuSheet } from './MenuSheet';
 
 interface RendererProps {
   layouts: Record<'windowLayout' | 'triggerLayout' | 'optionsLayout', LayoutRectangle>;
@@ -14,34 +16,37 @@ interface RendererProps {
 }
 
 const PLAIN_TRIGGER = { TriggerTouchableComponent: View };
+const SLIDE_MS = 120;
 
-function PlacedSheet({ layouts, ...sheet }: RendererProps): ReactElement {
-  const { windowLayout, triggerLayout, optionsLayout } = layouts;
-  useMenuBack(sheet.onDismiss);
+function SlidingSheet({ layouts, children, onDismiss }: RendererProps): ReactElement {
+  const style = useSheetStyle(layouts.windowLayout, layouts.triggerLayout, layouts.optionsLayout.height);
+  useMenuBack(onDismiss);
+  const [slide] = useState(() => new Animated.Value(-space.s));
+  useEffect(() => Animated.timing(slide, { toValue: 0, duration: SLIDE_MS, useNativeDriver: true }).start(), [slide]);
   return (
     <View style={[StyleSheet.absoluteFill, styles.unmirrored]}>
-      <MenuSheet {...sheet} area={windowLayout} trigger={triggerLayout} height={optionsLayout.height} />
+      <Animated.View onAccessibilityEscape={onDismiss} style={[style, { transform: [{ translateY: slide }] }]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }
 
 /** The library keeps a closed menu mounted for a moment, in which it would take a second tap. */
 function Renderer({ onDismiss, ...sheet }: RendererProps): ReactElement | null {
-  const [ending, setEnding] = useState<{ action: () => void } | null>(null);
-  useEffect(() => {
-    ending?.action();
-  }, [ending]);
-  const exit = (action: () => void): void => setEnding({ action });
+  const [ending, setEnding] = useState<(() => void)[]>();
+  useEffect(() => ending?.forEach(step => step()), [ending]);
+  const exit = (...actions: (() => void)[]): void => setEnding([onDismiss, ...actions]);
   if (ending) return null;
   return (
     <SheetExit value={exit}>
-      <PlacedSheet {...sheet} onDismiss={() => exit(onDismiss)} />
+      <SlidingSheet {...sheet} onDismiss={() => exit()} />
     </SheetExit>
   );
 }
 
 /** Shows a menu's options beside its trigger, over the nearest `MenuLayer`. */
-export function MenuAnchor({ opened, trigger, children, onDismiss }: MenuAnchorProps): ReactElement {
+export function MenuAnchor({ opened, trigger, options, onDismiss }: MenuAnchorProps): ReactElement {
   // Each opening gets a new sheet, even if the last one is still mounted.
   const [openings, setOpenings] = useState(0);
   return (
@@ -53,7 +58,7 @@ export function MenuAnchor({ opened, trigger, children, onDismiss }: MenuAnchorP
       rendererProps={{ key: openings, onDismiss }}
     >
       <MenuTrigger customStyles={PLAIN_TRIGGER}>{trigger}</MenuTrigger>
-      <MenuOptions>{children}</MenuOptions>
+      <MenuOptions>{options}</MenuOptions>
     </Menu>
   );
 }

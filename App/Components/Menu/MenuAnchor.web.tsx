@@ -1,35 +1,78 @@
 // The menu library measures a menu out of sight before it shows it, which takes a browser three frames.
-import { useRef, type ReactElement } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+import { useWindowDimensions, View } from 'react-native';
 
-import type { MenuAnchorProps } from './Anchoring';
-import { MenuSheet } from './MenuSheet';
+import { useSheetStyle } from './useSheetStyle';
+
+import { SheetExit, type MenuAnchorProps } from './Anchoring';
 
 export { Fragment as MenuLayer } from 'react';
 
-type OpenMenuProps = Omit<MenuAnchorProps, 'opened' | 'trigger'> & { trigger: View };
+type SheetProps = Omit<MenuAnchorProps, 'trigger'> & { trigger: HTMLElement };
 
-/** A modal takes the keyboard's focus, gives it back, and closes on Escape. */
-function OpenMenu({ label, trigger, ...sheet }: OpenMenuProps): ReactElement {
-  const area = useWindowDimensions();
-  return (
-    <Modal transparent aria-label={label} onRequestClose={sheet.onDismiss}>
-      <View
-        style={StyleSheet.absoluteFill}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={sheet.onDismiss}
-      />
-      <MenuSheet {...sheet} area={area} trigger={trigger.getBoundingClientRect()} />
-    </Modal>
+const ITEM = '[role=menuitem]:not([aria-disabled=true])';
+
+/** `page.css` lays it over the page, and keeps it out of sight until it is opened. */
+function Sheet({ label, opened, trigger, options, height, onDismiss }: SheetProps): ReactElement {
+  const style = useSheetStyle(useWindowDimensions(), trigger.getBoundingClientRect(), height);
+  const cover = useRef<HTMLDivElement>(null);
+  useLayoutEffect(() => {
+    const find = (selector: string): HTMLElement | null | undefined => cover.current?.querySelector(selector);
+    if (opened) (find(`${ITEM}[aria-current=true]`) ?? find(ITEM) ?? cover.current)?.focus();
+  }, [opened]);
+
+  // The focus goes back first, so that a dialog which the action opens returns it to the trigger too.
+  const exit = useCallback(
+    (action?: () => void) => {
+      trigger.focus({ preventScroll: true });
+      onDismiss();
+      action?.();
+    },
+    [trigger, onDismiss],
+  );
+  function exitOn(key: string, event: KeyboardEvent): void {
+    if (event.key !== key) return;
+    event.stopPropagation();
+    exit();
+  }
+
+  // A dialog closes when Escape is released, and lets the focus go only to what is inside it.
+  return createPortal(
+    <div
+      ref={cover}
+      data-menu
+      role="dialog"
+      aria-modal={opened || undefined}
+      aria-label={label}
+      tabIndex={-1}
+      onClick={({ target }) => target === cover.current && exit()}
+      onKeyDown={event => exitOn('Tab', event)}
+      onKeyUp={event => exitOn('Escape', event)}
+    >
+      <SheetExit value={exit}>
+        <View style={style}>{options}</View>
+      </SheetExit>
+    </div>,
+    trigger.closest('[aria-modal]') ?? document.body,
   );
 }
 
-export function MenuAnchor({ opened, trigger, ...menu }: MenuAnchorProps): ReactElement {
-  const frame = useRef<View>(null);
+/** The options are mounted while the finger is still down. */
+export function MenuAnchor({ trigger, onDismiss, ...sheet }: MenuAnchorProps): ReactElement {
+  const frame = useRef<View & HTMLElement>(null);
+  const [pressed, setPressed] = useState(false);
+  const dismiss = useCallback(() => {
+    setPressed(false);
+    onDismiss();
+  }, [onDismiss]);
+  const button = frame.current?.firstChild;
   return (
-    <View ref={frame}>
+    <View ref={frame} onPointerDown={() => setPressed(true)} onPointerCancel={() => setPressed(false)}>
       {trigger}
-      {opened && frame.current && <OpenMenu {...menu} trigger={frame.current} />}
+      {(pressed || sheet.opened) && button instanceof HTMLElement && (
+        <Sheet {...sheet} trigger={button} onDismiss={dismiss} />
+      )}
     </View>
   );
 }

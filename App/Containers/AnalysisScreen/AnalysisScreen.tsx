@@ -97,7 +97,7 @@ function ExperimentAnalysis(props: Props): ReactElement {
   ];
 
   return (
-    <Screen title={t('analysis.title')} body="fill" menu={menu}>
+    <Screen body="fill" menu={menu}>
       {runs.length > 0 ? (
         <RunAnalysis {...props} runs={runs} />
       ) : (

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import { useServices } from '../Root/ServicesContext';
-import { useInFront } from '../Shared/InFront';
 
 import { palette } from '../../Theme';
 import { styles } from './AnalysisScreenStyle';
@@ -72,7 +72,7 @@ function useSecondModel({ subject, secondGraph, plot, spectrum, residuals }: Ana
 /** The data with its handles, and under it the residuals or the spectrum. */
 export function Graphs({ analysis, marks, mainRef, secondRef }: Props): ReactElement {
   const { subject, secondGraph, plot, cursor } = analysis;
-  const shared = { ports: useServices().ports, active: useInFront(), large: useLayout().board };
+  const shared = { ports: useServices().ports, active: useIsFocused(), large: useLayout().board };
   const markup = useMarkup(analysis);
   const secondModel = useSecondModel(analysis);
   const peak = analysis.spectrum.result?.peak;

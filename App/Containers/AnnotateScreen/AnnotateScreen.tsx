@@ -26,15 +26,10 @@ import { Annotator } from './Annotator';
 type Params = RouteParams['Annotate'];
 
 function PhotoGate({ mediaId, ...params }: Params & { mediaId: string }): ReactElement {
-  const { t } = useWords();
   const phrase = usePhrase();
   const found = useMediaItem(mediaId);
   if (found && 'item' in found) return <Annotator {...params} original={found.item} uri={found.uri} />;
-  return (
-    <Screen title={t('annotate.title')}>
-      {found ? <StateMessage icon="image-off-outline" text={phrase(found)} /> : <StateMessage />}
-    </Screen>
-  );
+  return <Screen>{found ? <StateMessage icon="image-off-outline" text={phrase(found)} /> : <StateMessage />}</Screen>;
 }
 
 function Annotate(params: Params): ReactElement {
@@ -60,7 +55,7 @@ function Annotate(params: Params): ReactElement {
   if (mediaId) return <PhotoGate {...params} mediaId={mediaId} />;
   if (entryId) {
     return (
-      <Screen title={t('annotate.title')}>
+      <Screen>
         {journal.entries ? (
           <StateMessage icon="image-off-outline" text={t('media.missing')} />
         ) : (

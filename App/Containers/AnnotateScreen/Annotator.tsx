@@ -77,7 +77,7 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
   );
 
   return (
-    <Screen title={t('annotate.title')} body="fill" footer={!wide && !short && footer}>
+    <Screen body="fill" footer={!wide && !short && footer}>
       <View style={styles.beside}>
         <View style={layout.fill}>
           {!short && <ToolChoice editor={editor} />}

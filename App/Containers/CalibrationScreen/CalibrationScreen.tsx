@@ -30,7 +30,7 @@ function Calibration({ experiment, inputId }: { experiment: Experiment; inputId:
     );
   }
   return (
-    <Screen title={t('calibration.title')} footer={<Button label={t('common.done')} onPress={routes.goBack} />}>
+    <Screen footer={<Button label={t('common.done')} onPress={routes.goBack} />}>
       {bound ? (
         <Adjustments experiment={experiment} bound={bound} onCalibrate={setPointCount} />
       ) : (

@@ -107,7 +107,7 @@ export function CalibrationSteps({ experiment, bound, pointCount, onEnd }: Props
   );
   const steady = isSteady(readings);
   return (
-    <Screen title={t('calibration.title')} footer={footer}>
+    <Screen footer={footer}>
       <Txt role="heading" aria-level={2} kind="heading">
         {t('calibration.point', { number: taken.length + 1, total: pointCount })}
       </Txt>

@@ -73,7 +73,7 @@ export default function CloudFilesScreen({ route }: ScreenProps<'CloudFiles'>): 
     />
   );
   return (
-    <Screen title={t('cloud.title')} menu={user ? [refresh] : []} body="fill" footer={footer}>
+    <Screen menu={user ? [refresh] : []} body="fill" footer={footer}>
       <FlatList
         data={user && files}
         renderItem={({ item }) => <CloudFileRow file={item} />}

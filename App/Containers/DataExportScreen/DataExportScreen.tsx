@@ -39,7 +39,7 @@ function ExportForm({ experimentId }: { experimentId: string }): ReactElement {
     />
   );
   return (
-    <Screen title={t('dataExport.title')} footer={footer}>
+    <Screen footer={footer}>
       <Choice
         label={t('dataExport.format')}
         hint={t(`dataExport.formatHints.${format}`)}

@@ -46,7 +46,6 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
 
   return (
     <Screen
-      title={t('setup.title')}
       body={wide ? 'wide' : 'page'}
       footer={<Button label={t(flow ? 'common.next' : 'common.done')} disabled={!valid} onPress={next} />}
     >

@@ -1,8 +1,7 @@
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useFirstFrame } from '../../Helpers/useFirstFrame';
-import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector, useLateSelector } from '../../Stores/Hooks';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
 import type { Experiment } from '../../Models/Experiment';
@@ -25,7 +24,7 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
   const dispatch = useAppDispatch();
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
   const rates = useAppSelector(state => state.settings.rates);
-  const draft = useAppSelector(state => state.workspace.draft);
+  const draft = useLateSelector(state => state.workspace.draft);
   const ownRate = useAppSelector(state => state.workspace.ownRate);
   const quantities = inputs.map(input => input.quantity);
 
@@ -44,11 +43,7 @@ export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
     onSubmit: apply,
   });
   const onValues = useEffectEvent(apply);
-  // The first edit, of the default rate, renders the screens underneath too.
-  const arriving = useFirstFrame();
-  useEffect(() => {
-    if (!arriving) onValues(values);
-  }, [arriving, values]);
+  useEffect(() => onValues(values), [values]);
 
   function onChange(change: Partial<SetupForm>): void {
     if ('rateHz' in change) dispatch(workspaceActions.rateChosen());

@@ -64,12 +64,7 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
   const half = wide ? styles.half : layout.stack;
 
   return (
-    <Screen
-      title={t('formula.add')}
-      body="wide"
-      menu={menu}
-      footer={<Button label={t('common.save')} onPress={draft.submit} />}
-    >
+    <Screen body="wide" menu={menu} footer={<Button label={t('common.save')} onPress={draft.submit} />}>
       <View style={wide ? styles.halves : layout.stack}>
         <View style={half}>
           <TextField
@@ -142,7 +137,7 @@ export default function FormulaScreen({ route: { params } }: ScreenProps<'Formul
     }
     const text = params.formulaId ? t('formula.gone') : t('formula.tooMany', { max: MAX_COLUMNS });
     return (
-      <Screen title={t('formula.add')}>
+      <Screen>
         <StateMessage
           icon="function-variant"
           text={text}

@@ -28,7 +28,7 @@ function Contents({ topics }: { topics: HelpTopic[] }): ReactElement {
   const find = useMemo(() => (searching ? topicFinder(topics) : null), [searching, topics]);
   const found = find?.(words);
   return (
-    <Screen title={t('help.title')} body="wide">
+    <Screen body="wide">
       <SearchField label={t('help.search')} value={words} onChangeText={setWords} />
       {found?.length === 0 && <StateMessage icon="magnify" text={t('help.noMatch')} />}
       {found ? (
@@ -53,7 +53,7 @@ function Article({ topic, topics }: { topic: HelpTopic; topics: HelpTopic[] }): 
   const { t, language } = useWords();
   const routes = useRoutes();
   return (
-    <Screen title={t('help.title')}>
+    <Screen>
       <Txt role="heading" aria-level={2} kind="heading">
         {topic.title}
       </Txt>

@@ -3,12 +3,11 @@ import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
-import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector, useLateSelector } from '../../Stores/Hooks';
 
 import { layout, size } from '../../Theme';
 import { styles } from './HomeScreenStyle';
 
-import { APP_NAME } from '../../Config/Identity';
 import { experimentsActions } from '../../Stores/Experiments/Slice';
 import { importActions } from '../../Stores/Import/Slice';
 import type { ScreenProps } from '../Root/ScreenProps';
@@ -53,7 +52,7 @@ const Welcome = memo(function Welcome(): ReactElement {
 function Recent({ onAsk }: { onAsk: (question: Question) => void }): ReactElement {
   return (
     <FlatList
-      data={useAppSelector(state => state.experiments.recent)}
+      data={useLateSelector(state => state.experiments.recent)}
       renderItem={({ item }) => <ExperimentRow summary={item} onAsk={onAsk} />}
       windowSize={5}
       contentContainerStyle={styles.list}
@@ -74,7 +73,7 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
   ];
 
   return (
-    <Screen title={APP_NAME} menu={menu} body="fill">
+    <Screen menu={menu} body="fill">
       <Recent onAsk={setQuestion} />
       {question && <QuestionDialog question={question} onClose={() => setQuestion(null)} />}
     </Screen>

@@ -25,7 +25,7 @@ function Opening({ fileName, onCancel }: { fileName: string; onCancel: () => voi
     <Button kind="secondary" label={t('common.cancel')} onPress={onCancel} />
   );
   return (
-    <Screen title={t('import.title')} footer={footer}>
+    <Screen footer={footer}>
       <Txt kind="heading">{fileName}</Txt>
       {job && <JobProgress job={job} onRetry={worthRetrying ? () => dispatch(importActions.retried()) : undefined} />}
     </Screen>
@@ -45,7 +45,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
   if (fileName === null) {
     const choose = { label: t('import.choose'), onPress: (): unknown => dispatch(importActions.pickRequested()) };
     return (
-      <Screen title={t('import.title')}>
+      <Screen>
         <StateMessage icon="file-import-outline" text={t('import.empty')} action={choose} />
       </Screen>
     );

@@ -70,7 +70,7 @@ export function TablePreview({ fileName, preview }: Props): ReactElement {
     />
   );
   return (
-    <Screen title={t('import.title')} body="wide" footer={footer}>
+    <Screen body="wide" footer={footer}>
       <Txt>{t('import.instruction')}</Txt>
       <Remarks preview={preview} choices={choices} onChoose={choose} />
       <View style={wide ? styles.halves : layout.stack}>

@@ -96,10 +96,9 @@ function JoinForm({ initialCode }: { initialCode: string }): ReactElement {
 }
 
 export default function JoinSessionScreen({ route }: ScreenProps<'JoinSession'>): ReactElement {
-  const { t } = useWords();
   const hosted = useAppSelector(selectHostedSession);
   return (
-    <Screen title={t('home.joinSession')}>
+    <Screen>
       {hosted ? (
         <StillHosting experimentId={hosted.experimentId} />
       ) : (

@@ -76,7 +76,7 @@ function JournalExport({ experiment }: { experiment: Experiment }): ReactElement
 
   if (!journal.entries || entries.length + assessments.length === 0) {
     return (
-      <Screen title={t('journal.export')} footer={job && <ExportProgress job={job} />}>
+      <Screen footer={job && <ExportProgress job={job} />}>
         <KeptReports experimentId={experimentId} />
         {journal.entries ? (
           <StateMessage icon="notebook-outline" text={t('journal.empty')} />
@@ -89,7 +89,7 @@ function JournalExport({ experiment }: { experiment: Experiment }): ReactElement
   }
 
   return (
-    <Screen title={t('journal.export')} footer={job ? <ExportProgress job={job} /> : <Targets onExport={exportTo} />}>
+    <Screen footer={job ? <ExportProgress job={job} /> : <Targets onExport={exportTo} />}>
       <KeptReports experimentId={experimentId} />
       <TextField
         label={t('journalExport.reportTitle')}

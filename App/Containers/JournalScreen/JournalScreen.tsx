@@ -100,7 +100,7 @@ function Journal({ experimentId }: { experimentId: string }): ReactElement {
   );
 
   return (
-    <Screen title={t('journal.title')} body="fill" footer={footer}>
+    <Screen body="fill" footer={footer}>
       {journal.entries ? (
         <Entries entries={journal.entries} onDialog={setDialog} />
       ) : (

@@ -43,7 +43,7 @@ export default function LibraryScreen({ route, navigation }: ScreenProps<'Librar
   }
 
   return (
-    <Screen title={t('library.title')} body="fill">
+    <Screen body="fill">
       <Tabs
         tabs={ACTIVITY_SOURCES.map(value => ({ value, label: t(`library.tabs.${value}`) }))}
         value={source}

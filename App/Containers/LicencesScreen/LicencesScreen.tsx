@@ -17,7 +17,7 @@ export default function LicencesScreen(): ReactElement {
   const { t } = useWords();
   const [open, setOpen] = useState<(typeof licences.works)[number] | null>(null);
   return (
-    <Screen title={t('licences.title')} body="fill">
+    <Screen body="fill">
       <FlatList
         data={licences.works}
         keyExtractor={work => work.name}

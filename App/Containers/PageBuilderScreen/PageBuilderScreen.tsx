@@ -40,7 +40,7 @@ function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
   }
 
   return (
-    <Screen title={t('builder.title')} body="fill">
+    <Screen body="fill">
       <PageEditor editing={editing} columns={columns} setup={experiment.setup} guarded={unsaved}>
         <Button label={t('common.save')} onPress={save} style={styles.save} />
       </PageEditor>
@@ -50,9 +50,8 @@ function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
 }
 
 export default function PageBuilderScreen({ route: { params } }: ScreenProps<'PageBuilder'>): ReactElement {
-  const { t } = useWords();
   return (
-    <TabletOnly title={t('builder.title')}>
+    <TabletOnly>
       <ExperimentGate {...params}>{experiment => <PageBuilder experiment={experiment} />}</ExperimentGate>
     </TabletOnly>
   );

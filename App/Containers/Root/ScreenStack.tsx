@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
@@ -9,7 +8,6 @@ import { useWords } from '../../Helpers/useWords';
 import { palette } from '../../Theme';
 
 import { APP_NAME } from '../../Config/Identity';
-import type { RouteParams } from '../../Models/Route';
 import { LINKS } from './Links';
 import type { Router } from './Moves';
 import type { LazyRouteName } from './ScreenSource';
@@ -18,11 +16,9 @@ import { stackAt } from './StackAt';
 
 import { StateMessage } from '../../Components/StateMessage';
 import HomeScreen from '../HomeScreen/HomeScreen';
-import { FrontWatch } from '../Shared/InFront';
 import { Screen } from '../Shared/Screen';
 import { LazyScreen } from './LazyScreen';
-
-const Stack = createNativeStackNavigator<RouteParams>();
+import { Stack } from './Stack';
 
 const LINKING = { ...LINKS, getStateFromPath: stackAt };
 
@@ -39,7 +35,7 @@ const WINDOW_TITLE = {
 function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useWords();
   return (
-    <Screen title={APP_NAME}>
+    <Screen>
       <StateMessage
         icon="alert-circle-outline"
         text={t('common.screenFailed')}
@@ -50,11 +46,7 @@ function FailedScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
 }
 
 function contain({ children }: { children: ReactElement }): ReactElement {
-  return (
-    <FrontWatch>
-      <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>
-    </FrontWatch>
-  );
+  return <ErrorBoundary FallbackComponent={FailedScreen}>{children}</ErrorBoundary>;
 }
 
 export function ScreenStack({ router }: { router: Router }): ReactElement {

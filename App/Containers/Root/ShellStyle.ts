@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { layout, size, space } from '../../Theme';
+import { layout, palette, size, space } from '../../Theme';
 
 export const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
+  untouchable: { pointerEvents: 'none' },
   toast: {
     ...layout.row,
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -5,7 +6,6 @@ import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
-import { useInFront } from '../Shared/InFront';
 import { useLiveMeasurements } from '../Shared/useLiveMeasurements';
 
 import { layout } from '../../Theme';
@@ -31,7 +31,7 @@ import { WirelessList } from './WirelessList';
 
 function useSearch(): void {
   const dispatch = useAppDispatch();
-  const inFront = useInFront();
+  const inFront = useIsFocused();
   useEffect(() => {
     if (!inFront) return undefined;
     dispatch(sensorsActions.searchStarted());
@@ -69,7 +69,7 @@ function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'n
     <Button label={t('common.done')} onPress={routes.goBack} />
   );
   return (
-    <Screen title={t('sensorConnect.title')} body={wide ? 'wide' : 'page'} footer={footer}>
+    <Screen body={wide ? 'wide' : 'page'} footer={footer}>
       {running && <Notice text={t('sensorConnect.recording')} />}
       <Txt tone="muted">{t('sensorConnect.instruction')}</Txt>
       <View style={wide ? styles.sideBySide : layout.stack}>

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useWords } from '../../Helpers/useWords';
-
 import { styles } from './SettingsScreenStyle';
 
 import { View } from 'react-native';
@@ -14,9 +12,8 @@ import { ServerSection } from './ServerSection';
 import { UnitsSection } from './UnitsSection';
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useWords();
   return (
-    <Screen title={t('common.settings')}>
+    <Screen>
       <View style={styles.sections}>
         <LanguageSection />
         <UnitsSection />

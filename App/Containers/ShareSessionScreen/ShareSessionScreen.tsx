@@ -64,7 +64,7 @@ function Hosting({ experiment, session, busy }: Props & { session: LiveSession }
     />
   );
   return (
-    <Screen title={t('live.share')} body={wide ? 'fill' : 'page'} footer={onward}>
+    <Screen body={wide ? 'fill' : 'page'} footer={onward}>
       {wide ? (
         <View style={styles.sideBySide}>
           <ScrollView tabIndex={0} style={layout.fill} contentContainerStyle={styles.stage}>
@@ -85,7 +85,6 @@ function Hosting({ experiment, session, busy }: Props & { session: LiveSession }
 }
 
 export default function ShareSessionScreen({ route }: ScreenProps<'ShareSession'>): ReactElement {
-  const { t } = useWords();
   const session = useAppSelector(selectHostedSession);
   const request = useSessionRequest();
   return (
@@ -94,7 +93,7 @@ export default function ShareSessionScreen({ route }: ScreenProps<'ShareSession'
         session?.experimentId === experiment.id ? (
           <Hosting experiment={experiment} session={session} {...request} />
         ) : (
-          <Screen title={t('live.share')}>
+          <Screen>
             {session ? (
               <StillHosting experimentId={session.experimentId} />
             ) : (

@@ -13,7 +13,7 @@ import { Screen } from './Screen';
 import { ServerGate } from './ServerGate';
 
 /** The frame of the screens that end in a sign-in. It asks for a server if there is none, and leaves once signed in. */
-export function AccountPage({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function AccountPage({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const routes = useRoutes();

@@ -38,7 +38,7 @@ export function CollectionScreen({ experiment, steps }: Props): ReactElement {
   const turner = !steps && <PageTurner experiment={experiment} upright={short} />;
 
   return (
-    <Screen title={experiment.title} body="fill" menu={menu}>
+    <Screen body="fill" menu={menu}>
       {task === 'sketch' && graph ? (
         <PredictionSketch tile={graph} onClose={finish} />
       ) : (

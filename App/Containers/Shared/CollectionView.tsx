@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
-import { useAppSelector } from '../../Stores/Hooks';
+import { useAppSelector, useLateSelector } from '../../Stores/Hooks';
 import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useRoutes } from '../Root/ScreenProps';
 
@@ -46,8 +46,8 @@ export function CollectionView({ page, large, tools, steps }: Props): ReactEleme
   const routes = useRoutes();
   const { wide, short, width, height } = useLayout();
   const experiment = useAppSelector(selectExperiment);
-  const going = useAppSelector(state => selectIsRecordingIn(state, experiment?.id));
-  const hasRuns = useAppSelector(state => selectVisibleRuns(state).length > 0);
+  const going = useLateSelector(state => selectIsRecordingIn(state, experiment?.id));
+  const hasRuns = useLateSelector(state => selectVisibleRuns(state).length > 0);
   const [folded, setFolded] = useState(true);
   if (!experiment) return null;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement, type Ref } from 'react';
 
 import { useNumbers } from '../../Helpers/useNumbers';
@@ -6,7 +7,6 @@ import { useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 import { useDisplayData } from './Display/useDisplayData';
 import { useLiveValue } from './Display/useLiveValue';
-import { useInFront } from './InFront';
 
 import type { Experiment } from '../../Models/Experiment';
 import type { Column } from '../../Models/Run';
@@ -41,7 +41,7 @@ interface KindProps extends Pick<Props, 'large' | 'ref'> {
 /** One display of the open experiment's runs. It fills its parent, and draws only while its screen is in front. */
 export function DisplayView({ tile, inScroll, ...view }: Props): ReactElement | null {
   const { ports } = useServices();
-  const active = useInFront();
+  const active = useIsFocused();
   const experiment = useAppSelector(selectExperiment);
   if (!experiment) return null;
 

@@ -7,7 +7,6 @@ import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
-import { APP_NAME } from '../../Config/Identity';
 import { unusedTitle, type Experiment } from '../../Models/Experiment';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
@@ -36,12 +35,13 @@ function Opening({ experimentId, flow }: Omit<Props, 'children'>): ReactElement 
   );
 
   useEffect(() => {
-    if (wanted) dispatch(workspaceActions.openRequested({ experimentId, draftTitle }));
-  }, [dispatch, wanted, experimentId, draftTitle]);
+    // In a browser, a screen learns a frame late that it has been left.
+    if (wanted && routes.isFocused()) dispatch(workspaceActions.openRequested({ experimentId, draftTitle }));
+  }, [dispatch, routes, wanted, experimentId, draftTitle]);
 
   if (!failure) return <WaitingScreen />;
   return (
-    <Screen title={APP_NAME}>
+    <Screen>
       <StateMessage
         icon="alert-circle-outline"
         text={phrase(failure)}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
-import { useInFront } from './InFront';
 import { useSketchAxes } from './useSketchAxes';
 
 import { layout, space } from '../../Theme';
@@ -35,7 +35,7 @@ const AXES = ['y', 'x'] as const;
 function Sketching({ experiment, tile, onClose }: Props & { experiment: Experiment }): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const view = { ports: useServices().ports, active: useInFront(), large: useLayout().board };
+  const view = { ports: useServices().ports, active: useIsFocused(), large: useLayout().board };
   const [ranges, setRanges] = useState<DisplayConfig['ranges']>(tile.config.ranges);
   const [sketch, setSketch] = useState(tile.config.prediction);
   const [drawn, setDrawn] = useState<Stroke | null>(null);

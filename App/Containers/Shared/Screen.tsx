@@ -3,9 +3,9 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useFirstFrame } from '../../Helpers/useFirstFrame';
 import { useWords } from '../../Helpers/useWords';
 import { useRoutes } from '../Root/ScreenProps';
+import { useUsualTitle } from '../Root/useUsualTitle';
 
 import { layout } from '../../Theme';
 import { styles } from './ScreenStyle';
@@ -16,7 +16,8 @@ import { InFront } from './InFront';
 import { OngoingBar } from './OngoingBar';
 
 interface Props {
-  title: string;
+  /** In place of the route's usual one. */
+  title?: string;
   /** The screen's own items. Home and Settings follow them. */
   menu?: readonly MenuItem[];
   /** `page` and `wide` scroll, with padding and a gap between children. `fill` leaves all that to the screen. */
@@ -26,45 +27,15 @@ interface Props {
   children: ReactNode;
 }
 
-function Body({ title, body = 'page', footer, children }: Omit<Props, 'menu'>): ReactElement {
-  const routes = useRoutes();
-  useEffect(() => routes.setOptions({ title }), [routes, title]);
-  return (
-    <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
-      <InFront>
-        <OngoingBar />
-      </InFront>
-      {body === 'fill' ? (
-        <View style={layout.fill}>{children}</View>
-      ) : (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.measure, body === 'wide' && styles.wide, styles.content]}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {!!footer && (
-        <View style={styles.foot}>
-          <View style={[layout.measure, styles.footContent]}>{footer}</View>
-        </View>
-      )}
-    </SafeAreaView>
-  );
-}
-
-/** The header answers a tap at once, and the body follows. */
-function AfterHeader({ children }: { children: ReactNode }): ReactNode {
-  return useFirstFrame() ? null : children;
-}
-
 /** The frame of every screen. The help icon opens the topic named after the route. */
-export function Screen({ menu = [], ...page }: Props): ReactElement {
+export function Screen({ title: ownTitle, menu = [], body = 'page', footer, children }: Props): ReactElement {
   const { t } = useWords();
   const routes = useRoutes();
-  const { name } = useRoute();
-  const body = <Body {...page} />;
+  const route = useRoute();
+  const { name } = route;
+  const usualTitle = useUsualTitle(route);
+  const title = ownTitle ?? usualTitle;
+  useEffect(() => routes.setOptions({ title }), [routes, title]);
 
   const items = [...menu];
   if (name !== 'Home')
@@ -76,12 +47,32 @@ export function Screen({ menu = [], ...page }: Props): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TitleBar
-        title={page.title}
+        title={title}
         menu={items}
         onBack={name === 'Home' ? undefined : routes.goBack}
         onHelp={name === 'Help' ? undefined : () => routes.push('Help', { topic: name })}
       />
-      {name === 'Home' ? body : <AfterHeader>{body}</AfterHeader>}
+      <SafeAreaView role="main" edges={['bottom', 'left', 'right']} style={layout.fill}>
+        <InFront>
+          <OngoingBar />
+        </InFront>
+        {body === 'fill' ? (
+          <View style={layout.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.measure, body === 'wide' && styles.wide, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && (
+          <View style={styles.foot}>
+            <View style={[layout.measure, styles.footContent]}>{footer}</View>
+          </View>
+        )}
+      </SafeAreaView>
     </KeyboardAvoidingView>
   );
 }

@@ -31,7 +31,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>): Rea
   const retry = { label: t('common.retry'), onPress: () => dispatch(accountActions.descriptionRequested()) };
 
   return (
-    <AccountPage title={t('account.signIn')}>
+    <AccountPage>
       <Txt centred kind="small" tone="muted">
         {t('account.purpose')}
       </Txt>

@@ -28,7 +28,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 interface Props {
   scene: Scene;
   ports: DisplayPorts;
-  /** False frees the canvas, of which browsers allow only 16. */
+  /** False stops the drawing, and frees a WebGL canvas, of which browsers allow only 16. */
   active?: boolean;
   ref?: Ref<DisplayHandle>;
 }
@@ -45,7 +45,9 @@ export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactE
 
   return (
     <View testID="canvas" style={layout.fill} onLayout={onLayout}>
-      {active && measured && <Surface scene={scene} size={size} lettering={lettering} drawing={ports.drawing} />}
+      {(active || ports.drawing.inSoftware()) && measured && (
+        <Surface active={active} scene={scene} size={size} lettering={lettering} drawing={ports.drawing} />
+      )}
     </View>
   );
 }
@@ -55,15 +57,16 @@ interface SurfaceProps {
   size: Size;
   lettering: Lettering;
   drawing: DrawingPort;
+  active: boolean;
 }
 
-function Surface({ scene, size, lettering, drawing }: SurfaceProps): ReactElement {
+function Surface({ scene, size, lettering, drawing, active }: SurfaceProps): ReactElement {
   const inSoftware = drawing.inSoftware();
   const { opaque = false } = scene;
   const host = useRef<View>(null);
   const screen = useRef<SoftwareScreen>(null);
   const { scale } = useWindowDimensions();
-  const unseen = useInBackground();
+  const unseen = useInBackground() || !active;
   const [projector] = useState(() => new Projector());
   const easel = useMemo(() => new Easel(lettering, scale, inSoftware, inSoftware), [lettering, scale, inSoftware]);
   const { picture, failure } = useSyncExternalStore(projector.subscribe, projector.current);

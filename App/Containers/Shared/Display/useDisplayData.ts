@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useNames } from '../../../Helpers/useNames';
 import { useWords } from '../../../Helpers/useWords';
-import { useAppSelector } from '../../../Stores/Hooks';
+import { useAppSelector, useLateSelector } from '../../../Stores/Hooks';
 import { useRunColumns } from '../useRunColumns';
 
 import { knownColumns } from '../../../Models/Display';
@@ -50,7 +50,7 @@ function leastReach(limits?: Pick<Measurement, 'unit' | 'maxValid'>, shown?: Col
 type Hint = 'start' | 'keep' | 'type' | 'host' | 'armed' | 'waiting' | 'hidden' | 'connect';
 
 function useHint({ id, setup, inputs, hiddenRunIds, sourceSessionCode }: Experiment): Hint {
-  const phase = useAppSelector(({ recording }) => (recording.experimentId === id ? recording.phase : 'idle'));
+  const phase = useLateSelector(({ recording }) => (recording.experimentId === id ? recording.phase : 'idle'));
   if (phase === 'armed') return 'armed';
   if (phase === 'idle' && hiddenRunIds.length > 0) return 'hidden';
   if (sourceSessionCode) return 'host';

@@ -1,0 +1,62 @@
+// In a browser, the native stack would mount, unmount and lay out whole screens before it answered a tap.
+import { createNavigatorFactory, StackRouter, useNavigationBuilder, type Route } from '@react-navigation/native';
+import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useUsualTitle } from './useUsualTitle';
+
+import { layout } from '../../Theme';
+import { styles } from './ShellStyle';
+
+import { afterPaint } from '../../Helpers/AfterPaint';
+
+import { TitleBar } from '../../Components/TitleBar';
+
+interface Mounted {
+  render: (view: ReactElement) => ReactElement;
+  screens: { key: string; screen: ReactElement }[];
+}
+
+/** `page.css` hides a layer that is not in front, and keeps its layout. */
+const LAYER = { dataSet: { layer: true }, style: styles.layer };
+const IDLE_CONTROLS = { menu: [], onBack: (): void => undefined, onHelp: (): void => undefined };
+
+function ComingHeader({ route }: { route?: Route<string> }): ReactElement {
+  const title = useUsualTitle(route);
+  return <TitleBar {...IDLE_CONTROLS} title={route ? title : ''} />;
+}
+
+/** A move first shows the screen that it returns to, or the header of a new one. Screens come and go after that frame. */
+function Navigator(props: NativeStackNavigatorProps): ReactElement {
+  const latest = useNavigationBuilder(StackRouter, props);
+  const front = latest.state.routes[latest.state.index];
+  const [settledKey, setSettledKey] = useState(front.key);
+  useEffect(() => afterPaint(() => setSettledKey(front.key)), [front.key]);
+
+  const kept = useRef<Mounted>(null);
+  const mounted = (settledKey !== front.key && kept.current) || {
+    render: latest.render,
+    screens: latest.state.routes.map(({ key }) => ({ key, screen: latest.descriptors[key].render() })),
+  };
+  useLayoutEffect(() => void (kept.current = mounted));
+  const { render, screens } = mounted;
+  const coming = screens.some(({ key }) => key === front.key) ? undefined : front;
+
+  return render(
+    <View style={layout.fill}>
+      <View {...LAYER} aria-hidden={!coming}>
+        <View aria-hidden style={styles.untouchable}>
+          <ComingHeader route={coming} />
+        </View>
+      </View>
+      {screens.map(({ key, screen }) => (
+        <View key={key} {...LAYER} aria-hidden={key !== front.key}>
+          {screen}
+        </View>
+      ))}
+    </View>,
+  );
+}
+
+export const Stack = createNavigatorFactory(Navigator)();
