@@ -22,6 +22,8 @@ export interface Kymo {
 
 export function launch(ports: Ports): Kymo {
   const services = createServices(ports);
+  // This need not wait for the settings. Home's list tries again, and explains a failure.
+  services.vault.ready().catch(() => undefined);
   const router = createNavigationContainerRef<RouteParams>();
   const sagas = createSagaMiddleware();
   const store = openStore(ports.preferences, sagas, () => {

@@ -57,7 +57,7 @@ export class Ledger {
     this.askedToPersist = true;
   }
 
-  private open(): Promise<void> {
+  open(): Promise<void> {
     this.opening ??= migrate(this.storage, MIGRATIONS).then(
       // Tidying may fail on a full disk, when the user most needs to get in and delete something.
       () => this.storage.write((reader, changes) => this.leases.sweep(reader, changes)).catch(() => undefined),

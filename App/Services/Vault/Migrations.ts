@@ -17,7 +17,7 @@ export async function migrate(storage: StoragePort, steps: readonly Migration[])
       if (version === steps.length) return true;
       await steps[version](reader, changes);
       changes.push(putRecord('format', { id: 'format', version: version + 1 }));
-      return false;
+      return version + 1 === steps.length;
     });
   }
 }

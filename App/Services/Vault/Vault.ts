@@ -65,6 +65,8 @@ export interface VaultChange {
 
 /** Everything that is stored. It throws faults that the user can be shown. */
 export interface Vault {
+  /** Brings the store up to date. Every other call does this first. */
+  ready(): Promise<void>;
   /** The most recently changed first. It reads no page and no run. */
   summaries(): Promise<ExperimentSummary[]>;
   summary(experimentId: string): Promise<ExperimentSummary | undefined>;

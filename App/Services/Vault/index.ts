@@ -25,6 +25,7 @@ export function createVault({ ports: { storage, clock } }: VaultNeeds): Vault {
     ...experiments,
     ...runKeeping(ledger),
     ...blockReading(ledger),
+    ready: () => ledger.open(),
     duplicate: (experimentId, title) => inTurn(() => duplicate(vault, experimentId, title, clock.date())),
     remove: experimentId => inTurn(() => experiments.remove(experimentId)),
     stage: fill => storeStaged(ledger, fill),
