@@ -1,4 +1,4 @@
-import { defineConfig } from 'vite';
+import { defineConfig, type Rolldown } from 'vite';
 
 import { compileHints } from './web/bundling/compileHints.mjs';
 import { iconsInUse } from './web/bundling/icons.mjs';
@@ -10,6 +10,17 @@ const extensions = [...PLAIN_EXTENSIONS.map(extension => `.web${extension}`), ..
 
 // React Native libraries ship JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+// What Home needs comes as several scripts, which a browser compiles side by side.
+const codeSplitting: Rolldown.CodeSplittingOptions = {
+  groups: Object.entries({
+    react: /node_modules\/react-dom\/|web\/mount/,
+    views: /node_modules\/react-native-web\/|App\/Theme/,
+    // Home needs next to none of the gestures, and a group would take them all.
+    libraries: /node_modules\/(?!react-native-gesture-handler)/,
+    parts: /App\/\w+\//,
+  }).map(([name, test]) => ({ name, test, tags: ['$initial'] })),
+};
 
 export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: String(mode === 'development') };
@@ -35,7 +46,11 @@ export default defineConfig(({ mode }) => {
       assetsInlineLimit: 0,
       reportCompressedSize: false,
       chunkSizeWarningLimit: 2000,
-      rolldownOptions: { moduleTypes, output: fileNames, checks: { moduleLevelDirective: false } },
+      rolldownOptions: {
+        moduleTypes,
+        output: { ...fileNames, codeSplitting },
+        checks: { moduleLevelDirective: false },
+      },
     },
   };
 });

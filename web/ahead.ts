@@ -20,6 +20,8 @@ async function prepare({ services, store }: Kymo): Promise<void> {
     },
     () => loadScreen('LiveCollection', services),
     () => loadScreen('Analysis', services),
+    () => import('../App/Containers/HomeScreen/QuestionDialog'),
+    () => import('../App/Containers/Shared/ExportDialog'),
     () => services.activities.preloaded(),
     () => loadScreen('Player', services),
   ];

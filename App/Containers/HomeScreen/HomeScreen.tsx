@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { lazy, memo, startTransition, Suspense, useCallback, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -20,7 +20,8 @@ import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
 import { ExperimentRow, type Question } from './ExperimentRow';
 import { HomeActions } from './HomeActions';
-import { QuestionDialog } from './QuestionDialog';
+
+const QuestionDialog = lazy(() => import('./QuestionDialog'));
 
 function NoExperiments(): ReactElement {
   const { t } = useWords();
@@ -66,6 +67,8 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const [question, setQuestion] = useState<Question | null>(null);
+  // Outside a transition, React would hold a dialog that has just loaded back for 300 ms.
+  const ask = useCallback((asked: Question) => startTransition(() => setQuestion(asked)), []);
 
   const menu: MenuItem[] = [
     { label: t('home.openFile'), icon: 'file-import-outline', onSelect: () => dispatch(importActions.pickRequested()) },
@@ -74,8 +77,8 @@ export default function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactEl
 
   return (
     <Screen menu={menu} body="fill">
-      <Recent onAsk={setQuestion} />
-      {question && <QuestionDialog question={question} onClose={() => setQuestion(null)} />}
+      <Recent onAsk={ask} />
+      <Suspense>{question && <QuestionDialog question={question} onClose={() => setQuestion(null)} />}</Suspense>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function QuestionDialog({ question, onClose }: Props): ReactElement {
+export default function QuestionDialog({ question, onClose }: Props): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const { id: experimentId, title } = question.about;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useWindowDimensions } from 'react-native';
 
@@ -19,9 +19,16 @@ import type { Router } from './Moves';
 
 import { Direction } from '../../Components/Direction';
 import { MenuLayer } from '../../Components/Menu/MenuAnchor';
-import { ExportDialog } from '../Shared/ExportDialog';
 import { ScreenStack } from './ScreenStack';
 import { Toaster } from './Toaster';
+
+const ExportDialog = lazy(() => import('../Shared/ExportDialog'));
+
+/** Follows an export from any screen. A quick one that succeeds shows nothing. */
+function ExportWatch(): ReactElement {
+  const job = useAppSelector(state => state.export.job);
+  return <Suspense>{job?.noticeable && <ExportDialog job={job} />}</Suspense>;
+}
 
 /** Reloading or closing a browser's tab would end the run. */
 function RunGuard(): null {
@@ -51,7 +58,7 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
             <Direction style={layout.fill}>
               <ScreenStack router={router} />
               <ErrorBoundary fallback={null}>
-                <ExportDialog />
+                <ExportWatch />
               </ErrorBoundary>
               <ErrorBoundary fallback={null}>
                 <Toaster />

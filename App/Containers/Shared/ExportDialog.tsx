@@ -12,7 +12,7 @@ import { Dialog } from '../../Components/Dialog';
 import { JobProgress } from './JobProgress';
 
 /** One dialog whose content changes, because iOS cannot present a second while the first is closing. */
-function JobDialog({ job }: { job: FileJob }): ReactElement {
+export default function ExportDialog({ job }: { job: FileJob }): ReactElement {
   const { t } = useWords();
   const dates = useDates();
   const dispatch = useAppDispatch();
@@ -42,10 +42,4 @@ function JobDialog({ job }: { job: FileJob }): ReactElement {
       )}
     </Dialog>
   );
-}
-
-/** Follows an export from any screen. A quick one that succeeds shows nothing. */
-export function ExportDialog(): ReactElement | null {
-  const job = useAppSelector(state => state.export.job);
-  return job?.noticeable ? <JobDialog job={job} /> : null;
 }
