@@ -3,7 +3,7 @@ import { afterPaint } from '../App/Helpers/AfterPaint';
 const REMEMBERED = 50;
 // A text field is passed over, since it would bring up a touch screen's keyboard.
 const RETURNED_TO = ':is(header, main, [aria-modal]) :not(input, textarea, :disabled)';
-const GROUP = '[role=menu], [role=radiogroup], [role=tablist]';
+const GROUP = '[role=radiogroup], [role=tablist]';
 const MEMBER = ':is([role=menuitem], [role=radio], [role=tab]):not([aria-disabled=true])';
 
 function isShown(element: Element): boolean {
@@ -42,22 +42,24 @@ function keepFocus(): void {
 
 function moveWithinGroup(event: KeyboardEvent): void {
   const target = event.target as HTMLElement;
-  const group = target.matches(MEMBER) && !event.altKey && target.closest(GROUP);
-  if (!group) return;
+  const menu = target.closest('[data-menu]');
+  const group = menu ?? (target.matches(MEMBER) && target.closest(GROUP));
+  if (!group || event.altKey) return;
   const members = shown(MEMBER, group);
   const at = members.indexOf(target);
   const right = getComputedStyle(group).direction === 'rtl' ? -1 : 1;
-  const places = {
+  const places: Record<string, number> = {
     ArrowDown: at + 1,
     ArrowUp: at - 1,
     ArrowRight: at + right,
     ArrowLeft: at - right,
     Home: 0,
     End: -1,
+    ...(menu && { Tab: event.shiftKey ? at - 1 : at + 1 }),
   };
   if (!(event.key in places)) return;
   event.preventDefault();
-  members.at(places[event.key as keyof typeof places] % members.length)?.focus();
+  members.at(places[event.key] % members.length)?.focus();
 }
 
 /** What phones do by themselves for a keyboard or screen reader, and react-native-web does not. */

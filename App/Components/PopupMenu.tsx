@@ -49,33 +49,52 @@ export function PopupMenu({ label, items, children, triggerStyle, disabled }: Pr
     </Tappable>
   );
 
-  const options = <Options items={items} />;
+  const options = <Options items={items} onChosen={close} />;
   return (
     <MenuAnchor label={label} opened={opened} trigger={trigger} options={options} height={height} onDismiss={close} />
   );
 }
 
-const Options = memo(function Options({ items }: Pick<Props, 'items'>): ReactElement {
+interface Choosing {
+  onChosen: () => void;
+}
+
+const Options = memo(function Options({ items, onChosen }: Pick<Props, 'items'> & Choosing): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Direction role="menu">
         {items.map((item, index) => (
-          <Option key={index} {...item} />
+          <Option key={index} {...item} onChosen={onChosen} />
         ))}
       </Direction>
     </ScrollView>
   );
 });
 
-function Option({ label, icon, hint, selected, disabled, danger, onSelect }: MenuItem): ReactElement {
+function Option({
+  label,
+  icon,
+  hint,
+  selected,
+  disabled,
+  danger,
+  onSelect,
+  onChosen,
+}: MenuItem & Choosing): ReactElement {
   const exit = useContext(SheetExit);
+
+  function choose(): void {
+    onChosen();
+    onSelect();
+  }
+
   return (
     <Tappable
       role="menuitem"
       aria-label={hint ? `${label}, ${hint}` : label}
       aria-current={selected}
       disabled={disabled}
-      onPress={() => exit(onSelect)}
+      onPress={() => exit(choose)}
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}

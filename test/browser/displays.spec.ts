@@ -123,8 +123,14 @@ test.describe('on a phone', () => {
 
     await tap(page, 'Full screen');
     await expect(control(page, 'Close')).toBeVisible();
-    await expect(page.locator('canvas')).toHaveCount(1);
     await expect.poll(() => greenPixels(page)).toBeGreaterThan(500);
+
+    const pictures = () =>
+      page.locator('canvas').evaluateAll((all: HTMLCanvasElement[]) => all.map(each => each.toDataURL()));
+    const before = await pictures();
+    await recordUntil(page, 0.5);
+    const redrawn = async () => (await pictures()).map((picture, index) => picture !== before[index]);
+    await expect.poll(redrawn).toEqual([false, true]);
   });
 });
 
@@ -141,4 +147,10 @@ test('the graph draws through WebGL where there is a graphics processor', async 
     await page.locator('canvas').evaluate((canvas: HTMLCanvasElement) => canvas.getContext('webgl2') !== null),
   ).toBe(true);
   await expect.poll(() => greenPixels(page)).toBeGreaterThan(500);
+
+  // A browser allows only 16 such canvases, so a covered screen gives its own up.
+  await tap(page, 'Full screen');
+  await expect(control(page, 'Close')).toBeVisible();
+  await expect.poll(() => greenPixels(page)).toBeGreaterThan(500);
+  await expect(page.locator('canvas')).toHaveCount(1);
 });

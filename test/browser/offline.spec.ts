@@ -140,7 +140,8 @@ test('check 9: after one visit, a whole lab works offline in Japanese, by keyboa
     await tap('live.stop');
   });
 
-  const ownFile = /^GET (blob:|data:|\/(assets\/|sw\.js|workbox-|icon|manifest\.|index\.html|experiment\/|library$|$))/;
+  const ownFile =
+    /^GET (blob:|data:|\/(assets\/|early\.js|sw\.js|workbox-|icon|manifest\.|index\.html|experiment\/|library$|$))/;
   expect(new Set(requested.filter(request => !ownFile.test(request)))).toEqual(new Set(['GET /on-demand/ja.js']));
   expect(requested.filter(request => /NotoSans(KR|SC|TC)_/.test(request))).toEqual([]);
 });

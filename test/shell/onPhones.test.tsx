@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MenuProvider } from 'react-native-popup-menu';
 
 import { Dialog } from '../../App/Components/Dialog';
+import { MenuLayer } from '../../App/Components/Menu/MenuAnchor';
 import { PopupMenu } from '../../App/Components/PopupMenu';
 import { WordsProvider } from '../../App/Helpers/useWords';
 import { awake } from '../../App/Platform/Awake/Awake.native';
@@ -43,6 +44,21 @@ test('Android’s Back closes an open menu, and does not leave the screen', asyn
   await openMenu('Menu');
   await act(async () => expect(listening.mock.lastCall![1]()).toBe(true));
   expect(screen.queryByRole('menuitem')).toBeNull();
+});
+
+test('a placed menu acts once on a choice, closes, and opens again', async () => {
+  const onSelect = jest.fn();
+  render(
+    <MenuLayer>
+      <PopupMenu label="Axis" items={[{ label: 'Time', onSelect }]} />
+    </MenuLayer>,
+  );
+  for (const choices of [1, 2]) {
+    await openMenu('Axis');
+    await act(async () => fireEvent.press(screen.getByRole('menuitem')));
+    expect(screen.queryByRole('menuitem')).toBeNull();
+    expect(onSelect).toHaveBeenCalledTimes(choices);
+  }
 });
 
 test('a dialog has its own gesture root, and Back closes its menu before the dialog', async () => {

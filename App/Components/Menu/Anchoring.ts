@@ -10,5 +10,5 @@ export interface MenuAnchorProps {
   onDismiss: () => void;
 }
 
-/** Closes the menu, and then acts. */
+/** Takes the sheet away, and then acts. */
 export const SheetExit = createContext((action: () => void): void => action());

@@ -34,13 +34,13 @@ function SlidingSheet({ layouts, children, onDismiss }: RendererProps): ReactEle
 
 /** The library keeps a closed menu mounted for a moment, in which it would take a second tap. */
 function Renderer({ onDismiss, ...sheet }: RendererProps): ReactElement | null {
-  const [ending, setEnding] = useState<(() => void)[]>();
-  useEffect(() => ending?.forEach(step => step()), [ending]);
-  const exit = (...actions: (() => void)[]): void => setEnding([onDismiss, ...actions]);
+  const [ending, setEnding] = useState<{ action: () => void } | null>(null);
+  useEffect(() => void ending?.action(), [ending]);
+  const exit = (action: () => void): void => setEnding({ action });
   if (ending) return null;
   return (
     <SheetExit value={exit}>
-      <SlidingSheet {...sheet} onDismiss={() => exit()} />
+      <SlidingSheet {...sheet} onDismiss={() => exit(onDismiss)} />
     </SheetExit>
   );
 }

@@ -9,12 +9,12 @@ import { SheetExit, type MenuAnchorProps } from './Anchoring';
 
 export { Fragment as MenuLayer } from 'react';
 
-type SheetProps = Omit<MenuAnchorProps, 'trigger'> & { trigger: HTMLElement };
+type SheetProps = Omit<MenuAnchorProps, 'trigger'> & { trigger: HTMLElement; setPressed: (pressed: boolean) => void };
 
 const ITEM = '[role=menuitem]:not([aria-disabled=true])';
 
 /** `page.css` lays it over the page, and keeps it out of sight until it is opened. */
-function Sheet({ label, opened, trigger, options, height, onDismiss }: SheetProps): ReactElement {
+function Sheet({ label, opened, trigger, options, height, onDismiss, setPressed }: SheetProps): ReactElement {
   const style = useSheetStyle(useWindowDimensions(), trigger.getBoundingClientRect(), height);
   const cover = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
@@ -24,20 +24,20 @@ function Sheet({ label, opened, trigger, options, height, onDismiss }: SheetProp
 
   // The focus goes back first, so that a dialog which the action opens returns it to the trigger too.
   const exit = useCallback(
-    (action?: () => void) => {
+    (action: () => void) => {
       trigger.focus({ preventScroll: true });
-      onDismiss();
-      action?.();
+      setPressed(false);
+      action();
     },
-    [trigger, onDismiss],
+    [trigger, setPressed],
   );
-  function exitOn(key: string, event: KeyboardEvent): void {
-    if (event.key !== key) return;
+  // A dialog behind the menu would close too.
+  function onKeyUp(event: KeyboardEvent): void {
+    if (event.key !== 'Escape') return;
     event.stopPropagation();
-    exit();
+    exit(onDismiss);
   }
 
-  // A dialog closes when Escape is released, and lets the focus go only to what is inside it.
   return createPortal(
     <div
       ref={cover}
@@ -46,32 +46,28 @@ function Sheet({ label, opened, trigger, options, height, onDismiss }: SheetProp
       aria-modal={opened || undefined}
       aria-label={label}
       tabIndex={-1}
-      onClick={({ target }) => target === cover.current && exit()}
-      onKeyDown={event => exitOn('Tab', event)}
-      onKeyUp={event => exitOn('Escape', event)}
+      onClick={({ target }) => target === cover.current && exit(onDismiss)}
+      onKeyUp={onKeyUp}
     >
       <SheetExit value={exit}>
         <View style={style}>{options}</View>
       </SheetExit>
     </div>,
+    // A dialog lets the focus go only to what is inside it.
     trigger.closest('[aria-modal]') ?? document.body,
   );
 }
 
 /** The options are mounted while the finger is still down. */
-export function MenuAnchor({ trigger, onDismiss, ...sheet }: MenuAnchorProps): ReactElement {
+export function MenuAnchor({ trigger, ...sheet }: MenuAnchorProps): ReactElement {
   const frame = useRef<View & HTMLElement>(null);
   const [pressed, setPressed] = useState(false);
-  const dismiss = useCallback(() => {
-    setPressed(false);
-    onDismiss();
-  }, [onDismiss]);
   const button = frame.current?.firstChild;
   return (
     <View ref={frame} onPointerDown={() => setPressed(true)} onPointerCancel={() => setPressed(false)}>
       {trigger}
       {(pressed || sheet.opened) && button instanceof HTMLElement && (
-        <Sheet {...sheet} trigger={button} onDismiss={dismiss} />
+        <Sheet {...sheet} trigger={button} setPressed={setPressed} />
       )}
     </View>
   );

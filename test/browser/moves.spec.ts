@@ -1,0 +1,81 @@
+import { expect, test } from '@playwright/test';
+
+import { deviceOf } from '../support/sizes';
+import { setUpWith } from './recordingSteps';
+import { choose, control, tap } from './steps';
+
+test('a move first shows the new title, and going back finds the scrolling and the focus as they were', async ({
+  page,
+}) => {
+  await page.goto('/settings');
+  const licences = control(page, /licences/i);
+  await licences.focus();
+  const place = await licences.boundingBox();
+  const firstFrame = await licences.evaluate(async (row: HTMLElement) => {
+    row.click();
+    await new Promise(requestAnimationFrame);
+    return [...document.querySelectorAll('h1, main')]
+      .filter(each => each.checkVisibility())
+      .map(each => each.textContent);
+  });
+  await expect(page.getByRole('banner').getByRole('heading')).toHaveText(firstFrame);
+  expect(firstFrame[0]).toMatch(/licences/i);
+
+  await expect(page.getByRole('banner').getByRole('heading')).toBeFocused();
+  for (let presses = 0; presses < 4; presses++) {
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await page.goBack();
+  await expect(licences).toBeFocused();
+  expect(await licences.boundingBox()).toEqual(place);
+});
+
+test('a menu in a dialog opens at its choice, holds the focus, and closes alone', async ({ page }) => {
+  await setUpWith(page, 'Accelerometer');
+  await choose(page, 'Display: Graph', 'Meter');
+  await tap(page, 'Display settings');
+  const dialog = control(page, 'Display settings', 'dialog');
+  const trigger = dialog.getByRole('button', { name: /^Display/ });
+  const items = page.getByRole('menuitem');
+  await trigger.press('Enter');
+  await expect(items.nth(2)).toBeFocused();
+  for (const [key, index] of [
+    ['End', 4],
+    ['Tab', 0],
+    ['Shift+Tab', 4],
+    ['ArrowUp', 3],
+  ] as const) {
+    await page.keyboard.press(key);
+    await expect(items.nth(index)).toBeFocused();
+  }
+
+  const closings = [
+    () => page.keyboard.press('Space'),
+    () => page.keyboard.press('Escape'),
+    () => page.mouse.click(5, 5),
+  ];
+  for (const close of closings) {
+    await close();
+    await expect(items).toHaveCount(0);
+    await expect(trigger).toBeFocused();
+    await expect(trigger).toHaveAccessibleName(/Digits/);
+    await trigger.tap();
+  }
+});
+
+test.describe('on a phone', () => {
+  test.use(deviceOf('phone'));
+
+  test('a press shows at once, and one that slides off opens nothing and blocks nothing', async ({ page }) => {
+    await page.goto('/');
+    await control(page, 'Menu').hover();
+    await page.mouse.down();
+    await expect(control(page, 'Menu')).toHaveCSS('opacity', '0.6');
+    await page.mouse.move(20, 500);
+    await page.mouse.up();
+    await expect(page.getByRole('menuitem')).toHaveCount(0);
+    await tap(page, 'Join Session');
+    await expect(control(page, 'Join Session', 'heading')).toBeVisible();
+  });
+});
