@@ -3,6 +3,8 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, palette, radius, size, space } from '../Theme';
 
+import { steady } from '../Helpers/Steady';
+
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
@@ -21,7 +23,7 @@ export interface ButtonProps {
 
 const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
 
-export function Button(props: ButtonProps): ReactElement {
+export const Button = steady('onPress', function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'primary', icon, disabled, busy, maxFontSizeMultiplier, style } = props;
   return (
     <Tappable
@@ -42,7 +44,7 @@ export function Button(props: ButtonProps): ReactElement {
       </Txt>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { layout, palette, radius, size } from '../Theme';
 
+import { steady } from '../Helpers/Steady';
+
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -17,20 +19,23 @@ interface Props {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, selected, small, colour, disabled }: Props): ReactElement {
-  return (
-    <Tappable
-      role={selected === undefined ? 'button' : 'switch'}
-      aria-label={label}
-      aria-checked={selected}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.frame, selected && styles.selected]}
-    >
-      <Icon name={icon} size={small ? size.inlineIcon : size.icon} colour={colour} />
-    </Tappable>
-  );
-}
+export const IconButton = steady(
+  'onPress',
+  function IconButton({ icon, label, onPress, selected, small, colour, disabled }: Props): ReactElement {
+    return (
+      <Tappable
+        role={selected === undefined ? 'button' : 'switch'}
+        aria-label={label}
+        aria-checked={selected}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.frame, selected && styles.selected]}
+      >
+        <Icon name={icon} size={small ? size.inlineIcon : size.icon} colour={colour} />
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   frame: { ...layout.centred, width: size.target, height: size.target, borderRadius: radius.control },

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout, palette, size } from '../Theme';
 
+import { steady } from '../Helpers/Steady';
+
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Txt } from './Txt';
@@ -16,31 +18,34 @@ interface Props {
 }
 
 /** A switch whose whole line can be pressed. */
-export function Toggle({ label, hint, value, onChange, disabled }: Props): ReactElement {
-  return (
-    <Tappable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.line}
-    >
-      <View style={layout.fill}>
-        <Txt>{label}</Txt>
-        {!!hint && (
-          <Txt kind="small" tone="muted">
-            {hint}
-          </Txt>
-        )}
-      </View>
-      <Icon
-        name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-        size={size.target}
-        colour={value ? palette.deepAccent : palette.outline}
-      />
-    </Tappable>
-  );
-}
+export const Toggle = steady(
+  'onChange',
+  function Toggle({ label, hint, value, onChange, disabled }: Props): ReactElement {
+    return (
+      <Tappable
+        role="switch"
+        aria-label={label}
+        aria-checked={value}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.line}
+      >
+        <View style={layout.fill}>
+          <Txt>{label}</Txt>
+          {!!hint && (
+            <Txt kind="small" tone="muted">
+              {hint}
+            </Txt>
+          )}
+        </View>
+        <Icon
+          name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
+          size={size.target}
+          colour={value ? palette.deepAccent : palette.outline}
+        />
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({ line: { ...layout.row, minHeight: size.target } });

@@ -1,4 +1,4 @@
-import { Children, type ReactElement } from 'react';
+import { memo, Children, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useMirrored } from '../Helpers/useMirrored';
@@ -15,7 +15,7 @@ export interface TxtProps extends TextProps {
   figures?: boolean;
 }
 
-export function Txt({
+export const Txt = memo(function Txt({
   kind = 'body',
   tone = 'ink',
   centred,
@@ -49,7 +49,7 @@ export function Txt({
       {content}
     </Text>
   );
-}
+});
 
 // In a row, browsers would keep text as wide as its longest word and push its neighbours off the screen.
 const box = StyleSheet.create({ narrowable: { minWidth: 0 } });

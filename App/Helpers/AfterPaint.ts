@@ -7,3 +7,8 @@ export function afterPaint(act: () => void): () => void {
     clearTimeout(timer);
   };
 }
+
+/** Lets a tap be answered before long work starts. */
+export function painted(): Promise<void> {
+  return new Promise(afterPaint);
+}

@@ -1,12 +1,4 @@
-import {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  Skia,
-  type SkCanvas,
-} from '@shopify/react-native-skia';
+import { FilterMode, ImageFormat, MipmapMode, Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 
 import type { Annotation } from '../../Models/Annotation';
@@ -15,6 +7,7 @@ import { scaleToFit } from '../../Models/MediaItem';
 import { PRINT_BOX } from '../../Models/Report';
 import type { MediaFilesPort } from '../../Platform/MediaFiles/MediaFilesPort';
 import type { Lettering } from '../Displays/Canvas/Lettering';
+import { pixelsOf } from '../Displays/Canvas/Pixels';
 import { Easel } from '../Displays/Canvas/SkiaPen';
 import { drawMarks, type Sheet } from './DrawMarks';
 
@@ -51,8 +44,7 @@ export async function finishedPicture(
     if (overlaid) {
       canvas.clear(Skia.Color('transparent'));
       canvas.drawPicture(drawing);
-      const layout = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-      return fromByteArray(await overlaid(uri, canvas.readPixels(0, 0, layout) as Uint8Array, { width, height }));
+      return fromByteArray(await overlaid(uri, pixelsOf(surface), { width, height }));
     }
     await drawPhoto(canvas, uri, scale);
     canvas.drawPicture(drawing);

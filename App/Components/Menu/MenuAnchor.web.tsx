@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useSheetStyle } from './useSheetStyle';
 
+import { afterPaint } from '../../Helpers/AfterPaint';
 import { SheetExit, type MenuAnchorProps } from './Anchoring';
 
 export { Fragment as MenuLayer } from 'react';
@@ -24,18 +25,19 @@ function Sheet({ label, opened, trigger, options, height, onDismiss, setPressed 
 
   // The focus goes back first, so that a dialog which the action opens returns it to the trigger too.
   const exit = useCallback(
-    (action: () => void) => {
+    (action?: () => void) => {
       trigger.focus({ preventScroll: true });
       setPressed(false);
-      action();
+      onDismiss();
+      if (action) afterPaint(action);
     },
-    [trigger, setPressed],
+    [trigger, setPressed, onDismiss],
   );
   // A dialog behind the menu would close too.
   function onKeyUp(event: KeyboardEvent): void {
     if (event.key !== 'Escape') return;
     event.stopPropagation();
-    exit(onDismiss);
+    exit();
   }
 
   return createPortal(
@@ -46,7 +48,7 @@ function Sheet({ label, opened, trigger, options, height, onDismiss, setPressed 
       aria-modal={opened || undefined}
       aria-label={label}
       tabIndex={-1}
-      onClick={({ target }) => target === cover.current && exit(onDismiss)}
+      onClick={({ target }) => target === cover.current && exit()}
       onKeyUp={onKeyUp}
     >
       <SheetExit value={exit}>

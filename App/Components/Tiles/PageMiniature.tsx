@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, palette, radius, size, space } from '../../Theme';
@@ -12,7 +12,7 @@ import { TILE_ICONS } from '../TileIcons';
 const GAP = 2;
 
 /** A page in small, with an icon for each tile. */
-export function PageMiniature({
+export const PageMiniature = memo(function PageMiniature({
   tiles,
   width,
   chosen,
@@ -40,7 +40,7 @@ export function PageMiniature({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: {

@@ -5,6 +5,7 @@ import { useWords } from '../../Helpers/useWords';
 
 import { size, space } from '../../Theme';
 
+import { steady } from '../../Helpers/Steady';
 import { clamp } from '../../Models/Clamp';
 import { STARTERS, type StarterName } from '../../Models/Starters';
 
@@ -21,7 +22,7 @@ interface Props {
 const NARROWEST = 104;
 const MOST_IN_A_ROW = 4;
 
-export function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
+export const StarterGrid = steady('onChoose', function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
   const { t } = useWords();
   const [room, setRoom] = useState<number>(size.dialog);
   const perRow = clamp(Math.floor(room / NARROWEST), 1, MOST_IN_A_ROW);
@@ -55,7 +56,7 @@ export function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, rowGap: space.m },

@@ -8,6 +8,7 @@ import { useWords } from '../../Helpers/useWords';
 import { layout } from '../../Theme';
 import { styles } from './FormulaScreenStyle';
 
+import { steady } from '../../Helpers/Steady';
 import type { Setup } from '../../Models/Experiment';
 import { FUNCTION_NAMES, TIME_SYMBOL, usageOf } from '../../Signal/Formulas/Functions';
 import type { FormulaDraft } from './useFormulaDraft';
@@ -74,7 +75,7 @@ export function ColumnKeys({
   );
 }
 
-export function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
+export const FunctionKeys = steady('insert', function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
   const { t } = useWords();
   return (
     <View style={styles.group}>
@@ -91,4 +92,4 @@ export function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
       </Direction>
     </View>
   );
-}
+});

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useDates } from '../../Helpers/useDates';
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
-import { useAppDispatch, useLateSelector } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 
 import { MAX_NAME_LENGTH } from '../../../contracts/limits';
@@ -39,9 +39,9 @@ export const ExperimentRow = memo(function ExperimentRow({ summary, onAsk }: Pro
   const dispatch = useAppDispatch();
   const { isPhone } = useLayout();
   const { id: experimentId, title } = summary;
-  const busy = useLateSelector(state => selectIsRecordingIn(state, experimentId));
+  const busy = useAppSelector(state => selectIsRecordingIn(state, experimentId));
 
-  const shared = useLateSelector(state => selectHostedSession(state)?.experimentId === experimentId);
+  const shared = useAppSelector(state => selectHostedSession(state)?.experimentId === experimentId);
   const makeActivity: MenuItem = {
     label: t('home.makeActivity'),
     icon: 'flask-plus-outline',

@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
-import { useAppDispatch, useAppSelector, useLateSelector } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { layout, size } from '../../Theme';
 import { styles } from './HomeScreenStyle';
@@ -53,7 +53,7 @@ const Welcome = memo(function Welcome(): ReactElement {
 function Recent({ onAsk }: { onAsk: (question: Question) => void }): ReactElement {
   return (
     <FlatList
-      data={useLateSelector(state => state.experiments.recent)}
+      data={useAppSelector(state => state.experiments.recent)}
       renderItem={({ item }) => <ExperimentRow summary={item} onAsk={onAsk} />}
       windowSize={5}
       contentContainerStyle={styles.list}

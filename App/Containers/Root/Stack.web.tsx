@@ -12,14 +12,13 @@ import { styles } from './ShellStyle';
 import { afterPaint } from '../../Helpers/AfterPaint';
 
 import { TitleBar } from '../../Components/TitleBar';
+import { Layer } from './Layer.web';
 
 interface Mounted {
   render: (view: ReactElement) => ReactElement;
   screens: { key: string; screen: ReactElement }[];
 }
 
-/** `page.css` hides a layer that is not in front, and keeps its layout. */
-const LAYER = { dataSet: { layer: true }, style: styles.layer };
 const IDLE_CONTROLS = { menu: [], onBack: (): void => undefined, onHelp: (): void => undefined };
 
 function ComingHeader({ route }: { route?: Route<string> }): ReactElement {
@@ -45,15 +44,15 @@ function Navigator(props: NativeStackNavigatorProps): ReactElement {
 
   return render(
     <View style={layout.fill}>
-      <View {...LAYER} aria-hidden={!coming}>
+      <Layer covered={!coming}>
         <View aria-hidden style={styles.untouchable}>
           <ComingHeader route={coming} />
         </View>
-      </View>
+      </Layer>
       {screens.map(({ key, screen }) => (
-        <View key={key} {...LAYER} aria-hidden={key !== front.key}>
+        <Layer key={key} covered={key !== front.key}>
           {screen}
-        </View>
+        </Layer>
       ))}
     </View>,
   );

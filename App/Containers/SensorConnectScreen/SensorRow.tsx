@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
@@ -63,7 +63,7 @@ function Failure({ failure }: { failure: Phrase }): ReactElement {
 }
 
 /** A sensor and, once it is connected, the measurements that it offers. */
-export function SensorRow({ sighting, experiment, builtIn }: Props): ReactElement {
+export const SensorRow = memo(function SensorRow({ sighting, experiment, builtIn }: Props): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const { address, supported, rssi } = sighting;
@@ -120,4 +120,4 @@ export function SensorRow({ sighting, experiment, builtIn }: Props): ReactElemen
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { useNames } from '../../Helpers/useNames';
 import { useWords } from '../../Helpers/useWords';
@@ -21,7 +21,7 @@ function plain(text: string): string {
   return text.toLowerCase().replace(/[\s-]/g, '');
 }
 
-export function WirelessList({ experiment }: { experiment: Experiment }): ReactElement {
+export const WirelessList = memo(function WirelessList({ experiment }: { experiment: Experiment }): ReactElement {
   const { t } = useWords();
   const names = useNames();
   const rows = useWirelessRows();
@@ -46,4 +46,4 @@ export function WirelessList({ experiment }: { experiment: Experiment }): ReactE
       {filter !== '' && matching.length === 0 && <Txt tone="muted">{t('sensorConnect.noMatch')}</Txt>}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import type { SkSize } from '@shopify/react-native-skia';
 import type { CanvasKit } from 'canvaskit-wasm';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 
@@ -73,6 +74,13 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
   };
 }
 
+async function pngOf(rgba: Uint8Array, { width, height }: SkSize): Promise<Uint8Array> {
+  const canvas = new OffscreenCanvas(width, height);
+  const pixels = new Uint8ClampedArray(rgba.buffer as ArrayBuffer, rgba.byteOffset, rgba.length);
+  canvas.getContext('2d', { alpha: false })?.putImageData(new ImageData(pixels, width), 0, 0);
+  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+}
+
 function watchDesk(view: unknown, listener: DeskListener): () => void {
   if (!(view instanceof HTMLElement)) return () => undefined;
   const watching = new AbortController();
@@ -110,5 +118,6 @@ export const drawing: DrawingPort = {
   },
   inSoftware: () => softwareKit !== null,
   softwareScreenIn,
+  pngOf,
   watchDesk,
 };

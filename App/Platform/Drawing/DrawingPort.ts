@@ -43,6 +43,8 @@ export interface DrawingPort {
    * An `opaque` one costs a browser far less to show, and its pictures must cover it.
    */
   softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null;
+  /** A PNG of opaque RGBA pixels, where the platform has a codec that does not hold the screen. */
+  pngOf?(rgba: Uint8Array, size: SkSize): Promise<Uint8Array>;
   /** Reports the mouse wheel over a mounted View and keys pressed on it. Returns the function that stops. */
   watchDesk(view: unknown, listener: DeskListener): () => void;
 }

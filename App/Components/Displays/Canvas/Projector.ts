@@ -10,12 +10,19 @@ export interface Showing {
   failure?: Error;
 }
 
+/** A frame that comes this late follows other long work, such as the answer to a tap, which is shown first. */
+const LATE_MS = 40;
+
 const ticks = new Set<() => void>();
 let frame = 0;
+let tickedAt = 0;
+let stoodBack = false;
 
 function tickAll(): void {
   frame = requestAnimationFrame(tickAll);
-  ticks.forEach(tick => tick());
+  stoodBack = !stoodBack && performance.now() - tickedAt > LATE_MS;
+  if (!stoodBack) ticks.forEach(tick => tick());
+  tickedAt = performance.now();
 }
 
 /** Every canvas shares one callback a frame, so that React hands all their pictures over in one pass. */

@@ -37,11 +37,11 @@ interface Props {
 export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactElement {
   const lettering = letteringFor(ports.fonts, useWords().language);
   const { size, measured, onLayout } = useMeasuredSize();
-  useImperativeHandle(ref, () => ({ snapshot: caption => snapshotOf(scene, size, lettering, caption) }), [
-    scene,
-    size,
-    lettering,
-  ]);
+  useImperativeHandle(
+    ref,
+    () => ({ snapshot: caption => snapshotOf(scene, size, lettering, caption, ports.drawing.pngOf) }),
+    [ports, scene, size, lettering],
+  );
 
   return (
     <View testID="canvas" style={layout.fill} onLayout={onLayout}>

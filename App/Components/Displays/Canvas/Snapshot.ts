@@ -1,9 +1,12 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { fromByteArray } from 'base64-js';
 
 import { palette, space } from '../../../Theme';
 
 import { Fault } from '../../../Models/Fault';
+import type { DrawingPort } from '../../../Platform/Drawing/DrawingPort';
 import type { Lettering } from './Lettering';
+import { pixelsOf } from './Pixels';
 import type { Pen, Scene, Size, Snapshot, TextLook } from './Scene';
 import { Easel } from './SkiaPen';
 
@@ -38,6 +41,7 @@ export async function snapshotOf(
   size: Size,
   lettering: Lettering,
   caption: readonly string[] = [],
+  pngOf?: DrawingPort['pngOf'],
 ): Promise<Snapshot> {
   const density = Math.min(MOST_DENSITY, Math.ceil(WANTED_PIXELS_WIDE / size.width));
   const easel = new Easel(lettering, density, true);
@@ -69,6 +73,7 @@ export async function snapshotOf(
     canvas.clear(Skia.Color(palette.page));
     canvas.scale(density, density);
     canvas.drawPicture(picture);
+    if (pngOf) return { png: fromByteArray(await pngOf(pixelsOf(surface), { width, height })), width, height };
     const image = surface.makeImageSnapshot();
     owned.push(image);
     return { png: image.encodeToBase64(ImageFormat.PNG), width, height };

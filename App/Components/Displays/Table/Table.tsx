@@ -52,7 +52,10 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
 
   useImperativeHandle(ref, () => {
     const draw = (pen: Pen): void => drawTable(pen, size.width, shown, metrics, left);
-    return { snapshot: caption => snapshotOf({ draw }, size, letteringFor(ports.fonts, language), caption) };
+    return {
+      snapshot: caption =>
+        snapshotOf({ draw }, size, letteringFor(ports.fonts, language), caption, ports.drawing.pngOf),
+    };
   });
 
   return (

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { palette } from '../../../Theme';
 import { styles } from '../RecordBarStyle';
 
+import { steady } from '../../../Helpers/Steady';
+
 import { Icon, type IconName } from '../../../Components/Icon';
 import { Tappable } from '../../../Components/Tappable';
 import { Txt } from '../../../Components/Txt';
@@ -19,13 +21,16 @@ interface Props {
 const ICON_SIZE = 24;
 
 /** An icon over its name. */
-export function ToolButton({ icon, label, spoken = label, ...press }: Props): ReactElement {
-  return (
-    <Tappable aria-label={spoken} {...press} style={styles.tool}>
-      <Icon name={icon} size={ICON_SIZE} colour={palette.deepAccent} />
-      <Txt kind="small" tone="accent" centred numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.toolLabel}>
-        {label}
-      </Txt>
-    </Tappable>
-  );
-}
+export const ToolButton = steady(
+  'onPress',
+  function ToolButton({ icon, label, spoken = label, ...press }: Props): ReactElement {
+    return (
+      <Tappable aria-label={spoken} {...press} style={styles.tool}>
+        <Icon name={icon} size={ICON_SIZE} colour={palette.deepAccent} />
+        <Txt kind="small" tone="accent" centred numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.toolLabel}>
+          {label}
+        </Txt>
+      </Tappable>
+    );
+  },
+);
