@@ -12,12 +12,13 @@ import { useReadingText } from '../Shared/useReadingText';
 import { layout, palette } from '../../Theme';
 import { styles } from './SensorConnectScreenStyle';
 
-import { inputFor, type Experiment, type SensorInput } from '../../Models/Experiment';
+import { inputFor, type SensorInput } from '../../Models/Experiment';
 import type { Measurement } from '../../Models/Measurement';
 import type { SensorDevice } from '../../Models/SensorDevice';
 import { withMeasurement, withoutInputs } from '../../Signal/Binding';
 import { NO_VALUE } from '../../Signal/NumberText';
 import { selectCalibrations, selectIsRecordingHere, selectMeasurements } from '../../Stores/Sensors/Selectors';
+import { selectExperiment } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 import { View } from 'react-native';
@@ -31,7 +32,6 @@ import { LabelDialog } from './LabelDialog';
 interface Props {
   measurement: Measurement;
   device: SensorDevice;
-  experiment: Experiment;
 }
 
 /** Some channels speak only when something happens, and a spinner must not promise more. */
@@ -54,11 +54,12 @@ function LiveValue({ measurement, input }: { measurement: Measurement; input: Se
   );
 }
 
-export function MeasurementRow({ measurement, device, experiment }: Props): ReactElement {
+export function MeasurementRow({ measurement, device }: Props): ReactElement | null {
   const { t } = useWords();
   const names = useNames();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
+  const experiment = useAppSelector(selectExperiment);
   const connected = useAppSelector(selectMeasurements);
   const calibration = useAppSelector(selectCalibrations)[measurement.id];
   const running = useAppSelector(selectIsRecordingHere);
@@ -69,16 +70,17 @@ export function MeasurementRow({ measurement, device, experiment }: Props): Reac
 
   const { id, socket, bareId } = measurement;
   const name = names.measurement(measurement.name);
-  const input = experiment.inputs.find(({ boundTo }) => boundTo === id);
+  const input = experiment?.inputs.find(({ boundTo }) => boundTo === id);
   const port = socket ? [t('sensorConnect.port', { port: socket.port, probe: names.measurement(socket.probe) })] : [];
   const notes = [...port, ...useAdjustments()({ input, measurement, device, calibration })];
+  if (!experiment) return null;
 
-  function toggle(): void {
+  const toggle = (): void => {
     const wiring = input
       ? withoutInputs(experiment, other => other === input)
       : withMeasurement(experiment, measurement, connected);
     dispatch(workspaceActions.edited(wiring));
-  }
+  };
 
   return (
     <View style={styles.offered}>

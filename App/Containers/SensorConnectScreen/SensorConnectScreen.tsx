@@ -80,13 +80,13 @@ function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'n
               {t('sensorConnect.onDevice')}
             </Txt>
             {radio.builtIn.map(sighting => (
-              <SensorRow key={sighting.address} builtIn sighting={sighting} experiment={experiment} />
+              <SensorRow key={sighting.address} builtIn sighting={sighting} />
             ))}
             {flow && <Row icon="table-edit" title={t('sensorConnect.typeTable')} onPress={typeTable} />}
           </View>
         </View>
         <View style={wide && layout.fill}>
-          <WirelessList experiment={experiment} />
+          <WirelessList />
         </View>
       </View>
     </Screen>

@@ -9,7 +9,6 @@ import { useServices } from '../Root/ServicesContext';
 import { palette } from '../../Theme';
 import { styles } from './SensorConnectScreenStyle';
 
-import type { Experiment } from '../../Models/Experiment';
 import type { Phrase } from '../../Models/Fault';
 import type { LinkState, Sighting } from '../../Models/SensorDevice';
 import { sensorsActions } from '../../Stores/Sensors/Slice';
@@ -26,7 +25,6 @@ import { RadioFacts } from './RadioFacts';
 
 interface Props {
   sighting: Sighting;
-  experiment: Experiment;
   builtIn?: boolean;
 }
 
@@ -63,7 +61,7 @@ function Failure({ failure }: { failure: Phrase }): ReactElement {
 }
 
 /** A sensor and, once it is connected, the measurements that it offers. */
-export const SensorRow = memo(function SensorRow({ sighting, experiment, builtIn }: Props): ReactElement {
+export const SensorRow = memo(function SensorRow({ sighting, builtIn }: Props): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const { address, supported, rssi } = sighting;
@@ -106,12 +104,7 @@ export const SensorRow = memo(function SensorRow({ sighting, experiment, builtIn
       />
       {failure && <Failure failure={failure} />}
       {sensor?.measurements.map(measurement => (
-        <MeasurementRow
-          key={measurement.bareId ?? measurement.id}
-          measurement={measurement}
-          device={sensor.device}
-          experiment={experiment}
-        />
+        <MeasurementRow key={measurement.bareId ?? measurement.id} measurement={measurement} device={sensor.device} />
       ))}
       {sensor?.measurements.length === 0 && (
         <Txt kind="small" style={styles.note}>

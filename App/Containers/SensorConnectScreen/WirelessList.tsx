@@ -6,8 +6,6 @@ import { useWirelessRows } from './useWirelessRows';
 
 import { layout } from '../../Theme';
 
-import type { Experiment } from '../../Models/Experiment';
-
 import { View } from 'react-native';
 import { SearchField } from '../../Components/SearchField';
 import { Txt } from '../../Components/Txt';
@@ -21,7 +19,7 @@ function plain(text: string): string {
   return text.toLowerCase().replace(/[\s-]/g, '');
 }
 
-export const WirelessList = memo(function WirelessList({ experiment }: { experiment: Experiment }): ReactElement {
+export const WirelessList = memo(function WirelessList(): ReactElement {
   const { t } = useWords();
   const names = useNames();
   const rows = useWirelessRows();
@@ -40,7 +38,7 @@ export const WirelessList = memo(function WirelessList({ experiment }: { experim
       )}
       <View>
         {matching.map(sighting => (
-          <SensorRow key={sighting.address} sighting={sighting} experiment={experiment} />
+          <SensorRow key={sighting.address} sighting={sighting} />
         ))}
       </View>
       {filter !== '' && matching.length === 0 && <Txt tone="muted">{t('sensorConnect.noMatch')}</Txt>}

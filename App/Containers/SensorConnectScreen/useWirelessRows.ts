@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useAppSelector } from '../../Stores/Hooks';
+import { useLateSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
 
 import type { Sighting } from '../../Models/SensorDevice';
@@ -9,7 +9,7 @@ import { selectSensors } from '../../Stores/Sensors/Selectors';
 /** Nearby sensors, nearest first, then remembered ones. A sensor that is connected stays where it was tapped. */
 export function useWirelessRows(): Sighting[] {
   const { builtIn } = useServices().radio;
-  const { nearby, remembered, links, failures } = useAppSelector(selectSensors);
+  const { nearby, remembered, links, failures } = useLateSelector(selectSensors);
   const [shown, setShown] = useState<Sighting[]>([]);
 
   const inUse = ({ address }: Sighting): boolean => address in links || address in failures;
