@@ -11,6 +11,7 @@ import { closeOpenMenu } from '../Helpers/useMenuBack';
 import { layout, palette, radius, size, space } from '../Theme';
 
 import { Button, type ButtonProps } from './Button';
+import { DIALOG_GROUND, Dimming } from './Dimming';
 import { Direction } from './Direction';
 import { MenuLayer } from './Menu/MenuAnchor';
 import { Txt } from './Txt';
@@ -31,49 +32,51 @@ export function Dialog({ title, message, children, confirm, cancelLabel, onCance
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      isVisible
-      aria-label={title}
-      hasBackdrop={false}
-      animationIn="fadeIn"
-      animationInTiming={100}
-      onBackButtonPress={() => closeOpenMenu() || onCancel()}
-      style={styles.modal}
-    >
-      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView style={layout.fill}>
-        <MenuLayer>
-          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-            <Direction
-              style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
-            >
-              <Txt role="heading" kind="heading" style={styles.title}>
-                {title}
-              </Txt>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {!!message && <Txt>{message}</Txt>}
-                {children}
-              </ScrollView>
-              <View style={styles.buttons}>
-                <Button
-                  kind="secondary"
-                  label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
-                  onPress={onCancel}
-                  style={styles.button}
-                />
-                {confirm && <Button {...confirm} style={styles.button} />}
-              </View>
-            </Direction>
-          </KeyboardAvoidingView>
-        </MenuLayer>
-      </GestureHandlerRootView>
-    </Modal>
+    <Dimming>
+      <Modal
+        isVisible
+        aria-label={title}
+        hasBackdrop={false}
+        animationIn="fadeIn"
+        animationInTiming={100}
+        onBackButtonPress={() => closeOpenMenu() || onCancel()}
+        style={styles.modal}
+      >
+        {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
+        <GestureHandlerRootView style={layout.fill}>
+          <MenuLayer>
+            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+              <Direction
+                style={[styles.card, wide && styles.wide, { marginTop: top + space.m, marginBottom: bottom + space.m }]}
+              >
+                <Txt role="heading" kind="heading" style={styles.title}>
+                  {title}
+                </Txt>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {!!message && <Txt>{message}</Txt>}
+                  {children}
+                </ScrollView>
+                <View style={styles.buttons}>
+                  <Button
+                    kind="secondary"
+                    label={cancelLabel ?? t(confirm ? 'common.cancel' : 'common.close')}
+                    onPress={onCancel}
+                    style={styles.button}
+                  />
+                  {confirm && <Button {...confirm} style={styles.button} />}
+                </View>
+              </Direction>
+            </KeyboardAvoidingView>
+          </MenuLayer>
+        </GestureHandlerRootView>
+      </Modal>
+    </Dimming>
   );
 }
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  scrim: { ...layout.centred, flex: 1, paddingHorizontal: space.m, backgroundColor: palette.scrim },
+  scrim: { ...layout.centred, flex: 1, paddingHorizontal: space.m, backgroundColor: DIALOG_GROUND },
   card: {
     ...layout.raised,
     flexShrink: 1,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
@@ -38,15 +38,22 @@ function ToolFace({ icon, label, on }: ToolProps): ReactElement {
 }
 
 function Tool({ onPress, ...face }: ToolProps & { onPress: () => void }): ReactElement {
+  // The tool lights up at once, and its graph and panel follow.
+  const [on, setOn] = useOptimistic(face.on);
+  const press = (): void =>
+    startTransition(() => {
+      if (on !== undefined) setOn(!on);
+      onPress();
+    });
   return (
     <Tappable
-      role={face.on === undefined ? 'button' : 'switch'}
+      role={on === undefined ? 'button' : 'switch'}
       aria-label={face.label}
-      aria-checked={face.on}
-      onPress={onPress}
+      aria-checked={on}
+      onPress={press}
       style={styles.toolSlot}
     >
-      <ToolFace {...face} />
+      <ToolFace {...face} on={on} />
     </Tappable>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -41,7 +41,7 @@ interface Props {
 const ROOM_FOR_A_READING = 740;
 
 /** A page of the open experiment with all that recording on it needs. It fills its parent. */
-export function CollectionView({ page, large, tools, steps }: Props): ReactElement | null {
+export function CollectionView({ page: wanted, large, tools, steps }: Props): ReactElement | null {
   const { t } = useWords();
   const routes = useRoutes();
   const { wide, short, width, height } = useLayout();
@@ -49,8 +49,11 @@ export function CollectionView({ page, large, tools, steps }: Props): ReactEleme
   const going = useLateSelector(state => selectIsRecordingIn(state, experiment?.id));
   const hasRuns = useLateSelector(state => selectVisibleRuns(state).length > 0);
   const [folded, setFolded] = useState(true);
+  // The page turner answers first, and the new page follows.
+  const shownId = useDeferredValue(wanted.id);
   if (!experiment) return null;
 
+  const page = [wanted, ...experiment.pages].find(({ id }) => id === shownId) ?? wanted;
   const { id: experimentId, inputs, formulas } = experiment;
   const displays = page.tiles.filter(isDisplayTile);
   const collects = displays.length > 0 || going;
