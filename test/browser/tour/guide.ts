@@ -16,7 +16,7 @@ function patternOf(text: string) {
 }
 
 /** Works the app in any language. Controls are named by their strings' keys, and a placeholder matches anything. */
-export function guideFor(page: Page, language: string) {
+export function guideFor(page: Page, language: string, pressMs = 0) {
   const strings = stringsIn('App/Localization', language);
   const text = (key: string) => strings.get(key)!;
 
@@ -31,7 +31,7 @@ export function guideFor(page: Page, language: string) {
   }
 
   const find = (key: string | RegExp, role?: Role) => control(page, named(key), role).last();
-  const tap = (key: string | RegExp, role?: Role) => find(key, role).click();
+  const tap = (key: string | RegExp, role?: Role) => find(key, role).click({ delay: pressMs });
   return {
     page,
     text,
