@@ -1,9 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { createPortal } from 'react-dom';
 
-import { palette } from '../Theme';
+import { usePainted } from '../Helpers/usePainted';
 
-import { afterPaint } from '../Helpers/AfterPaint';
+import { palette } from '../Theme';
 
 // Level with react-native-web's modals, so that each dialog dims the one before.
 const SCRIM = { position: 'fixed', inset: 0, zIndex: 9999, background: palette.scrim } as const;
@@ -12,8 +12,7 @@ export const DIALOG_GROUND = 'transparent';
 
 /** Dims the page at once, and mounts the dialog after that frame. */
 export function Dimming({ children }: { children: ReactNode }): ReactElement {
-  const [dimmed, setDimmed] = useState(false);
-  useEffect(() => afterPaint(() => setDimmed(true)), []);
+  const dimmed = usePainted<boolean>(true, false);
   return (
     <>
       {createPortal(<div style={SCRIM} />, document.body)}

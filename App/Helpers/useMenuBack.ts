@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 const openMenus = new Set<() => void>();
 
@@ -14,7 +14,6 @@ export function closeOpenMenu(): boolean {
 export function useMenuBack(onBack: () => void): void {
   const back = useEffectEvent(onBack);
   useEffect(() => {
-    if (Platform.OS === 'web') return;
     const close = (): void => back();
     Keyboard.dismiss();
     openMenus.add(close);

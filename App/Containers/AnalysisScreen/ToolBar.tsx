@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useBarGrowth } from '../../Helpers/useBarGrowth';
@@ -9,6 +9,7 @@ import { layout, palette, size } from '../../Theme';
 import { styles } from './AnalysisScreenStyle';
 
 import { FIT_TYPES } from '../../Models/FitResult';
+import { afterPaint } from '../../Helpers/AfterPaint';
 import { FORM_TEXTS } from '../../Signal/Fits/Findings';
 import { obstacleTo } from '../../Signal/Fits/Rules';
 import type { Analysis } from './useAnalysis';
@@ -39,12 +40,15 @@ function ToolFace({ icon, label, on }: ToolProps): ReactElement {
 
 function Tool({ onPress, ...face }: ToolProps & { onPress: () => void }): ReactElement {
   // The tool lights up at once, and its graph and panel follow.
-  const [on, setOn] = useOptimistic(face.on);
-  const press = (): void =>
-    startTransition(() => {
-      if (on !== undefined) setOn(!on);
+  const [switching, setSwitching] = useState(false);
+  const on = face.on === undefined ? undefined : face.on !== switching;
+  function press(): void {
+    setSwitching(true);
+    afterPaint(() => {
+      setSwitching(false);
       onPress();
     });
+  }
   return (
     <Tappable
       role={on === undefined ? 'button' : 'switch'}

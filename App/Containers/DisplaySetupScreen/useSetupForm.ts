@@ -1,7 +1,8 @@
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useAppDispatch, useAppSelector, useLateSelector } from '../../Stores/Hooks';
+import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
+import { useLateSelector } from '../Shared/useLateSelector';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
 import type { Experiment } from '../../Models/Experiment';

@@ -4,7 +4,7 @@ import { Provider, useStore } from 'react-redux';
 
 import { styles } from './ShellStyle';
 
-import { afterPaint } from '../../Helpers/AfterPaint';
+import { subscribeLate } from '../../Helpers/AfterPaint';
 
 const MARK = { dataSet: { layer: true } };
 
@@ -17,7 +17,7 @@ export function Layer({ covered, children }: { covered: boolean; children: React
   const isCovered = useRef(covered);
   useLayoutEffect(() => void (isCovered.current = covered));
   const ownStore = useMemo<typeof store>(
-    () => ({ ...store, subscribe: hear => store.subscribe(() => (isCovered.current ? afterPaint(hear) : hear())) }),
+    () => ({ ...store, subscribe: hear => subscribeLate(store, hear, () => isCovered.current) }),
     [store],
   );
   return (

@@ -1,15 +1,14 @@
 // In a browser, the native stack would mount, unmount and lay out whole screens before it answered a tap.
 import { createNavigatorFactory, StackRouter, useNavigationBuilder, type Route } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePainted } from '../../Helpers/usePainted';
 import { useUsualTitle } from './useUsualTitle';
 
 import { layout } from '../../Theme';
 import { styles } from './ShellStyle';
-
-import { afterPaint } from '../../Helpers/AfterPaint';
 
 import { TitleBar } from '../../Components/TitleBar';
 import { Layer } from './Layer.web';
@@ -30,8 +29,7 @@ function ComingHeader({ route }: { route?: Route<string> }): ReactElement {
 function Navigator(props: NativeStackNavigatorProps): ReactElement {
   const latest = useNavigationBuilder(StackRouter, props);
   const front = latest.state.routes[latest.state.index];
-  const [settledKey, setSettledKey] = useState(front.key);
-  useEffect(() => afterPaint(() => setSettledKey(front.key)), [front.key]);
+  const settledKey = usePainted(front.key);
 
   const kept = useRef<Mounted>(null);
   const mounted = (settledKey !== front.key && kept.current) || {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useLateSelector } from '../../Stores/Hooks';
 import { useServices } from '../Root/ServicesContext';
+import { useLateSelector } from '../Shared/useLateSelector';
 
 import type { Sighting } from '../../Models/SensorDevice';
 import { selectSensors } from '../../Stores/Sensors/Selectors';

@@ -1,11 +1,13 @@
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { usePainted } from '../../Helpers/usePainted';
 import { useWords } from '../../Helpers/useWords';
-import { useAppSelector, useLateSelector } from '../../Stores/Hooks';
+import { useAppSelector } from '../../Stores/Hooks';
 import { selectIsRecordingIn } from '../../Stores/Recording/Selectors';
 import { useRoutes } from '../Root/ScreenProps';
+import { useLateSelector } from './useLateSelector';
 
 import { layout, size } from '../../Theme';
 import { styles } from './CollectionViewStyle';
@@ -50,7 +52,7 @@ export function CollectionView({ page: wanted, large, tools, steps }: Props): Re
   const hasRuns = useLateSelector(state => selectVisibleRuns(state).length > 0);
   const [folded, setFolded] = useState(true);
   // The page turner answers first, and the new page follows.
-  const shownId = useDeferredValue(wanted.id);
+  const shownId = usePainted(wanted.id);
   if (!experiment) return null;
 
   const page = [wanted, ...experiment.pages].find(({ id }) => id === shownId) ?? wanted;

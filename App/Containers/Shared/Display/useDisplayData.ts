@@ -2,7 +2,8 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useNames } from '../../../Helpers/useNames';
 import { useWords } from '../../../Helpers/useWords';
-import { useAppSelector, useLateSelector } from '../../../Stores/Hooks';
+import { useAppSelector } from '../../../Stores/Hooks';
+import { useLateSelector } from '../useLateSelector';
 import { useRunColumns } from '../useRunColumns';
 
 import { knownColumns } from '../../../Models/Display';
