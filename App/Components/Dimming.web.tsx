@@ -15,7 +15,7 @@ export function Dimming({ children }: { children: ReactNode }): ReactElement {
   const dimmed = usePainted<boolean>(true, false);
   return (
     <>
-      {createPortal(<div style={SCRIM} />, document.body)}
+      {createPortal(<div data-scrim style={SCRIM} />, document.body)}
       {dimmed && children}
     </>
   );

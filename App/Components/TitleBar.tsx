@@ -9,6 +9,7 @@ import { layout, lettering, palette, size, space } from '../Theme';
 
 import { emsOf } from '../Helpers/TextWidth';
 
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { PopupMenu, type MenuItem } from './PopupMenu';
 import { Txt } from './Txt';
@@ -36,7 +37,13 @@ const End = memo(function End({ onHelp, menu }: Pick<Props, 'onHelp' | 'menu'>):
   return (
     <View style={styles.end}>
       {onHelp && <IconButton icon="help-circle-outline" label={t('common.screenHelp')} onPress={onHelp} />}
-      <PopupMenu label={t('common.menu')} items={menu} />
+      {menu.length > 0 ? (
+        <PopupMenu label={t('common.menu')} items={menu} />
+      ) : (
+        <View style={styles.idleMenu}>
+          <Icon name="dots-vertical" />
+        </View>
+      )}
     </View>
   );
 });
@@ -69,6 +76,7 @@ const styles = StyleSheet.create({
   ground: { backgroundColor: palette.accent },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header, paddingHorizontal: space.xs },
   start: { flexGrow: 1, flexBasis: 0, minWidth: size.target },
+  idleMenu: { ...layout.centred, width: size.target },
   twoLines: { lineHeight: 24 },
   end: { flexGrow: 1, flexBasis: 0, minWidth: size.target * 2, flexDirection: 'row', justifyContent: 'flex-end' },
 });

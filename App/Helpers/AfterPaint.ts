@@ -1,7 +1,4 @@
-import { Platform } from 'react-native';
-
-/** Phones paint on a thread of their own, and Safari raises a keyboard or a file picker only during the tap itself. */
-export const ACTS_AT_ONCE = Platform.OS !== 'web' || navigator.vendor.startsWith('Apple');
+import { ACTS_AT_ONCE } from './AtOnce';
 
 /** Acts once the next frame has been painted. Returns the function that cancels. */
 export function afterPaint(act: () => void): () => void {

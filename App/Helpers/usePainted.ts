@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { ACTS_AT_ONCE, afterPaint } from './AfterPaint';
+import { afterPaint } from './AfterPaint';
+import { ACTS_AT_ONCE } from './AtOnce';
 
 /**
  * Follows a value one painted frame late, so that a tap is answered before the heavy part renders.

@@ -156,6 +156,7 @@ test("the Page Builder edits a new experiment, and the browser's Back asks befor
   await tap(page, 'Graph and table', 'radio');
   await tap(page, 'Page Builder');
   await choose(page, 'Add tile', 'Meter');
+  await expect(tileOf(page, 'Meter')).toBeVisible();
 
   await page.evaluate(() => history.back());
   await tap(page, 'Keep editing');

@@ -64,6 +64,20 @@ test('a menu in a dialog opens at its choice, holds the focus, and closes alone'
   }
 });
 
+test("as Safari, which raises its keyboard only during a tap, a menu's dialog takes the focus at once", async ({
+  page,
+}) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'vendor', { value: 'Apple Computer, Inc.' }));
+  await setUpWith(page, 'Accelerometer');
+  await tap(page, 'Menu');
+  const focused = await control(page, 'Rename experiment', 'menuitem').evaluate(async (item: HTMLElement) => {
+    item.click();
+    await Promise.resolve();
+    return document.activeElement?.ariaLabel;
+  });
+  expect(focused).toBe('Name');
+});
+
 test.describe('on a phone', () => {
   test.use(deviceOf('phone'));
 

@@ -20,6 +20,8 @@ interface Props {
   title?: string;
   /** The screen's own items. Home and Settings follow them. */
   menu?: readonly MenuItem[];
+  /** It stands in for a screen that is loading, and has no menu, which would close as that screen arrived. */
+  waiting?: boolean;
   /** `page` and `wide` scroll, with padding and a gap between children. `fill` leaves all that to the screen. */
   body?: 'page' | 'wide' | 'fill';
   /** Pinned at the foot, as a wizard's Next is. */
@@ -28,7 +30,7 @@ interface Props {
 }
 
 /** The frame of every screen. The help icon opens the topic named after the route. */
-export function Screen({ title: ownTitle, menu = [], body = 'page', footer, children }: Props): ReactElement {
+export function Screen({ title: ownTitle, menu = [], waiting, body = 'page', footer, children }: Props): ReactElement {
   const { t } = useWords();
   const routes = useRoutes();
   const route = useRoute();
@@ -48,7 +50,7 @@ export function Screen({ title: ownTitle, menu = [], body = 'page', footer, chil
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <TitleBar
         title={title}
-        menu={items}
+        menu={waiting ? [] : items}
         onBack={name === 'Home' ? undefined : routes.goBack}
         onHelp={name === 'Help' ? undefined : () => routes.push('Help', { topic: name })}
       />

@@ -5,7 +5,7 @@ import { Screen } from './Screen';
 
 export function WaitingScreen(): ReactElement {
   return (
-    <Screen>
+    <Screen waiting>
       <StateMessage />
     </Screen>
   );

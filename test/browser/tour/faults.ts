@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 
-/** Runs in the page. A menu or dialog takes a few frames to arrive, get its role and fade in. */
+/** Runs in the page. A screen, menu or dialog takes a few frames to arrive, get its role and fade in. */
 function isAtRest() {
   const front = [...document.querySelectorAll('[aria-modal]')].at(-1);
   if (document.querySelector('[aria-haspopup][aria-expanded=true]') && !front?.querySelector('[role=menu]'))
     return false;
+  const dialogs = document.querySelectorAll('[aria-modal]:not([data-menu])').length;
+  const hasScreen = [...document.querySelectorAll('main')].some(main => main.checkVisibility());
+  if (!hasScreen || dialogs < document.querySelectorAll('[data-scrim]').length) return false;
   const fading = [...(front?.querySelectorAll<HTMLElement>('[style*=opacity]:has(h1)') ?? [])];
   return !front || (front.role === 'dialog' && fading.every(({ style }) => style.opacity === '1'));
 }

@@ -36,6 +36,7 @@ export async function files({ page, tap, see, choose }: Guide, stop: Stop) {
   await tap('common.optionsFor');
   await stop('Home menu');
   await tap('common.delete', 'menuitem');
+  await see('home.deleteTitle', 'heading');
   await stop('Home deleting');
   await tap('common.cancel');
   await choose('common.optionsFor', 'home.exportData');
