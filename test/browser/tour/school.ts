@@ -4,7 +4,7 @@ import type { Stop } from './ownWork';
 
 export async function sharing({ page, tap, see, type, choose }: Guide, stop: Stop) {
   await choose('common.menu', 'common.home');
-  await page.getByText('7B', { exact: true }).click();
+  await page.getByText('7B', { exact: true }).filter({ visible: true }).click();
   await see('live.analyse');
   await choose('common.menu', 'live.share');
   await tap('account.signIn');
