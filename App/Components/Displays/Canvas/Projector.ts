@@ -1,5 +1,6 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
+import { ACTS_AT_ONCE } from '../../../Helpers/AtOnce';
 import { Emitter } from '../../../Models/Emitter';
 import type { Retouch, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
 import type { Pen, Scene, Size } from './Scene';
@@ -20,7 +21,7 @@ let stoodBack = false;
 
 function tickAll(): void {
   frame = requestAnimationFrame(tickAll);
-  stoodBack = !stoodBack && performance.now() - tickedAt > LATE_MS;
+  stoodBack = !ACTS_AT_ONCE && !stoodBack && performance.now() - tickedAt > LATE_MS;
   if (!stoodBack) ticks.forEach(tick => tick());
   tickedAt = performance.now();
 }
