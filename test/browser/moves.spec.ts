@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { APP_URL } from '../support/addresses';
 import { deviceOf } from '../support/sizes';
 import { setUpWith } from './recordingSteps';
 import { choose, control, tap } from './steps';
@@ -7,7 +8,7 @@ import { choose, control, tap } from './steps';
 test('a move first shows the new title, and going back finds the scrolling and the focus as they were', async ({
   page,
 }) => {
-  await page.goto('/settings');
+  await page.goto(`${APP_URL}/settings`);
   const licences = control(page, /licences/i);
   await licences.focus();
   const place = await licences.boundingBox();
@@ -21,6 +22,7 @@ test('a move first shows the new title, and going back finds the scrolling and t
   await expect(page.getByRole('banner').getByRole('heading')).toHaveText(firstFrame);
   expect(firstFrame[0]).toMatch(/licences/i);
 
+  await expect(control(page, 'Menu')).toBeVisible();
   await expect(page.getByRole('banner').getByRole('heading')).toBeFocused();
   for (let presses = 0; presses < 4; presses++) {
     await page.keyboard.press('Shift+Tab');
