@@ -11,18 +11,21 @@ export interface Showing {
   failure?: Error;
 }
 
-/** A frame that comes this late follows other long work, such as the answer to a tap, which is shown first. */
+/** A new scene whose frame comes this late follows the answer to a tap, which is shown first. */
 const LATE_MS = 40;
 
 const ticks = new Set<() => void>();
 let frame = 0;
 let tickedAt = 0;
+let hasNewScene = false;
 let stoodBack = false;
 
 function tickAll(): void {
   frame = requestAnimationFrame(tickAll);
-  stoodBack = !ACTS_AT_ONCE && !stoodBack && performance.now() - tickedAt > LATE_MS;
-  if (!stoodBack) ticks.forEach(tick => tick());
+  const standsBack = !ACTS_AT_ONCE && hasNewScene && performance.now() - tickedAt > LATE_MS;
+  hasNewScene = false;
+  if (!standsBack || stoodBack) ticks.forEach(tick => tick());
+  stoodBack = standsBack;
   tickedAt = performance.now();
 }
 
@@ -30,6 +33,7 @@ function tickAll(): void {
 function everyFrame(tick: () => void): () => void {
   if (ticks.size === 0) frame = requestAnimationFrame(tickAll);
   ticks.add(tick);
+  hasNewScene = true;
   return () => {
     if (ticks.delete(tick) && ticks.size === 0) cancelAnimationFrame(frame);
   };
