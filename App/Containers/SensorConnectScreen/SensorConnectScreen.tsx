@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes, type ScreenProps } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
+import { useWhileInFront } from '../Shared/useWhileInFront';
 import { useLiveMeasurements } from '../Shared/useLiveMeasurements';
 
 import { layout } from '../../Theme';
@@ -31,12 +31,12 @@ import { WirelessList } from './WirelessList';
 
 function useSearch(): void {
   const dispatch = useAppDispatch();
-  const inFront = useIsFocused();
-  useEffect(() => {
-    if (!inFront) return undefined;
-    dispatch(sensorsActions.searchStarted());
-    return () => void dispatch(sensorsActions.searchStopped());
-  }, [dispatch, inFront]);
+  useWhileInFront(
+    useCallback(() => {
+      dispatch(sensorsActions.searchStarted());
+      return () => void dispatch(sensorsActions.searchStopped());
+    }, [dispatch]),
+  );
 }
 
 function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'new' }): ReactElement {

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '../Root/ServicesContext';
+import { useWhileInFront } from './useWhileInFront';
 
 const READOUT_RATE_HZ = 10;
 
@@ -9,6 +9,5 @@ const READOUT_RATE_HZ = 10;
 export function useLiveMeasurements(measurementIds: readonly string[]): void {
   const { hub } = useServices();
   const wanted = JSON.stringify(measurementIds);
-  const inFront = useIsFocused();
-  useEffect(() => (inFront ? hub.observe(JSON.parse(wanted), READOUT_RATE_HZ) : undefined), [hub, wanted, inFront]);
+  useWhileInFront(useCallback(() => hub.observe(JSON.parse(wanted), READOUT_RATE_HZ), [hub, wanted]));
 }
