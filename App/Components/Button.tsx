@@ -8,23 +8,22 @@ import { steady } from '../Helpers/Steady';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Tappable } from './Tappable';
-import { Txt } from './Txt';
+import { Txt, type TxtProps } from './Txt';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TxtProps, 'inBar'> {
   label: string;
   onPress: () => void;
   kind?: keyof typeof kinds;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
-  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
 
 export const Button = steady('onPress', function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, kind = 'primary', icon, disabled, busy, maxFontSizeMultiplier, style } = props;
+  const { label, onPress, kind = 'primary', icon, disabled, busy, inBar, style } = props;
   return (
     <Tappable
       aria-label={label}
@@ -37,7 +36,7 @@ export const Button = steady('onPress', function Button(props: ButtonProps): Rea
       <Txt
         centred
         kind={kind === 'primary' || kind === 'danger' ? 'strong' : 'body'}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        inBar={inBar}
         style={[layout.shrink, { color: INKS[kind] }]}
       >
         {label}

@@ -1,6 +1,7 @@
 import { memo, Children, type ReactElement } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useBarGrowth } from '../Helpers/useBarGrowth';
 import { useMirrored } from '../Helpers/useMirrored';
 
 import { lettering, palette } from '../Theme';
@@ -13,6 +14,8 @@ export interface TxtProps extends TextProps {
   centred?: boolean;
   /** For readings: tabular figures that never mirror. */
   figures?: boolean;
+  /** It lies in a bar around a display, where a phone's large text grows less. */
+  inBar?: boolean;
 }
 
 export const Txt = memo(function Txt({
@@ -20,11 +23,13 @@ export const Txt = memo(function Txt({
   tone = 'ink',
   centred,
   figures,
+  inBar,
   style,
   children,
   ...text
 }: TxtProps): ReactElement {
   const mirrored = useMirrored();
+  const barGrowth = useBarGrowth();
   const content =
     typeof children === 'string'
       ? withUprightFigures(children, mirrored)
@@ -35,6 +40,7 @@ export const Txt = memo(function Txt({
   const alignment = centred ? alignments.centre : start;
   return (
     <Text
+      {...(inBar && { maxFontSizeMultiplier: barGrowth })}
       {...text}
       style={[
         box.narrowable,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useWords } from '../../Helpers/useWords';
@@ -32,18 +31,11 @@ interface ChipProps {
 const ROOM_FOR_THREE = 480;
 
 function Chip({ label, face, icon, items, tight }: ChipProps): ReactElement {
-  const growth = useBarGrowth();
   return (
     <View style={styles.chipSlot}>
       <PopupMenu label={`${label}: ${face}`} items={items} triggerStyle={styles.chip}>
         {icon && <Icon name={icon} size={size.inlineIcon} colour={palette.deepAccent} />}
-        <Txt
-          kind="small"
-          tone={tight ? 'accent' : 'ink'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={growth}
-          style={layout.shrink}
-        >
+        <Txt kind="small" tone={tight ? 'accent' : 'ink'} numberOfLines={1} inBar style={layout.shrink}>
           {face}
         </Txt>
         {!tight && <Icon name="menu-down" size={size.inlineIcon} />}

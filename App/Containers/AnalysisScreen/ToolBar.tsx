@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useWords } from '../../Helpers/useWords';
 
@@ -27,11 +26,10 @@ interface ToolProps {
 }
 
 function ToolFace({ icon, label, on }: ToolProps): ReactElement {
-  const growth = useBarGrowth();
   return (
     <View style={[styles.tool, on && styles.toolOn]}>
       <Icon name={icon} size={size.inlineIcon} colour={on ? palette.ink : palette.deepAccent} />
-      <Txt centred kind="small" maxFontSizeMultiplier={growth}>
+      <Txt centred kind="small" inBar>
         {label}
       </Txt>
     </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
@@ -24,7 +23,6 @@ import { Txt } from '../../Components/Txt';
 export function StepBar({ experiment }: { experiment: Experiment }): ReactElement {
   const { t } = useWords();
   const { isPhone, wide, short } = useLayout();
-  const growth = useBarGrowth();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
   const lacksSensor = useAppSelector(state => selectUnboundInputs(state).length > 0);
@@ -35,7 +33,7 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
   const title = isPhone || short ? '' : open.title;
   const turnTo = (pageIndex: number): void => void dispatch(workspaceActions.edited({ pageIndex }));
   const button = {
-    maxFontSizeMultiplier: growth,
+    inBar: true,
     style: short ? styles.railButton : wide ? styles.roomyButton : styles.narrowButton,
   };
 
@@ -72,7 +70,7 @@ export function StepBar({ experiment }: { experiment: Experiment }): ReactElemen
           {title}
         </Txt>
       )}
-      <Txt centred aria-live="polite" kind="strong" maxFontSizeMultiplier={growth}>
+      <Txt centred aria-live="polite" kind="strong" inBar>
         {position}
       </Txt>
     </PopupMenu>

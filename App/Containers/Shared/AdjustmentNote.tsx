@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useNames } from '../../Helpers/useNames';
 import { useAppSelector } from '../../Stores/Hooks';
 import { useAdjustments } from './useAdjustments';
@@ -12,14 +11,13 @@ import { Txt } from '../../Components/Txt';
 /** One line that names each zero, sign and calibration in force in the open experiment. */
 export function AdjustmentNote(): ReactElement | null {
   const names = useNames();
-  const growth = useBarGrowth();
   const adjustmentsOf = useAdjustments();
   const notes = useAppSelector(selectBoundInputs).flatMap(bound => {
     const adjustments = adjustmentsOf(bound);
     return adjustments.length > 0 ? `${names.measurement(bound.input.name)}: ${adjustments.join(', ')}` : [];
   });
   return notes.length > 0 ? (
-    <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth}>
+    <Txt kind="small" tone="muted" inBar>
       {notes.join(' · ')}
     </Txt>
   ) : null;

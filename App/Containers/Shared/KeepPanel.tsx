@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useNames } from '../../Helpers/useNames';
 import { useNumbers } from '../../Helpers/useNumbers';
@@ -33,7 +32,6 @@ function Reading({ input }: { input: SensorInput }): ReactElement {
   const column = { ...input, unit: shownUnit(input, useAppSelector(selectUnits)) };
   const names = useNames();
   const { wide, short } = useLayout();
-  const growth = useBarGrowth();
   const live = useLiveValue([input]);
   const text = useTicker(() => {
     const value = live(column);
@@ -41,12 +39,12 @@ function Reading({ input }: { input: SensorInput }): ReactElement {
   }, 200);
   return (
     <View accessible role="group" aria-label={`${names.column(column)}: ${text}`} style={styles.reading}>
-      <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth}>
+      <Txt kind="small" tone="muted" inBar>
         {names.measurement(column.name)}
       </Txt>
-      <Txt figures kind={wide && !short ? 'large' : 'heading'} maxFontSizeMultiplier={growth}>
+      <Txt figures kind={wide && !short ? 'large' : 'heading'} inBar>
         {text}{' '}
-        <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth} style={styles.unit}>
+        <Txt kind="small" tone="muted" inBar style={styles.unit}>
           {column.unit}
         </Txt>
       </Txt>
@@ -63,7 +61,6 @@ interface Props {
 export function KeepPanel({ fold }: Props): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const growth = useBarGrowth();
   const inputs = useAppSelector(state => state.workspace.experiment?.inputs) ?? [];
   const recording = useAppSelector(selectRecording);
   const run = useAppSelector(state =>
@@ -116,7 +113,7 @@ export function KeepPanel({ fold }: Props): ReactElement {
           busy={recording.phase === 'starting'}
           disabled={inputs.length === 0}
           onPress={keep}
-          maxFontSizeMultiplier={growth}
+          inBar
           style={styles.keep}
         />
       </View>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 
@@ -25,7 +24,6 @@ export function PageTurner({
 }): ReactElement | null {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const growth = useBarGrowth();
   const { pages } = experiment;
   if (pages.length < 2) return null;
 
@@ -41,7 +39,7 @@ export function PageTurner({
         disabled={index === 0}
         onPress={() => turnTo(index - 1)}
       />
-      <Txt centred aria-live="polite" numberOfLines={1} maxFontSizeMultiplier={growth} style={!upright && layout.fill}>
+      <Txt centred aria-live="polite" numberOfLines={1} inBar style={!upright && layout.fill}>
         {page.title && !upright ? `${place} · ${page.title}` : place}
       </Txt>
       <IconButton

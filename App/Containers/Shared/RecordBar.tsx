@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
@@ -74,7 +73,7 @@ function StartStop({ experiment, style }: Pick<Props, 'experiment'> & Pick<Butto
   const dispatch = useAppDispatch();
   const { phase, busyExperimentId } = useRecordingHere(experiment.id);
   const unbound = useAppSelector(selectUnboundInputs);
-  const look = { style, maxFontSizeMultiplier: useBarGrowth() };
+  const look = { style, inBar: true };
   // The run ends only once its last samples are on the disk.
   const [saving, setSaving] = useState(false);
   if (saving && phase === 'idle') setSaving(false);

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useBarGrowth } from '../../Helpers/useBarGrowth';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useWords } from '../../Helpers/useWords';
@@ -52,7 +51,6 @@ function Status({ session }: Props): ReactElement {
   const { t } = useWords();
   const routes = useRoutes();
   const dispatch = useAppDispatch();
-  const growth = useBarGrowth();
   const [isLeaving, setLeaving] = useState(false);
   const isWell = connected && (role === 'host' || state === 'live');
 
@@ -70,19 +68,14 @@ function Status({ session }: Props): ReactElement {
         size={size.inlineIcon}
         colour={isWell ? palette.deepAccent : palette.caution}
       />
-      <Txt
-        kind="small"
-        aria-live={role === 'guest' ? 'polite' : 'off'}
-        maxFontSizeMultiplier={growth}
-        style={layout.fill}
-      >
+      <Txt kind="small" aria-live={role === 'guest' ? 'polite' : 'off'} inBar style={layout.fill}>
         {statusText()}
       </Txt>
       <Button
         kind="plain"
         label={t(role === 'host' ? 'common.open' : 'session.leave')}
         onPress={() => (role === 'host' ? routes.navigate('ShareSession', { experimentId }) : setLeaving(true))}
-        maxFontSizeMultiplier={growth}
+        inBar
         style={styles.action}
       />
       {isLeaving && (

@@ -2,7 +2,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useMeasuredSize } from '../../../Components/Displays/Canvas/useMeasuredSize';
-import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useLayout } from '../../../Helpers/useLayout';
 import { useWords } from '../../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../../Stores/Hooks';
@@ -72,7 +71,6 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
     });
   }
   const { short } = useLayout();
-  const growth = useBarGrowth();
   const roomy = short ? bar.height >= (tools.length + 2) * size.target : bar.width >= ROOM_FOR_TOOLS;
 
   return (
@@ -86,7 +84,7 @@ export function DisplayTileView({ experiment, tile, inScroll }: Props): ReactEle
           >
             <Icon name={TILE_ICONS[tile.kind]} size={size.inlineIcon} colour={palette.deepAccent} />
             {!short && bar.width >= ROOM_FOR_TOOLS / 2 && (
-              <Txt kind="small" tone="accent" numberOfLines={1} maxFontSizeMultiplier={growth} style={layout.shrink}>
+              <Txt kind="small" tone="accent" numberOfLines={1} inBar style={layout.shrink}>
                 {kindName}
               </Txt>
             )}

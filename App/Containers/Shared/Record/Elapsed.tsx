@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBarGrowth } from '../../../Helpers/useBarGrowth';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useWords } from '../../../Helpers/useWords';
 import { useServices } from '../../Root/ServicesContext';
@@ -22,7 +21,6 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
   const { t } = useWords();
   const { recorder } = useServices();
   const numbers = useNumbers();
-  const growth = useBarGrowth();
   const { phase } = useRecordingHere(experiment.id);
   const newest = useDisplayData(experiment).runs.at(0);
   const seconds = (): number => (phase !== 'idle' ? recorder.elapsedSeconds() : newest ? secondsOf(newest) : 0);
@@ -32,11 +30,11 @@ export function Elapsed({ experiment, large }: { experiment: Experiment; large?:
     <View accessible role="timer" style={layout.row}>
       <View style={[styles.lamp, going && styles.lit, phase === 'armed' && styles.primed]} />
       {phase === 'armed' ? (
-        <Txt kind={large ? 'large' : 'strong'} maxFontSizeMultiplier={growth}>
+        <Txt kind={large ? 'large' : 'strong'} inBar>
           {t('live.armed')}
         </Txt>
       ) : (
-        <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'} maxFontSizeMultiplier={growth}>
+        <Txt figures kind={large ? 'large' : 'heading'} tone={going ? 'ink' : 'muted'} inBar>
           <LiveTexts read={() => [clockText(seconds(), numbers)]}>
             <LiveText />
           </LiveTexts>

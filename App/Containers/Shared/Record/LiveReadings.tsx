@@ -42,8 +42,7 @@ interface ReadingProps {
 }
 
 const Reading = memo(function Reading({ name, index, unit, color, wide, inGrid }: ReadingProps): ReactElement {
-  const growth = useBarGrowth();
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: growth };
+  const line = { numberOfLines: 1, inBar: true };
   return (
     <View accessible style={[styles.reading, inGrid && styles.gridCell, { borderStartColor: color }]}>
       <Txt {...line} kind="small" tone="muted" style={inGrid ? styles.symbol : styles.readingName}>
@@ -51,7 +50,7 @@ const Reading = memo(function Reading({ name, index, unit, color, wide, inGrid }
       </Txt>
       <Txt {...line} figures kind={wide ? 'heading' : 'strong'} style={wide ? styles.wideValue : styles.value}>
         <LiveText index={index} />{' '}
-        <Txt kind="small" tone="muted" maxFontSizeMultiplier={growth} style={styles.unit}>
+        <Txt kind="small" tone="muted" inBar style={styles.unit}>
           {unit}
         </Txt>
       </Txt>
