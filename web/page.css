@@ -53,6 +53,10 @@ body {
   outline: none;
 }
 
+[data-menu] > * {
+  overflow: hidden auto;
+}
+
 [data-menu]:not([aria-modal]) {
   visibility: hidden;
 }

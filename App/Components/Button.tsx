@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useEager } from '../Helpers/useEager';
+
 import { layout, palette, radius, size, space } from '../Theme';
 
 import { steady } from '../Helpers/Steady';
@@ -16,23 +18,25 @@ export interface ButtonProps extends Pick<TxtProps, 'inBar'> {
   kind?: keyof typeof kinds;
   icon?: IconName;
   disabled?: boolean;
+  /** Set it, true or false, for a button whose work takes a while. */
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
 
-export const Button = steady('onPress', function Button(props: ButtonProps): ReactElement {
+export const Button = steady(function Button(props: ButtonProps): ReactElement {
   const { label, onPress, kind = 'primary', icon, disabled, busy, inBar, style } = props;
+  const [spinning, spin] = useEager(busy, () => onPress());
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={onPress}
+      onPress={busy === undefined ? onPress : () => spin(true)}
       style={[styles.frame, kinds[kind], style]}
     >
-      {busy ? <Spinner /> : icon && <Icon name={icon} size={size.inlineIcon} colour={INKS[kind]} />}
+      {spinning ? <Spinner /> : icon && <Icon name={icon} size={size.inlineIcon} colour={INKS[kind]} />}
       <Txt
         centred
         kind={kind === 'primary' || kind === 'danger' ? 'strong' : 'body'}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useEager } from '../Helpers/useEager';
+
 import { layout, palette, size } from '../Theme';
 
 import { FieldFrame, fieldStyles } from './FieldFrame';
@@ -11,11 +13,12 @@ import { Txt } from './Txt';
 
 /** One of a few options, all on show side by side. */
 export function Choice<Value>({ options, value, onChange, disabled, ...texts }: SelectProps<Value>): ReactElement {
+  const [shown, choose] = useEager(value as Value, onChange);
   return (
     <FieldFrame {...texts}>
       <View role="radiogroup" aria-label={texts.label} style={layout.wrappingRow}>
         {options.map((option, index) => {
-          const chosen = option.value === value;
+          const chosen = option.value === shown;
           return (
             <Tappable
               key={index}
@@ -23,7 +26,7 @@ export function Choice<Value>({ options, value, onChange, disabled, ...texts }: 
               aria-label={option.label}
               aria-checked={chosen}
               disabled={disabled || option.disabled}
-              onPress={() => onChange(option.value)}
+              onPress={() => choose(option.value)}
               style={[fieldStyles.box, styles.option, chosen && styles.chosen]}
             >
               {option.icon && (

@@ -19,23 +19,28 @@ interface Props {
   disabled?: boolean;
 }
 
-export const IconButton = steady(
-  'onPress',
-  function IconButton({ icon, label, onPress, selected, small, colour, disabled }: Props): ReactElement {
-    return (
-      <Tappable
-        role={selected === undefined ? 'button' : 'switch'}
-        aria-label={label}
-        aria-checked={selected}
-        disabled={disabled}
-        onPress={onPress}
-        style={[styles.frame, selected && styles.selected]}
-      >
-        <Icon name={icon} size={small ? size.inlineIcon : size.icon} colour={colour} />
-      </Tappable>
-    );
-  },
-);
+export const IconButton = steady(function IconButton({
+  icon,
+  label,
+  onPress,
+  selected,
+  small,
+  colour,
+  disabled,
+}: Props): ReactElement {
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'switch'}
+      aria-label={label}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.frame, selected && styles.selected]}
+    >
+      <Icon name={icon} size={small ? size.inlineIcon : size.icon} colour={colour} />
+    </Tappable>
+  );
+});
 
 const styles = StyleSheet.create({
   frame: { ...layout.centred, width: size.target, height: size.target, borderRadius: radius.control },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useEager } from '../Helpers/useEager';
 import { useWords } from '../Helpers/useWords';
 
 import { MAX_NAME_LENGTH } from '../../contracts/limits';
@@ -16,15 +17,18 @@ interface Props {
 }
 
 /** Asks for one name, as when renaming. */
-export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement {
+export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement | null {
   const { t } = useWords();
   const [typed, setTyped] = useState(initial);
   const name = typed.trim();
-
-  function save(): void {
-    if (!name) return;
+  const [isDone, finish] = useEager(false, () => {
     onSave(name);
     onClose();
+  });
+  if (isDone) return null;
+
+  function save(): void {
+    if (name) finish(true);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { memo, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { layout, palette, size, space } from '../Theme';
 
@@ -61,13 +61,11 @@ interface Choosing {
 
 const Options = memo(function Options({ items, onChosen }: Pick<Props, 'items'> & Choosing): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
-      <Direction role="menu">
-        {items.map((item, index) => (
-          <Option key={index} {...item} onChosen={onChosen} />
-        ))}
-      </Direction>
-    </ScrollView>
+    <Direction role="menu">
+      {items.map((item, index) => (
+        <Option key={index} {...item} onChosen={onChosen} />
+      ))}
+    </Direction>
   );
 });
 
@@ -88,6 +86,11 @@ function Option({
     onSelect();
   }
 
+  const name = (
+    <Txt kind={selected ? 'strong' : 'body'} tone={danger ? 'danger' : 'ink'} style={!hint && layout.fill}>
+      {label}
+    </Txt>
+  );
   return (
     <Tappable
       role="menuitem"
@@ -98,12 +101,14 @@ function Option({
       style={styles.option}
     >
       {icon && <Icon name={icon} size={size.inlineIcon} colour={danger ? palette.danger : palette.deepAccent} />}
-      <View style={layout.fill}>
-        <Txt kind={selected ? 'strong' : 'body'} tone={danger ? 'danger' : 'ink'}>
-          {label}
-        </Txt>
-        {!!hint && <Txt kind="small">{hint}</Txt>}
-      </View>
+      {hint ? (
+        <View style={layout.fill}>
+          {name}
+          <Txt kind="small">{hint}</Txt>
+        </View>
+      ) : (
+        name
+      )}
       {selected && <Icon name="check" size={size.inlineIcon} colour={palette.deepAccent} />}
     </Tappable>
   );

@@ -27,51 +27,57 @@ interface Props {
   trailing?: ReactNode;
 }
 
-export const Row = steady(
-  'onPress',
-  function Row({ title, subtitle, icon, onPress, checked, disabled, detail, trailing }: Props): ReactElement {
-    const { fontScale, largeText, isPhone } = useLayout();
-    const checkable = checked !== undefined;
-    const lead = (largeText && isPhone ? undefined : icon) ?? (checkable ? checkIcon(checked) : undefined);
-    // The detail goes below the title before a word of the title is broken.
-    const flexBasis = longestWordEms([title]) * lettering.body.fontSize * fontScale;
-    const content = (
-      <>
-        {typeof lead === 'string' ? <Icon name={lead} colour={palette.deepAccent} /> : lead}
-        <View style={styles.body}>
-          <View style={[styles.texts, { flexBasis }]}>
-            <Txt>{title}</Txt>
-            {!!subtitle && (
-              <Txt kind="small" tone="muted">
-                {subtitle}
-              </Txt>
-            )}
-          </View>
-          {detail}
+export const Row = steady(function Row({
+  title,
+  subtitle,
+  icon,
+  onPress,
+  checked,
+  disabled,
+  detail,
+  trailing,
+}: Props): ReactElement {
+  const { fontScale, largeText, isPhone } = useLayout();
+  const checkable = checked !== undefined;
+  const lead = (largeText && isPhone ? undefined : icon) ?? (checkable ? checkIcon(checked) : undefined);
+  // The detail goes below the title before a word of the title is broken.
+  const flexBasis = longestWordEms([title]) * lettering.body.fontSize * fontScale;
+  const content = (
+    <>
+      {typeof lead === 'string' ? <Icon name={lead} colour={palette.deepAccent} /> : lead}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis }]}>
+          <Txt>{title}</Txt>
+          {!!subtitle && (
+            <Txt kind="small" tone="muted">
+              {subtitle}
+            </Txt>
+          )}
         </View>
-        {!detail && onPress && !checkable && !trailing && <Icon name="chevron-right" colour={palette.pale} />}
-      </>
-    );
-    return (
-      <View style={[layout.row, layout.ruled]}>
-        {onPress ? (
-          <Tappable
-            role={checkable ? 'checkbox' : 'button'}
-            aria-checked={checked}
-            disabled={disabled}
-            onPress={onPress}
-            style={styles.main}
-          >
-            {content}
-          </Tappable>
-        ) : (
-          <View style={styles.main}>{content}</View>
-        )}
-        {trailing}
+        {detail}
       </View>
-    );
-  },
-);
+      {!detail && onPress && !checkable && !trailing && <Icon name="chevron-right" colour={palette.pale} />}
+    </>
+  );
+  return (
+    <View style={[layout.row, layout.ruled]}>
+      {onPress ? (
+        <Tappable
+          role={checkable ? 'checkbox' : 'button'}
+          aria-checked={checked}
+          disabled={disabled}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+});
 
 function checkIcon(checked: boolean): IconName {
   return checked ? 'checkbox-marked' : 'checkbox-blank-outline';

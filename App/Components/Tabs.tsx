@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useEager } from '../Helpers/useEager';
+
 import { layout, palette, size, space } from '../Theme';
 
 import { Tappable } from './Tappable';
@@ -12,7 +14,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-export function Tabs<Value extends string>({ tabs, value: open, onChange }: Props<Value>): ReactElement {
+export function Tabs<Value extends string>({ tabs, value: given, onChange }: Props<Value>): ReactElement {
+  const [open, turnTo] = useEager(given, onChange);
   return (
     <View style={layout.ruled}>
       <View role="tablist" style={[layout.measure, styles.tabs]}>
@@ -22,7 +25,7 @@ export function Tabs<Value extends string>({ tabs, value: open, onChange }: Prop
             role="tab"
             aria-label={label}
             aria-selected={value === open}
-            onPress={() => onChange(value)}
+            onPress={() => turnTo(value)}
             style={[styles.tab, value === open && styles.open]}
           >
             <Txt centred kind={value === open ? 'strong' : 'body'} tone={value === open ? 'accent' : 'muted'}>

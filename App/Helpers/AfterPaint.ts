@@ -1,17 +1,22 @@
 import { ACTS_AT_ONCE } from './AtOnce';
 
+const pending = new Set<() => void>();
+
 /** Acts once the next frame has been painted. Returns the function that cancels. */
 export function afterPaint(act: () => void): () => void {
   if (ACTS_AT_ONCE) {
     act();
     return () => undefined;
   }
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frame = requestAnimationFrame(() => (timer = setTimeout(act)));
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
+  const actOnce = (): void => void (pending.delete(actOnce) && act());
+  pending.add(actOnce);
+  requestAnimationFrame(() => setTimeout(actOnce));
+  return () => void pending.delete(actOnce);
+}
+
+/** Does at once all that waits for a frame, so that the next tap or key cannot overtake it. */
+export function catchUp(): void {
+  for (const act of [...pending]) act();
 }
 
 /** Lets a tap be answered before long work starts. */

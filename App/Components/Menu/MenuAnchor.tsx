@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Menu, MenuOptions, MenuProvider, MenuTrigger } from 'react-native-popup-menu';
 
 import { useMenuBack } from '../../Helpers/useMenuBack';
@@ -58,7 +58,9 @@ export function MenuAnchor({ opened, trigger, options, onDismiss }: MenuAnchorPr
       rendererProps={{ key: openings, onDismiss }}
     >
       <MenuTrigger customStyles={PLAIN_TRIGGER}>{trigger}</MenuTrigger>
-      <MenuOptions>{options}</MenuOptions>
+      <MenuOptions>
+        <ScrollView keyboardShouldPersistTaps="handled">{options}</ScrollView>
+      </MenuOptions>
     </Menu>
   );
 }

@@ -22,7 +22,7 @@ interface Props {
 const NARROWEST = 104;
 const MOST_IN_A_ROW = 4;
 
-export const StarterGrid = steady('onChoose', function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
+export const StarterGrid = steady(function StarterGrid({ names, chosen, onChoose }: Props): ReactElement {
   const { t } = useWords();
   const [room, setRoom] = useState<number>(size.dialog);
   const perRow = clamp(Math.floor(room / NARROWEST), 1, MOST_IN_A_ROW);

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useEager } from '../../Helpers/useEager';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useWords } from '../../Helpers/useWords';
 
@@ -8,7 +9,6 @@ import { layout, palette, size } from '../../Theme';
 import { styles } from './AnalysisScreenStyle';
 
 import { FIT_TYPES } from '../../Models/FitResult';
-import { afterPaint } from '../../Helpers/AfterPaint';
 import { FORM_TEXTS } from '../../Signal/Fits/Findings';
 import { obstacleTo } from '../../Signal/Fits/Rules';
 import type { Analysis } from './useAnalysis';
@@ -37,22 +37,13 @@ function ToolFace({ icon, label, on }: ToolProps): ReactElement {
 }
 
 function Tool({ onPress, ...face }: ToolProps & { onPress: () => void }): ReactElement {
-  // The tool lights up at once, and its graph and panel follow.
-  const [switching, setSwitching] = useState(false);
-  const on = face.on === undefined ? undefined : face.on !== switching;
-  function press(): void {
-    setSwitching(true);
-    afterPaint(() => {
-      setSwitching(false);
-      onPress();
-    });
-  }
+  const [on, turn] = useEager(face.on, () => onPress());
   return (
     <Tappable
       role={on === undefined ? 'button' : 'switch'}
       aria-label={face.label}
       aria-checked={on}
-      onPress={press}
+      onPress={on === undefined ? onPress : () => turn(!on)}
       style={styles.toolSlot}
     >
       <ToolFace {...face} on={on} />

@@ -12,8 +12,6 @@ import { useMarkLabel } from './useMarkLabel';
 import { layout } from '../../Theme';
 import { styles } from './AnnotateScreenStyle';
 
-import { painted } from '../../Helpers/AfterPaint';
-
 import { finishedPicture } from '../../Components/Annotation/FinishedPicture';
 import { letteringFor } from '../../Components/Displays/Canvas/Lettering';
 import { phraseOf } from '../../Models/Fault';
@@ -52,7 +50,6 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
 
   async function save(): Promise<void> {
     dispatch(journalActions.annotationsStateChanged('saving'));
-    await painted();
     try {
       const lettering = letteringFor(ports.fonts, language);
       const finished =

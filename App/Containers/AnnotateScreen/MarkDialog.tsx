@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useEager } from '../../Helpers/useEager';
 import { useWords } from '../../Helpers/useWords';
 
 import type { Editor } from './useDrafting';
@@ -12,10 +13,12 @@ import { NumberField } from '../../Components/NumberField';
 import { TextField } from '../../Components/TextField';
 
 /** Asks for a text's words, or for a scale bar's real length. */
-export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act'] }): ReactElement {
+export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act'] }): ReactElement | null {
   const { t } = useWords();
   const [mark, setMark] = useState(asked);
   const [tried, setTried] = useState(false);
+  const [isDone, finish] = useEager(false, () => act({ type: 'answer', mark }));
+  if (isDone) return null;
   const errors = {
     text: mark.kind === 'text' && !mark.text.trim() ? t('common.required') : undefined,
     length: mark.kind === 'scale' && !(mark.length > 0) ? t('annotate.lengthInvalid') : undefined,
@@ -25,7 +28,7 @@ export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act
 
   function submit(): void {
     if (Object.values(errors).some(Boolean)) setTried(true);
-    else act({ type: 'answer', mark });
+    else finish(true);
   }
 
   return (

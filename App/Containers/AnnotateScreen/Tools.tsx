@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useEager } from '../../Helpers/useEager';
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
 import type { Editor } from './useDrafting';
@@ -32,6 +33,7 @@ export const TOOL_ICONS: Record<Tool, IconName> = {
 export function ToolChoice({ editor: { drafting, act } }: { editor: Editor }): ReactElement {
   const { t } = useWords();
   const { isPhone } = useLayout();
+  const [chosen, choose] = useEager(drafting.tool, tool => act({ type: 'choose', tool }));
   return (
     <View role="radiogroup" aria-label={t('annotate.tools')} style={styles.tools}>
       {(Object.keys(TOOL_ICONS) as Tool[]).map(tool => (
@@ -39,9 +41,9 @@ export function ToolChoice({ editor: { drafting, act } }: { editor: Editor }): R
           key={tool}
           role="radio"
           aria-label={t(`annotate.tool.${tool}`)}
-          aria-checked={tool === drafting.tool}
-          onPress={() => act({ type: 'choose', tool })}
-          style={[styles.tool, tool === drafting.tool && styles.chosenTool]}
+          aria-checked={tool === chosen}
+          onPress={() => choose(tool)}
+          style={[styles.tool, tool === chosen && styles.chosenTool]}
         >
           <Icon name={TOOL_ICONS[tool]} />
           {!isPhone && (

@@ -75,7 +75,7 @@ export function ColumnKeys({
   );
 }
 
-export const FunctionKeys = steady('insert', function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
+export const FunctionKeys = steady(function FunctionKeys({ insert }: { insert: Insert }): ReactElement {
   const { t } = useWords();
   return (
     <View style={styles.group}>

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
+import { afterPaint } from '../../Helpers/AfterPaint';
 import { importActions } from '../../Stores/Import/Slice';
 import type { ScreenProps } from '../Root/ScreenProps';
 
@@ -38,7 +39,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
   const fileName = useAppSelector(state => state.import.fileName);
   const preview = useAppSelector(state => state.import.preview);
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void dispatch(importActions.ended())),
+    () => navigation.addListener('beforeRemove', () => void afterPaint(() => dispatch(importActions.ended()))),
     [navigation, dispatch],
   );
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -26,13 +26,12 @@ import { WritingDialog } from './WritingDialog';
 const ENLARGED_SHARE_OF_WINDOW = 0.65;
 const LAYOUT_MS = 200;
 
-function Entries({
-  entries,
-  onDialog,
-}: {
+interface EntriesProps {
   entries: ListedEntry[];
   onDialog: (dialog: EntryDialog) => void;
-}): ReactElement {
+}
+
+const Entries = memo(function Entries({ entries, onDialog }: EntriesProps): ReactElement {
   const { t } = useWords();
   const list = useRef<FlatList<ListedEntry>>(null);
   const countBefore = useRef(entries.length);
@@ -57,7 +56,7 @@ function Entries({
       ListEmptyComponent={<StateMessage icon="notebook-outline" text={t('journal.empty')} />}
     />
   );
-}
+});
 
 function Journal({ experimentId }: { experimentId: string }): ReactElement {
   const { t } = useWords();

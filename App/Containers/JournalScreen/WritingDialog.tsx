@@ -46,7 +46,7 @@ export function WritingDialog({ experimentId, writing, entry }: Props): ReactEle
       confirm={{
         label: t('common.save'),
         disabled: isNote && !text,
-        busy: writing.saving,
+        busy: !!writing.saving,
         onPress: () => dispatch(journalActions.textWritten({ experimentId, entryId: entry?.id, text })),
       }}
     >

@@ -13,9 +13,26 @@ import { Row } from '../../Components/Row';
 import { Txt } from '../../Components/Txt';
 import { Screen } from '../Shared/Screen';
 
+function WorkRow({ name, licence, text }: (typeof licences.works)[number]): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Row title={name} subtitle={licence} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog wide title={name} onCancel={() => setOpen(false)}>
+          <Direction mirrored={false} tabIndex={0}>
+            <Txt kind="small" selectable>
+              {licences.texts[text]}
+            </Txt>
+          </Direction>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
 export default function LicencesScreen(): ReactElement {
   const { t } = useWords();
-  const [open, setOpen] = useState<(typeof licences.works)[number] | null>(null);
   return (
     <Screen body="fill">
       <FlatList
@@ -28,17 +45,8 @@ export default function LicencesScreen(): ReactElement {
             {t('licences.thanks')}
           </Txt>
         }
-        renderItem={({ item }) => <Row title={item.name} subtitle={item.licence} onPress={() => setOpen(item)} />}
+        renderItem={({ item }) => <WorkRow {...item} />}
       />
-      {open && (
-        <Dialog wide title={open.name} onCancel={() => setOpen(null)}>
-          <Direction mirrored={false} tabIndex={0}>
-            <Txt kind="small" selectable>
-              {licences.texts[open.text]}
-            </Txt>
-          </Direction>
-        </Dialog>
-      )}
     </Screen>
   );
 }

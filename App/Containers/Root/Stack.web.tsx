@@ -1,7 +1,7 @@
 // In a browser, the native stack would mount, unmount and lay out whole screens before it answered a tap.
 import { createNavigatorFactory, StackRouter, useNavigationBuilder, type Route } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePainted } from '../../Helpers/usePainted';
@@ -15,7 +15,7 @@ import { Layer } from './Layer.web';
 
 interface Mounted {
   render: (view: ReactElement) => ReactElement;
-  screens: { key: string; screen: ReactElement }[];
+  screens: { key: string; navigation: ComponentProps<typeof Layer>['navigation']; screen: ReactElement }[];
 }
 
 const IDLE_CONTROLS = { menu: [], onBack: (): void => undefined, onHelp: (): void => undefined };
@@ -34,7 +34,11 @@ function Navigator(props: NativeStackNavigatorProps): ReactElement {
   const kept = useRef<Mounted>(null);
   const mounted = (settledKey !== front.key && kept.current) || {
     render: latest.render,
-    screens: latest.state.routes.map(({ key }) => ({ key, screen: latest.descriptors[key].render() })),
+    screens: latest.state.routes.map(({ key }) => ({
+      key,
+      navigation: latest.descriptors[key].navigation,
+      screen: latest.descriptors[key].render(),
+    })),
   };
   useLayoutEffect(() => void (kept.current = mounted));
   const { render, screens } = mounted;
@@ -47,8 +51,8 @@ function Navigator(props: NativeStackNavigatorProps): ReactElement {
           <ComingHeader route={coming} />
         </View>
       </Layer>
-      {screens.map(({ key, screen }) => (
-        <Layer key={key} covered={key !== front.key}>
+      {screens.map(({ key, navigation, screen }) => (
+        <Layer key={key} covered={key !== front.key} navigation={navigation}>
           {screen}
         </Layer>
       ))}

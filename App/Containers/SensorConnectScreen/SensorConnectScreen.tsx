@@ -59,8 +59,8 @@ function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'n
 
   function typeTable(): void {
     const { inputs, setup } = withoutInputs(experiment, () => true);
-    dispatch(workspaceActions.edited({ inputs, setup: { ...setup, mode: 'table' } }));
     toDisplaySetup();
+    dispatch(workspaceActions.edited({ inputs, setup: { ...setup, mode: 'table' } }));
   }
 
   const footer = flow ? (

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 
+import { useEager } from '../../Helpers/useEager';
 import { useNames } from '../../Helpers/useNames';
 import { usePhrase } from '../../Helpers/usePhrase';
 import { useWords } from '../../Helpers/useWords';
@@ -66,7 +67,10 @@ export const SensorRow = memo(function SensorRow({ sighting, builtIn }: Props): 
   const dispatch = useAppDispatch();
   const { address, supported, rssi } = sighting;
   const name = useNames().measurement(sighting.model);
-  const link: LinkState | undefined = useAppSelector(({ sensors }) => sensors.links[address]);
+  const [link, connect] = useEager<LinkState | undefined>(
+    useAppSelector(({ sensors }) => sensors.links[address]),
+    () => dispatch(sensorsActions.connectRequested(address)),
+  );
   const failure = useAppSelector(({ sensors }) => sensors.failures[address]);
   const sensor = useAppSelector(({ sensors }) => sensors.connected.find(other => other.address === address));
   const remembered = useAppSelector(
@@ -98,7 +102,7 @@ export const SensorRow = memo(function SensorRow({ sighting, builtIn }: Props): 
         icon={<LinkIcon sighting={sighting} link={link} />}
         title={name}
         subtitle={facts.filter(Boolean).join(' · ')}
-        onPress={supported ? () => dispatch(sensorsActions.connectRequested(address)) : undefined}
+        onPress={supported ? () => connect(link ?? 'connecting') : undefined}
         detail={builtIn ? undefined : <RadioFacts rssi={rssi} batteryPct={batteryPct} connected={link !== undefined} />}
         trailing={disconnect || forget}
       />

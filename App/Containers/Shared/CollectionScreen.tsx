@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useLayout } from '../../Helpers/useLayout';
+import { usePainted } from '../../Helpers/usePainted';
 import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch } from '../../Stores/Hooks';
 import { useExperimentMenu } from './Record/useExperimentMenu';
@@ -34,14 +35,16 @@ export function CollectionScreen({ experiment, steps }: Props): ReactElement {
     rename: () => setTask('rename'),
     sketch: graph && (() => setTask('sketch')),
   });
+  const sketched = task === 'sketch' && graph;
+  // The sketch goes a frame before the page comes back.
+  const wasSketching = usePainted(!!sketched);
   const finish = (): void => setTask(null);
   const turner = !steps && <PageTurner experiment={experiment} upright={short} />;
 
   return (
     <Screen body="fill" menu={menu}>
-      {task === 'sketch' && graph ? (
-        <PredictionSketch tile={graph} onClose={finish} />
-      ) : (
+      {sketched && <PredictionSketch tile={sketched} onClose={finish} />}
+      {!sketched && !wasSketching && (
         <>
           {!short && turner}
           <CollectionView page={page} steps={steps ?? (short && turner)} />

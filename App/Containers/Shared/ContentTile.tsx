@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, memo, Suspense, type ReactElement } from 'react';
 
 import { useLayout } from '../../Helpers/useLayout';
 import { useWords } from '../../Helpers/useWords';
@@ -59,7 +59,7 @@ function Content({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement
 }
 
 /** The inside of a text, image, video or assessment tile. Answers go to the open experiment as they are given. */
-export function ContentTile({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement {
+export const ContentTile = memo(function ContentTile({ tile, ...look }: Look & { tile: AuthoredTile }): ReactElement {
   const { t } = useWords();
   if (isBlank(tile)) return <StateMessage icon={TILE_ICONS[tile.kind]} text={t('tiles.blank')} />;
   return (
@@ -67,4 +67,4 @@ export function ContentTile({ tile, ...look }: Look & { tile: AuthoredTile }): R
       <Content {...look} tile={tile} />
     </Suspense>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, type ReactElement, type Ref } from 'react';
 
 import { useNumbers } from '../../Helpers/useNumbers';
 import { useWords } from '../../Helpers/useWords';
@@ -39,7 +39,7 @@ interface KindProps extends Pick<Props, 'large' | 'ref'> {
 }
 
 /** One display of the open experiment's runs. It fills its parent, and draws only while its screen is in front. */
-export function DisplayView({ tile, inScroll, ...view }: Props): ReactElement | null {
+export const DisplayView = memo(function DisplayView({ tile, inScroll, ...view }: Props): ReactElement | null {
   const { ports } = useServices();
   const active = useIsFocused();
   const experiment = useAppSelector(selectExperiment);
@@ -48,7 +48,7 @@ export function DisplayView({ tile, inScroll, ...view }: Props): ReactElement | 
   const shared = { ...view, experiment, config: tile.config, ports, active };
   if (tile.kind === 'graph') return <GraphDisplay {...shared} inScroll={inScroll} />;
   return tile.kind === 'table' ? <TableDisplay {...shared} /> : <ReadoutDisplay {...shared} kind={tile.kind} />;
-}
+});
 
 function GraphDisplay({ experiment, config, ...view }: KindProps & Pick<Props, 'inScroll'>): ReactElement {
   const { t } = useWords();

@@ -10,6 +10,8 @@ import { useUsualTitle } from '../Root/useUsualTitle';
 import { layout } from '../../Theme';
 import { styles } from './ScreenStyle';
 
+import { afterPaint } from '../../Helpers/AfterPaint';
+
 import type { MenuItem } from '../../Components/PopupMenu';
 import { TitleBar } from '../../Components/TitleBar';
 import { InFront } from './InFront';
@@ -37,7 +39,7 @@ export function Screen({ title: ownTitle, menu = [], waiting, body = 'page', foo
   const { name } = route;
   const usualTitle = useUsualTitle(route);
   const title = ownTitle ?? usualTitle;
-  useEffect(() => routes.setOptions({ title }), [routes, title]);
+  useEffect(() => afterPaint(() => routes.setOptions({ title })), [routes, title]);
 
   const items = [...menu];
   if (name !== 'Home')

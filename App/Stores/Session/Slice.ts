@@ -23,6 +23,10 @@ export const sessionSlice = createSlice({
     endingSeen(state): void {
       if (state.current?.ending) state.current = null;
     },
+    /** The switch stays as it was set until the server's answer comes. */
+    lockRequested(state, { payload }: PayloadAction<boolean>): void {
+      if (state.current) state.current.locked = payload;
+    },
     requestBegan(state): void {
       state.busy = true;
       state.refusal = null;
@@ -43,7 +47,6 @@ export const sessionActions = {
   joinRequested: createAction<{ code: string; name: string }>('session/joinRequested'),
   /** Closes the session as its host, or leaves it as a guest. */
   endRequested: createAction('session/endRequested'),
-  lockRequested: createAction<boolean>('session/lockRequested'),
   removalRequested: createAction<{ participantId: string }>('session/removalRequested'),
   /** Fetches the incomplete runs, and tries again whatever has failed. */
   repairRequested: createAction('session/repairRequested'),

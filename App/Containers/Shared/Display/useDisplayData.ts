@@ -70,6 +70,8 @@ export function useDisplayData(experiment: Experiment): DisplayData {
   const { columns, loading } = useRunColumns(visible);
   const fedRunId = useFedRunId(columns, experiment.sourceSessionCode !== undefined);
   const hint = useHint(experiment);
+  // A new title, page or answer must not draw the displays again.
+  const { inputs, formulas, setup } = experiment;
 
   return useMemo(() => {
     const runs = visible.map(run => ({
@@ -77,7 +79,10 @@ export function useDisplayData(experiment: Experiment): DisplayData {
       columns: columns.filter(column => column.runId === run.id),
       growing: run.mode === 'continuous' && (run.state === 'recording' || run.id === fedRunId),
     }));
-    const known = knownColumns(experiment, visible).map(column => ({ ...column, unit: shownUnit(column, units) }));
+    const known = knownColumns({ inputs, formulas, setup }, visible).map(column => ({
+      ...column,
+      unit: shownUnit(column, units),
+    }));
     const limits = [
       ...bound.map(({ input, measurement }) => ({ ...measurement, id: input.id })),
       ...(visible.at(-1)?.columns ?? []).flatMap(({ id, unit, sensor }) => (sensor ? { ...sensor, id, unit } : [])),
@@ -90,10 +95,10 @@ export function useDisplayData(experiment: Experiment): DisplayData {
           limits.find(({ id }) => id === columnId),
           known.find(({ id }) => id === columnId),
         ),
-      setup: experiment.setup,
+      setup,
       runs: runs.filter(shown => shown.columns.length > 0).reverse(),
       hint: loading ? t('common.loading') : t(`displays.hints.${hint}`),
       clockOf: mode => names.clock({ mode }),
     };
-  }, [t, names, experiment, units, visible, bound, columns, loading, fedRunId, hint]);
+  }, [t, names, inputs, formulas, setup, units, visible, bound, columns, loading, fedRunId, hint]);
 }

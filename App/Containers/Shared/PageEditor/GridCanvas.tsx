@@ -8,6 +8,7 @@ import { palette } from '../../../Theme';
 import { styles } from './PageEditorStyle';
 
 import { GRID_COLUMNS, GRID_ROWS } from '../../../../contracts/limits';
+import { steady } from '../../../Helpers/Steady';
 import { afterNudge, afterPull, type Pull } from '../../../Models/Arrangement';
 import type { Column } from '../../../Models/Run';
 import type { Tile } from '../../../Models/Tile';
@@ -32,7 +33,8 @@ const Ruling = memo(function Ruling({ cell: { width, height } }: { cell: Cell })
 });
 
 /** One page on its grid. During a drag it shows the page as it would be after the drop. */
-export function GridCanvas({ tiles, columns, selectedId, onArrange, onSelect, onEdit, onDelete }: Props): ReactElement {
+export const GridCanvas = steady(function GridCanvas(props: Props): ReactElement {
+  const { tiles, columns, selectedId, onArrange, onSelect, onEdit, onDelete } = props;
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [pull, setPull] = useState<Pull | null>(null);
   const cell = useMemo(() => ({ width: area.width / GRID_COLUMNS, height: area.height / GRID_ROWS }), [area]);
@@ -88,4 +90,4 @@ export function GridCanvas({ tiles, columns, selectedId, onArrange, onSelect, on
       ))}
     </View>
   );
-}
+});

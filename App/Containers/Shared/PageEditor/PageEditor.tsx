@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { usePainted } from '../../../Helpers/usePainted';
 import { useWords } from '../../../Helpers/useWords';
 
 import type { PageEditing } from './usePageEditing';
@@ -42,6 +43,8 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
   const [dialog, setDialog] = useState<'tile' | 'layout' | null>(null);
   const table = useRef<View>(null);
   const { id: pageId, tiles } = openPageOf(editing);
+  // The strip of pages answers first, and the page's content follows.
+  const hasTurned = usePainted(pageId) === pageId;
   const selected = tiles.find(tile => tile.id === chosenId) ?? tiles.at(0);
   const setTiles = (next: Tile[]): void => editing.editPage({ tiles: next });
 
@@ -89,20 +92,22 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
           <Txt centred tone="muted">
             {t('builder.emptyPage')}
           </Txt>
-          {starters}
+          {hasTurned && starters}
         </ScrollView>
       ) : (
         <View ref={table} tabIndex={-1} {...hearing(onKey)} style={styles.table}>
-          <GridCanvas
-            key={pageId}
-            tiles={tiles}
-            columns={columns}
-            selectedId={selected?.id}
-            onArrange={setTiles}
-            onSelect={choose}
-            onEdit={edit}
-            onDelete={remove}
-          />
+          {hasTurned && (
+            <GridCanvas
+              key={pageId}
+              tiles={tiles}
+              columns={columns}
+              selectedId={selected?.id}
+              onArrange={setTiles}
+              onSelect={choose}
+              onEdit={edit}
+              onDelete={remove}
+            />
+          )}
         </View>
       )}
       <View style={styles.foot}>

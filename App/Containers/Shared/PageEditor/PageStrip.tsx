@@ -9,6 +9,7 @@ import { layout, space } from '../../../Theme';
 import { styles } from './PageEditorStyle';
 
 import { MAX_PAGES } from '../../../../contracts/limits';
+import { afterPaint } from '../../../Helpers/AfterPaint';
 import { inserted, newPage } from '../../../Models/Page';
 
 import { Button } from '../../../Components/Button';
@@ -24,7 +25,8 @@ export function PageStrip({ editing: { pages, pageIndex, turnTo, setPages } }: {
 
   // Platforms disagree on where offsets start in a mirrored row, so there it is left to the user.
   useEffect(() => {
-    if (!mirrored) scroller.current?.scrollTo({ x: Math.max(0, pageIndex - 1) * (THUMB_WIDTH + space.s) });
+    const x = Math.max(0, pageIndex - 1) * (THUMB_WIDTH + space.s);
+    return mirrored ? undefined : afterPaint(() => scroller.current?.scrollTo({ x }));
   }, [mirrored, pageIndex]);
 
   return (

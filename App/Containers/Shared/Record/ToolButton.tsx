@@ -21,16 +21,13 @@ interface Props {
 const ICON_SIZE = 24;
 
 /** An icon over its name. */
-export const ToolButton = steady(
-  'onPress',
-  function ToolButton({ icon, label, spoken = label, ...press }: Props): ReactElement {
-    return (
-      <Tappable aria-label={spoken} {...press} style={styles.tool}>
-        <Icon name={icon} size={ICON_SIZE} colour={palette.deepAccent} />
-        <Txt kind="small" tone="accent" centred numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.toolLabel}>
-          {label}
-        </Txt>
-      </Tappable>
-    );
-  },
-);
+export const ToolButton = steady(function ToolButton({ icon, label, spoken = label, ...press }: Props): ReactElement {
+  return (
+    <Tappable aria-label={spoken} {...press} style={styles.tool}>
+      <Icon name={icon} size={ICON_SIZE} colour={palette.deepAccent} />
+      <Txt kind="small" tone="accent" centred numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.toolLabel}>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+});

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
+import { useEager } from '../../../Helpers/useEager';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useWords } from '../../../Helpers/useWords';
@@ -18,7 +19,7 @@ interface Props {
 }
 
 /** Asks for the values that go with the readings just kept. Discarding removes the point. */
-export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
+export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement | null {
   const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
@@ -26,11 +27,15 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
   const fields = useRef<(TextInput | null)[]>([]);
   const [values, setValues] = useState(() => typedColumns.map((): number | null => null));
   const firstEmpty = values.indexOf(null);
-
-  function save(): void {
-    if (firstEmpty >= 0) return fields.current[firstEmpty]?.focus();
+  const [isDone, finish] = useEager(false, () => {
     typedColumns.forEach((column, index) => rows.type(column, row, values[index]));
     onClose();
+  });
+  if (isDone) return null;
+
+  function save(): void {
+    if (firstEmpty >= 0) fields.current[firstEmpty]?.focus();
+    else finish(true);
   }
 
   function discard(): void {
