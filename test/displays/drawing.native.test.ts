@@ -17,6 +17,7 @@ import { fitCurveIn } from '../../App/Signal/Fits/Curves';
 import type { Extent } from '../../App/Signal/Samples';
 import { noExtent } from '../../App/Signal/Ticks';
 import { evenTime, seriesOf } from '../../App/Signal/Views';
+import { fakeDrawing } from '../fakes/drawing';
 import { fonts, graphOf, inkOf, lettering, look, RED, SIZE, traceOf } from './ink';
 
 beforeAll(async () => {
@@ -272,8 +273,9 @@ describe('text', () => {
   test('a snapshot is a PNG that grows by its caption', async () => {
     const { scene } = graphOf([traceOf([1, 2, 3])]);
     const size = { width: 200, height: 100 };
-    const plain = await snapshotOf(scene, size, lettering);
-    const captioned = await snapshotOf(scene, size, lettering, ['y = 2·x + 1', 'R² = 1']);
+    const setting = { ports: { fonts, drawing: fakeDrawing() }, language: 'en' };
+    const plain = await snapshotOf(scene, size, setting);
+    const captioned = await snapshotOf(scene, size, setting, ['y = 2·x + 1', 'R² = 1']);
     const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(captioned.png))!;
     expect([plain.width, plain.height]).toEqual([600, 300]);
     expect([image.width(), image.height()]).toEqual([600, captioned.height]);

@@ -35,13 +35,15 @@ interface Props {
 
 /** Fills its parent with a scene. */
 export function SceneCanvas({ scene, ports, active = true, ref }: Props): ReactElement {
-  const lettering = letteringFor(ports.fonts, useWords().language);
+  const { language } = useWords();
+  const lettering = letteringFor(ports.fonts, language);
   const { size, measured, onLayout } = useMeasuredSize();
-  useImperativeHandle(
-    ref,
-    () => ({ snapshot: caption => snapshotOf(scene, size, lettering, caption, ports.drawing.pngOf) }),
-    [ports, scene, size, lettering],
-  );
+  useImperativeHandle(ref, () => ({ snapshot: caption => snapshotOf(scene, size, { ports, language }, caption) }), [
+    ports,
+    scene,
+    size,
+    language,
+  ]);
 
   return (
     <View testID="canvas" style={layout.fill} onLayout={onLayout}>

@@ -4,10 +4,9 @@ import { fromByteArray } from 'base64-js';
 import { palette, space } from '../../../Theme';
 
 import { Fault } from '../../../Models/Fault';
-import type { DrawingPort } from '../../../Platform/Drawing/DrawingPort';
-import type { Lettering } from './Lettering';
+import { letteringFor, type Lettering } from './Lettering';
 import { pixelsOf } from './Pixels';
-import type { Pen, Scene, Size, Snapshot, TextLook } from './Scene';
+import type { DisplayPorts, Pen, Scene, Size, Snapshot, TextLook } from './Scene';
 import { Easel } from './SkiaPen';
 
 /** Enough for a sharp print across a page, whatever the display's size. */
@@ -39,10 +38,11 @@ function captionHeight(lettering: Lettering, size: Size, caption: readonly strin
 export async function snapshotOf(
   scene: Omit<Scene, 'stamp'>,
   size: Size,
-  lettering: Lettering,
+  { ports, language }: { ports: DisplayPorts; language: string },
   caption: readonly string[] = [],
-  pngOf?: DrawingPort['pngOf'],
 ): Promise<Snapshot> {
+  const lettering = letteringFor(ports.fonts, language);
+  const { pngOf } = ports.drawing;
   const density = Math.min(MOST_DENSITY, Math.ceil(WANTED_PIXELS_WIDE / size.width));
   const easel = new Easel(lettering, density, true);
   const owned: { dispose(): void }[] = [{ dispose: () => easel.clear() }];

@@ -7,7 +7,6 @@ import { useLongScroll } from './useLongScroll';
 
 import { layout, space } from '../../../Theme';
 
-import { letteringFor } from '../Canvas/Lettering';
 import type { DisplayHandle, DisplayPorts, Pen } from '../Canvas/Scene';
 import { snapshotOf } from '../Canvas/Snapshot';
 import { metricsOf, RAIL_WIDTH, rowCountOf, windowOf, type TableColumn } from './TableModel';
@@ -53,8 +52,7 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
   useImperativeHandle(ref, () => {
     const draw = (pen: Pen): void => drawTable(pen, size.width, shown, metrics, left);
     return {
-      snapshot: caption =>
-        snapshotOf({ draw }, size, letteringFor(ports.fonts, language), caption, ports.drawing.pngOf),
+      snapshot: caption => snapshotOf({ draw }, size, { ports, language }, caption),
     };
   });
 
