@@ -1,12 +1,9 @@
-import { plannedColumns, type Experiment, type Setup } from './Experiment';
+import { plannedColumns, type ColumnPlan, type Experiment, type Setup } from './Experiment';
 import type { Column, Run } from './Run';
 import type { DisplayConfig } from './Tile';
 
 /** Every column that a display can show: those of the next run, then those that only earlier runs have. */
-export function knownColumns(
-  experiment: Pick<Experiment, 'inputs' | 'formulas' | 'setup'>,
-  runs: readonly Run[],
-): Column[] {
+export function knownColumns(experiment: ColumnPlan, runs: readonly Run[]): Column[] {
   const byId = new Map<string, Column>();
   const stored = [...plannedColumns({ ...experiment, formulas: [] }), ...runs.flatMap(run => run.columns)];
   for (const { id, name, unit, quantity } of [...stored, ...experiment.formulas]) {

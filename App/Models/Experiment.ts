@@ -66,7 +66,9 @@ export function sourcesOf({ needs, setup }: { needs: Need[]; setup: Pick<Setup, 
   return [...(setup.mode === 'continuous' ? [] : setup.typedColumns), ...(setup.mode === 'table' ? [] : needs)];
 }
 
+export type ColumnPlan = Pick<Experiment, 'inputs' | 'setup' | 'formulas'>;
+
 /** The columns that the next run will have, calculated ones included. */
-export function plannedColumns({ inputs, setup, formulas }: Experiment): Column[] {
+export function plannedColumns({ inputs, setup, formulas }: ColumnPlan): Column[] {
   return [...sourcesOf({ needs: inputs, setup }), ...formulas];
 }

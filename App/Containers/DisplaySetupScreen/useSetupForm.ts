@@ -1,8 +1,8 @@
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
-import { useLateSelector } from '../Shared/useLateSelector';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
 import type { Experiment } from '../../Models/Experiment';
@@ -10,6 +10,7 @@ import { same } from '../../Models/Same';
 import { defaultRateHz } from '../../Models/SampleRate';
 import { formOfSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
 import { typedColumnsFor } from '../../Models/TypedColumns';
+import type { RootState } from '../../Stores/Reducers';
 import { selectRateCapHz } from '../../Stores/Sensors/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
@@ -20,29 +21,30 @@ interface SetupEditing {
   onChange: (change: Partial<SetupForm>) => void;
 }
 
+function firstForm({ setup, inputs }: Experiment, capHz: number, { settings, workspace }: RootState): SetupForm {
+  const { draft, ownRate } = workspace;
+  const quantities = inputs.map(input => input.quantity);
+  return {
+    ...formOfSetup(setup, inputs),
+    rateHz: draft && !ownRate ? defaultRateHz(quantities, settings.rates, capHz) : Math.min(setup.rateHz, capHz),
+    typedColumns: setup.mode === 'table' && draft ? typedColumnsFor('table', setup.typedColumns) : setup.typedColumns,
+  };
+}
+
 /** Every valid state of the form goes straight into the experiment, so leaving the screen loses nothing. */
-export function useSetupForm({ setup, inputs }: Experiment): SetupEditing {
+export function useSetupForm(experiment: Experiment): SetupEditing {
   const dispatch = useAppDispatch();
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
-  const rates = useAppSelector(state => state.settings.rates);
-  const draft = useLateSelector(state => state.workspace.draft);
-  const ownRate = useAppSelector(state => state.workspace.ownRate);
-  const quantities = inputs.map(input => input.quantity);
+  const store = useStore<RootState>();
+  const [initialValues] = useState(() => firstForm(experiment, capHz, store.getState()));
 
   function apply(form: SetupForm): void {
     const next = readSetupForm(form, capHz).setup;
-    if (!next || same(next, setup)) return;
+    if (!next || same(next, experiment.setup)) return;
     dispatch(workspaceActions.edited({ setup: next }));
   }
 
-  const { values, setValues } = useFormik<SetupForm>({
-    initialValues: {
-      ...formOfSetup(setup, inputs),
-      rateHz: draft && !ownRate ? defaultRateHz(quantities, rates, capHz) : Math.min(setup.rateHz, capHz),
-      typedColumns: setup.mode === 'table' && draft ? typedColumnsFor('table', setup.typedColumns) : setup.typedColumns,
-    },
-    onSubmit: apply,
-  });
+  const { values, setValues } = useFormik({ initialValues, onSubmit: apply });
   const onValues = useEffectEvent(apply);
   useEffect(() => onValues(values), [values]);
 
