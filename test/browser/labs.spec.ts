@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { titrationPh } from '../../dev/demo/apparatus/Physics';
 import { deviceOf } from '../support/sizes';
+import { storedRows } from './recordingSteps';
 import { choose, control, tap } from './steps';
 
 test.use(deviceOf('tablet'));
@@ -104,6 +105,7 @@ test('cooling: an exponential fit gives the time constant', async ({ page }) => 
   const timeConstant = await figure(page, 'Time constant', 's');
   expect(timeConstant).toBeCloseTo(2, 1);
 
+  await expect.poll(async () => (await storedRows(page, 'records')).map(({ kind }) => kind)).toContain('fits');
   await page.reload();
   expect(await figure(page, 'Time constant', 's')).toBe(timeConstant);
 });

@@ -22,13 +22,18 @@ export async function recordUntil(page: Page, seconds: number) {
   await expect.poll(() => elapsedSeconds(page), { intervals: [100] }).toBeGreaterThanOrEqual(seconds);
 }
 
-/** One column of the only run, read straight from the browser's database. */
-export function storedColumn(page: Page, columnId: string) {
-  return page.evaluate(async id => {
+/** Read straight from the browser's database. */
+export function storedRows(page: Page, store: 'blocks' | 'records') {
+  return page.evaluate(async name => {
     const resultOf = <Result>(request: IDBRequest<Result>) =>
       new Promise<Result>(resolve => (request.onsuccess = () => resolve(request.result)));
     const database = await resultOf(indexedDB.open('kymo'));
-    const blocks = await resultOf(database.transaction('blocks').objectStore('blocks').getAll());
-    return blocks.filter(block => block.seriesId === id).flatMap(block => [...new Float32Array(block.bytes)]);
-  }, columnId);
+    const rows = await resultOf(database.transaction(name).objectStore(name).getAll());
+    return rows.map(({ bytes, ...row }) => ({ ...row, values: [...new Float32Array(bytes)] }));
+  }, store);
+}
+
+/** One column of the only run. */
+export async function storedColumn(page: Page, columnId: string): Promise<number[]> {
+  return (await storedRows(page, 'blocks')).filter(block => block.seriesId === columnId).flatMap(block => block.values);
 }
