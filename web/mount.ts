@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import { catchUp } from '../App/Helpers/AfterPaint';
+import { catchUp, noteTap } from '../App/Helpers/AfterPaint';
 import { assistKeyboard } from './keyboard';
 
 export function mount(app: ReactElement): void {
   // A screen reader's click comes with no pointer or key before it.
   for (const type of ['pointerdown', 'keydown', 'click']) addEventListener(type, catchUp, true);
+  addEventListener('click', noteTap, true);
   assistKeyboard();
   createRoot(document.getElementById('root') as HTMLElement).render(app);
 }

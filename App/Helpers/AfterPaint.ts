@@ -19,6 +19,18 @@ export function catchUp(): void {
   for (const act of [...pending]) act();
 }
 
+let answering = false;
+
+export function noteTap(): void {
+  answering = true;
+  afterPaint(() => (answering = false));
+}
+
+/** Whether the coming frame is the first after a tap. Drawing leaves that one to the answer. */
+export function isAnsweringTap(): boolean {
+  return answering;
+}
+
 /** Lets a tap be answered before long work starts. */
 export function painted(): Promise<void> {
   return new Promise(afterPaint);

@@ -66,6 +66,33 @@ test('a menu in a dialog opens at its choice, holds the focus, and closes alone'
   }
 });
 
+test('a choice shows in the next frame, before the fields that it adds', async ({ page }) => {
+  await page.goto('/');
+  for (const name of ['New Experiment', /Accelerometer/, 'Next']) await tap(page, name);
+  const firstFrame = await control(page, 'Threshold', 'radio').evaluate(async (radio: HTMLElement) => {
+    radio.click();
+    await new Promise(requestAnimationFrame);
+    return [radio.ariaChecked, document.querySelectorAll('[aria-label^=Level]').length];
+  });
+  expect(firstFrame).toEqual(['true', 0]);
+  await expect(control(page, /^Level/, 'textbox')).toBeVisible();
+});
+
+test('a tap cannot overtake the choice before it, even with no frame between the two', async ({ page }) => {
+  await page.goto('/');
+  for (const name of ['New Experiment', /Accelerometer/, 'Next']) await tap(page, name);
+  const places = [await control(page, 'Keep points', 'radio').boundingBox(), await control(page, 'Next').boundingBox()];
+  const resume = await page.evaluateHandle(() => {
+    const { requestAnimationFrame } = window;
+    const held: FrameRequestCallback[] = [];
+    window.requestAnimationFrame = callback => held.push(callback);
+    return () => held.forEach(callback => (window.requestAnimationFrame = requestAnimationFrame)(callback));
+  });
+  for (const place of places) await page.mouse.click(place!.x + 20, place!.y + 20);
+  await resume.evaluate(go => go());
+  await expect(control(page, 'Keep')).toBeVisible();
+});
+
 test("as Safari, which raises its keyboard only during a tap, a menu's dialog takes the focus at once", async ({
   page,
 }) => {

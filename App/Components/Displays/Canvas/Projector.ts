@@ -1,6 +1,6 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { ACTS_AT_ONCE } from '../../../Helpers/AtOnce';
+import { isAnsweringTap } from '../../../Helpers/AfterPaint';
 import { Emitter } from '../../../Models/Emitter';
 import type { Retouch, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
 import type { Pen, Scene, Size } from './Scene';
@@ -11,29 +11,18 @@ export interface Showing {
   failure?: Error;
 }
 
-/** A new scene whose frame comes this late follows the answer to a tap, which is shown first. */
-const LATE_MS = 40;
-
 const ticks = new Set<() => void>();
 let frame = 0;
-let tickedAt = 0;
-let hasNewScene = false;
-let stoodBack = false;
 
 function tickAll(): void {
   frame = requestAnimationFrame(tickAll);
-  const standsBack = !ACTS_AT_ONCE && hasNewScene && performance.now() - tickedAt > LATE_MS;
-  hasNewScene = false;
-  if (!standsBack || stoodBack) ticks.forEach(tick => tick());
-  stoodBack = standsBack;
-  tickedAt = performance.now();
+  if (!isAnsweringTap()) ticks.forEach(tick => tick());
 }
 
 /** Every canvas shares one callback a frame, so that React hands all their pictures over in one pass. */
 function everyFrame(tick: () => void): () => void {
   if (ticks.size === 0) frame = requestAnimationFrame(tickAll);
   ticks.add(tick);
-  hasNewScene = true;
   return () => {
     if (ticks.delete(tick) && ticks.size === 0) cancelAnimationFrame(frame);
   };
