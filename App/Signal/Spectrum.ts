@@ -51,9 +51,12 @@ function spacingOf({ x, xExtent }: BoundedPoints): [step: number, cells: number]
   const average = width / (x.length - 1);
   if (steps.length === 0) return [average, 1];
   const median = steps[(steps.length - 1) >> 1];
-  const isEven = steps.every(step => Math.abs(step / median - Math.max(1, Math.round(step / median))) < 0.01);
-  if (isEven) return [width / Math.round(width / median), 1];
-  return [clamp(median, average / 16, average), UNEVEN_REFINEMENT];
+  const multiples = steps.map(step => Math.max(1, Math.round(step / median)));
+  const isEven = steps.every((step, index) => Math.abs(step / median - multiples[index]) < 0.01);
+  if (!isEven) return [clamp(median, average / 16, average), UNEVEN_REFINEMENT];
+  // In a file's rounded times no one step is right, and its error would add up to whole cells.
+  const usual = (sample[sample.length - 1] - sample[0]) / multiples.reduce((sum, multiple) => sum + multiple);
+  return [width / Math.round(width / usual), 1];
 }
 
 function powerOfTwoFrom(least: number): number {

@@ -36,6 +36,16 @@ test('takes jittered times and gaps', () => {
   expect(x.at(x.length - 1)).toBeLessThan(55);
 });
 
+test.each([
+  [30, 600, 10],
+  [60, 300, 10],
+  [30, 5000, 10],
+])('takes times at %i Hz that a file has rounded to four decimals, %i of them', (rateHz, count, frequency) => {
+  const times = upTo(count, row => Number((row / rateHz).toFixed(4)));
+  const { peak } = spectrum(times, (_time, row) => Math.sin((2 * Math.PI * frequency * row) / rateHz));
+  expect([peak.frequency, peak.amplitude]).toEqual([expect.closeTo(frequency, 3), expect.closeTo(1, 2)]);
+});
+
 test('looks only at the range', () => {
   const twoNotes = time => Math.sin(2 * Math.PI * (time < 5 ? 7 : 20) * time);
   expect(
