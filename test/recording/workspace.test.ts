@@ -2,6 +2,7 @@ import { END } from 'redux-saga';
 
 import { phraseOf } from '../../App/Models/Fault';
 import { newId } from '../../App/Models/Id';
+import { cloudActions } from '../../App/Stores/Cloud/Slice';
 import { experimentsActions } from '../../App/Stores/Experiments/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { fakeStorage } from '../fakes/storage';
@@ -90,6 +91,16 @@ test('the recent list follows duplicates and deletions, which also release media
   await rig.act(experimentsActions.deleteRequested({ experimentId }));
   expect(rig.state()).toMatchObject({ experiments: { recent: [{ title: 'Copy' }] }, workspace: { experiment: null } });
   expect(sweep).toHaveBeenCalledTimes(1);
+});
+
+test('an experiment remembers its cloud copy until it is really deleted', async () => {
+  const { experimentId, ...rig } = await recordingRig([scriptedSensor('force')]);
+  const copy = { id: newId(), version: 3 };
+  await rig.act(cloudActions.matched({ experimentId, copy }), experimentsActions.deleteRequested({ experimentId }));
+  expect([rig.toast(), rig.state().cloud.copies[experimentId]]).toEqual(['storage.stillRecording', copy]);
+  await rig.stop();
+  await rig.act(experimentsActions.deleteRequested({ experimentId }));
+  expect(rig.state().cloud.copies[experimentId]).toBeUndefined();
 });
 
 test('deleting an experiment straight after duplicating it leaves a whole copy', async () => {

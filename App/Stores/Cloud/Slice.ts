@@ -45,8 +45,8 @@ export const cloudSlice = createSlice({
       .addCase(accountActions.signedIn, forgetList)
       .addCase(accountActions.signedOut, forgetList)
       .addCase(accountActions.pointed, forgetList)
-      .addCase(experimentsActions.deleteRequested, (state, { payload }) => {
-        state.copies[payload.experimentId] = undefined;
+      .addCase(experimentsActions.changed, ({ copies }, { payload: { experimentId, summary } }) => {
+        if (!summary) copies[experimentId] = undefined;
       }),
 });
 
