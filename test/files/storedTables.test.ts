@@ -19,6 +19,20 @@ describe('storing a table', () => {
     ]);
   });
 
+  test.each<[string, (row: number) => number | string, (row: number) => number]>([
+    ['Time (s)', row => 3 * row, row => 3 * row],
+    ['Time (min)', row => row, row => 60 * row],
+    ['timestamp', row => (1_700_000_000.123 + row / 10).toFixed(3), row => row / 10],
+    ['Date', row => (45_658.5 + row / 1440).toPrecision(15), row => 60 * row],
+  ])('the times under %s are kept exactly', async (heading, cellAt, secondsAt) => {
+    const device = newDevice();
+    const rows = Array.from({ length: 200 }, (_, row) => row);
+    const { store } = await readTable(`${heading},T\n${rows.map(row => `${cellAt(row)},20\n`).join('')}`, {}, device);
+    const [run] = (await device.vault.open((await store({ title: 'Cooling', units: {} })).id))!.runs;
+    const [{ time }] = await device.bank.using(run, () => device.columns.of(run, [], {}));
+    expect([...time.read(0, time.length)]).toEqual(rows.map(secondsAt));
+  });
+
   test('a table without time is graphed against its first column', async () => {
     const { pages } = await (await readTable('V (mL),p (kPa)\n20,101\n10,202\n')).store({ title: 'Boyle', units: {} });
     expect(pages[0].tiles[0].config).toMatchObject({ axes: { x: 'file:1' }, marks: 'points' });

@@ -97,6 +97,15 @@ function counted(values: Float64Array, from: number, unit: TimeUnit): Float64Arr
   return seconds;
 }
 
+/** An instant's fraction has few digits left: Unix seconds hold microseconds, and day numbers milliseconds. */
+function sinceInstant(values: Float64Array, from: number, unit: TimeUnit): Float64Array {
+  const seconds = counted(values, from, unit);
+  if (unit !== 's' && unit !== 'd') return seconds;
+  const perSecond = unit === 's' ? 1e6 : 1e3;
+  for (let row = 0; row < seconds.length; row++) seconds[row] = Math.round(seconds[row] * perSecond) / perSecond;
+  return seconds;
+}
+
 /** `day` is the run's column of dates, if it has one, which a time of day is added to. */
 export function clockOf(field: Field, day: Field | undefined, findings: Findings): Clock {
   if (field.kind !== 'number') {
@@ -111,6 +120,6 @@ export function clockOf(field: Field, day: Field | undefined, findings: Findings
   const first = firstOf(values);
   const origin = instantOf(first, unit);
   return isInstant(origin)
-    ? { field, unit, seconds: counted(values, first, unit), origin }
+    ? { field, unit, seconds: sinceInstant(values, first, unit), origin }
     : { field, unit, seconds: counted(values, 0, unit) };
 }

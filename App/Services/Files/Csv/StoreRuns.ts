@@ -31,9 +31,10 @@ function alignedSeconds(clocks: readonly Clock[]): { start: number; times: Float
   return { start, times };
 }
 
+/** Rounded so far that a rate such as 1/60 Hz does not pass for even, which would turn 60 s into 59.99999999988 s. */
 function rateOf(seconds: Float64Array | undefined): number {
   const rate = seconds ? (seconds.length - 1) / (seconds[seconds.length - 1] - seconds[0]) : NaN;
-  return rate > 0 && Number.isFinite(rate) ? Number(rate.toPrecision(12)) : 1;
+  return rate > 0 && Number.isFinite(rate) ? Number(rate.toPrecision(6)) : 1;
 }
 
 /** Times that are index / rate need not be stored. */
