@@ -34,6 +34,8 @@ describe('cells as people write them', () => {
     ['2025年1月31日 10:00', '2025年1月31日 10:05', 300],
     ['1.2.2025 10.00.00', '1.2.2025 10.00.30', 30],
     ['59:59.5', '00:00.5', 1],
+    ['0:12.5', '0:26', 13.5],
+    ['0:58', '1:01.5', 3.5],
     ['9:59:59,5', '10:00:01,0', 1.5],
   ])('from %s to %s is %d s', async (first, last, seconds) => {
     expect(await imported(timed(first, last))).toEqual(['[]', `F: 0=0 ${seconds}=1`]);
@@ -202,6 +204,8 @@ describe('what is ambiguous is asked', () => {
       'F: 0=0 90=1',
     ],
     [timed('0:00', '1:30'), 'two parts', { shortClock: 'hoursMinutes' }, 'F: 0=0 5400=1'],
+    [timed('59:30', '1:00:00'), 'Row 2 has “59:30”', { shortClock: 'minutesSeconds' }, 'F: 0=0 30=1'],
+    [timed('9:59:30', '10:00'), 'Row 3 has “10:00”', { shortClock: 'hoursMinutes' }, 'F: 0=0 30=1'],
     ['Time (s),F\n0,1\n2,3\n1,2\n', '“Time” runs backwards in row 4', { backwards: 'sort' }, 'F: 0=1 1=2 2=3'],
   ] as const)('%j', async (text, question, answer, expected) => {
     expect(await refusalOf(imported(text))).toContain(question);
@@ -243,6 +247,8 @@ describe('what is left out or assumed is named', () => {
     ['Name,Mass (kg)\nAnn,20\nBo,30\nTotal,50\n', 'Row 4 is marked “Total”.'],
     ['Name,Mass (kg)\nAnn,20\n', '“Name” holds text, so it is left out.'],
     ['Date,F\n2025-01-02,1\n2025-01-02,2\n', '“Date” holds dates or clock times.'],
+    ['Time (s),Pace,F\n0,5:30,1\n10,5:20,2\n', '“Pace” holds dates or clock times.'],
+    ['Distance (m),Ann,Bo\n100,0:12.5,0:13.0\n200,0:26.1,0:27.0\n', '“Bo” holds dates or clock times.'],
     ['Time of day,F\n9,1\n10,2\n', '“Time of day” has no unit'],
     ['time,F\n0,1\n100,2\n', '“time” has no unit, so it is read as seconds.'],
     [Buffer.from('Time (s),T (°C)\n0,1\n', 'latin1'), 'save the file as CSV (UTF-8)'],

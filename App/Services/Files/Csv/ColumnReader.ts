@@ -1,3 +1,4 @@
+import type { Answer } from '../../../Models/DataImport';
 import { standardUnit } from '../../../Signal/UnitSpelling';
 import { excerpt, readCell } from './Cell';
 import { swapDayAndMonth, type DateCell, type DateKind, type DateOrder } from './DateCell';
@@ -5,7 +6,7 @@ import { otherMark, type DecimalMark, type NumberCell } from './NumberCell';
 import { fillOf } from './RowSets';
 
 export type ColumnKind = 'number' | DateKind;
-type Convention = DecimalMark | DateOrder;
+type Convention = DecimalMark | DateOrder | Answer<'shortClock'>;
 
 export interface Example {
   row: number;
@@ -14,6 +15,11 @@ export interface Example {
 
 /** Gives a longer array for a column that has reached `row`. */
 export type Allocate = (row: number, length: number) => Float64Array;
+
+function reread(value: number, convention: Convention): number {
+  if (convention === 'minutesSeconds') return value / 60;
+  return convention === 'dayFirst' ? swapDayAndMonth(value) : Math.round(value * 1000);
+}
 
 /** Collects one column's cells as numbers, with NaN wherever there is none. */
 export class ColumnReader {
@@ -31,7 +37,14 @@ export class ColumnReader {
   private dates?: ColumnReader;
   private readonly dateKinds = new Set<DateKind>();
   /** The rows that read differently if the column turns out to follow a convention. */
-  private readonly doubts: Record<Convention, number[]> = { point: [], comma: [], dayFirst: [], monthFirst: [] };
+  private readonly doubts: Record<Convention, number[]> = {
+    point: [],
+    comma: [],
+    dayFirst: [],
+    monthFirst: [],
+    minutesSeconds: [],
+    hoursMinutes: [],
+  };
   private firstValue?: Example;
   private lastText?: string;
 
@@ -95,13 +108,9 @@ export class ColumnReader {
 
   /** The column up to its last value, with doubtful cells read by a convention. */
   read(convention: Convention | undefined): Float64Array {
-    const rows = convention ? this.doubts[convention] : [];
-    if (rows.length === 0) return this.values.subarray(0, this.length);
+    if (!convention || this.doubts[convention].length === 0) return this.values.subarray(0, this.length);
     const values = this.values.slice(0, this.length);
-    for (const row of rows) {
-      const value = values[row];
-      values[row] = convention === 'dayFirst' ? swapDayAndMonth(value) : Math.round(value * 1000);
-    }
+    for (const row of this.doubts[convention]) values[row] = reread(values[row], convention);
     return values;
   }
 
@@ -125,7 +134,10 @@ export class ColumnReader {
       this.doubts.dayFirst.push(row);
       this.examples.dateOrder ??= { row, text: excerpt(cell) };
     }
-    if (kind === 'shortClock') this.examples.shortClock ??= { row, text: excerpt(cell) };
+    if (kind === 'shortClock') {
+      this.doubts.minutesSeconds.push(row);
+      this.examples.shortClock ??= { row, text: excerpt(cell) };
+    }
     this.order ??= order;
     this.dateKinds.add(kind);
     this.dates ??= new ColumnReader('', this.allocate);

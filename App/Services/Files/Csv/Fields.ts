@@ -52,11 +52,13 @@ export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, 
         decimalMark && (cells.mark ?? mark ?? usual ?? findings.ask('decimalMark', quoted(decimalMark))),
       );
     }
-    const values = cells.read(dateOrder && (cells.order ?? order ?? findings.ask('dateOrder', quoted(dateOrder))));
+    if (kind === 'date' || kind === 'dateTime')
+      return cells.read(dateOrder && (cells.order ?? order ?? findings.ask('dateOrder', quoted(dateOrder))));
+    // Beside "0:12.5", "0:26" can only be minutes and seconds.
+    if (kind === 'stopwatch') return cells.read('minutesSeconds');
     const ofDay = /^h/i.test(unit) || columns.some(column => column.kind === 'date');
-    if (kind !== 'shortClock' || !shortClock || ofDay) return values;
-    const inMinutes = /^m/i.test(unit) || findings.ask('shortClock', quoted(shortClock)) === 'minutesSeconds';
-    return inMinutes ? values.map(value => value / 60) : values;
+    if (!shortClock || ofDay) return cells.read('hoursMinutes');
+    return cells.read(/^m/i.test(unit) ? 'minutesSeconds' : findings.ask('shortClock', quoted(shortClock)));
   }
 
   if (summary) findings.note('importNotes.summaryRow', quoted(summary));

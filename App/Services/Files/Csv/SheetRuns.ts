@@ -52,6 +52,17 @@ function noteUntimed({ clock, columns }: Track, { firstRow }: Sheet, findings: F
   if (rows > 0) findings.note('importNotes.untimedRows', { column: field.name, row: firstRow + first, rows });
 }
 
+/** A date or a clock beside the time only repeats it. Minutes and seconds may be a result, such as a lap time. */
+function noteUnusedClocks(fields: readonly Field[], runs: readonly TableRun[], findings: Findings): void {
+  const used = new Set(runs.flatMap(run => run.columns.flatMap(({ clock }) => clock?.field ?? [])));
+  for (const field of fields) {
+    const { kind, name, timeClaim } = field;
+    const mayBeResult = (kind === 'stopwatch' || kind === 'shortClock') && timeClaim !== 'plain';
+    if (kind !== 'number' && !used.has(field) && (used.size === 0 || mayBeResult))
+      findings.note('importNotes.dateColumn', { column: name });
+  }
+}
+
 function inTimeOrder(rows: Rows, seconds: Float64Array): Rows {
   const indices = 'from' in rows ? new Uint32Array(rows.to - rows.from).map((_zero, index) => rows.from + index) : rows;
   return indices.sort((a, b) => seconds[a] - seconds[b] || a - b);
@@ -103,9 +114,6 @@ export function* runsOf(sheet: Sheet, findings: Findings): Work<{ runs: TableRun
     }
     done++;
   }
-  if (!runs.some(run => run.columns[0].clock)) {
-    for (const { kind, name } of fields)
-      if (kind !== 'number') findings.note('importNotes.dateColumn', { column: name });
-  }
+  noteUnusedClocks(fields, runs, findings);
   return { runs, fields };
 }

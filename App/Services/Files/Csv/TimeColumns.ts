@@ -1,7 +1,7 @@
 import { fallsIn, firstOf, inSeconds, instantUnitOf } from './Clocks';
 import type { Field } from './Fields';
 import { groupBy } from './GroupBy';
-import { statedTimeUnit } from './TimeWords';
+import { besideTimeWord, statedTimeUnit } from './TimeWords';
 
 /** A column of values, and the column that gives their time. */
 export interface Timed {
@@ -34,7 +34,8 @@ function rises(field: Field): boolean {
 
 /**
  * "Time (s)" and dates are the time, unless they never change. "Fall time (s)" may be a result, so it has to rise, and
- * beside another time column to cover much the same span. "Period (s)" must also be the first column.
+ * beside another time column to cover much the same span. "Period (s)" must also be the first column, and a bare
+ * "t2" beside a time is a thermometer.
  */
 function recognise(fields: readonly Field[]): Field[] {
   const times = fields.filter(field => field.kind !== 'number' || field.timeClaim === 'plain' || holdsInstants(field));
@@ -43,6 +44,7 @@ function recognise(fields: readonly Field[]): Field[] {
     if (times.includes(field) || !(claim === 'partly' || (claim === 'unit' && field === fields[0])) || !rises(field))
       continue;
     const elapsed = times.find(time => sortOf(time) === 'elapsed');
+    if (elapsed && !statedTimeUnit(field) && besideTimeWord(field.name) === null) continue;
     if (!elapsed || Math.abs(spanOf(field) / spanOf(elapsed) - 1) < 0.5) times.push(field);
   }
   return times;

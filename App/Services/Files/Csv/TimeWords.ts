@@ -13,6 +13,8 @@ const TIME_WORD = new RegExp(`(?:^|[ _])(?:${TIME})(?=$|[ _])`, 'i');
 const DATE_WORD = new RegExp(`(?:^| )(?:${DATE})(?:$| )`, 'i');
 const QUALIFIERS = new RegExp(`(?:^| )(?:${QUALIFIER})(?=$| )`, 'gi');
 const PLAIN_NAME = new RegExp(`^(?:(?:${DATE}) )?(?:${TIME}|${DATE})$`, 'i');
+/** Newton seconds, siemens and henries, which are times only under a name that says so. */
+const TIME_LOOKALIKE = /^(?:Ns|[nµ]?S|H)$/;
 
 function inWords(name: string): string {
   return name
@@ -59,7 +61,7 @@ export function timeClaimOf({ name, unit }: Heading): TimeClaim {
   const suggestsTime = core === 't' || (core === '' && /elapsed|epoch/i.test(words));
   if (PLAIN_NAME.test(core) || (suggestsTime && hasUnit)) return 'plain';
   if (TIME_WORD.test(words) || suggestsTime) return 'partly';
-  return inTime || (core === '' && hasUnit) ? 'unit' : null;
+  return (inTime && !TIME_LOOKALIKE.test(unit)) || (core === '' && hasUnit) ? 'unit' : null;
 }
 
 /** What is left of "Trial 2 time" without its word for time. Null if it has none. */
