@@ -10,7 +10,7 @@ import type { Services } from '../Services/Services';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
-import { selectExperiment, selectWorkspace } from '../Stores/Workspace/Selectors';
+import { selectExperiment, selectRuns, selectWorkspace } from '../Stores/Workspace/Selectors';
 import { workspaceActions } from '../Stores/Workspace/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
 import { guarded } from './Guard';
@@ -21,8 +21,8 @@ const EDITS_SETTLE_MS = 200;
 type FitWork = (control?: WorkControl) => Promise<Omit<FitResult, 'id'>>;
 
 function* workFor({ fits }: Services, request: FitRequest, units: FitUnits): SagaGenerator<FitWork> {
-  const { experiment, runs } = yield* select(selectWorkspace);
-  const run = runs.find(({ id }) => id === request.runId);
+  const experiment = yield* select(selectExperiment);
+  const run = (yield* select(selectRuns)).find(({ id }) => id === request.runId);
   if (!experiment || !run) throw new Fault('storage.runGone');
   return control => fits.make({ request, run, formulas: experiment.formulas, units }, control);
 }

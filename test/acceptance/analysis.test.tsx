@@ -121,6 +121,22 @@ test('a fit of one quantity against itself keeps the unit of each axis', async (
   ]);
 });
 
+test('columns that are named after their values were typed show so in the table and the fit', async () => {
+  await typeTable({ x: [1, 2], y: [3, 6] });
+  await tap('Analyse');
+  await choose('Fit', /^Linear/);
+  await expectLines('Slope: 3');
+  await tap('Go back');
+
+  await choose('Menu', 'Display Setup');
+  await typeInto('Name of column 1', 'Length');
+  await typeInto('Unit of column 1', 'cm');
+  await tap('Go back');
+  expect(await screen.findByLabelText('Length (cm), row 2')).toHaveDisplayValue('2');
+  await tap('Analyse');
+  await expectLines('Slope: 3 1/cm');
+});
+
 test('a fit that is made during a run takes in the samples that follow', async () => {
   jest.useFakeTimers();
   const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));

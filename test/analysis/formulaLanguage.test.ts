@@ -115,7 +115,7 @@ test('symbols are the usual ones, never shared, and kept once written', () => {
   const named = (name, quantity) => ({ id: name, name, quantity, unit: '' });
   const offered = [
     named('Volume', 'volume'),
-    named('Voltage', 'voltage'),
+    { ...named('Voltage', 'voltage'), unit: 'V' },
     named('Acceleration x', 'acceleration'),
     named('t', 'other'),
     named('時間の長さ', 'other'),
@@ -123,6 +123,11 @@ test('symbols are the usual ones, never shared, and kept once written', () => {
   expect(inputsFor(offered, []).map(({ symbol }) => symbol)).toEqual(['V', 'V2', 'ax', 't2', 'x']);
   const kept = { symbol: 'V', columnId: 'Voltage', unit: 'mV' };
   expect(inputsFor(offered, [kept]).slice(0, 2)).toEqual([{ symbol: 'V2', columnId: 'Volume', unit: '' }, kept]);
+});
+
+test('a formula that is opened again reads a column in its new unit, if the old one is lost', () => {
+  const kept = { symbol: 'L', columnId: 'x', unit: 'cms' };
+  expect(inputsFor([columns[0]], [kept])).toEqual([{ ...kept, unit: 'm' }]);
 });
 
 test.each([

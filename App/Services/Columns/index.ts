@@ -1,6 +1,7 @@
 import { Emitter } from '../../Models/Emitter';
 import type { Formula } from '../../Models/Experiment';
 import type { Run } from '../../Models/Run';
+import { same } from '../../Models/Same';
 import { type ColumnData, inUnit } from '../../Signal/ColumnData';
 import { shownUnit, type UnitChoices } from '../../Signal/Units';
 import { evenTime } from '../../Signal/Views';
@@ -11,14 +12,16 @@ import type { Calculated } from '../Calculated/Calculated';
 export interface Columns {
   /** The stored columns and the calculated ones. Those may still be filling: see `Calculated.complete`. */
   of(run: Run, formulas: readonly Formula[], units: UnitChoices): Promise<ColumnData[]>;
-  /** The stored columns, and the calculated ones from the last call of `of`. The same array until they change. */
+  /** The stored columns, and the calculated ones, as of the last call of `of`. The same array until they change. */
   peek(run: Run, units: UnitChoices): ColumnData[];
-  /** Changes when a run's calculated columns do. */
+  /** Changes when a run's labels or calculated columns do. */
   version(): number;
   listen(listener: () => void): () => void;
 }
 
 interface Entry {
+  /** What `stored` was made from. */
+  source: Run['columns'];
   stored: ColumnData[];
   derived: ColumnData[];
   asked?: { formulas: readonly Formula[]; done: Promise<void> };
@@ -38,6 +41,15 @@ function storedColumns(run: Run, series: RunSeries): ColumnData[] {
   });
 }
 
+/** Its formulas have to be asked for again, since they depend on the units. */
+function relabelled({ stored }: Entry, { columns }: Run): Partial<Entry> {
+  function label(column: ColumnData): ColumnData {
+    const { name, unit, quantity } = columns.find(({ id }) => id === column.id) ?? column;
+    return { ...column, name, unit, quantity };
+  }
+  return { source: columns, stored: stored.map(label), asked: undefined };
+}
+
 export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pick<Calculated, 'columnsOf'> }): Columns {
   const entries = new WeakMap<RunSeries, Entry>();
   const changes = new Emitter<void>();
@@ -45,7 +57,8 @@ export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pic
 
   function entryOf(run: Run): Entry | undefined {
     const series = needs.bank.peek(run.id);
-    if (series && !entries.has(series)) entries.set(series, { stored: storedColumns(run, series), derived: [] });
+    if (series && !entries.has(series))
+      entries.set(series, { source: run.columns, stored: storedColumns(run, series), derived: [] });
     return series && entries.get(series);
   }
 
@@ -59,15 +72,19 @@ export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pic
     return entry.shown.columns;
   }
 
+  function update(entry: Entry, change: Partial<Entry>): void {
+    Object.assign(entry, change, { shown: undefined });
+    version++;
+    changes.emit();
+  }
+
   async function derive(runId: string, entry: Entry, formulas: readonly Formula[]): Promise<void> {
     const derived = await needs.calculated.columnsOf(runId, formulas, entry.stored).catch((error: unknown) => {
       entry.asked = undefined;
       throw error;
     });
     if (entry.asked?.formulas !== formulas || derived.length + entry.derived.length === 0) return;
-    Object.assign(entry, { derived, shown: undefined });
-    version++;
-    changes.emit();
+    update(entry, { derived });
   }
 
   return {
@@ -76,6 +93,7 @@ export function createColumns(needs: { bank: Pick<Bank, 'peek'>; calculated: Pic
     listen: changes.listen,
     async of(run, formulas, units) {
       const entry = entryOf(run);
+      if (entry && !same(entry.source, run.columns)) update(entry, relabelled(entry, run));
       if (entry && entry.asked?.formulas !== formulas)
         entry.asked = { formulas, done: derive(run.id, entry, formulas) };
       await entry?.asked?.done;

@@ -15,7 +15,8 @@ export function* fitRun(request: FitRequest, run: Run, columns: readonly ColumnD
   if (!y || (xId !== null && !xColumn)) throw new Fault('analysis.noSamples');
   const x = abscissaOf(run, y, xColumn);
   if (xColumn && xColumn.clock !== y.clock) yield* stage(aligning(x.values, y.values), 0, 0);
-  const range = request.range ? rangeIn(request.range, x.unit) : rangeOf(x.values);
+  // A unit that cannot be converted was only retyped, over the same values.
+  const range = request.range ? (rangeIn(request.range, x.unit) ?? request.range) : rangeOf(x.values);
   if (!range) throw new Fault('analysis.noSamples');
   return {
     ...(yield* fitCurve(request.type, x.values, y.values, range)),

@@ -1,7 +1,7 @@
 import type { Formula } from '../../Models/Experiment';
 import { Fault, type Phrase, phraseOf } from '../../Models/Fault';
 import type { Column } from '../../Models/Run';
-import { conversionBetween } from '../Units';
+import { type Conversion, conversionBetween } from '../Units';
 import { type Input, inputsOf, parseFormula, type Term } from './Parse';
 
 export interface FormulaFault {
@@ -17,6 +17,11 @@ export interface FormulaPlan {
 
 type Source = Pick<Column, 'id' | 'unit'>;
 
+/** A column that had no unit when a formula was written is read as it is, whatever unit it has been given since. */
+export function conversionForInput(source: Source, unit: string): Conversion | null {
+  return conversionBetween(source.unit, unit || source.unit);
+}
+
 /** Sorts formulas into those that can be worked out from these columns and those that cannot. */
 export function planFormulas(formulas: readonly Formula[], columns: readonly Source[]): FormulaPlan {
   const steps: FormulaPlan['steps'] = [];
@@ -30,7 +35,7 @@ export function planFormulas(formulas: readonly Formula[], columns: readonly Sou
     if (!source) throw new Fault('formulaFault.missingColumn', { name: symbol });
     if (formula) visit(formula);
     if (formula && faults.has(formula.id)) throw new Fault('formulaFault.faultyColumn', { name: formula.name });
-    if (!conversionBetween(source.unit, unit)) throw new Fault('formulaFault.changedUnit', { name: symbol, unit });
+    if (!conversionForInput(source, unit)) throw new Fault('formulaFault.changedUnit', { name: symbol, unit });
   }
 
   function visit(formula: Formula): void {

@@ -3,9 +3,8 @@ import { onClockOf, overloadsDuring, recipeOf } from '../Align';
 import type { ColumnData } from '../ColumnData';
 import { Derived, following, type Recipe } from '../Derived';
 import { ROWS_PER_STEP } from '../Stages';
-import { conversionBetween } from '../Units';
 import { converted } from '../Views';
-import { planFormulas } from './Check';
+import { conversionForInput, planFormulas } from './Check';
 import { recipeFor } from './Evaluate';
 import { type Input, inputsOf, partsOf, type Term } from './Parse';
 
@@ -25,7 +24,7 @@ interface Entry extends Source {
 }
 
 function recipeIn(unit: string, { column, derived }: Source): Recipe {
-  const conversion = conversionBetween(column.unit, unit) ?? { scale: NaN, offset: NaN };
+  const conversion = conversionForInput(column, unit) ?? { scale: NaN, offset: NaN };
   const recipe = recipeOf(converted(derived?.series ?? column.values, conversion));
   return derived ? { ...recipe, settled: () => derived.settled, edition: () => derived.edition } : recipe;
 }

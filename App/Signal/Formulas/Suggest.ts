@@ -2,7 +2,7 @@ import type { Quantity } from '../../../contracts/quantities';
 import { unusedName } from '../../Models/Naming';
 import type { Column } from '../../Models/Run';
 import { unitProduct } from '../UnitAlgebra';
-import { quantityOfUnit } from '../Units';
+import { conversionBetween, quantityOfUnit } from '../Units';
 import { CONSTANTS, functionNamed, TIME_SYMBOL } from './Functions';
 import type { Input, Term } from './Parse';
 import { plainForm } from './Tokens';
@@ -22,12 +22,12 @@ function symbolStem({ name, quantity }: Column): string {
   return letter + (/ ([xyz])$/.exec(plain)?.[1] ?? '');
 }
 
-/** A short symbol for each column. Those that a formula already has keep their symbol and unit. */
+/** A short symbol for each column. Those that a formula already has keep their symbol, and their unit if they can. */
 export function inputsFor(columns: readonly Column[], kept: readonly Input[]): Input[] {
   const taken = new Set([TIME_SYMBOL, ...CONSTANTS.keys(), ...kept.map(input => input.symbol)]);
   return columns.map(column => {
     const old = kept.find(input => input.columnId === column.id);
-    if (old) return old;
+    if (old) return conversionBetween(column.unit, old.unit) ? old : { ...old, unit: column.unit };
     const symbol = unusedName(symbolStem(column), name => taken.has(name) || !!functionNamed(name), String);
     taken.add(symbol);
     return { symbol, columnId: column.id, unit: column.unit };

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Experiment } from '../../Models/Experiment';
 import type { Run } from '../../Models/Run';
+import { withPlannedLabels } from '../../Models/TypedColumns';
 import type { WorkspaceState } from './Slice';
 
 interface State {
@@ -16,9 +17,11 @@ export function selectExperiment(state: State): Experiment | null {
   return state.workspace.experiment;
 }
 
-export function selectRuns(state: State): Run[] {
-  return state.workspace.runs;
-}
+/** The runs as they are shown, analysed and exported as a table. */
+export const selectRuns = createSelector(
+  [(state: State) => state.workspace.runs, (state: State) => state.workspace.experiment?.setup.typedColumns],
+  (runs, planned): Run[] => withPlannedLabels(runs, planned),
+);
 
 /** The runs that are switched on, loaded or not. */
 export const selectVisibleRuns = createSelector(

@@ -1,0 +1,72 @@
+import type { Column } from '../../App/Models/Run';
+import { analysisSaga } from '../../App/Sagas/AnalysisSaga';
+import { analysisActions } from '../../App/Stores/Analysis/Slice';
+import { selectRuns } from '../../App/Stores/Workspace/Selectors';
+import { workspaceActions } from '../../App/Stores/Workspace/Slice';
+import { newRig, RECORDING_SAGAS } from '../support/rig';
+import { formula, near, valuesOf } from './support';
+
+const { cellTyped, edited, tableRequested } = workspaceActions;
+const X: Column = { id: 'x', name: 'x', unit: '', quantity: 'other' };
+const Y: Column = { id: 'y', name: 'Mas', unit: 'g', quantity: 'mass' };
+const VOLUME: Column = { id: 'x', name: 'Volume', unit: 'mL', quantity: 'volume' };
+
+async function typedTable() {
+  const rig = newRig({ sagas: [...RECORDING_SAGAS, analysisSaga] });
+  await rig.prepare([], { mode: 'table', typedColumns: [X, Y] });
+  await rig.act(tableRequested(), edited({ formulas: [formula('twice', '2x', [X], 'cc')] }));
+  const runId = rig.state().workspace.runs[0].id;
+  for (const row of [0, 1, 2]) {
+    await rig.act(
+      cellTyped({ runId, columnId: 'x', row, value: row + 1 }),
+      cellTyped({ runId, columnId: 'y', row, value: [10, 20, 90][row] }),
+    );
+  }
+  const experiment = () => rig.state().workspace.experiment!;
+  return {
+    ...rig,
+    setUp: (...typedColumns: Column[]) => rig.act(edited({ setup: { ...experiment().setup, typedColumns } })),
+    fit: (xId: string, range: { from: number; to: number; unit: string }) =>
+      rig.act(analysisActions.fitRequested({ runId, measurementId: 'y', xId, type: 'linear', range })),
+    async shown(units = {}) {
+      const columns = await rig.services.columns.of(selectRuns(rig.state())[0], experiment().formulas, units);
+      return columns.map(({ name, unit, values }) => `${name} (${unit}): ${valuesOf(values).join(' ')}`);
+    },
+  };
+}
+
+test('a name and a unit that are given afterwards reach the values that were typed, and their formulas go on', async () => {
+  const table = await typedTable();
+  expect(await table.shown()).toEqual(['x (): 1 2 3', 'Mas (g): 10 20 90', 'twice (cc): 2 4 6']);
+  await table.setUp({ ...VOLUME, unit: 'm', quantity: 'length' }, Y);
+  await table.shown();
+  await table.setUp(VOLUME, { ...Y, name: 'Mass' });
+  expect(await table.shown()).toEqual(['Volume (mL): 1 2 3', 'Mass (g): 10 20 90', 'twice (cc): 2 4 6']);
+  expect(await table.shown({ volume: 'L' })).toEqual([
+    'Volume (L): 0.001 0.002 0.003',
+    'Mass (g): 10 20 90',
+    'twice (cc): 2 4 6',
+  ]);
+});
+
+test('values that were typed in a unit keep it, and their name, when the set-up turns to another', async () => {
+  const table = await typedTable();
+  await table.setUp(X, { id: 'y', name: 'Load', unit: 'kg', quantity: 'mass' });
+  expect((await table.shown())[1]).toBe('Mas (g): 10 20 90');
+  expect(selectRuns(table.state())).toBe(table.state().workspace.runs);
+});
+
+test('a fit keeps its range when the unit of its x-axis is retyped', async () => {
+  const table = await typedTable();
+  await table.fit('x', { from: 1, to: 2, unit: '' });
+  await table.fit('twice', { from: 2, to: 4, unit: 'cc' });
+  await table.setUp(VOLUME, Y);
+  await table.act(
+    analysisActions.renewalRequested({ fitId: table.state().workspace.fits[0].id }),
+    edited({ formulas: [formula('twice', '2x', [X], 'cm³')] }),
+  );
+  expect(table.state().workspace.fits).toMatchObject([
+    { xUnit: 'mL', count: 2, params: near([10, 0]) },
+    { xUnit: 'cm³', count: 2, params: near([5, 0]) },
+  ]);
+});
