@@ -1,7 +1,7 @@
 import type { SensorInput } from '../Models/Experiment';
 import type { Measurement } from '../Models/Measurement';
 import type { Calibration } from '../Models/Run';
-import { type Conversion, conversionBetween } from './Units';
+import { type Conversion, conversionBetween, convert, shownUnit, type UnitChoices } from './Units';
 
 interface Binding {
   input: Pick<SensorInput, 'unit' | 'zero' | 'reversed'>;
@@ -19,4 +19,9 @@ export function correctionFor({ input, measurement, calibration }: Binding): Con
   const { slope = 1, intercept = 0 } = calibration ?? {};
   const sign = input.reversed ? -1 : 1;
   return { scale: sign * slope * toUnit.scale, offset: sign * (intercept * toUnit.scale + toUnit.offset - input.zero) };
+}
+
+/** From the input's zero to the value that shows as 0. The two differ where a sensor in °C is shown in K or °F. */
+export function zeroShift(input: SensorInput, units: UnitChoices): number {
+  return (input.reversed ? -1 : 1) * convert(0, shownUnit(input, units), input.unit);
 }

@@ -3,8 +3,11 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { newExperiment, type Experiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
 import { sensorsSaga } from '../../App/Sagas/SensorsSaga';
+import { withAdjustment } from '../../App/Signal/Binding';
+import { convert } from '../../App/Signal/Units';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { sensorsActions } from '../../App/Stores/Sensors/Slice';
+import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { catalogueProbe, handDynamometer, KymoDevice } from '../../dev/radio/KymoDevice';
 import type { Peripheral } from '../../dev/radio/Peripheral';
@@ -186,4 +189,24 @@ test('a zero is taken after calibration, and is refused during a run or with no 
   await app.act(recordingActions.starting({ experimentId: app.state().workspace.experiment!.id }));
   await app.act(sensorsActions.zeroRequested(id));
   expect([app.state().ui.toast?.phrase.key, app.inputs()[0].zero]).toEqual(['calibration.recording', 11]);
+});
+
+test.each([
+  ['°C', false],
+  ['K', false],
+  ['°F', true],
+])('a thermometer that is zeroed in %s reads 0 in it', async (unit, reversed) => {
+  const app = newApp();
+  const device = new KymoDevice({ model: 'Link', id: 'A1B2C3', ports: 1 });
+  device.plug(
+    1,
+    catalogueProbe('temperature', () => 21),
+  );
+  await app.pick(device);
+  const [{ id, boundTo }] = app.inputs();
+  await app.act(settingsActions.unitChosen({ quantity: 'temperature', unit }));
+  await app.act(workspaceActions.edited(withAdjustment(app.state().workspace.experiment!, id, { reversed })));
+  app.hub.observe([boundTo!], 10);
+  await app.act(sensorsActions.zeroRequested(id), 2000);
+  expect(convert(app.hub.reading(app.inputs()[0]), '°C', unit)).toBeCloseTo(0, 6);
 });

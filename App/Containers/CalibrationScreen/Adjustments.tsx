@@ -15,8 +15,10 @@ import { styles } from './CalibrationScreenStyle';
 import type { Experiment } from '../../Models/Experiment';
 import { withAdjustment, type Adjustment } from '../../Signal/Binding';
 import { lacksScale } from '../../Signal/Calibrating';
+import { zeroShift } from '../../Signal/Correction';
 import { selectIsRecordingHere, type BoundInput } from '../../Stores/Sensors/Selectors';
 import { sensorsActions } from '../../Stores/Sensors/Slice';
+import { selectUnits } from '../../Stores/Settings/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
 import { View } from 'react-native';
@@ -48,6 +50,7 @@ export function Adjustments({ experiment, bound, onCalibrate }: Props): ReactEle
   const dispatch = useAppDispatch();
   const running = useAppSelector(selectIsRecordingHere);
   const { input, measurement, device, calibration } = bound;
+  const zeroedAt = input.zero + zeroShift(input, useAppSelector(selectUnits));
   const { write } = useReadingText(measurement);
 
   const adjust = (change: Adjustment): void =>
@@ -60,7 +63,7 @@ export function Adjustments({ experiment, bound, onCalibrate }: Props): ReactEle
       {running && <Notice text={t('calibration.recording')} />}
       <AdjustedReading {...bound} />
       <Panel label={t('calibration.forExperiment')}>
-        {input.zero !== 0 && <PanelLine name={t('calibration.zeroedAt')} value={write(input.zero, input.unit) ?? ''} />}
+        {input.zero !== 0 && <PanelLine name={t('calibration.zeroedAt')} value={write(zeroedAt, input.unit) ?? ''} />}
         <View style={layout.wrappingRow}>
           <Button
             {...action}

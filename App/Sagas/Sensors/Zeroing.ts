@@ -5,7 +5,9 @@ import { Fault } from '../../Models/Fault';
 import type { Services } from '../../Services/Services';
 import { withAdjustment } from '../../Signal/Binding';
 import { AVERAGED_READINGS, settledValue } from '../../Signal/Calibrating';
+import { zeroShift } from '../../Signal/Correction';
 import { selectIsRecordingHere } from '../../Stores/Sensors/Selectors';
+import { selectUnits } from '../../Stores/Settings/Selectors';
 import { selectExperiment } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
@@ -22,6 +24,7 @@ export function* zero({ hub }: Services, { payload: inputId }: PayloadAction<str
   const input = asked?.inputs.find(({ id }) => id === inputId);
   if (!asked || !input?.boundTo || !hub.find(input.boundTo)) throw new Fault('calibration.noReading');
 
+  const shift = zeroShift(input, yield* select(selectUnits));
   const readings: number[] = [];
   const stopObserving = hub.observe([input.boundTo], RATE_HZ);
   try {
@@ -31,7 +34,9 @@ export function* zero({ hub }: Services, { payload: inputId }: PayloadAction<str
       const reading = hub.reading({ ...input, zero: 0, reversed: false });
       if (!Number.isNaN(reading)) {
         readings.push(reading);
-        yield* put(workspaceActions.edited(withAdjustment(experiment, inputId, { zero: settledValue(readings) })));
+        yield* put(
+          workspaceActions.edited(withAdjustment(experiment, inputId, { zero: settledValue(readings) - shift })),
+        );
       }
       yield* delay(1000 / RATE_HZ);
     }
