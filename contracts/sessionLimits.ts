@@ -15,6 +15,8 @@ export const TICK_MS = 50;
 /** A participant further behind than this skips to live. It is also how much is replayed after a reconnect. */
 export const MAX_LAG_MS = 5000;
 export const PULSE_MS = 2000;
+/** Either end gives a new connection up if it has not been greeted this long after opening. */
+export const GREETING_MS = 10_000;
 /** Either end gives a connection up after hearing nothing for this long. */
 export const SILENCE_MS = 30_000;
 

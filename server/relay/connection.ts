@@ -2,7 +2,12 @@ import type { WebSocket } from 'ws';
 import { ZodError } from 'zod';
 
 import type { ErrorCode } from '../../contracts/apiErrors';
-import { MAX_GUEST_FRAME_BYTES, MAX_SESSION_STATE_BYTES, SESSION_PROTOCOL } from '../../contracts/sessionLimits';
+import {
+  GREETING_MS,
+  MAX_GUEST_FRAME_BYTES,
+  MAX_SESSION_STATE_BYTES,
+  SESSION_PROTOCOL,
+} from '../../contracts/sessionLimits';
 import { type CloseReason, guestMessageSchema, helloSchema, hostMessageSchema } from '../../contracts/sessionMessages';
 import type { Backend } from '../backend';
 import { causeOf } from '../causes';
@@ -13,7 +18,6 @@ import { carryOut, type Place } from './commands';
 import { dismiss, frameOf, Member } from './member';
 import type { Rooms } from './rooms';
 
-const HELLO_MS = 10_000;
 const RATE_WINDOW_MS = 10_000;
 
 /** What each role may send, and how much of it in one window. A host's share allows sending everything again. */
@@ -56,7 +60,7 @@ export class Connection {
   constructor(socket: WebSocket, door: Door) {
     this.socket = socket;
     this.door = door;
-    this.helloTimer = setTimeout(() => socket.terminate(), HELLO_MS);
+    this.helloTimer = setTimeout(() => socket.terminate(), GREETING_MS);
     socket.on('message', (frame: Buffer, isBinary) => this.enqueue(frame, isBinary));
     // Each ping queues a pong, which would pile up for a client that does not read.
     socket.on('ping', frame => this.isTooFast(frame) && socket.terminate());

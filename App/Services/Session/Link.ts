@@ -1,12 +1,10 @@
-import { SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
+import { GREETING_MS, SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
 import { type ServerMessage, serverMessageSchema } from '../../../contracts/sessionMessages';
 import { takingTurns } from '../../Models/Turns';
 import type { OpenSocket, SocketPort } from '../../Platform/Socket/SocketPort';
 
 const FIRST_RETRY_MS = 250;
 const LAST_RETRY_MS = 4000;
-/** A new connection that says nothing for this long is tried afresh. */
-const GREETING_MS = 10_000;
 
 export interface LinkListener {
   /** The next message waits for it. It must not reject. */
@@ -40,7 +38,11 @@ export class Link {
   connect(): void {
     this.stop();
     const socket = this.sockets.open(this.address, {
-      onOpen: () => socket.send(JSON.stringify({ type: 'hello', token: this.token, protocol: SESSION_PROTOCOL })),
+      onOpen: () => {
+        // The server must give this attempt up first, or its late hello would take the seat from the next.
+        this.after(GREETING_MS, () => this.retry());
+        socket.send(JSON.stringify({ type: 'hello', token: this.token, protocol: SESSION_PROTOCOL }));
+      },
       onText: text => this.receive(socket, messageOf(text)),
       onClose: () => this.retry(),
     });
@@ -65,9 +67,10 @@ export class Link {
     // Only a connection that has lasted until a pulse counts as a success.
     if (message.type === 'pulse') this.retryMs = FIRST_RETRY_MS;
     // A pulse waits its turn, so that the server also learns when it is this device that is slow.
-    void this.inTurn(async () =>
-      message.type === 'pulse' ? socket.send(JSON.stringify(message)) : this.listener.onMessage(message),
-    );
+    void this.inTurn(() => {
+      if (message.type === 'pulse') socket.send(JSON.stringify(message));
+      return this.listener.onMessage(message);
+    });
   }
 
   private retry(): void {
