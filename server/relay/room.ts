@@ -5,7 +5,7 @@ import type { Backend } from '../backend';
 import { causeOf } from '../causes';
 import type { SessionRow } from '../database/tables';
 import { touchSeats } from '../sessions/seats';
-import { type Snapshot, snapshotOf } from '../sessions/sharedFrames';
+import { runIdsAfter, type Snapshot, snapshotOf } from '../sessions/sharedFrames';
 
 import type { Signal } from './bus';
 import { dismiss, frameOf, type Member } from './member';
@@ -57,11 +57,11 @@ export class Room {
     member.held = held;
     try {
       await this.subscribed;
-      const { frames, runIds } = await (this.snapshot ??= snapshotOf(this.backend, this.session.code));
+      const snapshot = await (this.snapshot ??= snapshotOf(this.backend, this.session.code));
       if (member.held !== held) return;
       const recent = withRecent ? this.recent.map(entry => entry.frame) : [];
-      if (this.guests.has(member)) for (const frame of [...frames, ...held, ...recent]) member.send(frame);
-      member.send(frameOf({ type: 'live', runIds }));
+      if (this.guests.has(member)) for (const frame of [...snapshot.frames, ...held, ...recent]) member.send(frame);
+      member.send(frameOf({ type: 'live', runIds: runIdsAfter(snapshot, held) }));
       member.held = null;
     } catch (error) {
       this.snapshot = null;

@@ -65,3 +65,14 @@ export async function snapshotOf({ db }: Store, code: string): Promise<Snapshot>
     .execute();
   return { frames: rows.map(row => Buffer.from(row.body)), runIds: [...new Set(rows.flatMap(row => row.runId ?? []))] };
 }
+
+/** The runs that are kept once `later` frames have followed a snapshot. */
+export function runIdsAfter({ runIds }: Snapshot, later: readonly Buffer[]): string[] {
+  const ids = new Set(runIds);
+  for (const frame of later) {
+    const message = JSON.parse(frame.toString()) as HostMessage;
+    if ('run' in message) ids.add(message.run.id);
+    if (message.type === 'run-deleted') ids.delete(message.runId);
+  }
+  return [...ids];
+}

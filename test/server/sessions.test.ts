@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MAX_LAG_MS, PULSE_MS, SEAT_IDLE_MS, SESSION_LIFE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
+import { frameOf } from '../../server/relay/member';
 import { startTestServer, type TestServer } from '../support/server';
 import { connectPeer, forceFrame, hostSession, joinSession, layoutMessage, sharedRun } from '../support/sessionPeer';
 import { sessionChecks } from './sessionChecks';
@@ -75,6 +76,26 @@ test('a participant more than 5 s behind skips to live and catches up on the lay
   expect(slow.all('layout')).toMatchObject([{ layout: { title: 'Missed' } }]);
   expect(slow.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 2]);
   expect(quick.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 1, 2]);
+});
+
+test('`live` takes in the runs that start or go while a guest is being caught up', async () => {
+  const { code, host } = await hostSession(server);
+  const witness = await joinSession(server, code);
+  const [gone, kept, fresh] = [1, 2, 3].map(number => sharedRun(number));
+  for (const run of [gone, kept]) host.send({ type: 'run-started', run });
+  await witness.next('run-started', ({ run }) => run.id === kept.id);
+
+  const { db, bus } = server.backend();
+  const selectFrom = db.selectFrom.bind(db);
+  const reading = jest.spyOn(db, 'selectFrom').mockImplementation(table => {
+    if (table === 'sharedFrames') {
+      bus.publish(code, 'kept', frameOf({ type: 'run-started', run: fresh }));
+      bus.publish(code, 'kept', frameOf({ type: 'run-deleted', runId: gone.id }));
+    }
+    return selectFrom(table);
+  });
+  const guest = await joinSession(server, code).finally(() => reading.mockRestore());
+  expect(guest.all('live')).toMatchObject([{ runIds: [kept.id, fresh.id] }]);
 });
 
 test('a connection that stays silent is dropped, and its seat waits', async () => {

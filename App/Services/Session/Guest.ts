@@ -52,8 +52,11 @@ export class Guest implements Role {
     if (message.type === 'welcome') {
       this.backlog = [];
     } else if (message.type === 'live') {
-      if (this.backlog) await this.catchUp(this.backlog, message.runIds);
+      if (this.backlog) await this.catchUp(this.backlog);
       this.backlog = null;
+      // After the layout, which would switch a hidden run on again once the host has deleted it.
+      for (const runId of [...this.runs.keys()])
+        if (!message.runIds.includes(runId)) await this.withdraw(runId).catch(this.venue.report);
       this.settle([...this.runs.values()].reverse());
     } else if (this.backlog) {
       this.backlog.push(message);
@@ -106,10 +109,8 @@ export class Guest implements Role {
     if (!(await this.venue.needs.vault.open(this.venue.ticket.experimentId))) await this.venue.end();
   }
 
-  private async catchUp(backlog: ServerMessage[], serversRunIds: string[]): Promise<void> {
+  private async catchUp(backlog: ServerMessage[]): Promise<void> {
     const { report } = this.venue;
-    for (const runId of [...this.runs.keys()])
-      if (!serversRunIds.includes(runId)) await this.withdraw(runId).catch(report);
     await this.adopt(backlog.flatMap(message => ('run' in message ? message.run : []))).catch(report);
     for (const message of backlog) await this.apply(message).catch(report);
   }
