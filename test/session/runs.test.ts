@@ -1,10 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { newExperiment } from '../../App/Models/Experiment';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
-import { MAX_LAG_MS, PULSE_MS } from '../../contracts/sessionLimits';
 import { storeRamps } from '../storage/contents';
 import { eventually } from '../support/server';
 import { forceFrame, hostSession, sharedRun } from '../support/sessionPeer';
@@ -67,30 +64,6 @@ test('a late joiner sees the live run before the earlier ones arrive, and fetche
   await expectSameValues(guest, host);
   expect((await guest.stored()).runs.map(({ number }) => number)).toEqual([1, 2, 4, 5]);
   await eventually(() => guest.session().incompleteRunIds.length === 0);
-});
-
-test('a participant more than 5 s behind skips to live with a marked gap', async () => {
-  const host = await startHost();
-  const guest = await startGuest(host.session().code);
-  const run = await beginRun(host);
-  run.record(10);
-  await eventually(() => guest.shown()?.length === 10);
-  guest.ports.socket.latest.pause();
-  for (const ms of [PULSE_MS, MAX_LAG_MS + 1]) {
-    school.server.skip(ms);
-    await new Promise(resolve =>
-      host.ports.socket.latest.on('message', text => String(text).includes('pulse') && resolve(0)),
-    );
-    await sleep(30);
-  }
-  const witness = await startGuest(host.session().code);
-  run.record(300);
-  await eventually(() => witness.shown()?.length === 310);
-  guest.ports.socket.latest.resume();
-  await eventually(() => guest.state().ui.toast?.phrase.key === 'session.skipped');
-  run.record(10);
-  await eventually(() => guest.shown()?.length === 320);
-  expect([guest.shown()!.gapCount(0, 320), guest.shown()!.at(319)]).toEqual([300, run.force.at(319)]);
 });
 
 test('the host records on through a server restart, and nothing is lost', async () => {

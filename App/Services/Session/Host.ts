@@ -4,6 +4,7 @@ import type { Experiment } from '../../Models/Experiment';
 import type { MediaItem } from '../../Models/MediaItem';
 import { mediaIdsOf } from '../../Models/Page';
 import { takingTurns } from '../../Models/Turns';
+import type { DocumentFile } from '../../Platform/Documents/DocumentsPort';
 import type { WorkControl } from '../../Signal/Work';
 
 import { HostedRun } from './HostedRun';
@@ -17,6 +18,8 @@ const LAYOUT_BYTES_PER_TICK = 25_000;
 export class Host implements Role {
   private readonly runs = new Map<string, HostedRun>();
   private readonly uploads = new Map<string, { item: MediaItem; uploadId: string }>();
+  /** Kept between tries, since a phone clears the files that it has written only at its next launch. */
+  private readonly unsentFiles = new Map<string, DocumentFile>();
   private readonly inTurn = takingTurns();
   private readonly timer = setInterval(() => this.tick(), TICK_MS);
   private readonly stops: (() => void)[];
@@ -43,6 +46,8 @@ export class Host implements Role {
   }
 
   async hear(message: ServerMessage): Promise<void> {
+    // A hidden tab's timers may run only once a minute, but it still hears its socket.
+    if (message.type === 'pulse') this.sendDue(true);
     if (message.type !== 'live') return;
     // At once, so that no tick sends new samples ahead of those that must go again.
     this.runs.forEach(run => run.forgetSent());
@@ -115,21 +120,29 @@ export class Host implements Role {
     const item = await media.get(id);
     if (!item) return;
     const label = { name: item.localUri, type: 'application/octet-stream' };
-    const file = await ports.documents.write(label.name, label.type, async append => append(await media.read(item)));
+    const file =
+      this.unsentFiles.get(id) ??
+      (await ports.documents.write(label.name, label.type, async append => append(await media.read(item))));
+    this.unsentFiles.set(id, file);
     const uploaded = await api.uploadMedia(
       { ...label, body: file.formFile },
       { ...control, sessionCode: this.venue.ticket.code },
     );
+    this.unsentFiles.delete(id);
     this.uploads.set(id, { item, uploadId: uploaded.id });
     this.syncSoon();
   }
 
   private tick(): void {
+    this.sendDue(this.ticks % TICKS_PER_READING === 0);
+  }
+
+  private sendDue(withReadings: boolean): void {
     this.ticks++;
     if (!this.venue.isClear()) return;
     this.sendLayout();
     this.runs.forEach(run => run.tick());
-    if (this.ticks % TICKS_PER_READING === 0) this.sendReadings();
+    if (withReadings) this.sendReadings();
   }
 
   private sendReadings(): void {
