@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { cellsFrame } from '../../contracts/sessionFrames';
 import { MAX_LAG_MS, PULSE_MS, SEAT_IDLE_MS, SESSION_LIFE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
 import { frameOf } from '../../server/relay/member';
 import { startTestServer, type TestServer } from '../support/server';
@@ -96,6 +97,18 @@ test('`live` takes in the runs that start or go while a guest is being caught up
   });
   const guest = await joinSession(server, code).finally(() => reading.mockRestore());
   expect(guest.all('live')).toMatchObject([{ runIds: [kept.id, fresh.id] }]);
+});
+
+test('a table that arrives while a class is being caught up is read once, not once for each guest', async () => {
+  const { code } = await hostSession(server);
+  const guests = await Promise.all([1, 2, 3].map(() => joinSession(server, code)));
+  const table = cellsFrame(sharedRun().id, [{ measurementId: 'length', values: Float64Array.of(1, 2) }]);
+  const frame = Buffer.from(table);
+  const reading = jest.spyOn(frame, 'toString');
+  server.backend().bus.publish(code, 'resync');
+  server.backend().bus.publish(code, 'kept', frame);
+  await Promise.all(guests.map(guest => guest.next('cells')));
+  expect(reading).toHaveBeenCalledTimes(1);
 });
 
 test('a connection that stays silent is dropped, and its seat waits', async () => {
