@@ -2,9 +2,9 @@ import { newExperiment } from '../../App/Models/Experiment';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
-import { storeRamps } from '../storage/contents';
+import { runOf, storeRamps } from '../storage/contents';
 import { eventually } from '../support/server';
-import { forceFrame, hostSession, sharedRun } from '../support/sessionPeer';
+import { forceFrame, hostSession, layoutMessage, sharedRun } from '../support/sessionPeer';
 import {
   attachDynamometer,
   beginRun,
@@ -182,6 +182,47 @@ test('a guest keeps a run that the host deletes, and may delete its own copy of 
   await eventually(() => guest.state().workspace.experiment!.hiddenRunIds.length === 1);
   expect(await guest.values()).toEqual([{ force: [0, 1, 2, 3, 4] }]);
   expect(guest.session()).toMatchObject({ problem: null, incompleteRunIds: [] });
+});
+
+test("a run that the host deletes while a guest's tab is closed is switched off, and the guest's own is not", async () => {
+  const host = await startHost(async ({ services }) => (await storeRamps(services.vault, [5, 5])).experiment);
+  const [guest, witness] = [await startGuest(host.session().code), await startGuest(host.session().code)];
+  await expectSameValues(guest, host);
+  await guest.services.vault.addRun(runOf(guest.session().experimentId, { state: 'imported' }));
+  const { storage, keychain, socket } = guest.ports;
+  jest.spyOn(socket, 'open').mockReturnValue({ send: jest.fn(), close: jest.fn(), unsentBytes: () => 0 });
+  socket.latest.terminate();
+  await host.services.vault.removeRun((await host.stored()).runs[0].id);
+  await eventually(() => witness.state().workspace.experiment!.hiddenRunIds.length === 1);
+
+  const again = await startGuest(host.session().code, { storage, keychain });
+  const switchedOffAfter = async (title: string) => {
+    host.dispatch(workspaceActions.edited({ title }));
+    await eventually(() => again.state().workspace.experiment!.title === title);
+    const { experiment, runs } = await again.stored();
+    return runs.map(({ id }) => experiment.hiddenRunIds.includes(id));
+  };
+  expect(await switchedOffAfter('Reopened')).toEqual([true, false, false]);
+
+  await again.services.vault.edit(again.session().experimentId, { hiddenRunIds: [] });
+  const dropped = again.ports.socket.latest;
+  dropped.terminate();
+  await eventually(() => again.ports.socket.latest !== dropped && again.session().connected);
+  expect(await switchedOffAfter('Reconnected')).toEqual([false, false, false]);
+});
+
+test('a hidden run that the host deletes stays off when the layout follows the deletion', async () => {
+  const { code, host } = await hostSession(school.server);
+  const guest = await startGuest(code);
+  const run = sharedRun();
+  const { layout } = layoutMessage('Before');
+  host.send({ type: 'run-started', run });
+  host.send({ type: 'layout', layout: { ...layout, hiddenRunIds: [run.id] } });
+  host.send({ type: 'run-deleted', runId: run.id });
+  host.send({ type: 'layout', layout: { ...layout, title: 'After' } });
+  await eventually(() => guest.state().workspace.experiment!.title === 'After');
+  const { experiment, runs } = await guest.stored();
+  expect(experiment.hiddenRunIds).toEqual([runs[0].id]);
 });
 
 test("a misbehaving host cannot put infinities or a run of the wrong size into a guest's copy", async () => {

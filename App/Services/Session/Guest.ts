@@ -1,4 +1,4 @@
-import { v5 } from 'uuid';
+import { v5, version } from 'uuid';
 
 import type { ServerMessage, SharedLayout } from '../../../contracts/sessionMessages';
 import { mirrorEdit, strandedAnswers } from '../../Models/Mirror';
@@ -11,6 +11,7 @@ import type { Role, Venue } from './Session';
 /** Longer than a host in a hidden tab takes between two readings. */
 const READING_LIFE_MS = 5000;
 const LOOK_AFTER_MS = 500;
+const DERIVED_ID_VERSION = 5;
 
 type Readings = Extract<ServerMessage, { type: 'readings' }>['readings'];
 
@@ -32,6 +33,7 @@ export class Guest implements Role {
   private layout?: SharedLayout;
   /** What a new connection begins with. It is taken as a whole, so that its runs are stored together. */
   private backlog: ServerMessage[] | null = null;
+  private hasBeenLive = false;
   private lookTimer?: ReturnType<typeof setTimeout>;
   private readings: Readings = [];
   private readingTimer?: ReturnType<typeof setTimeout>;
@@ -54,9 +56,7 @@ export class Guest implements Role {
     } else if (message.type === 'live') {
       if (this.backlog) await this.catchUp(this.backlog);
       this.backlog = null;
-      // After the layout, which would switch a hidden run on again once the host has deleted it.
-      for (const runId of [...this.runs.keys()])
-        if (!message.runIds.includes(runId)) await this.withdraw(runId).catch(this.venue.report);
+      await this.withdrawAllBut(message.runIds).catch(this.venue.report);
       this.settle([...this.runs.values()].reverse());
     } else if (this.backlog) {
       this.backlog.push(message);
@@ -152,16 +152,33 @@ export class Guest implements Role {
     });
   }
 
+  private async withdrawAllBut(runIds: string[]): Promise<void> {
+    for (const runId of [...this.runs.keys()]) if (!runIds.includes(runId)) await this.withdraw(runId);
+    if (this.hasBeenLive) return;
+    // A copy from before this tab opened is known only by its derived id. The participant's own imports have random ones.
+    const copyIds = runIds.map(runId => this.copyIdOf(runId));
+    await this.switchOff(id => version(id) === DERIVED_ID_VERSION && !copyIds.includes(id));
+    this.hasBeenLive = true;
+  }
+
   /** A participant keeps a run that the host deletes. It is only switched off, as on the host's displays. */
   private async withdraw(runId: string): Promise<void> {
-    const { vault } = this.venue.needs;
-    const id = this.copyIdOf(runId);
+    const copyId = this.copyIdOf(runId);
     await this.runs.get(runId)?.withdraw();
     this.runs.delete(runId);
     this.showIncomplete();
+    // Or the next layout, which no longer lists it as hidden, would switch it on.
+    if (this.layout) this.layout.hiddenRunIds = this.layout.hiddenRunIds.filter(id => id !== copyId);
+    await this.switchOff(id => id === copyId);
+  }
+
+  private async switchOff(isWithdrawn: (copyId: string) => boolean): Promise<void> {
+    const { vault } = this.venue.needs;
     const stored = await vault.open(this.venue.ticket.experimentId);
-    if (!stored?.runs.some(run => run.id === id)) return;
-    await vault.edit(stored.experiment.id, { hiddenRunIds: [...new Set([...stored.experiment.hiddenRunIds, id])] });
+    if (!stored) return;
+    const { id: experimentId, hiddenRunIds } = stored.experiment;
+    const ids = stored.runs.map(run => run.id).filter(id => isWithdrawn(id) && !hiddenRunIds.includes(id));
+    if (ids.length > 0) await vault.edit(experimentId, { hiddenRunIds: [...hiddenRunIds, ...ids] });
   }
 
   private async mirror(shared: SharedLayout): Promise<void> {
