@@ -9,6 +9,7 @@ import type { WorkControl } from '../../Signal/Work';
 
 import { HostedRun } from './HostedRun';
 import type { Role, Venue } from './Session';
+import { fitsFrame, Withheld } from './Withheld';
 
 const TICKS_PER_READING = 4;
 /** However fast a large layout is edited, it takes no more of the connection than this. */
@@ -23,6 +24,7 @@ export class Host implements Role {
   private readonly inTurn = takingTurns();
   private readonly timer = setInterval(() => this.tick(), TICK_MS);
   private readonly stops: (() => void)[];
+  private readonly withheld: Withheld;
   private experiment: Experiment | null = null;
   private overloadedIds: string[] = [];
   private ticks = 0;
@@ -33,6 +35,7 @@ export class Host implements Role {
 
   constructor(private readonly venue: Venue) {
     const { vault, hub } = venue.needs;
+    this.withheld = new Withheld(venue);
     this.stops = [
       vault.listen(({ experimentId, elsewhere }) => {
         if (experimentId !== venue.ticket.experimentId) return;
@@ -68,6 +71,7 @@ export class Host implements Role {
     clearInterval(this.timer);
     this.stops.forEach(stop => stop());
     await this.inTurn(async () => this.runs.forEach(run => run.drop()));
+    this.withheld.remove('layout');
   }
 
   private syncSoon(): void {
@@ -91,7 +95,7 @@ export class Host implements Role {
       venue.send({ type: 'run-deleted', runId });
     }
     for (const run of stored.runs) {
-      const hosted = this.runs.get(run.id) ?? new HostedRun(venue, run);
+      const hosted = this.runs.get(run.id) ?? new HostedRun(venue, this.withheld, run);
       this.runs.set(run.id, hosted);
       await hosted.update(run, changedElsewhere);
     }
@@ -111,7 +115,12 @@ export class Host implements Role {
   private sendLayout(): void {
     const { due, sent, notBefore } = this.layout;
     if (due === sent || this.ticks < notBefore) return;
-    this.venue.send(due);
+    if (fitsFrame(due)) {
+      this.venue.send(due);
+      this.withheld.remove('layout');
+    } else {
+      this.withheld.add('layout', 'session.pagesTooLarge');
+    }
     this.layout = { due, sent: due, notBefore: this.ticks + due.length / LAYOUT_BYTES_PER_TICK };
   }
 

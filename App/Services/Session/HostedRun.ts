@@ -1,5 +1,5 @@
 import { cellsFrame, type OutgoingBatch, samplesFrame } from '../../../contracts/sessionFrames';
-import { MAX_LAG_MS } from '../../../contracts/sessionLimits';
+import { MAX_BATCH_VALUES, MAX_LAG_MS } from '../../../contracts/sessionLimits';
 import type { HostMessage, SeriesTally } from '../../../contracts/sessionMessages';
 import type { Run } from '../../Models/Run';
 import type { WorkControl } from '../../Signal/Work';
@@ -7,6 +7,7 @@ import type { RunSeries } from '../Bank/Bank';
 
 import type { Venue } from './Session';
 import { sliceOf, uploadRun } from './WholeRuns';
+import { fitsFrame, type Withheld } from './Withheld';
 
 /** Keeps a frame within the server's limit, with the most columns that a run can have. */
 const VALUES_PER_BATCH = 1000;
@@ -27,6 +28,7 @@ export class HostedRun {
 
   constructor(
     private readonly venue: Venue,
+    private readonly withheld: Withheld,
     private run: Run,
   ) {}
 
@@ -57,6 +59,7 @@ export class HostedRun {
 
   drop(): void {
     this.isDropped = true;
+    this.withheld.remove(this.run.id);
     this.release();
   }
 
@@ -91,7 +94,13 @@ export class HostedRun {
       measurementId,
       ...sliceOf(series, 0, series.length),
     }));
-    this.venue.send(cellsFrame(this.run.id, columns));
+    const frame = cellsFrame(this.run.id, columns);
+    if (columns.every(({ values }) => values.length <= MAX_BATCH_VALUES) && fitsFrame(frame)) {
+      this.venue.send(frame);
+      this.withheld.remove(this.run.id);
+    } else {
+      this.withheld.add(this.run.id, 'session.tableTooLarge');
+    }
   }
 
   private sendSamples(all: RunSeries): void {

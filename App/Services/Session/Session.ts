@@ -53,6 +53,7 @@ export interface Venue {
   needs: SessionNeeds;
   ticket: Ticket;
   transfers: Transfers;
+  readonly session: LiveSession;
   send: (message: HostMessage | GuestMessage | string) => void;
   /** False while there is no connection, or it cannot keep up. */
   isClear: () => boolean;
