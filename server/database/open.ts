@@ -4,10 +4,22 @@ import { join } from 'node:path';
 import { type Dialect, Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 
 import { blaming, causeOf } from '../causes';
+import { packagePath } from '../packageRoot';
 import type { Settings } from '../settings';
 
 import { migrate } from './migrations';
 import type { Database, Tables } from './tables';
+
+/** npm 12 skips the addon's build unless it is allowed, and a build fits one major version of Node. */
+async function checkSqliteAddon(): Promise<void> {
+  const { default: Sqlite } = await import('better-sqlite3');
+  try {
+    new Sqlite(':memory:').close();
+  } catch (error) {
+    const advice = `SQLite is not built for this Node. See "Install" in ${packagePath('docs/server.md')}`;
+    throw new Error(`${advice}\n${causeOf(error)}`, { cause: error });
+  }
+}
 
 async function sqlite(folder: string): Promise<Dialect> {
   const { default: Sqlite } = await import('better-sqlite3');
@@ -30,7 +42,11 @@ async function postgres(connectionString: string, log: (line: string) => void): 
   return new PostgresDialect({ pool });
 }
 
-export function openDatabase({ databaseUrl, dataFolder }: Settings, log: (line: string) => void): Promise<Database> {
+export async function openDatabase(
+  { databaseUrl, dataFolder }: Settings,
+  log: (line: string) => void,
+): Promise<Database> {
+  if (!databaseUrl) await checkSqliteAddon();
   return blaming(databaseUrl ? 'DATABASE_URL' : 'KYMO_DATA', async () => {
     const db = new Kysely<Tables>({ dialect: await (databaseUrl ? postgres(databaseUrl, log) : sqlite(dataFolder)) });
     try {

@@ -83,6 +83,18 @@ test('a port in use and a missing certificate stop the start, by name', async ()
   );
 });
 
+test('an SQLite that cannot load is told apart from a bad data folder', async () => {
+  const withoutAddon = write(
+    'withoutAddon.cjs',
+    `const { dlopen } = process;
+    process.dlopen = (module, path) => dlopen(module, path.replace('better_sqlite3', 'missing'));`,
+  );
+  expect(await kymo(['user', 'list'], '', { NODE_OPTIONS: `--require ${JSON.stringify(withoutAddon)}` })).toEqual(
+    failure(/^kymo: SQLite is not built.*server\.md$/m),
+  );
+  expect(await kymo(['user', 'list'], '', { KYMO_DATA: write('a file', '') })).toEqual(failure(/^kymo: KYMO_DATA: /));
+});
+
 test('accounts are managed beside a running server', async () => {
   const email = 'head@school.example';
   const login = async (password: string) =>
