@@ -99,6 +99,22 @@ describe('timing', () => {
     expect((await rig.saved()).values).toEqual({ quick: [3, 4], late: [3, 4] });
   });
 
+  test("keeps one device's measurements in step when the app stalls while they begin", async () => {
+    const sensor = scriptedSensor('push');
+    sensor.measurements.push({ ...sensor.measurements[0], id: 'pull' });
+    const { begin } = sensor;
+    sensor.begin = () => {
+      begin();
+      jest.setSystemTime(Date.now() + 50);
+      sensor.sink?.begin('pull', { kind: 'periodic', periodMs: 1 });
+    };
+    const rig = await recordingRig([sensor], { rateHz: 1000 });
+    const values = Array.from({ length: 60 }, (_, index) => index);
+    for (const id of ['push', 'pull']) sensor.sink?.batch(id, 0, values);
+    await rig.stop();
+    expect((await rig.saved()).values).toEqual({ push: values, pull: values });
+  });
+
   test('invents no samples for a board that reports every five seconds', async () => {
     const sensor = scriptedSensor('board', {}, { kind: 'free', intervalMs: 5000 });
     const rig = await recordingRig([sensor], { rateHz: 1 });

@@ -27,6 +27,7 @@ export class Timeline implements SampleSink {
   private readonly deviceStarts = new Map<string, number>();
   private readonly lanes = new Map<string, Lane[]>();
   private backlog: (() => void)[] | null = [];
+  private beginningMs: number | undefined;
   private advancedAt = Infinity;
   private periodMs = 0;
   private unreportedMs = 0;
@@ -59,7 +60,9 @@ export class Timeline implements SampleSink {
   }
 
   begin(measurementId: string, pacing: Pacing): void {
-    const nowMs = this.clock.now();
+    // The clock is read once for all that a driver begins in one go, so that a stall cannot part them.
+    const nowMs = (this.beginningMs ??= this.clock.now());
+    void Promise.resolve().then(() => (this.beginningMs = undefined));
     const deviceId = this.plan.feeds.find(feed => feed.measurement.id === measurementId)?.measurement.deviceId ?? '';
     const earlierMs = this.deviceStarts.get(deviceId) ?? -Infinity;
     const atMs = nowMs - earlierMs < SAME_START_MS ? earlierMs : nowMs;
