@@ -1,3 +1,4 @@
+import { type Measurement, NO_LIMIT } from '../Models/Measurement';
 import type { Precision } from '../Models/Run';
 import {
   BLOCK_BITS,
@@ -11,6 +12,7 @@ import { OverloadFlags } from './OverloadFlags';
 import type { Extent, Moments, Samples } from './Samples';
 import { pooled, type Spread, spreadOf } from './Spread';
 import { Tiers } from './Tiers';
+import type { Conversion } from './Units';
 
 // Local copies, because a bundler may turn each use of an import into a property look-up.
 const BITS = BLOCK_BITS;
@@ -20,6 +22,10 @@ const MASK = SIZE - 1;
 const GROUP_BITS = 4;
 const GROUP_SIZE = 1 << GROUP_BITS;
 
+const LARGEST_FLOAT32 = NO_LIMIT;
+const LOWEST_FLOAT32 = -NO_LIMIT;
+
+type Limits = Pick<Measurement, 'minValid' | 'maxValid'>;
 type Block = Pick<SampleBlock, 'startIndex' | 'values' | 'overloadFlags'>;
 
 /**
@@ -33,16 +39,33 @@ export class Series implements Samples {
   private readonly spreads: Spread[] = [];
   private readonly flags = new OverloadFlags();
   private readonly tiers: Tiers;
+  /** No complete group has a gap at or after this index. */
+  private gapsEnd = 0;
 
   constructor(readonly precision: Precision) {
     this.tiers = new Tiers(precision);
   }
 
   push(value: number): void {
-    const index = this.length;
-    (this.blocks[index >> BITS] ?? this.openBlock())[index & MASK] = value;
-    this.length = index + 1;
-    if (index % GROUP_SIZE === GROUP_SIZE - 1) this.summarize();
+    this.openBlock()[this.length++ & MASK] = value;
+    this.summarize();
+  }
+
+  /** Appends the corrected values, flagged by the sensor's own. The limits themselves are in range, and so is a gap. */
+  record(ownValues: ArrayLike<number>, { scale, offset }: Conversion, { minValid, maxValid }: Limits): void {
+    const start = this.length;
+    const end = start + ownValues.length;
+    for (let index = start; index < end;) {
+      const values = this.openBlock();
+      do {
+        const ownValue = ownValues[index - start];
+        const value = ownValue * scale + offset;
+        values[index & MASK] = value > LARGEST_FLOAT32 || value < LOWEST_FLOAT32 ? NaN : value;
+        if (ownValue < minValid || ownValue > maxValid) this.flags.add(index);
+      } while (++index < end && index & MASK);
+      this.length = index;
+      if (index >> GROUP_BITS > this.tiers.groupCount) this.summarize();
+    }
   }
 
   /** `overloadFlags` has one bit for each of `values`. */
@@ -133,7 +156,7 @@ export class Series implements Samples {
     if (start >= end) return bounds;
     const firstGroup = (start + GROUP_SIZE - 1) >> GROUP_BITS;
     const lastGroup = end >> GROUP_BITS;
-    if (firstGroup > lastGroup) return this.scan(start, end, bounds);
+    if (firstGroup >= lastGroup && start >> BITS === (end - 1) >> BITS) return this.scan(start, end, bounds);
     this.tiers.widen(firstGroup, lastGroup, bounds);
     this.scan(start, firstGroup << GROUP_BITS, bounds);
     return this.scan(lastGroup << GROUP_BITS, end, bounds);
@@ -147,8 +170,9 @@ export class Series implements Samples {
 
   gapCount(from: number, to: number): number {
     const end = to < this.length ? to : this.length;
+    const earliest = from < this.gapsEnd ? 0 : this.length & -GROUP_SIZE;
     let gaps = 0;
-    for (let index = from > 0 ? from : 0; index < end;) {
+    for (let index = from > earliest ? from : earliest; index < end;) {
       const block = index >> BITS;
       const stop = Math.min(end, (block + 1) << BITS);
       const valid = block < this.spreads.length ? this.spreads[block].count : 0;
@@ -219,7 +243,10 @@ export class Series implements Samples {
       let min = Math.min(a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p);
       let max = Math.max(a, b, c, d, e, f, g, h, i, j, k, l, m, n, o, p);
       // On noise, those two are faster than comparisons, but a gap makes them NaN.
-      if (min !== min) ({ min, max } = this.scan(start, start + GROUP_SIZE, { min: Infinity, max: -Infinity }));
+      if (min !== min) {
+        this.gapsEnd = start + GROUP_SIZE;
+        ({ min, max } = this.scan(start, this.gapsEnd, { min: Infinity, max: -Infinity }));
+      }
       tiers.add(min, max);
     }
     const block = this.spreads.length;

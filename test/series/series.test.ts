@@ -69,6 +69,41 @@ test('any mix of appends, gaps and corrections reads like a plain array', () => 
   );
 });
 
+test('recorded batches are corrected, flagged and summed up, with rare gaps and across blocks', () => {
+  const batch = fc.record({
+    size: fc.oneof({ arbitrary: fc.nat(40), weight: 7 }, fc.constantFrom(1000, 1024, 2100)),
+    oddPlace: fc.nat(120),
+    odd: fc.constantFrom(NaN, Infinity, 2e38, 40, -40),
+    cut: fc.constantFrom(0, 0, 0, 5, 20),
+    lookBack: fc.nat(70),
+  });
+  fc.assert(
+    fc.property(fc.array(batch, { minLength: 1, maxLength: 8 }), batches => {
+      const series = new Series('float32');
+      const own: number[] = [];
+      for (const { size, oddPlace, odd, cut, lookBack } of batches) {
+        own.length = Math.max(0, own.length - cut);
+        series.truncate(own.length);
+        const values = Array.from({ length: size }, (_, index) =>
+          index === oddPlace ? odd : 41 * Math.sin(own.length + index),
+        );
+        own.push(...values);
+        series.record(values, { scale: -2, offset: 3 }, { minValid: -40, maxValid: 40 });
+
+        const all = own.map(value => (value > 1e38 ? NaN : Math.fround(3 - 2 * value)));
+        const from = all.length - lookBack;
+        expect(series.length).toBe(all.length);
+        expect(all.every((value, index) => Object.is(value, series.at(index)))).toBe(true);
+        expectSummary(series, all, 0, all.length);
+        expectSummary(series, all, from, all.length);
+        expectSummary(series, all, from, from + 12);
+        const flagged = own.flatMap((value, index) => (Math.abs(value) > 40 ? index : []));
+        expect(series.overloadedIndices(0, all.length)).toEqual(flagged);
+      }
+    }),
+  );
+});
+
 // The shape of NIST's NumAcc data sets: a centre, then pairs 0.1 either side of it.
 test.each([
   [1.2, 1001, 1e-14],

@@ -1,7 +1,7 @@
 import { Fault } from '../../Models/Fault';
 import { KEPT_TIME_ID } from '../../Models/Run';
 import { extendRows, seriesIn } from '../Bank/Rows';
-import { type Assignment, type Collector, recordValues } from './Collector';
+import type { Assignment, Collector } from './Collector';
 import { measurementIdsOf } from './Plan';
 
 /** The sensors are only observed, so the first row can be kept at the moment that the run starts. */
@@ -19,7 +19,9 @@ export function collectKeptRows({ hub, clock, plan, series, began }: Assignment)
       if (readings.some(Number.isNaN)) throw new Fault('recording.noReading');
       const times = seriesIn(series, KEPT_TIME_ID);
       times.push(Number(elapsedSeconds().toFixed(3)));
-      plan.feeds.forEach((feed, index) => recordValues(seriesIn(series, feed.column.id), feed, [readings[index]]));
+      plan.feeds.forEach(({ column, correction, measurement }, index) =>
+        seriesIn(series, column.id).record([readings[index]], correction, measurement),
+      );
       extendRows(series, times.length);
       return times.length - 1;
     },

@@ -5,7 +5,7 @@ import type { GridSink } from '../../Signal/Resampler';
 import type { Series } from '../../Signal/Series';
 import { crossingOf } from '../../Signal/Trigger';
 import { seriesIn } from '../Bank/Rows';
-import { type Assignment, recordValues } from './Collector';
+import type { Assignment } from './Collector';
 import type { Grid } from './Lane';
 import type { Feed } from './Plan';
 
@@ -119,7 +119,7 @@ export class Tape {
     }
     if (index === series.length && index < this.limit) {
       this.single[0] = value;
-      recordValues(series, feed, this.single);
+      series.record(this.single, feed.correction, feed.measurement);
     }
     if (series.length === this.limit && this.isFull()) this.assignment.ended(this.limitReason);
   }
@@ -128,7 +128,7 @@ export class Tape {
   private recordAll({ feed, series }: Track, gridIndex: number, values: ArrayLike<number>): boolean {
     const follows = this.origin !== null && gridIndex - this.origin === series.length;
     if (!follows || series.length + values.length >= this.limit) return false;
-    recordValues(series, feed, values);
+    series.record(values, feed.correction, feed.measurement);
     return true;
   }
 

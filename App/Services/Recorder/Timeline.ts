@@ -10,7 +10,7 @@ const SAME_START_MS = 20;
 const CLEARLY_SLOWER = 1.25;
 /** A hidden tab's timers may run only once a minute while its sensors still report. */
 const SUSPENSION_MS = 90_000;
-/** Fast sensors send hundreds of batches a second, so one delivery is reported for this much of their samples. */
+/** Fast sensors send hundreds of batches a second, so a measurement reports one for this much of its samples. */
 const REPORT_EVERY_MS = 100;
 
 interface Beginning {
@@ -29,8 +29,7 @@ export class Timeline implements SampleSink {
   private backlog: (() => void)[] | null = [];
   private beginningMs: number | undefined;
   private advancedAt = Infinity;
-  private periodMs = 0;
-  private unreportedMs = 0;
+  private samplesPerReport = 1;
 
   constructor(
     private readonly plan: Plan,
@@ -53,7 +52,7 @@ export class Timeline implements SampleSink {
     this.plan.feeds.forEach(({ measurement: { id } }, index) => {
       this.lanes.set(id, [...(this.lanes.get(id) ?? []), new Lane(grid, sinks[index])]);
     });
-    this.periodMs = grid.periodMs;
+    this.samplesPerReport = Math.ceil(REPORT_EVERY_MS / grid.periodMs);
     const backlog = this.backlog;
     this.backlog = null;
     backlog?.forEach(deliver => deliver());
@@ -76,11 +75,7 @@ export class Timeline implements SampleSink {
       const kept = Array.from(values);
       return this.deliver(measurementId, lane => lane.batch(startIndex, kept));
     }
-    this.unreportedMs += values.length * this.periodMs;
-    if (this.unreportedMs >= REPORT_EVERY_MS) {
-      this.unreportedMs = 0;
-      this.onDelivery();
-    }
+    if ((startIndex % this.samplesPerReport) + values.length >= this.samplesPerReport) this.onDelivery();
     const lanes = this.lanes.get(measurementId) ?? [];
     for (let index = 0; index < lanes.length; index++) lanes[index].batch(startIndex, values);
   }
