@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import type { WebSocket } from 'ws';
 import { ZodError } from 'zod';
 
@@ -38,6 +40,8 @@ export interface Door {
   backend: Backend;
   rooms: Rooms;
   code: string;
+  /** The connection that the WebSocket runs on. */
+  wire: Writable;
   shareableAddress: () => string | null;
   /** Refuses a seat that connects too often. */
   countEntry: (seatId: string) => Promise<void>;
@@ -104,7 +108,7 @@ export class Connection {
   }
 
   private async admit(json: unknown): Promise<void> {
-    const { backend, rooms, code, shareableAddress, countEntry } = this.door;
+    const { backend, rooms, code, wire, shareableAddress, countEntry } = this.door;
     const { token, protocol } = helloSchema.parse(json);
     if (protocol !== SESSION_PROTOCOL) return this.refuse('outdated');
     const found = await seatOf(backend, code, token);
@@ -116,7 +120,7 @@ export class Connection {
     clearTimeout(this.helloTimer);
     this.seat = seat;
 
-    const member = new Member(this.socket, seat, backend.now());
+    const member = new Member(this.socket, wire, seat, backend.now());
     const address = shareableAddress();
     const joinUrl = address && `${address}/join/${session.code}`;
     member.send(

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { Writable } from 'node:stream';
 
 import type { WebSocket } from 'ws';
 
@@ -30,25 +31,26 @@ export class Member {
   held: Buffer[] | null = null;
   /** The `participants` frame that it last got. */
   roster = '';
+  private readonly wire: Writable;
   private isBehind = false;
   private missedKeptFrame = false;
   private pulse: number | null = null;
   private pulsedAt: number;
 
-  constructor(socket: WebSocket, seat: OccupiedSeat, now: number) {
+  constructor(socket: WebSocket, wire: Writable, seat: OccupiedSeat, now: number) {
     this.socket = socket;
+    this.wire = wire;
     this.seat = seat;
     this.pulsedAt = now - PULSE_MS;
   }
 
   send(frame: Buffer | string): void {
-    if (this.socket.readyState !== this.socket.OPEN) return;
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else this.socket.send(frame, AS_TEXT);
+    if (this.hasRoom()) this.socket.send(frame, AS_TEXT);
   }
 
-  sendPassing(frame: Buffer): void {
-    if (!this.isBehind && !this.held) this.send(frame);
+  /** It keeps its place among the frames of `send`, since ws queues nothing while compression is off. */
+  sendPassing(packet: Buffer): void {
+    if (!this.isBehind && !this.held && this.hasRoom()) this.wire.write(packet);
   }
 
   sendKept(frame: Buffer): void {
@@ -84,6 +86,12 @@ export class Member {
     const isOwed = this.missedKeptFrame;
     this.isBehind = this.missedKeptFrame = false;
     return isOwed;
+  }
+
+  /** Ends a connection with too much unsent. */
+  private hasRoom(): boolean {
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+    return this.socket.readyState === this.socket.OPEN;
   }
 
   private sendPulse(now: number): void {

@@ -9,6 +9,7 @@ import { runIdsAfter, type Snapshot, snapshotOf } from '../sessions/sharedFrames
 
 import type { Signal } from './bus';
 import { dismiss, frameOf, type Member } from './member';
+import { packetOf } from './packet';
 import { callRoll } from './roster';
 
 /** How often seats are renewed, and the database is read in case a signal was lost. */
@@ -94,10 +95,12 @@ export class Room {
   private hear(signal: Signal, frame: Buffer): void {
     switch (signal) {
       case 'samples':
-      case 'readings':
-        for (const guest of this.guests) guest.sendPassing(frame);
+      case 'readings': {
+        const packet = packetOf(frame);
+        for (const guest of this.guests) guest.sendPassing(packet);
         if (signal === 'samples') this.remember(frame);
         break;
+      }
       case 'kept':
         this.snapshot = null;
         for (const guest of this.guests) guest.sendKept(frame);

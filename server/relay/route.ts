@@ -18,7 +18,7 @@ export async function relayRoute(app: FastifyInstance, backend: Backend): Promis
   const rooms = new Rooms(backend);
   const connections = new Set<Connection>();
   const entriesOf = allowanceOfEach(app, { max: 120, minutes: 1 });
-  const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_MS };
+  const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_MS, perMessageDeflate: false };
 
   await app.register(websocket, {
     options,
@@ -37,6 +37,7 @@ export async function relayRoute(app: FastifyInstance, backend: Backend): Promis
       backend,
       rooms,
       code: request.params.code,
+      wire: request.socket,
       shareableAddress: () => shareableAddress(backend.settings, request),
       countEntry: seatId => entriesOf(seatId).spend(request),
     });
