@@ -26,6 +26,7 @@ async function typedTable() {
   return {
     ...rig,
     setUp: (...typedColumns: Column[]) => rig.act(edited({ setup: { ...experiment().setup, typedColumns } })),
+    type: (columnId: string, row: number, value: number) => rig.act(cellTyped({ runId, columnId, row, value })),
     fit: (xId: string, range: { from: number; to: number; unit: string }) =>
       rig.act(analysisActions.fitRequested({ runId, measurementId: 'y', xId, type: 'linear', range })),
     async shown(units = {}) {
@@ -54,6 +55,16 @@ test('values that were typed in a unit keep it, and their name, when the set-up 
   await table.setUp(X, { id: 'y', name: 'Load', unit: 'kg', quantity: 'mass' });
   expect((await table.shown())[1]).toBe('Mas (g): 10 20 90');
   expect(selectRuns(table.state())).toBe(table.state().workspace.runs);
+});
+
+test('a unit that was given afterwards stays once a value has been typed in it', async () => {
+  const table = await typedTable();
+  await table.setUp(VOLUME, Y);
+  await table.type('x', 3, 4);
+  for (const later of [[{ ...VOLUME, unit: 'L' }, Y], [Y]]) {
+    await table.setUp(...later);
+    expect(await table.shown()).toEqual(['Volume (mL): 1 2 3 4', 'Mas (g): 10 20 90 NaN', 'twice (cc): 2 4 6 8']);
+  }
 });
 
 test('a fit keeps its range when the unit of its x-axis is retyped', async () => {

@@ -8,7 +8,7 @@ import type { RunSeries } from '../../Services/Bank/Bank';
 import { removeRow, typeCell } from '../../Services/Bank/Rows';
 import type { Services } from '../../Services/Services';
 import type { RunChange } from '../../Services/Vault/Vault';
-import { selectExperiment, selectRuns } from '../../Stores/Workspace/Selectors';
+import { selectExperiment, selectRuns, selectWorkspace } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 import { guarded } from '../Guard';
 
@@ -41,20 +41,23 @@ function* addTable({ vault, ports }: Services): SagaGenerator<void> {
 
 /** Shows the change at once, then saves it. */
 function* editRows(
-  { bank }: Services,
+  services: Services,
   runId: string,
   change: (run: Run, series: RunSeries) => void,
 ): SagaGenerator<void> {
   const run = (yield* select(selectRuns)).find(({ id }) => id === runId);
   if (!run) throw new Fault('storage.runGone');
+  const isRelabelled = !(yield* select(selectWorkspace)).runs.includes(run);
   // Closing reports any failure, and comes before the first timed save.
-  const writer = yield* call(() => bank.write(run, () => undefined));
+  const writer = yield* call(() => services.bank.write(run, () => undefined));
   try {
     change(run, writer.series);
     yield* put(workspaceActions.seriesEdited());
   } finally {
     yield* call(() => writer.close());
   }
+  // Values typed under a unit must not follow the set-up to its next one.
+  if (isRelabelled) yield* editRun(services, runId, () => ({ columns: run.columns }));
 }
 
 export function* watchRunEdits(services: Services): SagaGenerator<void> {
