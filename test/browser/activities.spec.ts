@@ -158,6 +158,11 @@ test("the Page Builder edits a new experiment, and the browser's Back asks befor
   await choose(page, 'Add tile', 'Meter');
   await expect(tileOf(page, 'Meter')).toBeVisible();
 
+  await tap(page, 'Add page');
+  await expect(page.getByRole('tab')).toHaveCount(2);
+  await page.keyboard.press('Control+z');
+  await expect(page.getByRole('tab')).toHaveCount(1);
+
   await page.evaluate(() => history.back());
   await tap(page, 'Keep editing');
   await expect(page).toHaveURL(/pages$/);

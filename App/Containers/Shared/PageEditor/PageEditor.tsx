@@ -110,7 +110,7 @@ export function PageEditor({ editing, columns, setup, guarded, children }: Props
           )}
         </View>
       )}
-      <View style={styles.foot}>
+      <View {...hearing(onKey)} style={styles.foot}>
         <PageStrip editing={editing} />
         {children}
       </View>
