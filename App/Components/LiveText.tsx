@@ -9,13 +9,12 @@ const LinesContext = createContext('');
 
 interface Props {
   read: () => string[];
-  everyMs?: number;
   children: ReactNode;
 }
 
 /** Polls texts for the `LiveText`s inside it. Nothing else renders as they change, which leaves a graph its frame. */
-export function LiveTexts({ read, everyMs, children }: Props): ReactElement {
-  const lines = useTicker(() => read().join('\n'), everyMs);
+export function LiveTexts({ read, children }: Props): ReactElement {
+  const lines = useTicker(() => read().join('\n'));
   return <LinesContext value={lines}>{children}</LinesContext>;
 }
 

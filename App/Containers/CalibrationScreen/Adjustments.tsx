@@ -38,7 +38,7 @@ interface Props {
 function AdjustedReading({ input, measurement }: BoundInput): ReactElement {
   const { hub } = useServices();
   const { write } = useReadingText(measurement);
-  const value = useTicker(() => write(hub.reading(input), input.unit), 200);
+  const value = useTicker(() => write(hub.reading(input), input.unit));
   return <Readout label={useNames().measurement(input.name)} value={value} />;
 }
 

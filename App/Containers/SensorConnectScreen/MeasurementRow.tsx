@@ -40,7 +40,7 @@ const FIRST_READING_MS = 5000;
 function LiveValue({ measurement, input }: { measurement: Measurement; input: SensorInput }): ReactElement {
   const { hub } = useServices();
   const { write } = useReadingText(measurement);
-  const text = useTicker(() => write(hub.reading(input), input.unit), 200);
+  const text = useTicker(() => write(hub.reading(input), input.unit));
   const [awaited, setAwaited] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setAwaited(false), FIRST_READING_MS);

@@ -36,7 +36,7 @@ function Reading({ input }: { input: SensorInput }): ReactElement {
   const text = useTicker(() => {
     const value = live(column);
     return numbers.format(value, steadyStyle({ min: value, max: value }, 4));
-  }, 200);
+  });
   return (
     <View accessible role="group" aria-label={`${names.column(column)}: ${text}`} style={styles.reading}>
       <Txt kind="small" tone="muted" inBar>

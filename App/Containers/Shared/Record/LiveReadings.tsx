@@ -20,9 +20,6 @@ import { readingText } from '../../../Components/Displays/Readout/Reading';
 import { LiveText, LiveTexts } from '../../../Components/LiveText';
 import { Txt } from '../../../Components/Txt';
 
-/** Any faster, and the last digits blur. */
-const READABLE_MS = 200;
-
 /** Wide enough for most readings, so that the graph beside them is not resized as they change. */
 const COLUMN_WIDTH = 132;
 
@@ -88,7 +85,7 @@ export function LiveReadings({ experiment, upright }: { experiment: Experiment; 
       aria-label={t('live.readings')}
       tabIndex={0}
     >
-      <LiveTexts read={() => read().map(reading => readingText(reading, numbers))} everyMs={READABLE_MS}>
+      <LiveTexts read={() => read().map(reading => readingText(reading, numbers))}>
         {readings.map(({ unit, color }, index) => (
           <Reading
             key={index}
