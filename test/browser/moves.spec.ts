@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { APP_URL } from '../support/addresses';
 import { deviceOf } from '../support/sizes';
-import { setUpWith } from './recordingSteps';
+import { openSetupWith, setUpWith } from './recordingSteps';
 import { choose, control, tap } from './steps';
 
 test('a move first shows the new title, and going back finds the scrolling and the focus as they were', async ({
@@ -67,8 +67,7 @@ test('a menu in a dialog opens at its choice, holds the focus, and closes alone'
 });
 
 test('a choice shows in the next frame, before the fields that it adds', async ({ page }) => {
-  await page.goto('/');
-  for (const name of ['New Experiment', /Accelerometer/, 'Next']) await tap(page, name);
+  await openSetupWith(page, 'Accelerometer');
   const firstFrame = await control(page, 'Threshold', 'radio').evaluate(async (radio: HTMLElement) => {
     radio.click();
     await new Promise(requestAnimationFrame);
@@ -79,8 +78,7 @@ test('a choice shows in the next frame, before the fields that it adds', async (
 });
 
 test('a tap cannot overtake the choice before it, even with no frame between the two', async ({ page }) => {
-  await page.goto('/');
-  for (const name of ['New Experiment', /Accelerometer/, 'Next']) await tap(page, name);
+  await openSetupWith(page, 'Accelerometer');
   const places = [await control(page, 'Keep points', 'radio').boundingBox(), await control(page, 'Next').boundingBox()];
   const resume = await page.evaluateHandle(() => {
     const { requestAnimationFrame } = window;

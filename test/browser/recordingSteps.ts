@@ -2,12 +2,17 @@ import { expect, type Page } from '@playwright/test';
 
 import { tap } from './steps';
 
-/** From Home to Live Collection with one built-in sensor and the defaults. */
-export async function setUpWith(page: Page, sensor: string) {
+/** From Home to Display Setup with one built-in sensor. */
+export async function openSetupWith(page: Page, sensor: string) {
   await page.goto('/');
   await tap(page, 'New Experiment');
   await tap(page, sensor);
   await tap(page, 'Next');
+}
+
+/** From Home to Live Collection with one built-in sensor and the defaults. */
+export async function setUpWith(page: Page, sensor: string) {
+  await openSetupWith(page, sensor);
   await tap(page, 'Graph', 'radio');
   await tap(page, 'Next');
 }
