@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { isInBackground } from './useInBackground';
 
@@ -31,9 +31,11 @@ export function useTicker<Value extends string | number | boolean | null | undef
   useEffect(() => {
     shown.current = { read, value };
   });
-  const poll = useCallback(() => {
-    if (!isInBackground() && !Object.is(shown.current.read(), shown.current.value)) setTick(tick => tick + 1);
-  }, []);
-  useEffect(() => onBeat(everyMs, poll), [poll, everyMs]);
+  useEffect(() => {
+    function poll(): void {
+      if (!isInBackground() && !Object.is(shown.current.read(), shown.current.value)) setTick(tick => tick + 1);
+    }
+    return onBeat(everyMs, poll);
+  }, [everyMs]);
   return value;
 }

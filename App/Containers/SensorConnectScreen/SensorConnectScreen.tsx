@@ -59,6 +59,7 @@ function SensorConnect({ experiment, flow }: { experiment: Experiment; flow?: 'n
 
   function typeTable(): void {
     const { inputs, setup } = withoutInputs(experiment, () => true);
+    // Leaving first spares this screen a render before the next one shows.
     toDisplaySetup();
     dispatch(workspaceActions.edited({ inputs, setup: { ...setup, mode: 'table' } }));
   }
