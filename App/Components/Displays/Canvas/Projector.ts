@@ -1,8 +1,8 @@
 import type { SkPicture } from '@shopify/react-native-skia';
 
-import { isAnsweringTap } from '../../../Helpers/AfterPaint';
 import { Emitter } from '../../../Models/Emitter';
 import type { Retouch, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
+import { Pace } from './Pace';
 import type { Pen, Scene, Size } from './Scene';
 import type { Easel } from './SkiaPen';
 
@@ -11,22 +11,10 @@ export interface Showing {
   failure?: Error;
 }
 
-const ticks = new Set<() => void>();
-let frame = 0;
+/** A browser takes about as long again to show software screens, and has its other work to do. */
+const HEAVY_IN_SOFTWARE_MS = 4;
 
-function tickAll(): void {
-  frame = requestAnimationFrame(tickAll);
-  if (!isAnsweringTap()) ticks.forEach(tick => tick());
-}
-
-/** Every canvas shares one callback a frame, so that React hands all their pictures over in one pass. */
-function everyFrame(tick: () => void): () => void {
-  if (ticks.size === 0) frame = requestAnimationFrame(tickAll);
-  ticks.add(tick);
-  return () => {
-    if (ticks.delete(tick) && ticks.size === 0) cancelAnimationFrame(frame);
-  };
-}
+const paces = { views: new Pace(), screens: new Pace(HEAVY_IN_SOFTWARE_MS) };
 
 /** `intact` says that the screen still shows this scene's last frame. */
 export function showOn(screen: SoftwareScreen, scene: Scene, easel: Easel, size: Size, intact: boolean): void {
@@ -59,7 +47,7 @@ export class Projector {
   /** Returns the function that stops. */
   run(scene: Scene, easel: Easel, size: Size, screen: SoftwareScreen | null): () => void {
     let painted: { fonts: number; stamp: number | string } | undefined;
-    const stop = everyFrame(() => {
+    const stop = (screen ? paces.screens : paces.views).everyFrame(() => {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
       try {
