@@ -16,7 +16,7 @@ import { Direction } from './Direction';
 import { MenuLayer } from './Menu/MenuAnchor';
 import { Txt } from './Txt';
 
-interface Props {
+export interface DialogProps {
   title: string;
   message?: string;
   children?: ReactNode;
@@ -28,7 +28,7 @@ interface Props {
 }
 
 /** Shown for as long as it is mounted. A tap outside does not close it, so typed text is not lost by a slip. */
-export function Dialog({ title, message, children, confirm, cancelLabel, onCancel, wide }: Props): ReactElement {
+export function Dialog({ title, message, children, confirm, cancelLabel, onCancel, wide }: DialogProps): ReactElement {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   return (

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { useEager } from '../Helpers/useEager';
 import { useWords } from '../Helpers/useWords';
 
 import { MAX_NAME_LENGTH } from '../../contracts/limits';
 
-import { Dialog } from './Dialog';
+import { EntryDialog } from './EntryDialog';
 import { TextField } from './TextField';
 
 interface Props {
@@ -17,31 +16,35 @@ interface Props {
 }
 
 /** Asks for one name, as when renaming. */
-export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement | null {
+export function NameDialog({ title, initial, onSave, onClose }: Props): ReactElement {
   const { t } = useWords();
   const [typed, setTyped] = useState(initial);
   const name = typed.trim();
-  const [isDone, finish] = useEager(false, () => {
-    onSave(name);
-    onClose();
-  });
-  if (isDone) return null;
 
   function save(): void {
-    if (name) finish(true);
+    onSave(name);
+    onClose();
   }
 
   return (
-    <Dialog title={title} confirm={{ label: t('common.save'), onPress: save, disabled: !name }} onCancel={onClose}>
-      <TextField
-        autoFocus
-        selectTextOnFocus
-        label={t('common.name')}
-        maxLength={MAX_NAME_LENGTH}
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={save}
-      />
-    </Dialog>
+    <EntryDialog
+      title={title}
+      confirm={{ label: t('common.save'), disabled: !name }}
+      complete={!!name}
+      onDone={save}
+      onCancel={onClose}
+    >
+      {submit => (
+        <TextField
+          autoFocus
+          selectTextOnFocus
+          label={t('common.name')}
+          maxLength={MAX_NAME_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+        />
+      )}
+    </EntryDialog>
   );
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { useEager } from '../../Helpers/useEager';
 import { useWords } from '../../Helpers/useWords';
 
 import type { Editor } from './useDrafting';
@@ -8,17 +7,15 @@ import type { Editor } from './useDrafting';
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../contracts/limits';
 import type { Annotation } from '../../Models/Annotation';
 
-import { Dialog } from '../../Components/Dialog';
+import { EntryDialog } from '../../Components/EntryDialog';
 import { NumberField } from '../../Components/NumberField';
 import { TextField } from '../../Components/TextField';
 
 /** Asks for a text's words, or for a scale bar's real length. */
-export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act'] }): ReactElement | null {
+export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act'] }): ReactElement {
   const { t } = useWords();
   const [mark, setMark] = useState(asked);
   const [tried, setTried] = useState(false);
-  const [isDone, finish] = useEager(false, () => act({ type: 'answer', mark }));
-  if (isDone) return null;
   const errors = {
     text: mark.kind === 'text' && !mark.text.trim() ? t('common.required') : undefined,
     length: mark.kind === 'scale' && !(mark.length > 0) ? t('annotate.lengthInvalid') : undefined,
@@ -26,52 +23,54 @@ export function MarkDialog({ asked, act }: { asked: Annotation; act: Editor['act
   };
   const shown: Partial<typeof errors> = tried ? errors : {};
 
-  function submit(): void {
-    if (Object.values(errors).some(Boolean)) setTried(true);
-    else finish(true);
-  }
-
   return (
-    <Dialog
+    <EntryDialog
       title={t(`annotate.tool.${mark.kind}`)}
-      confirm={{ label: t('common.done'), onPress: submit }}
+      confirm={{ label: t('common.done') }}
+      complete={!Object.values(errors).some(Boolean)}
+      onDone={() => act({ type: 'answer', mark })}
+      onIncomplete={() => setTried(true)}
       onCancel={() => act({ type: 'cancel' })}
     >
-      {mark.kind === 'text' && (
-        <TextField
-          autoFocus
-          hideLabel
-          label={t('annotate.tool.text')}
-          value={mark.text}
-          maxLength={MAX_NAME_LENGTH}
-          error={shown.text}
-          onChangeText={text => setMark({ ...mark, text })}
-          onSubmitEditing={submit}
-        />
-      )}
-      {mark.kind === 'scale' && (
+      {submit => (
         <>
-          <NumberField
-            autoFocus
-            positive
-            label={t('annotate.length')}
-            value={Number.isNaN(mark.length) ? null : mark.length}
-            error={shown.length}
-            onChange={length => setMark({ ...mark, length: length ?? NaN })}
-            onSubmitEditing={submit}
-          />
-          <TextField
-            label={t('common.unit')}
-            value={mark.unit}
-            autoCapitalize="none"
-            autoCorrect={false}
-            maxLength={MAX_UNIT_LENGTH}
-            error={shown.unit}
-            onChangeText={unit => setMark({ ...mark, unit })}
-            onSubmitEditing={submit}
-          />
+          {mark.kind === 'text' && (
+            <TextField
+              autoFocus
+              hideLabel
+              label={t('annotate.tool.text')}
+              value={mark.text}
+              maxLength={MAX_NAME_LENGTH}
+              error={shown.text}
+              onChangeText={text => setMark({ ...mark, text })}
+              onSubmitEditing={submit}
+            />
+          )}
+          {mark.kind === 'scale' && (
+            <>
+              <NumberField
+                autoFocus
+                positive
+                label={t('annotate.length')}
+                value={Number.isNaN(mark.length) ? null : mark.length}
+                error={shown.length}
+                onChange={length => setMark({ ...mark, length: length ?? NaN })}
+                onSubmitEditing={submit}
+              />
+              <TextField
+                label={t('common.unit')}
+                value={mark.unit}
+                autoCapitalize="none"
+                autoCorrect={false}
+                maxLength={MAX_UNIT_LENGTH}
+                error={shown.unit}
+                onChangeText={unit => setMark({ ...mark, unit })}
+                onSubmitEditing={submit}
+              />
+            </>
+          )}
         </>
       )}
-    </Dialog>
+    </EntryDialog>
   );
 }

@@ -1,14 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { useEager } from '../../../Helpers/useEager';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useWords } from '../../../Helpers/useWords';
 
 import type { Rows } from './useRows';
 
-import { Dialog } from '../../../Components/Dialog';
+import { EntryDialog } from '../../../Components/EntryDialog';
 import { NumberField } from '../../../Components/NumberField';
 import { PanelLine } from '../../../Components/Panel';
 
@@ -19,7 +18,7 @@ interface Props {
 }
 
 /** Asks for the values that go with the readings just kept. Discarding removes the point. */
-export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement | null {
+export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
   const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
@@ -27,15 +26,10 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement | n
   const fields = useRef<(TextInput | null)[]>([]);
   const [values, setValues] = useState(() => typedColumns.map((): number | null => null));
   const firstEmpty = values.indexOf(null);
-  const [isDone, finish] = useEager(false, () => {
-    typedColumns.forEach((column, index) => rows.type(column, row, values[index]));
-    onClose();
-  });
-  if (isDone) return null;
 
   function save(): void {
-    if (firstEmpty >= 0) fields.current[firstEmpty]?.focus();
-    else finish(true);
+    typedColumns.forEach((column, index) => rows.type(column, row, values[index]));
+    onClose();
   }
 
   function discard(): void {
@@ -44,39 +38,46 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement | n
   }
 
   return (
-    <Dialog
+    <EntryDialog
       title={t('keep.point', { row: row + 1 })}
-      confirm={{ label: t('common.save'), onPress: save, disabled: firstEmpty >= 0 }}
+      confirm={{ label: t('common.save'), disabled: firstEmpty >= 0 }}
+      complete={firstEmpty < 0}
+      onDone={save}
+      onIncomplete={() => fields.current[firstEmpty]?.focus()}
       cancelLabel={t('common.discard')}
       onCancel={discard}
     >
-      {columns
-        .filter(column => column.origin === 'sensor')
-        .map(column => (
-          <PanelLine
-            key={column.id}
-            name={names.column(column)}
-            value={numbers.format(column.values.at(row), { digits: 5 })}
-          />
-        ))}
-      {typedColumns.map((column, index) => (
-        <NumberField
-          key={column.id}
-          ref={field => void (fields.current[index] = field)}
-          autoFocus={index === 0}
-          selectTextOnFocus={false}
-          label={names.column(column)}
-          hint={
-            row > 0
-              ? t('keep.previous', { value: numbers.format(column.values.at(row - 1), { digits: 12 }) })
-              : undefined
-          }
-          value={values[index]}
-          onChange={value => setValues(values.map((old, which) => (which === index ? value : old)))}
-          submitBehavior="submit"
-          onSubmitEditing={save}
-        />
-      ))}
-    </Dialog>
+      {submit => (
+        <>
+          {columns
+            .filter(column => column.origin === 'sensor')
+            .map(column => (
+              <PanelLine
+                key={column.id}
+                name={names.column(column)}
+                value={numbers.format(column.values.at(row), { digits: 5 })}
+              />
+            ))}
+          {typedColumns.map((column, index) => (
+            <NumberField
+              key={column.id}
+              ref={field => void (fields.current[index] = field)}
+              autoFocus={index === 0}
+              selectTextOnFocus={false}
+              label={names.column(column)}
+              hint={
+                row > 0
+                  ? t('keep.previous', { value: numbers.format(column.values.at(row - 1), { digits: 12 }) })
+                  : undefined
+              }
+              value={values[index]}
+              onChange={value => setValues(values.map((old, which) => (which === index ? value : old)))}
+              submitBehavior="submit"
+              onSubmitEditing={submit}
+            />
+          ))}
+        </>
+      )}
+    </EntryDialog>
   );
 }
