@@ -18,22 +18,23 @@ export interface ButtonProps extends Pick<TxtProps, 'inBar'> {
   kind?: keyof typeof kinds;
   icon?: IconName;
   disabled?: boolean;
-  /** Set it, true or false, for a button whose work takes a while. */
   busy?: boolean;
+  /** Its work takes a while, so its spinner shows first. That goes without saying for one that can be `busy`. */
+  lengthy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 const INKS = { primary: palette.ink, secondary: palette.ink, plain: palette.deepAccent, danger: palette.page };
 
 export const Button = steady(function Button(props: ButtonProps): ReactElement {
-  const { label, onPress, kind = 'primary', icon, disabled, busy, inBar, style } = props;
+  const { label, onPress, kind = 'primary', icon, disabled, busy, lengthy = busy !== undefined, inBar, style } = props;
   const [spinning, spin] = useEager(busy, () => onPress());
   return (
     <Tappable
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={busy === undefined ? onPress : () => spin(true)}
+      onPress={lengthy ? () => spin(true) : onPress}
       style={[styles.frame, kinds[kind], style]}
     >
       {spinning ? <Spinner /> : icon && <Icon name={icon} size={size.inlineIcon} colour={INKS[kind]} />}

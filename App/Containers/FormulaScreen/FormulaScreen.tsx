@@ -64,7 +64,7 @@ function FormulaForm({ experiment, saved, onDone }: Props): ReactElement {
   const half = wide ? styles.half : layout.stack;
 
   return (
-    <Screen body="wide" menu={menu} footer={<Button label={t('common.save')} busy={false} onPress={draft.submit} />}>
+    <Screen body="wide" menu={menu} footer={<Button label={t('common.save')} lengthy onPress={draft.submit} />}>
       <View style={wide ? styles.halves : layout.stack}>
         <View style={half}>
           <TextField

@@ -4,6 +4,7 @@ import { palette } from '../../../Theme';
 import { styles } from '../RecordBarStyle';
 
 import { steady } from '../../../Helpers/Steady';
+import { CRAMPED_GROWTH } from '../../../Helpers/useBarGrowth';
 
 import { Icon, type IconName } from '../../../Components/Icon';
 import { Tappable } from '../../../Components/Tappable';
@@ -20,12 +21,19 @@ interface Props {
 
 const ICON_SIZE = 24;
 
-/** An icon over its name. */
+/** An icon over its name, which has one short line on a tablet too. */
 export const ToolButton = steady(function ToolButton({ icon, label, spoken = label, ...press }: Props): ReactElement {
   return (
     <Tappable aria-label={spoken} {...press} style={styles.tool}>
       <Icon name={icon} size={ICON_SIZE} colour={palette.deepAccent} />
-      <Txt kind="small" tone="accent" centred numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.toolLabel}>
+      <Txt
+        kind="small"
+        tone="accent"
+        centred
+        numberOfLines={1}
+        maxFontSizeMultiplier={CRAMPED_GROWTH}
+        style={styles.toolLabel}
+      >
         {label}
       </Txt>
     </Tappable>
