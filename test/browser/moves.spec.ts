@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { APP_URL } from '../support/addresses';
 import { deviceOf } from '../support/sizes';
-import { openSetupWith, setUpWith } from './recordingSteps';
+import { openSetupWith, recordUntil, setUpWith } from './recordingSteps';
 import { choose, control, tap } from './steps';
 
 test('a move first shows the new title, and going back finds the scrolling and the focus as they were', async ({
@@ -63,6 +63,18 @@ test('a menu in a dialog opens at its choice, holds the focus, and closes alone'
     await expect(trigger).toBeFocused();
     await expect(trigger).toHaveAccessibleName(/Digits/);
     await trigger.tap();
+  }
+});
+
+test('a dialog over a dialog returns the focus to the control that opened it', async ({ page }) => {
+  await setUpWith(page, 'Sound level');
+  await recordUntil(page, 1);
+  await tap(page, /^Runs/);
+  for (const key of ['Enter', 'Escape']) {
+    await choose(page, 'Options for Run 1', 'Rename');
+    await expect(control(page, 'Name', 'textbox')).toBeFocused();
+    await page.keyboard.press(key);
+    await expect(control(page, 'Options for Run 1')).toBeFocused();
   }
 });
 
