@@ -238,3 +238,21 @@ test('recording goes on undisturbed while another experiment is open', async () 
   expect((await rig.saved()).values.force).toEqual([1, 2, 3]);
   expect(sensor.rateHz).toBe(5);
 });
+
+test('a run that starts is on show by the time the screens render, and is let go once hidden', async () => {
+  const sensor = scriptedSensor('force');
+  const rig = newRig();
+  await rig.prepare([sensor]);
+  const unloaded = new Set<number>();
+  const render = ({ runs, loadedRunIds } = rig.state().workspace) => unloaded.add(runs.length - loadedRunIds.length);
+  const stop = rig.store.subscribe(() => Promise.resolve(undefined).then(render));
+  await rig.start();
+  sensor.send([1]);
+  await rig.stop();
+  stop();
+  expect([...unloaded]).toEqual([0]);
+
+  const [{ id }] = rig.state().workspace.runs;
+  await rig.act(workspaceActions.runToggled(id));
+  expect(rig.bank.peek(id)).toBeUndefined();
+});

@@ -19,9 +19,10 @@ export function* loadVisibleRuns({ bank }: Services): SagaGenerator<void> {
   // A run that fails to load is tried again only when it is switched off and on.
   const triedIds = new Set<string>();
 
-  const load = guarded(async (run: Run) => {
+  const load = guarded(function* (run: Run) {
     triedIds.add(run.id);
-    await bank.load(run);
+    // Any wait for a run that has just begun would cost a second render while its first samples come in.
+    if (!bank.holdWritten(run.id)) yield* call(() => bank.load(run));
     heldIds.add(run.id);
   });
 

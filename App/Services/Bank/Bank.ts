@@ -24,6 +24,8 @@ export interface Bank {
    * A run's length is not known until it is read, so the progress stays at 0.
    */
   load(run: Run, control?: WorkControl): Promise<RunSeries>;
+  /** Holds a run at once if it is being written here, and says whether it is. Follow each success with one `release`. */
+  holdWritten(runId: string): boolean;
   release(runId: string): void;
   /** Holds a run for as long as `task` takes. */
   using<Result>(run: Run, task: (series: RunSeries) => Promise<Result> | Result): Promise<Result>;

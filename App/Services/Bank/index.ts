@@ -75,6 +75,12 @@ export function createBank({ ports, vault }: BankNeeds): Bank {
 
   return {
     load: async (run, control) => (await hold(run, control)).series,
+    holdWritten: runId => {
+      const held = runs.get(runId);
+      if (!held?.writers) return false;
+      held.holds++;
+      return true;
+    },
     release,
     using: async (run, task) => {
       const { series } = await hold(run);
