@@ -16,7 +16,8 @@ async function prepare({ services, store }: Kymo): Promise<void> {
     () => services.ports.drawing.ready(),
     async () => {
       const { rehearse } = await import('../App/Components/Displays/Canvas/Rehearsal');
-      await rehearse(services.ports, translator.language, lull);
+      const { firstFrames } = await import('../App/Components/Displays/Graph/Rehearsal');
+      await rehearse(services.ports, translator.language, firstFrames(), lull);
     },
     () => loadScreen('LiveCollection', services),
     () => loadScreen('Analysis', services),

@@ -4,7 +4,9 @@ import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
 import { pressKey } from '../../App/Components/Displays/Graph/Desk';
 import type { GraphMarkup, GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
 import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
+import { firstFrames } from '../../App/Components/Displays/Graph/Rehearsal';
 import { toPixel } from '../../App/Components/Displays/Graph/Scale';
+import { TracePainter } from '../../App/Components/Displays/Graph/TracePainter';
 import { Viewport } from '../../App/Components/Displays/Graph/Viewport';
 import type { SoftwareScreen } from '../../App/Platform/Drawing/DrawingPort';
 import { Raster } from '../../App/Platform/Drawing/Raster.web';
@@ -110,6 +112,14 @@ test.each<[string, Case]>([
     ]);
   }
   expect(kept.retouched()).toBeGreaterThanOrEqual(leastRetouched);
+});
+
+test('the rehearsal of a run gets as far as a retouch', () => {
+  const slices = jest.spyOn(TracePainter.prototype, 'drawSlice');
+  const easel = new Easel(lettering, 1, true);
+  for (const draw of firstFrames()) easel.paint({ draw }, SIZE).dispose();
+  expect(slices).toHaveBeenCalled();
+  slices.mockRestore();
 });
 
 test('heavy runs are kept in a layer, which follows a zoom and drops a run that is hidden', () => {
