@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
 import { useNumbers } from '../Helpers/useNumbers';
-import { useWords } from '../Helpers/useWords';
+import { usePhrase } from '../Helpers/usePhrase';
 
 import { lettering } from '../Theme';
+
+import { inAscii } from '../Signal/NumberText';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -16,6 +18,8 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeTex
   unit?: string;
   /** Offers the smaller keypad, which has no minus sign. */
   positive?: boolean;
+  /** It holds a count, so 1,000 and 1.000 are both a thousand. */
+  whole?: boolean;
 }
 
 const SIGNED_KEYPAD = Platform.select<KeyboardTypeOptions>({ ios: 'numbers-and-punctuation', android: 'numeric' });
@@ -25,21 +29,23 @@ function sameNumber(a: number | null, b: number | null): boolean {
   return a === null || b === null ? a === b : Math.abs(a - b) <= 1e-12 * Math.max(1, Math.abs(a));
 }
 
-/** Takes either decimal mark. */
-export function NumberField({ value, onChange, label, unit, positive, error, ...field }: Props): ReactElement {
-  const { t } = useWords();
+/** Takes either decimal mark, and grouped digits. */
+export function NumberField({ value, onChange, label, unit, positive, whole, error, ...field }: Props): ReactElement {
+  const phrase = usePhrase();
   const numbers = useNumbers();
+  const read = (written: string): number | null => numbers.parse(written, whole);
   // What was typed stays on show for as long as it is being edited, or until `value` changes from outside.
   const [typed, setTyped] = useState<{ text: string; over: number | null } | null>(null);
-  const current = typed && (typed.over === value || sameNumber(numbers.parse(typed.text), value));
+  const current = typed && (typed.over === value || sameNumber(read(typed.text), value));
   if (typed && typed.over !== value) setTyped(current ? { ...typed, over: value } : null);
   const settled = value === null ? '' : numbers.format(value, { digits: 12 });
   const text = current ? typed.text : settled;
-  const unreadable = numbers.parse(text) === null && numbers.parse(`${text}0`) === null;
+  const unfinished = !/\d$/.test(inAscii(text)) && read(`${text}0`) !== null;
+  const unreadable = read(text) === null && !unfinished;
 
   function type(next: string): void {
     setTyped({ text: next, over: value });
-    onChange(numbers.parse(next));
+    onChange(read(next));
   }
 
   return (
@@ -52,7 +58,7 @@ export function NumberField({ value, onChange, label, unit, positive, error, ...
       {...field}
       label={unit ? `${label} (${unit})` : label}
       value={text}
-      error={unreadable ? t('common.notANumber') : error}
+      error={unreadable ? phrase(numbers.doubtAbout(text) ?? { key: 'common.notANumber' }) : error}
       onChangeText={type}
       onBlur={event => {
         if (!unreadable) setTyped(null);

@@ -31,19 +31,57 @@ test.each([
   ['٣٫٥', 3.5],
   ['－１．５', -1.5],
   ['', null],
-  ['1,234.5', null],
+  ['1,234.5', 1234.5],
+  ['-1.234,5', -1234.5],
+  ['1,000,000', 1e6],
+  ['1.000.000', 1e6],
+  ['1,00,000', 1e5],
+  ['1 000', 1000],
+  ['2 500 000,5', 2500000.5],
+  ['101\u202f325', 101325],
+  ["1'234.5", 1234.5],
+  ['1’234', 1234],
+  ['١٬٢٣٤', 1234],
+  ['0,125', 0.125],
+  ['0.125', 0.125],
+  ['9.8070', 9.807],
+  ['1234,567', 1234.567],
+  ['6,022e23', 6.022e23],
+  ['1.23.456', null],
+  ['1,23.456', null],
+  ['1,000,5', null],
+  ['100 200 300', null],
+  ['100\t200', null],
+  ['100\n200', null],
   ['1 2', null],
   ['10²', null],
   ['0x10', null],
   ['1e999', null],
-])('%p is read as %p', (text, value) => {
-  expect(point.parse(text)).toBe(value);
+])('%p is read as %p, whatever the decimal mark', (text, value) => {
+  expect([point.parse(text), comma.parse(text)]).toEqual([value, value]);
 });
 
-test('a number written with either mark reads back with the other', () => {
+test.each([
+  ['1,000', point, comma, 1, { whole: '1000', decimal: '1.000' }],
+  ['－１２，５００', point, comma, -12.5, { whole: '-12500', decimal: '-12.500' }],
+  ['9.807', comma, point, 9.807, { whole: '9807', decimal: '9.8070' }],
+])('%s is a decimal only with its own mark, and thousands in a count', (text, foreign, own, value, advice) => {
+  expect([foreign.parse(text), own.parse(text)]).toEqual([null, value]);
+  expect(foreign.doubtAbout(text)).toMatchObject({ key: 'common.twoReadings', values: advice });
+  expect(foreign.parse(advice.decimal)).toBe(value);
+  for (const numbers of [foreign, own]) expect(numbers.parse(text, true)).toBe(Number(advice.whole));
+});
+
+test.each([
+  [point, comma],
+  [comma, point],
+])('a written number reads back as itself, and with the other mark as itself or as a question (%#)', (own, other) => {
+  const thousandths = fc.integer({ min: -2e6, max: 2e6 }).map(count => count / 1000);
   fc.assert(
-    fc.property(fc.double({ noNaN: true, min: -1e300, max: 1e300 }), value => {
-      expect(point.parse(comma.format(value, { digits: 17 }))! + 0).toBe(value + 0);
+    fc.property(fc.oneof(fc.double({ noNaN: true, min: -1e300, max: 1e300 }), thousandths), value => {
+      const text = own.format(value, { digits: 17 });
+      expect(own.parse(text)).toBe(value + 0);
+      expect(other.parse(text)).toBe(/^−?[1-9]\d?\d?[.,]\d{3}$/.test(text) ? null : value + 0);
     }),
   );
 });

@@ -114,6 +114,7 @@ export function TimingFields(props: TimingProps): ReactElement {
       {form.stop === 'count' && (
         <NumberField
           positive
+          whole
           label={t('setup.samples')}
           value={form.samples}
           error={errorOf('samples')}

@@ -1,11 +1,11 @@
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 
 import { MIN_RATE_HZ } from '../../../contracts/limits';
-import type { Experiment } from '../../Models/Experiment';
+import type { Experiment, Setup } from '../../Models/Experiment';
 import { same } from '../../Models/Same';
 import { defaultRateHz } from '../../Models/SampleRate';
 import { formOfSetup, readSetupForm, type SetupForm } from '../../Models/SetupForm';
@@ -37,9 +37,13 @@ export function useSetupForm(experiment: Experiment): SetupEditing {
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
   const store = useStore<RootState>();
   const [initialValues] = useState(() => firstForm(experiment, capHz, store.getState()));
+  const editing = useRef<{ field: string; from: Setup }>(null);
 
   function apply(form: SetupForm): void {
-    const next = readSetupForm(form, capHz).setup;
+    const { setup, faults } = readSetupForm(form, capHz);
+    // A refused number was a sound one a keystroke earlier, and 1,800 must not stay as 1.8.
+    const { field = '', from } = editing.current ?? {};
+    const next = field !== 'typedColumns' && field in faults ? from : setup;
     if (!next || same(next, experiment.setup)) return;
     dispatch(workspaceActions.edited({ setup: next }));
   }
@@ -49,6 +53,8 @@ export function useSetupForm(experiment: Experiment): SetupEditing {
   useEffect(() => onValues(values), [values]);
 
   function onChange(change: Partial<SetupForm>): void {
+    const [field] = Object.keys(change);
+    if (editing.current?.field !== field) editing.current = { field, from: experiment.setup };
     if ('rateHz' in change) dispatch(workspaceActions.rateChosen());
     void setValues(form => ({ ...form, ...change }), false);
   }

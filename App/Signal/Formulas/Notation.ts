@@ -1,4 +1,5 @@
 import { Fault } from '../../Models/Fault';
+import { LIKE_THOUSANDS } from '../NumberText';
 import { type FunctionName, signatureOf } from './Functions';
 import type { Token } from './Tokens';
 
@@ -9,8 +10,6 @@ interface Level {
   /** Numbers such as 2,5, which may be one value or two. */
   doubtful: Token[];
 }
-
-const LIKE_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
 
 /** Whether a level's doubtful commas separate values. It throws unless only one reading suits the function. */
 function commasSeparate({ owner, separators, doubtful }: Level): boolean {

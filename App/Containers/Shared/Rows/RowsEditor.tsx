@@ -65,7 +65,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
         label={t('typedTable.cell', { column: names.column(column), row: row + 1 })}
         saved={value}
         onSave={typed => rows.type(column, row, typed)}
-        onType={() => setBegunCount(row + 1)}
+        onType={() => setBegunCount(Math.max(begunCount, row + 1))}
         onEnter={() => fields.current.get(place + 1)?.focus()}
       />
     );
