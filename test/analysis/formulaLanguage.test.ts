@@ -120,7 +120,8 @@ test('symbols are the usual ones, never shared, and kept once written', () => {
     named('t', 'other'),
     named('時間の長さ', 'other'),
   ];
-  expect(inputsFor(offered, []).map(({ symbol }) => symbol)).toEqual(['V', 'V2', 'ax', 't2', 'x']);
+  expect(inputsFor(offered, []).map(({ symbol }) => symbol)).toEqual(['V', 'V2', 'ax', 't', 'x']);
+  expect(['sqrt(V)', 'V/t', 'Vt'].map(saved => inputsFor(offered, [], saved)[3].symbol)).toEqual(['t', 't2', 't2']);
   const kept = { symbol: 'V', columnId: 'Voltage', unit: 'mV' };
   expect(inputsFor(offered, [kept]).slice(0, 2)).toEqual([{ symbol: 'V2', columnId: 'Volume', unit: '' }, kept]);
 });

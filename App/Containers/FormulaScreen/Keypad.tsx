@@ -57,10 +57,9 @@ export function ColumnKeys({
 }: Pick<FormulaDraft, 'offered'> & { setup: Setup; insert: Insert }): ReactElement {
   const { t } = useWords();
   const names = useNames();
-  const symbols = [
-    ...offered.map(({ input, column }) => ({ symbol: input.symbol, name: column.name, unit: input.unit })),
-    { symbol: TIME_SYMBOL, ...names.clock(setup) },
-  ];
+  const symbols = offered.map(({ input, column }) => ({ symbol: input.symbol, name: column.name, unit: input.unit }));
+  if (symbols.every(({ symbol }) => symbol !== TIME_SYMBOL))
+    symbols.push({ symbol: TIME_SYMBOL, ...names.clock(setup) });
   return (
     <View style={styles.group}>
       <Txt role="heading" aria-level={2} kind="small" tone="muted">

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../contracts/limits';
 import { useNames } from '../../Helpers/useNames';
+import { useNumbers } from '../../Helpers/useNumbers';
 import { knownColumns } from '../../Models/Display';
 import type { Experiment, Formula } from '../../Models/Experiment';
 import type { Phrase } from '../../Models/Fault';
@@ -12,6 +13,8 @@ import { timeUnitOf } from '../../Signal/Align';
 import { planFormulas } from '../../Signal/Formulas/Check';
 import { type Input, inputsOf } from '../../Signal/Formulas/Parse';
 import { inputsFor, quantityOf, unitOf, withSymbols } from '../../Signal/Formulas/Suggest';
+import { numbersIn } from '../../Signal/Formulas/Tokens';
+import type { NumberText } from '../../Signal/NumberText';
 import { shownUnit } from '../../Signal/Units';
 import { useAppSelector } from '../../Stores/Hooks';
 import { selectUnits } from '../../Stores/Settings/Selectors';
@@ -63,6 +66,15 @@ const settled: typeof checked = (id, typed, inputs, experiment, columns) => {
   return checked(id, { ...typed, expression, name: asTyped.formula.name }, inputs, experiment, columns);
 };
 
+/** A stored formula has no language, so a point that may group thousands is questioned only as it is first typed. */
+function doubtIn(expression: string, saved: Formula | undefined, numbers: NumberText): Phrase | undefined {
+  const accepted = numbersIn(saved?.expression ?? '');
+  return numbersIn(expression)
+    .filter(number => number.includes('.') && !accepted.includes(number))
+    .map(numbers.doubtAbout)
+    .find(Boolean);
+}
+
 export function useFormulaDraft(
   experiment: Experiment,
   runs: readonly Run[],
@@ -71,6 +83,7 @@ export function useFormulaDraft(
 ): FormulaDraft {
   const units = useAppSelector(selectUnits);
   const names = useNames();
+  const numbers = useNumbers();
   const [id] = useState(() => saved?.id ?? newId());
   const columns = useMemo(
     () =>
@@ -79,7 +92,7 @@ export function useFormulaDraft(
         .map(column => ({ ...column, name: names.measurement(column.name), unit: shownUnit(column, units) })),
     [experiment, runs, id, units, names],
   );
-  const inputs = useMemo(() => inputsFor(columns, saved?.inputs ?? []), [columns, saved]);
+  const inputs = useMemo(() => inputsFor(columns, saved?.inputs ?? [], saved?.expression), [columns, saved]);
   const [initialValues] = useState((): Typed => {
     const following = { expression: saved?.expression ?? '', name: null, unit: null };
     const { name, unit } = settled(id, following, inputs, experiment, columns).formula;
@@ -93,15 +106,18 @@ export function useFormulaDraft(
     onSubmit({ expression, name, unit }): void {
       const tidy = { expression: expression.trim(), name: name?.trim() || null, unit: unit?.trim() ?? null };
       const { formula, fault } = settled(id, tidy, inputs, experiment, columns);
-      if (!fault) onSave(formula);
+      if (!fault && !doubtIn(expression, saved, numbers)) onSave(formula);
     },
   });
 
+  const draft = useMemo(
+    () => settled(id, form.values, inputs, experiment, columns),
+    [id, form.values, inputs, experiment, columns],
+  );
+
   return {
-    ...useMemo(
-      () => settled(id, form.values, inputs, experiment, columns),
-      [id, form.values, inputs, experiment, columns],
-    ),
+    formula: draft.formula,
+    fault: draft.fault ?? doubtIn(form.values.expression, saved, numbers),
     expression: form.values.expression,
     offered: inputs.map((input, index) => ({ input, column: columns[index] })),
     isChanged: form.dirty,

@@ -11,6 +11,7 @@ import {
   type OperationName,
   OPERATIONS,
   signatureOf,
+  TIME_SYMBOL,
   usageOf,
 } from './Functions';
 import { strictNotation, SYMBOL_MARK } from './Notation';
@@ -55,10 +56,10 @@ function isInDegrees(term: Term): boolean {
   return term.of.some(factor => factor.kind === 'number' && (isSmall(factor.value) || (factor.isAngle && !isConstant)));
 }
 
-function call(name: FunctionName, values: Term[]): Term {
+function call(name: FunctionName, values: Term[], time: Term): Term {
   const { least, most } = signatureOf(name);
   if (values.length < least || values.length > most) throw new Fault('formulaFault.wrongUse', { usage: usageOf(name) });
-  const [first, second = { kind: 'time' }] = values;
+  const [first, second = time] = values;
   switch (name) {
     case 'derivative':
     case 'integral':
@@ -114,7 +115,7 @@ function termOf(expression: jsep.Expression, inputs: readonly Input[]): Term {
     case 'CallExpression': {
       const values = node.arguments.map(argument => termOf(argument, inputs));
       const name = functionNamed((node.callee as jsep.Identifier).name);
-      return name ? call(name, values) : values[0];
+      return name ? call(name, values, symbolTerm(TIME_SYMBOL, inputs)) : values[0];
     }
     default:
       throw new Error(`A formula was parsed as ${node.type}`);

@@ -22,11 +22,25 @@ function symbolStem({ name, quantity }: Column): string {
   return letter + (/ ([xyz])$/.exec(plain)?.[1] ?? '');
 }
 
-/** A short symbol for each column. Those that a formula already has keep their symbol, and their unit if they can. */
-export function inputsFor(columns: readonly Column[], kept: readonly Input[]): Input[] {
-  const taken = new Set([TIME_SYMBOL, ...CONSTANTS.keys(), ...kept.map(input => input.symbol)]);
+/**
+ * A short symbol for each column. One that is named by a symbol gets it, even `t` or `e`, because that is what
+ * people type for it. The symbols of a saved `expression` keep their meaning, and their unit if they can.
+ */
+export function inputsFor(columns: readonly Column[], kept: readonly Input[], expression = ''): Input[] {
+  const builtIn = [TIME_SYMBOL, ...CONSTANTS.keys()];
+  const words = plainForm(expression).replace(/\p{L}+/gu, word => (functionNamed(word) ? '' : word));
+  const given = [...kept];
+  for (const column of columns) {
+    const symbol = symbolStem(column);
+    const isFree =
+      !given.some(input => input.symbol === symbol || input.columnId === column.id) &&
+      !(builtIn.includes(symbol) && words.includes(symbol)) &&
+      !functionNamed(symbol);
+    if (symbol === column.name && isFree) given.push({ symbol, columnId: column.id, unit: column.unit });
+  }
+  const taken = new Set([...builtIn, ...given.map(input => input.symbol)]);
   return columns.map(column => {
-    const old = kept.find(input => input.columnId === column.id);
+    const old = given.find(input => input.columnId === column.id);
     if (old) return conversionBetween(column.unit, old.unit) ? old : { ...old, unit: column.unit };
     const symbol = unusedName(symbolStem(column), name => taken.has(name) || !!functionNamed(name), String);
     taken.add(symbol);

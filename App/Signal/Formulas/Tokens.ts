@@ -64,6 +64,11 @@ function signToken(text: string): Token {
   throw new Fault('formulaFault.unknownSign', { sign: text });
 }
 
+/** A formula's numbers as they are written, whether or not the rest of it is sound. */
+export function numbersIn(expression: string): string[] {
+  return [...plainForm(expression).matchAll(TOKEN)].flatMap(match => match.at(1) ?? []);
+}
+
 /** Splits a formula as people type it. A number may still hold a comma, whose meaning depends on where it stands. */
 export function tokensOf(expression: string, symbols: readonly string[]): Token[] {
   const unclear = /\d\s*[¼-¾⅓-⅞]/.exec(expression);
