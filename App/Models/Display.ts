@@ -2,10 +2,19 @@ import { plannedColumns, type ColumnPlan, type Experiment, type Setup } from './
 import type { Column, Run } from './Run';
 import type { DisplayConfig } from './Tile';
 
+/** A typed column goes by its newest run while no run can be shown in the unit that the set-up has turned to. */
+function asFilled(planned: Column, runs: readonly Run[]): Column {
+  const filled = runs.flatMap(run => run.columns.filter(({ id, origin }) => id === planned.id && origin === 'typed'));
+  const converts = ({ unit, quantity }: Column): boolean =>
+    unit === planned.unit || (quantity === planned.quantity && quantity !== 'other');
+  return filled.some(converts) ? planned : (filled.at(-1) ?? planned);
+}
+
 /** Every column that a display can show: those of the next run, then those that only earlier runs have. */
 export function knownColumns(experiment: ColumnPlan, runs: readonly Run[]): Column[] {
   const byId = new Map<string, Column>();
-  const stored = [...plannedColumns({ ...experiment, formulas: [] }), ...runs.flatMap(run => run.columns)];
+  const planned = plannedColumns({ ...experiment, formulas: [] }).map(column => asFilled(column, runs));
+  const stored = [...planned, ...runs.flatMap(run => run.columns)];
   for (const { id, name, unit, quantity } of [...stored, ...experiment.formulas]) {
     if (!byId.has(id)) byId.set(id, { id, name, unit, quantity });
   }

@@ -4,11 +4,9 @@ import type { FitResult } from '../../../Models/FitResult';
 import type { Column } from '../../../Models/Run';
 import type { DisplayConfig, Sketch } from '../../../Models/Tile';
 import { alignedTo } from '../../../Signal/Align';
-import type { ColumnData } from '../../../Signal/ColumnData';
+import { type ColumnData, inUnit } from '../../../Signal/ColumnData';
 import { fitCurveIn } from '../../../Signal/Fits/Curves';
-import type { Samples } from '../../../Signal/Samples';
 import { conversionBetween, convert } from '../../../Signal/Units';
-import { converted } from '../../../Signal/Views';
 import { columnsIn, rangeIn, seriesColour, valueRangeIn, type DisplayData, type ShownRun } from './DisplayData';
 
 import type { Axis, Curve, GraphMarkup, GraphModel, Trace } from '../../../Components/Displays/Graph/GraphModel';
@@ -24,12 +22,18 @@ function plannedSeconds({ stop, rateHz }: Setup): number | undefined {
   return stop.kind === 'timed' ? stop.seconds : stop.samples / rateHz;
 }
 
-/** Undefined if the run has nothing to put on the x-axis. */
-function xValuesFor(column: ColumnData, { columns }: ShownRun, xColumn: Column | undefined): Samples | undefined {
-  if (!xColumn) return column.time;
+/** In the axis's unit, or else in the run's own. Undefined if the run has nothing to put on the x-axis. */
+function xFor(column: ColumnData, { columns }: ShownRun, xColumn: Column): ColumnData | undefined {
   const own = columns.find(({ id }) => id === xColumn.id);
-  const conversion = own && conversionBetween(own.unit, xColumn.unit);
-  return own && conversion ? converted(alignedTo(own, column), conversion) : undefined;
+  return own && inUnit({ ...own, values: alignedTo(own, column) }, xColumn.unit);
+}
+
+/** The headings of the x-axis's column in the runs that cannot be converted to its unit. */
+function otherHeadings({ runs, names }: DisplayData, xColumn: Column): string[] {
+  const others = runs
+    .flatMap(shown => columnsIn(shown, [xColumn]))
+    .filter(own => !conversionBetween(own.unit, xColumn.unit));
+  return [...new Set(others.map(names.column))];
 }
 
 /** A sketch in the axes' units. It is left out while the axes measure something else. */
@@ -51,8 +55,9 @@ export function graphOf(
   const { runs, names, setup } = data;
   const xColumn = data.known.find(column => column.id === xColumnIdOf(config, setup));
   const chosen = chosenColumns(config, data.known, xColumn?.id);
+  const others = xColumn ? otherHeadings(data, xColumn) : [];
   const across = xColumn
-    ? { name: names.measurement(xColumn.name), unit: xColumn.unit }
+    ? { name: [...others, names.measurement(xColumn.name)].join(', '), unit: xColumn.unit }
     : data.clockOf(runs[0]?.run.mode ?? setup.mode);
   const xAxis: Axis = {
     ...across,
@@ -72,15 +77,16 @@ export function graphOf(
   const curves: Curve[] = [];
   runs.forEach((shown, runIndex) => {
     for (const column of columnsIn(shown, chosen)) {
-      const x = xValuesFor(column, shown, xColumn);
+      const x = xColumn ? xFor(column, shown, xColumn) : { ...across, values: column.time };
       if (!x) continue;
+      const source = names.run(shown.run) + (others.length > 0 ? `, ${names.column(x)}` : '');
       const axis = units.indexOf(column.unit);
       traces.push({
-        x,
+        x: x.values,
         y: column.values,
         axis,
-        group: chosen.length > 1 ? names.run(shown.run) : undefined,
-        label: chosen.length > 1 ? names.measurement(column.name) : names.run(shown.run),
+        group: chosen.length > 1 ? source : undefined,
+        label: chosen.length > 1 ? names.measurement(column.name) : source,
         color: seriesColour(data, chosen, runIndex, column.id),
         ascending: !xColumn,
         marks: marksOf(config, shown.run.mode),
@@ -89,7 +95,7 @@ export function graphOf(
       for (const fit of fits) {
         const belongs =
           fit.runId === column.runId && fit.measurementId === column.id && fit.xId === (xColumn?.id ?? null);
-        const curve = belongs && fitCurveIn(fit, xAxis.unit, column.unit);
+        const curve = belongs && fitCurveIn(fit, x.unit, column.unit);
         if (curve) curves.push({ ...curve, axis });
       }
     }
