@@ -1,12 +1,14 @@
 import type { Task } from 'redux-saga';
 import { call, delay, fork, put, race, select, take, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 
+import type { Experiment } from '../Models/Experiment';
 import { Fault, phraseOf } from '../Models/Fault';
 import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
 import { newId } from '../Models/Id';
 import { same } from '../Models/Same';
 import type { FitUnits } from '../Services/Fits';
 import type { Services } from '../Services/Services';
+import { relabelledFit } from '../Signal/Fits/Relabel';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
@@ -18,6 +20,7 @@ import { withProgress } from './Progress';
 
 const EDITS_SETTLE_MS = 200;
 
+type Change = 'rows' | 'formulas';
 type FitWork = (control?: WorkControl) => Promise<Omit<FitResult, 'id'>>;
 
 function* workFor({ fits }: Services, request: FitRequest, units: FitUnits): SagaGenerator<FitWork> {
@@ -64,7 +67,7 @@ function* renew(services: Services, fitId: string): SagaGenerator<void> {
 }
 
 /** A saved fit follows a corrected cell or a changed formula, so that it never describes data that is gone. */
-function* followChange(services: Services, changed: 'rows' | 'formulas'): SagaGenerator<void> {
+function* followChange(services: Services, changed: Change): SagaGenerator<void> {
   const { experiment, runs, fits } = yield* select(selectWorkspace);
   const affected = fits.filter(({ runId, measurementId, xId }) =>
     changed === 'rows'
@@ -78,16 +81,36 @@ function* followChange(services: Services, changed: 'rows' | 'formulas'): SagaGe
   }
 }
 
-/** Formulas change here, in another tab, or at a session's host. */
-function* followFormulas(services: Services): SagaGenerator<void> {
-  let following: Task | undefined;
+/** At once, so that nothing converts a fit from a unit that its column has just lost. True if any fit changed. */
+function* relabelFits(before: Experiment, after: Experiment): SagaGenerator<boolean> {
+  const { runs, fits } = yield* select(selectWorkspace);
+  const changed = runs
+    .flatMap(run => fits.filter(fit => fit.runId === run.id).map(fit => relabelledFit(fit, run, before, after)))
+    .filter(fit => !fits.includes(fit));
+  for (const fit of changed) yield* put(workspaceActions.fitSaved(fit));
+  return changed.length > 0;
+}
+
+/** Units and formulas change here, in another tab, or at a session's host. */
+function* followColumns(services: Services): SagaGenerator<void> {
+  const { opened, edited, refreshed } = workspaceActions;
+  const following: Partial<Record<Change, Task>> = {};
+  function* follow(changed: Change): SagaGenerator<void> {
+    following[changed]?.cancel();
+    following[changed] = yield* fork(() => guarded(followChange)(services, changed));
+  }
+
   for (;;) {
-    const before = yield* select(selectExperiment);
-    yield* take([workspaceActions.opened.type, workspaceActions.edited.type, workspaceActions.refreshed.type]);
+    const last = yield* select(selectExperiment);
+    const action = yield* take([opened.type, edited.type, refreshed.type]);
     const after = yield* select(selectExperiment);
-    if (after?.id !== before?.id || after?.formulas === before?.formulas) continue;
-    following?.cancel();
-    following = yield* fork(() => guarded(followChange)(services, 'formulas'));
+    if (!after) continue;
+    const before = last?.id === after.id ? last : after;
+    // Another tab relabels the fits itself, and a session's host has none of a participant's.
+    const isOwnTask = edited.match(action) || after.sourceSessionCode !== undefined;
+    const isRelabelled = yield* relabelFits(isOwnTask ? before : after, after);
+    if (isRelabelled) yield* follow('rows');
+    if (isRelabelled || after.formulas !== before.formulas) yield* follow('formulas');
   }
 }
 
@@ -100,5 +123,5 @@ export function* analysisSaga(services: Services): SagaGenerator<void> {
     yield* delay(EDITS_SETTLE_MS);
     yield* guarded(followChange)(services, 'rows');
   });
-  yield* fork(followFormulas, services);
+  yield* fork(followColumns, services);
 }

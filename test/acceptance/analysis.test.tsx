@@ -1,37 +1,10 @@
-import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { act, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { settingsActions } from '../../App/Stores/Settings/Slice';
+import { expectLines, typeCell, typeTable } from '../analysis/steps';
 import { choose, startApp, tap, typeInto } from '../support/app';
 
 afterEach(() => void jest.useRealTimers());
-
-async function typeCell(label, value) {
-  await typeInto(label, String(value));
-  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
-}
-
-/** `columns` maps a heading such as "Mass (kg)" to its values. */
-async function typeTable(columns) {
-  const app = await startApp();
-  await tap('New Experiment');
-  await tap(/^Type a table/);
-  const headings = Object.keys(columns);
-  if (headings.length === 1) await tap('Remove column 2');
-  for (const [index, heading] of headings.entries()) {
-    const [name, unit = ''] = heading.split(/ \(|\)/);
-    await typeInto(`Name of column ${index + 1}`, name);
-    await typeInto(`Unit of column ${index + 1}`, unit);
-  }
-  await tap('Next');
-  for (const heading of headings) {
-    for (const [row, value] of columns[heading].entries()) await typeCell(`${heading}, row ${row + 1}`, value);
-  }
-  return app;
-}
-
-async function expectLines(...lines) {
-  for (const line of lines) expect(await screen.findByLabelText(line)).toBeOnTheScreen();
-}
 
 test('check 3: statistics of 2, 4, 4, 4, 5, 5, 7, 9', async () => {
   await typeTable({ Score: [2, 4, 4, 4, 5, 5, 7, 9] });

@@ -1,6 +1,7 @@
 import type { Column } from '../../App/Models/Run';
 import { analysisSaga } from '../../App/Sagas/AnalysisSaga';
 import { analysisActions } from '../../App/Stores/Analysis/Slice';
+import { settingsActions } from '../../App/Stores/Settings/Slice';
 import { selectRuns } from '../../App/Stores/Workspace/Selectors';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { newRig, RECORDING_SAGAS } from '../support/rig';
@@ -80,4 +81,36 @@ test('a fit keeps its range when the unit of its x-axis is retyped', async () =>
     { xUnit: 'mL', count: 2, params: near([10, 0]) },
     { xUnit: 'cm³', count: 2, params: near([5, 0]) },
   ]);
+});
+
+const lengthIn = (unit: string): Column => ({ ...X, unit, quantity: 'length' });
+
+test.each([
+  [undefined, { xUnit: 'mm', rangeEnd: 2, params: near([10, 0]) }],
+  ['cm', { xUnit: 'cm', rangeEnd: expect.closeTo(0.2, 9), params: near([100, 0]) }],
+])('a fit holds its rows while a first unit is typed letter by letter, with lengths shown in %s', async (unit, fit) => {
+  const table = await typedTable();
+  if (unit) await table.act(settingsActions.unitChosen({ quantity: 'length', unit }));
+  await table.fit('x', { from: 1, to: 2, unit: '' });
+  for (const typed of ['m', 'mm']) await table.setUp(lengthIn(typed), Y);
+  expect(table.state().workspace.fits).toMatchObject([{ ...fit, count: 2 }]);
+});
+
+test("a fit holds its rows when a formula's unit is retyped as another of the same quantity", async () => {
+  const table = await typedTable();
+  await table.act(edited({ formulas: [formula('twice', '2x', [X], 'cm')] }));
+  await table.fit('twice', { from: 2, to: 4, unit: 'cm' });
+  await table.act(edited({ formulas: [formula('twice', '2x', [X], 'm')] }));
+  expect(table.state().workspace.fits).toMatchObject([{ xUnit: 'm', count: 2, params: near([5, 0]) }]);
+});
+
+test('a fit that was stored without the unit of its column takes it as the experiment opens', async () => {
+  const table = await typedTable();
+  await table.fit('x', { from: 1, to: 2, unit: '' });
+  const [bare] = table.state().workspace.fits;
+  await table.setUp(VOLUME, Y);
+  await table.prepare([]);
+  await table.vault.collection('fits').put(bare);
+  await table.open(bare.experimentId);
+  expect(table.state().workspace.fits).toMatchObject([{ xUnit: 'mL', count: 2, params: near([10, 0]) }]);
 });
