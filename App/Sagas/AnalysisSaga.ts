@@ -6,9 +6,10 @@ import { Fault, phraseOf } from '../Models/Fault';
 import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
 import { newId } from '../Models/Id';
 import { same } from '../Models/Same';
+import { isDisplayTile } from '../Models/Tile';
 import type { FitUnits } from '../Services/Fits';
 import type { Services } from '../Services/Services';
-import { relabelledFit } from '../Signal/Fits/Relabel';
+import { relabelledColumns, relabelledDisplay, relabelledFit } from '../Signal/Relabel';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
@@ -85,10 +86,22 @@ function* followChange(services: Services, changed: Change): SagaGenerator<void>
 function* relabelFits(before: Experiment, after: Experiment): SagaGenerator<boolean> {
   const { runs, fits } = yield* select(selectWorkspace);
   const changed = runs
-    .flatMap(run => fits.filter(fit => fit.runId === run.id).map(fit => relabelledFit(fit, run, before, after)))
+    .flatMap(run =>
+      fits.filter(fit => fit.runId === run.id).map(fit => relabelledFit(fit, relabelledColumns(run, before, after))),
+    )
     .filter(fit => !fits.includes(fit));
   for (const fit of changed) yield* put(workspaceActions.fitSaved(fit));
   return changed.length > 0;
+}
+
+function* relabelDisplays(before: Experiment, after: Experiment): SagaGenerator<void> {
+  const newest = (yield* select(selectWorkspace)).runs.at(-1);
+  const columns = newest ? relabelledColumns(newest, before, after) : [];
+  if (columns.every(column => column.unit === column.formerUnit)) return;
+  for (const tile of after.pages.flatMap(page => page.tiles).filter(isDisplayTile)) {
+    const config = relabelledDisplay(tile.config, after, columns);
+    if (!same(config, tile.config)) yield* put(workspaceActions.tileEdited({ ...tile, config }));
+  }
 }
 
 /** Units and formulas change here, in another tab, or at a session's host. */
@@ -106,6 +119,7 @@ function* followColumns(services: Services): SagaGenerator<void> {
     const after = yield* select(selectExperiment);
     if (!after) continue;
     const before = last?.id === after.id ? last : after;
+    if (edited.match(action)) yield* relabelDisplays(before, after);
     // Another tab relabels the fits itself, and a session's host has none of a participant's.
     const isOwnTask = edited.match(action) || after.sourceSessionCode !== undefined;
     const isRelabelled = yield* relabelFits(isOwnTask ? before : after, after);

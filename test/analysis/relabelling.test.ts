@@ -1,4 +1,5 @@
 import type { Column } from '../../App/Models/Run';
+import { isDisplayTile } from '../../App/Models/Tile';
 import { analysisSaga } from '../../App/Sagas/AnalysisSaga';
 import { analysisActions } from '../../App/Stores/Analysis/Slice';
 import { settingsActions } from '../../App/Stores/Settings/Slice';
@@ -113,4 +114,17 @@ test('a fit that was stored without the unit of its column takes it as the exper
   await table.vault.collection('fits').put(bare);
   await table.open(bare.experimentId);
   expect(table.state().workspace.fits).toMatchObject([{ xUnit: 'mL', count: 2, params: near([10, 0]) }]);
+});
+
+test('a prediction and a fixed range take a first unit with their column, and stay in one that was typed in', async () => {
+  const table = await typedTable();
+  const tile = () => table.state().workspace.experiment!.pages[0].tiles.find(isDisplayTile)!;
+  const drawnIn = (unit: string) => ({
+    measurementIds: [],
+    prediction: { xUnit: unit, yUnit: 'g', strokes: [[[1, 10] as [number, number]]] },
+    ranges: { x: { min: 0, max: 5, unit }, y: { min: 0, max: 99, unit: 'g' } },
+  });
+  await table.act(workspaceActions.tileEdited({ ...tile(), config: drawnIn('') }));
+  for (const typed of ['m', 'mm']) await table.setUp(lengthIn(typed), { ...Y, unit: 'kg' });
+  expect(tile().config).toEqual(drawnIn('mm'));
 });
