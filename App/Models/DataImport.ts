@@ -9,6 +9,7 @@ export const ANSWERS = {
   dateOrder: ['dayFirst', 'monthFirst'],
   shortClock: ['minutesSeconds', 'hoursMinutes'],
   backwards: ['split', 'sort'],
+  markedRow: ['keep', 'leaveOut'],
 } as const;
 export type QuestionKind = keyof typeof ANSWERS;
 export type Answer<Kind extends QuestionKind = QuestionKind> = (typeof ANSWERS)[Kind][number];

@@ -53,6 +53,14 @@ export class ColumnReader {
     private readonly allocate: Allocate,
   ) {}
 
+  get holdsText(): boolean {
+    return this.textCount > this.valueCount;
+  }
+
+  get holdsValues(): boolean {
+    return Math.max(this.valueCount, this.dates?.valueCount ?? 0) > this.textCount;
+  }
+
   /** The value of a plain number, written as those before it were. NaN for any other cell. */
   plainValue(cell: string): number {
     if (this.valueCount === 0 || (this.mark !== 'point' && cell.includes('.'))) return NaN;

@@ -2,8 +2,10 @@ import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../../contracts/limits';
 import type { NamedColumn } from '../../../Models/DataImport';
 import type { ColumnKind, Example } from './ColumnReader';
 import type { Findings } from './Findings';
+import { fillOf, without } from './RowSets';
 import type { Sheet } from './Sheet';
 import type { SheetColumn } from './SheetBuilder';
+import { summariesAmong } from './SummaryRows';
 import { timeClaimOf, type TimeClaim } from './TimeWords';
 
 /** A column that holds values. */
@@ -36,10 +38,10 @@ function agreed<Value>(shown: readonly (Value | undefined)[]): Value | undefined
 
 function isConstant(values: Float64Array): boolean {
   const last = values[values.length - 1];
-  return values.every(value => value === last || Number.isNaN(value));
+  return values.every(value => value === last || Number.isNaN(value)) && fillOf(values).count > 1;
 }
 
-export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, findings: Findings): Field[] {
+export function fieldsOf({ columns, firstRow, commaSeparated, marked }: Sheet, findings: Findings): Field[] {
   const mark = agreed(columns.map(({ cells }) => cells.mark));
   const order = agreed(columns.map(({ cells }) => cells.order));
   const quoted = ({ row, text }: Example): { row: number; text: string } => ({ row: firstRow + row, text });
@@ -61,20 +63,32 @@ export function fieldsOf({ columns, firstRow, commaSeparated, summary }: Sheet, 
     return cells.read(/^m/i.test(unit) ? 'minutesSeconds' : findings.ask('shortClock', quoted(shortClock)));
   }
 
-  if (summary) findings.note('importNotes.summaryRow', quoted(summary));
+  function summaryRows(): number[] {
+    const summaries = summariesAmong(
+      marked,
+      columns.filter(({ kind, cells }) => kind === 'number' && !cells.holdsText).map(read),
+      column => columns[column]?.cells.holdsText,
+      doubtful => findings.ask('markedRow', quoted(doubtful)) === 'leaveOut',
+    );
+    for (const summary of summaries) findings.noteLast('importNotes.summaryRow', quoted(summary));
+    return summaries.map(({ row }) => row);
+  }
+
+  const leftOut = marked.length > 0 ? summaryRows() : [];
   return columns.flatMap((column, index) => {
-    const { valueCount, textCount, examples } = column.cells;
+    const { holdsText, textCount, examples } = column.cells;
     const named = namedColumn(column.name || letters(index), column.unit);
     if (named.key.includes('\ufffd')) findings.note('importNotes.encoding');
-    if (textCount > valueCount) {
+    if (holdsText) {
       findings.note('importNotes.textColumn', { column: named.name });
       return [];
     }
     if (examples.text)
       findings.note('importNotes.textCells', { ...quoted(examples.text), column: named.name, cells: textCount });
-    if (valueCount === 0) return [];
     const { run, kind, cells } = column;
-    const constant = valueCount > 1 && isConstant(cells.read(undefined));
-    return { run, kind, timeClaim: timeClaimOf(named), constant, read: () => read(column), ...named };
+    const values = without(cells.read(undefined), leftOut);
+    if (values.length === 0) return [];
+    const constant = isConstant(values);
+    return { run, kind, timeClaim: timeClaimOf(named), constant, read: () => without(read(column), leftOut), ...named };
   });
 }

@@ -7,17 +7,23 @@ const MAX_NOTES = 20;
 export class Findings {
   readonly questions: Question[] = [];
   private readonly noted = new Map<string, Phrase>();
+  private readonly last: Phrase[] = [];
 
   constructor(readonly choices: ImportChoices) {}
 
   get notes(): Phrase[] {
-    const all = [...this.noted.values()];
+    const all = [...this.noted.values(), ...this.last];
     const more = all.length - MAX_NOTES;
     return more > 0 ? [...all.slice(0, MAX_NOTES), { key: 'importNotes.more', values: { number: more } }] : all;
   }
 
   note(key: string, values?: Phrase['values']): void {
     this.noted.set(JSON.stringify([key, values]), { key, values });
+  }
+
+  /** For a note on a single row. There may be many, and they must not crowd out the others. */
+  noteLast(key: string, values: Phrase['values']): void {
+    this.last.push({ key, values });
   }
 
   /** Each kind of question is asked once, about its first case. Gives the answer, if there is one yet. */

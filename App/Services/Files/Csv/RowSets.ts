@@ -57,6 +57,14 @@ export function pick(values: Float64Array, rows: Rows): Float64Array {
   return picked;
 }
 
+/** A column with gaps in those rows, up to the last value that is left. */
+export function without(values: Float64Array, rows: readonly number[]): Float64Array {
+  if (!rows.some(row => Number.isFinite(values[row]))) return values;
+  const rest = values.slice();
+  for (const row of rows) rest[row] = NaN;
+  return rest.subarray(0, fillOf(rest).end);
+}
+
 /** Whether the values come in many short stretches. */
 export function isScattered(values: Float64Array): boolean {
   const { count, stretches } = fillOf(values);

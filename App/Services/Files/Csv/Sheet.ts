@@ -1,11 +1,11 @@
 import { MAX_COLUMNS, MAX_RUNS } from '../../../../contracts/limits';
 import { Fault } from '../../../Models/Fault';
 import type { ByteStream } from '../ByteStream';
-import type { Example } from './ColumnReader';
 import { groupBy } from './GroupBy';
 import { findHeader, type Header } from './Header';
 import { readRows, type RowSink } from './Rows';
 import { SheetBuilder, type Allowance, type SheetColumn } from './SheetBuilder';
+import type { MarkedRow } from './SummaryRows';
 import { timeClaimOf } from './TimeWords';
 
 /** One table, read but not yet understood. Rows are counted from 0 at the first one under the header. */
@@ -18,8 +18,8 @@ export interface Sheet {
   commaSeparated: boolean;
   /** The rows at which the header comes again. */
   repeats: number[];
-  /** The first row of totals or averages, which is not data. */
-  summary?: Example;
+  /** The rows whose label suggests a total or an average. */
+  marked: MarkedRow[];
 }
 
 export interface TableSource {
@@ -72,6 +72,6 @@ export async function readSheet(
   if (!header || !builder) return null;
   const columns = builder.columns();
   refuseSprawl(columns);
-  const { repeats, summary } = builder;
-  return { path, firstRow: header.bodyStart + 1, columns, commaSeparated: delimiter === ',', repeats, summary };
+  const { repeats, marked } = builder;
+  return { path, firstRow: header.bodyStart + 1, columns, commaSeparated: delimiter === ',', repeats, marked };
 }

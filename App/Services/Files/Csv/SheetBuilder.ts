@@ -1,13 +1,15 @@
 import { MAX_COLUMNS } from '../../../../contracts/limits';
 import { Fault } from '../../../Models/Fault';
 import { standardUnit } from '../../../Signal/UnitSpelling';
-import { MAX_TABLE_CELLS } from '../Limits';
+import { MAX_MARKED_ROWS, MAX_TABLE_CELLS } from '../Limits';
 import { excerpt, shapeOf } from './Cell';
-import { ColumnReader, type ColumnKind, type Example } from './ColumnReader';
+import { ColumnReader, type ColumnKind } from './ColumnReader';
 import { headingText, type Header } from './Header';
 import { PlainLines } from './PlainLines';
 import type { Lines, Taken } from './Rows';
 import { labelRuns, type LabelledHeading } from './RunLabels';
+import type { MarkedRow } from './SummaryRows';
+import { mayBeName, statisticNamed } from './SummaryWords';
 
 export interface SheetColumn extends LabelledHeading {
   kind: ColumnKind;
@@ -21,8 +23,6 @@ export interface Allowance {
 }
 
 const REMARK = /^\s*(?:#(?:\s|$)|```)/;
-const SUMMARY =
-  /^\s*(?:(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|mean|average|avg|mittelwert|moyenne|promedio|m[eé]dia|median|slope|gradient|intercept|min(?:imum)?|max(?:imum)?|st\.? ?dev|итого|среднее|合[计計]|平均):?\s*$/i;
 const FIRST_CAPACITY = 256;
 
 /** Sorts the rows under a header into columns, passing over those that are not data. */
@@ -35,7 +35,7 @@ export class SheetBuilder {
   readonly repeats: number[] = [];
   /** The rows above the values, by their first cell. They come again where one table stands under another. */
   private readonly preamble: Map<string, string>;
-  summary?: Example;
+  readonly marked: MarkedRow[] = [];
 
   constructor(
     private readonly header: Header,
@@ -73,21 +73,31 @@ export class SheetBuilder {
     });
   }
 
-  private isData(cells: readonly string[], row: number): boolean {
+  private isData(cells: string[], row: number): boolean {
     const label = cells.find(cell => cell !== '');
     if (label === undefined || REMARK.test(label)) return false;
-    if (SUMMARY.test(label)) {
-      this.summary ??= { row, text: excerpt(label) };
-      return false;
-    }
     const { names } = this.header;
     const again = names.length > 0 && names.every((name, index) => cells[index]?.includes(name));
-    if (!again) return !this.preamble.has(cells[0]) || this.preamble.get(cells[0]) !== String(cells);
-    if (cells.some(cell => shapeOf(cell) === 'value')) return true;
-    // A logger that starts again writes its header again, with any columns that it has gained.
-    this.repeats.push(row);
-    if (cells.length > this.readers.length) this.widen(cells.map(headingText));
-    return false;
+    if (again && !cells.some(cell => shapeOf(cell) === 'value')) {
+      // A logger that starts again writes its header again, with any columns that it has gained.
+      this.repeats.push(row);
+      if (cells.length > this.readers.length) this.widen(cells.map(headingText));
+      return false;
+    }
+    if (this.preamble.has(cells[0]) && this.preamble.get(cells[0]) === String(cells)) return false;
+    return this.mark(cells, cells.indexOf(label), row)?.skipped !== true;
+  }
+
+  /** "Mean" in the place of a number or a date settles the matter. Other marked rows are read, and judged later. */
+  private mark(cells: string[], column: number, row: number): MarkedRow | undefined {
+    const statistic = this.marked.length < MAX_MARKED_ROWS && statisticNamed(cells[column]);
+    if (!statistic) return undefined;
+    const text = excerpt(cells[column]);
+    const amongValues = column < this.readers.length && this.readers[column].holdsValues;
+    if (amongValues) cells[column] = '';
+    const marked = { row, column, text, statistic, skipped: amongValues && !mayBeName(text) };
+    this.marked.push(marked);
+    return marked;
   }
 
   /** Values past the header's end mean that a separator is also inside the cells, so no cell can be trusted. */
