@@ -189,6 +189,21 @@ describe('tables in the shapes that other apps save', () => {
       'Time (s) Run 1,F (N) Run 1,Mass (kg) Set\n0,1,5\n1,2,6\n',
       ['[Run 1]', 'F (N): 0=1 1=2', 'Mass (kg): 0=5 1=6'],
     ],
+    [
+      'a heading merged over numbered trials',
+      'Springs,,,\nMass (g),Length (cm),,Mean (cm)\n,1,2,\n10,1.1,1.3,1.2\n20,2.1,2.3,2.2\n',
+      ['[]', 'Mass (g): 10 20', 'Length 1 (cm): 1.1 2.1', 'Length 2 (cm): 1.3 2.3', 'Mean (cm): 1.2 2.2'],
+    ],
+    [
+      'a heading merged over named trials',
+      'Time (min),T (°C),,\n,cup,mug,flask\n0,80,81,82\n1,70,75,81\n',
+      ['[]', 'T cup (°C): 0=80 60=70', 'T mug (°C): 0=81 60=75', 'T flask (°C): 0=82 60=81'],
+    ],
+    [
+      'a merged heading over a first row with a gap',
+      'Mass (g),Length (cm),\n,1,3\n10,2,4\n',
+      ['[]', 'Mass (g): NaN 10', 'Length (cm): 1 2', 'C: 3 4'],
+    ],
     ['no header', '1,2.5\n2,3.5\n', ['[]', 'A: 1 2', 'B: 2.5 3.5']],
     ['numbers as names', 'Time (s),10,20\n0,1,2\n5,3,4\n', ['[]', '10: 0=1 5=3', '20: 0=2 5=4']],
     ['one column with decimal commas', 'Masse (kg)\n12,5\n13\n', ['[]', 'Masse (kg): 12.5 13']],

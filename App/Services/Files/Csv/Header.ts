@@ -92,6 +92,22 @@ function isMishap(cells: readonly string[], above: readonly string[]): boolean {
   );
 }
 
+/** The names in two rows with merged cells: "Mass (g)" over nothing, then "Length (cm)" over "1, 2, 3" or "left, right". */
+function mergedNames(upper: readonly string[], lower: readonly string[]): string[] | undefined {
+  const first = upper.findIndex(Boolean);
+  const spans = lower.some((cell, index) => cell && !upper[index] && upper[index - 1] && lower[index - 1]);
+  if (!spans || lower[first] || !hasLabel(upper) || hasLabel(lower)) return undefined;
+  let start = 0;
+  const names = lower.map((part, index) => {
+    if (upper[index]) start = index;
+    if (!part) return upper[index] ?? '';
+    if (shapeOf(part) !== 'text' && part !== String(index - start + 1)) return undefined;
+    const { name, unit } = readHeading(upper[start]);
+    return `${name} ${part}${unit && ` (${unit})`}`.trim();
+  });
+  return names.every(name => name !== undefined) ? [...names, ...upper.slice(names.length)] : undefined;
+}
+
 /**
  * Finds the header among a table's first rows, past any titles and export details. Null if they hold no values.
  * Undefined if they are too few to tell, unless they are the `whole` table.
@@ -107,6 +123,12 @@ export function findHeader(rows: readonly string[][], whole: boolean): Header | 
   const textAt = (row: number): string[] => (rows[row] ?? []).map(headingText);
   const isNames = (row: number): boolean => covers[row]?.value === 0 && covers[row].text > 0.5;
   const isBody = ({ value, text }: Cover): boolean => text < value / 2 && (value > 0.5 || value >= median);
+
+  const firstValues = covers.findIndex(cover => cover.value > 0);
+  for (const lower of [firstValues - 1, firstValues]) {
+    const merged = rows[lower]?.includes('') && mergedNames(textAt(lower - 1), textAt(lower));
+    if (merged) return { names: merged, units: [], groups: [], bodyStart: lower + 1 };
+  }
 
   const firstNames = covers.findIndex((_cover, row) => isNames(row));
   const body = firstNames < 0 ? -1 : covers.findIndex((cover, row) => row > firstNames && isBody(cover));
