@@ -123,6 +123,17 @@ test('an export can be cancelled while its run is still being read', async () =>
   expect(await device.bank.using(runs[0], series => series.get('force')?.length)).toBe(600_000);
 });
 
+test('a column named like a time reads back as values, and retimes nothing', async () => {
+  const columns = [typed('x', 'm'), typed('t', 's'), typed('v', 'm/s')];
+  const text = await exported([
+    [
+      { columns, rateHz: 1 },
+      { x: [1, 2], t: [5, 6], v: [3, 4] },
+    ],
+  ]);
+  expect(await imported(text)).toEqual(['[]', 't (s): 0=5 1=6', 'x (m): 0=1 1=2', 'v (m/s): 0=3 1=4']);
+});
+
 test('runs with the same name stay apart', async () => {
   const text = await exported([
     [{ name: 'Try: a' }, { force: [1] }],

@@ -32,13 +32,21 @@ function rises(field: Field): boolean {
   return fallsIn(field.read(), 1).length === 0 && spanOf(field) > 0;
 }
 
+/** Minutes and seconds on one day after another, as in a runner's diary. */
+function isLapTime({ kind, unit, timeClaim }: Field, fields: readonly Field[]): boolean {
+  const inMinutes = kind === 'stopwatch' || (kind === 'shortClock' && /^m/i.test(unit));
+  return inMinutes && timeClaim !== 'plain' && fields.some(field => field.kind === 'date');
+}
+
 /**
  * "Time (s)" and dates are the time, unless they never change. "Fall time (s)" may be a result, so it has to rise, and
  * beside another time column to cover much the same span. "Period (s)" must also be the first column, and a bare
  * "t2" beside a time is a thermometer.
  */
 function recognise(fields: readonly Field[]): Field[] {
-  const times = fields.filter(field => field.kind !== 'number' || field.timeClaim === 'plain' || holdsInstants(field));
+  const times = fields.filter(field =>
+    field.kind === 'number' ? field.timeClaim === 'plain' || holdsInstants(field) : !isLapTime(field, fields),
+  );
   for (const field of fields) {
     const claim = field.timeClaim;
     if (times.includes(field) || !(claim === 'partly' || (claim === 'unit' && field === fields[0])) || !rises(field))
@@ -55,6 +63,12 @@ function mostExact(neighbours: readonly Field[]): Field {
   return neighbours.reduce((best, field) => (rank(field) < rank(best) ? field : best));
 }
 
+/** "Time 1 (s)" beside "Time 2 (s)" is one measurement made twice. */
+function areTrials(neighbours: readonly Field[]): boolean {
+  const headings = neighbours.filter(({ kind }) => kind === 'number').map(({ key }) => key.replace(/\d/g, ''));
+  return new Set(headings).size < headings.length;
+}
+
 /** The time columns that one run uses. */
 function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[] {
   const chosen = fields.filter(field => field.key === timeKey);
@@ -66,7 +80,7 @@ function timesOf(fields: readonly Field[], timeKey: string | undefined): Field[]
     if (times.has(fields[index - 1])) clusters[clusters.length - 1].push(field);
     else clusters.push([field]);
   });
-  const picked = clusters.map(mostExact);
+  const picked = clusters.filter(cluster => cluster[0] === fields[0] || !areTrials(cluster)).map(mostExact);
   if (picked.length < 2) return picked;
   // A date at the far end of the row is not the time of the columns beside it.
   const best = sortOf(mostExact(picked));
@@ -92,7 +106,10 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
     return lenders.length === 0 || lenders.some(key => keysByRun.get(run)?.includes(key)) ? time : undefined;
   }
 
-  const timeComesLast = times.has(fields[fields.length - 1]) && !times.has(fields[0]);
+  const [first] = times;
+  const last = fields[fields.length - 1];
+  const timeComesLast =
+    times.has(last) && first !== fields[0] && (first.timeClaim !== 'plain' || last.timeClaim !== 'partly');
   const timeOf = new Map<Field, Field | undefined>();
   let latest: Field | undefined;
   for (const field of timeComesLast ? [...fields].reverse() : fields) {
@@ -105,5 +122,11 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
   }
   // A table of nothing but times is a table of measured times.
   if (timeOf.size === 0 && timeKey === undefined) return pairWithTimes(fields, null);
+  // A time column with nothing to time is a result, such as "Fall time (s)" at the end of a run.
+  const used = new Set(timeOf.values());
+  for (const own of timesByRun.values()) {
+    const time = own.filter(field => used.has(field)).pop();
+    for (const field of own) if (time && !used.has(field) && isValue(field)) timeOf.set(field, time);
+  }
   return fields.filter(field => timeOf.has(field)).map(field => ({ field, time: timeOf.get(field) }));
 }

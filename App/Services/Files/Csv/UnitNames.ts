@@ -27,6 +27,6 @@ export function isKnownUnit(text: string): boolean {
   return (
     timeUnitOf(text) !== undefined ||
     quantityOfUnit(standardUnit(text)) !== 'other' ||
-    /^(?:%|dB|Hz|ppm|bpm|C|units?|\w{1,4}\/\S{1,4}|(?:hh?:)?mm(?::ss)?)$/.test(text)
+    /^(?:%|dB|Hz|ppm|bpm|C|(?:unit|[Ww]eek|[Mm]onth|[Yy]ear)s?|\w{1,4}\/\S{1,4}|(?:hh?:)?mm(?::ss)?)$/.test(text)
   );
 }

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { clamp } from '../../../Models/Clamp';
 import type { Append } from '../../../Platform/Documents/DocumentsPort';
+import type { ColumnData } from '../../../Signal/ColumnData';
 import type { Samples } from '../../../Signal/Samples';
 import { pacer, type WorkControl } from '../../../Signal/Work';
 import type { CsvLocale, RunColumns } from '../Files';
@@ -9,6 +10,7 @@ import { shapeOf } from './Cell';
 import { groupBy } from './GroupBy';
 import { readHeading } from './Heading';
 import { readNumber } from './NumberCell';
+import { timeClaimOf } from './TimeWords';
 
 interface CsvColumn {
   heading: string;
@@ -67,13 +69,23 @@ function prefixesOf(runs: readonly RunColumns[], locale: CsvLocale): string[] {
   });
 }
 
+/** Further along the row, "Fall time (s)" would pass for the time of the columns after it. */
+function timeLikeFirst(columns: readonly ColumnData[], locale: CsvLocale): ColumnData[] {
+  const timeLike = columns.filter(({ name, unit }, index) => {
+    const claim = timeClaimOf({ name: locale.measurement(name), unit });
+    return claim === 'plain' || (claim === 'partly' && index < columns.length - 1);
+  });
+  return [...new Set([...timeLike, ...columns])];
+}
+
 function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
   // Runs without time go first, where no reader can take another run's time column for theirs.
   const runs = [...given.filter(({ run }) => run.mode === 'table'), ...given.filter(({ run }) => run.mode !== 'table')];
   const prefixes = prefixesOf(runs, locale);
   return runs.flatMap(({ run, columns }, index) =>
     [...groupBy(columns, column => column.clock).values()].flatMap(together => {
-      const own = together.map(({ name, unit, values, origin }) => ({
+      const ordered = run.mode === 'table' ? together : timeLikeFirst(together, locale);
+      const own = ordered.map(({ name, unit, values, origin }) => ({
         heading: prefixes[index] + headingOf(locale.measurement(name), unit),
         values,
         length: values.length,
