@@ -60,13 +60,22 @@ interface Case {
   model?: Partial<GraphModel>;
   markup?: GraphMarkup;
   marks?: Trace['marks'];
+  /** The x of a graph against another column. */
+  xAt?: (seconds: number) => number;
   leastRetouched?: number;
 }
 
 const markers = [97, 98.2, 98.5].map(x => ({ x, label: 'Go' }));
 const dashed = { yAt: () => 1.5, from: 0, to: 200, dashed: true };
+const level = { yAt: () => 0.5, from: -2, to: 2, color: '#FF0000' };
+const swing = { model: { xAxis: VOLTS }, xAt: (seconds: number) => 2.2 * Math.cos(seconds * 2) };
 
 test.each<[string, Case]>([
+  ['crowded points', { rateHz: 90, marks: 'points', model: { xAxis: { ...VOLTS, range: { min: 91, max: 103 } } } }],
+  ['crowded points that are followed', { rateHz: 200, marks: 'points', density: 1.5, model: { followSpan: 3 } }],
+  ['a line against another column', { rateHz: 30, density: 2, ...swing }],
+  ['points against another column', { rateHz: 10, marks: 'points', density: 1.5, ...swing }],
+  ['a line against another column, under a fit', { rateHz: 30, markup: { curves: [level] }, ...swing }],
   ['a growing band', { rateHz: 100 }],
   ['a followed band', { rateHz: 500, model: { followSpan: 3 } }],
   ['a followed line with markers', { rateHz: 30, model: { followSpan: 4, markers } }],
@@ -80,14 +89,14 @@ test.each<[string, Case]>([
   ],
   ['a dashed curve', { rateHz: 30, model: { followSpan: 4 }, markup: { curves: [dashed] }, leastRetouched: 0 }],
 ])('frames that draw only their changes add up to the whole picture: %s', (_, given) => {
-  const { rateHz, density = 1, markup = {}, marks = 'line', leastRetouched = 100 } = given;
-  const y = seriesOf([]);
+  const { rateHz, density = 1, markup = {}, marks = 'line', xAt, leastRetouched = 100 } = given;
+  const [x, y] = [seriesOf([]), seriesOf([])];
   const trace = {
     label: 'Run 1',
     color: '#0000FF',
-    x: evenTime(y, rateHz),
+    x: xAt ? x : evenTime(y, rateHz),
     y,
-    ascending: true,
+    ascending: !xAt,
     marks,
     axis: 0,
     growing: true,
@@ -101,6 +110,7 @@ test.each<[string, Case]>([
   for (let frame = 1; frame <= FRAMES; frame++) {
     for (let seconds; (seconds = y.length / rateHz) < 96 + frame / 19;) {
       const noise = rateHz >= 100 ? (y.length % 2) / 2 : 0;
+      x.push(xAt && seconds > 96 ? xAt(seconds) : NaN);
       y.push(seconds > 99 && seconds < 99.5 ? NaN : Math.sin(seconds * 3) + noise);
     }
     kept.show(live, frame > 1);

@@ -5,6 +5,10 @@ const TOLERANCE = 0.12;
 /** How many times its canvas's width a scribble rises and falls. */
 const SCRIBBLE_FROM = 8;
 
+export function grown({ x, y, width, height }: Box, by: number): Box {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+}
+
 /** The part of a segment that is inside a box, as shares of its length. Empty if `enter` passes `leave`. */
 function crossing(x: number, y: number, dx: number, dy: number, box: Box): { enter: number; leave: number } {
   const [left, right] = [(box.x - x) / dx, (box.x + box.width - x) / dx];
@@ -23,14 +27,16 @@ export function piecesInside(points: ArrayLike<number>, box: Box): number[][] {
   let piece: number[] | null = null;
   let lastX = NaN;
   let lastY = NaN;
+  let lastSides = 0;
 
   for (let index = 0; index < points.length; index += 2) {
     const x = points[index];
     const y = points[index + 1];
-    const inside = x >= box.x && x <= right && y >= box.y && y <= bottom;
+    const sides = (x < box.x ? 1 : x <= right ? 0 : 2) | (y < box.y ? 4 : y <= bottom ? 0 : 8);
+    const inside = sides === 0;
     if (inside && piece) {
       piece.push(x, y);
-    } else if (Number.isFinite(x + y + lastX + lastY)) {
+    } else if ((sides & lastSides) === 0 && Number.isFinite(x + y + lastX + lastY)) {
       const dx = x - lastX;
       const dy = y - lastY;
       const { enter, leave } = crossing(lastX, lastY, dx, dy, box);
@@ -44,6 +50,7 @@ export function piecesInside(points: ArrayLike<number>, box: Box): number[][] {
     if (!inside) piece = null;
     lastX = x;
     lastY = y;
+    lastSides = sides;
   }
   return pieces;
 }

@@ -33,19 +33,23 @@ function isBare({ band, curves = [], cursors = [], strokes = [] }: GraphMarkup, 
   return !band && cursors.length + strokes.length === 0 && curves.every(({ from, to }) => to < x.min || from > x.max);
 }
 
-/** Null where a trace is a scatter, whose new points may fall anywhere. */
-export function impressionOf(layout: GraphLayout, { model: { traces }, markup }: GraphParts): Impression | null {
+export function impressionOf(layout: GraphLayout, { model: { traces }, markup }: GraphParts): Impression {
   const { frame, xTicks, markers } = layout;
   const tickStep = xTicks.length > 1 && (xTicks[1].value - xTicks[0].value).toPrecision(3);
   const slides = frame.slidesFrom !== undefined && isBare(markup, frame.x);
   let key = `${frame.slidesFrom} ${tickStep} ${slides || keyOf(frame.x)}`;
   for (const trace of traces) {
     const { kind, dotRadius } = mannerOf(trace, frame);
-    if (kind === 'scatter') return null;
     key += ` ${kind} ${dotRadius} ${trace.x.revision} ${trace.y.revision} ${lengthOf(trace) > 0}`;
   }
   for (const { x, pixel, tag } of markers) key += ` ${x} ${tag && (tag.x - pixel).toFixed(2)} ${tag?.y}`;
   return { layout, key, lengths: traces.map(lengthOf) };
+}
+
+/** Whether two frames differ only by new samples and a slide. */
+export function continues(before: Impression, now: Impression): boolean {
+  const shrunk = now.lengths.some((length, index) => length < before.lengths[index]);
+  return now.layout.surround === before.layout.surround && now.key === before.key && !shrunk;
 }
 
 /** Whether the labels are the same ones, and so far from the plot's ends that they can slide with it. */
@@ -61,7 +65,7 @@ function labelsSlide(before: GraphLayout, { frame, xTicks }: GraphLayout, by: nu
   );
 }
 
-/** Nothing where the whole graph has to be drawn again. */
+/** For traces that ascend. Nothing where the whole graph has to be drawn again. */
 export function changesBetween(
   before: Impression,
   now: Impression,
@@ -70,9 +74,7 @@ export function changesBetween(
 ): Changes | undefined {
   const { x, plot, lineWidth, textSize, slidesFrom = x.from } = now.layout.frame;
   const by = x.from - toPixel(x, before.layout.frame.x.min);
-  const shrunk = now.lengths.some((length, index) => length < before.lengths[index]);
-  const alike = now.layout.surround === before.layout.surround && now.key === before.key;
-  if (!alike || shrunk || by < 0 || by > plot.width / 2) return undefined;
+  if (!continues(before, now) || by < 0 || by > plot.width / 2) return undefined;
 
   const ends = traces.flatMap((trace, index) => {
     const lengths = [before.lengths[index], now.lengths[index]];

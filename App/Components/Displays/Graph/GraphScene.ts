@@ -6,10 +6,11 @@ import { drawRule, drawUprightAxis, fittedTitle, titleLook } from '../Axes';
 import type { Pen, Scene, Size } from '../Canvas/Scene';
 import { changesBetween, impressionOf, type Changes, type Impression } from './Changes';
 import { layOut, type GraphLayout, type GraphParts } from './GraphLayout';
+import { growthBetween } from './Growth';
 import { drawMarkers, drawOverTraces, drawUnderTraces, laneOf } from './Markup';
 import { lengthOf } from './Outline';
 import { toPixel } from './Scale';
-import { drawHint, drawTraces } from './Traces';
+import { drawHint, drawTails, drawTraces, type Portion } from './Traces';
 
 export class GraphScene implements Scene {
   readonly opaque = true;
@@ -40,24 +41,38 @@ export class GraphScene implements Scene {
     const before = intact ? this.onScreen : null;
     const layout = layOut(pen, size, this.parts, before?.layout);
     const now = impressionOf(layout, this.parts);
-    const changes = before && now ? changesBetween(before, now, this.parts.model.traces, size) : undefined;
-    this.drawLaidOut(pen, size, layout, changes);
+    const retouch = before ? this.retouch(pen, size, before, now) : undefined;
+    if (!retouch) this.drawLaidOut(pen, size, layout);
     this.onScreen = this.unfinished ? null : now;
-    return changes;
+    return retouch;
   }
 
-  private drawLaidOut(pen: Pen, size: Size, layout: GraphLayout, changes?: Changes): void {
+  private retouch(pen: Pen, size: Size, before: Impression, now: Impression): Retouch | undefined {
+    const { traces } = this.parts.model;
+    if (traces.every(trace => trace.ascending)) {
+      const changes = changesBetween(before, now, traces, size);
+      if (changes) this.drawLaidOut(pen, size, now.layout, changes);
+      return changes;
+    }
+    const growth = growthBetween(before, now, this.parts);
+    if (!growth) return undefined;
+    drawTails(pen, now.layout.frame, traces, growth.from);
+    for (const box of growth.mended) pen.clipped(box, () => this.drawLaidOut(pen, size, now.layout, { box }));
+    return growth;
+  }
+
+  private drawLaidOut(pen: Pen, size: Size, layout: GraphLayout, only?: Portion & Pick<Changes, 'relabelled'>): void {
     const { model, markup, viewport } = this.parts;
     const { frame } = layout;
     viewport.drawnWith({ x: frame.x, y: frame.y });
     this.frameCount++;
 
     pen.ground(palette.page);
-    if (!changes) layout.surround.legend.draw(pen);
-    if (!changes || changes.relabelled) this.drawLevelLabels(pen, size, layout);
-    this.drawAxes(pen, size, layout, changes);
+    if (!only) layout.surround.legend.draw(pen);
+    if (!only || only.relabelled) this.drawLevelLabels(pen, size, layout);
+    this.drawAxes(pen, size, layout, only?.slice);
     drawUnderTraces(pen, frame, markup);
-    this.unfinished = !drawTraces(pen, frame, model.traces, viewport, changes?.slice);
+    this.unfinished = !drawTraces(pen, frame, model.traces, viewport, only);
     drawMarkers(pen, frame, layout.markers);
     drawOverTraces(pen, frame, markup);
     if (model.hint && !markup.strokes?.length && model.traces.every(trace => lengthOf(trace) === 0))
@@ -79,14 +94,13 @@ export class GraphScene implements Scene {
     }
   }
 
-  private drawAxes(pen: Pen, size: Size, { frame, xTicks, surround }: GraphLayout, changes?: Changes): void {
+  private drawAxes(pen: Pen, size: Size, { frame, xTicks, surround }: GraphLayout, slice = frame.x): void {
     const { plot, x, textSize } = frame;
     const { axes } = surround;
     const lanes = axes.flatMap((axis, index) => (axis.side === 'left' ? laneOf(frame, index) : []));
     for (const { value } of xTicks) {
       const pixel = toPixel(x, value);
-      if (!changes || pixel > changes.slice.from - 1)
-        lanes.forEach(lane => drawRule(pen, { ...lane, x: pixel, width: 0 }));
+      if (pixel > slice.from - 1) lanes.forEach(lane => drawRule(pen, { ...lane, x: pixel, width: 0 }));
     }
     pen.reused(surround.key, steady => {
       axes.forEach((axis, index) =>

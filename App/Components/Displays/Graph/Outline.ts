@@ -1,7 +1,8 @@
 import type { Decimator } from '../../../Signal/Decimation';
 import type { Extent } from '../../../Signal/Samples';
 import { lowerBound } from '../../../Signal/Search';
-import type { Point } from '../Canvas/Scene';
+import { piecesInside } from '../Canvas/Polyline';
+import type { Box, Point } from '../Canvas/Scene';
 import { BandWriter } from './BandWriter';
 import type { Trace } from './GraphModel';
 import { toPixel, type Scale } from './Scale';
@@ -45,6 +46,16 @@ export function isRagged({ line, band, dots }: Outline, { from, to }: Scale): bo
   for (let index = 3; index < line.length - 2; index += 2)
     if ((line[index] - line[index - 2]) * (line[index] - line[index + 2]) > 1) spikes++;
   return dots.length === 0 && spikes * COLUMNS_PER_SPIKE > to - from;
+}
+
+/** Without the lines and dots that lie outside a box. */
+export function cutTo(outline: Outline, box: Box): Outline {
+  const [right, bottom] = [box.x + box.width, box.y + box.height];
+  return {
+    ...outline,
+    line: piecesInside(outline.line, box).flatMap(piece => [...piece, NaN, NaN]),
+    dots: outline.dots.filter(({ x, y }) => x >= box.x && x <= right && y >= box.y && y <= bottom),
+  };
 }
 
 export function lengthOf({ x, y }: Trace): number {

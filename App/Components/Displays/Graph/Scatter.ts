@@ -1,5 +1,5 @@
 import type { Trace } from './GraphModel';
-import { emptyOutline, type Outline } from './Outline';
+import { emptyOutline, lengthOf, type Outline } from './Outline';
 import { toPixel, type Scale } from './Scale';
 
 const ROWS_AT_ONCE = 4096;
@@ -11,6 +11,22 @@ const ALWAYS_EXACT = 10_000;
 
 const xBuffer = new Float64Array(ROWS_AT_ONCE);
 const yBuffer = new Float64Array(ROWS_AT_ONCE);
+
+/** A bit for each edge of the plot that a point lies beyond. */
+function sideOf(x: number, y: number, xScale: Scale, yScale: Scale): number {
+  return (x < xScale.from ? 1 : x > xScale.to ? 2 : 0) | (y < yScale.to ? 4 : y > yScale.from ? 8 : 0);
+}
+
+/** Every row from `from` on, in any order of x, joined to the row before. */
+export function tailOutline(trace: Trace, xScale: Scale, yScale: Scale, from: number): Outline {
+  const outline = emptyOutline();
+  for (let row = Math.max(0, from - 1); row < lengthOf(trace); row++) {
+    const [x, y] = [toPixel(xScale, trace.x.at(row)), toPixel(yScale, trace.y.at(row))];
+    if (trace.marks === 'line') outline.line.push(x, y);
+    else if (row >= from && sideOf(x, y, xScale, yScale) === 0 && !Number.isNaN(x + y)) outline.dots.push({ x, y });
+  }
+  return outline;
+}
 
 /**
  * Outlines rows in any order of x, for one view, a share at a time. It leaves out what
@@ -54,7 +70,7 @@ export class Scatter {
     for (let row = 0; row < xs.length; row++) {
       const x = toPixel(xScale, xs[row]);
       const y = toPixel(yScale, ys[row]);
-      const side = (x < xScale.from ? 1 : x > xScale.to ? 2 : 0) | (y < yScale.to ? 4 : y > yScale.from ? 8 : 0);
+      const side = sideOf(x, y, xScale, yScale);
       const inside = side === 0 && !Number.isNaN(x + y);
       const cell = inside
         ? Math.floor((y - yScale.to) / cellSize) * columns + Math.floor((x - xScale.from) / cellSize)

@@ -1,11 +1,12 @@
 import { palette } from '../../../Theme';
 
 import { Decimator } from '../../../Signal/Decimation';
-import type { Layer, Pen } from '../Canvas/Scene';
+import { grown } from '../Canvas/Polyline';
+import type { Box, Layer, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
-import { envelopeOutline, exactOutline, inkOf, isRagged, lengthOf, rowsIn, type Outline } from './Outline';
-import { toPixel, toValue, type Scale } from './Scale';
-import { Scatter } from './Scatter';
+import { cutTo, envelopeOutline, exactOutline, inkOf, isRagged, lengthOf, rowsIn, type Outline } from './Outline';
+import { sliceOf, toPixel, toValue, type Scale } from './Scale';
+import { Scatter, tailOutline } from './Scatter';
 
 /** A line shows its samples as dots once they are this many line widths apart. */
 const DOTTED_FROM = 12;
@@ -15,6 +16,7 @@ const FEW_POINTS = 400;
 /** How long a frame may work on a scatter, as the view moves and once it rests. */
 const SCATTER_MS = { moving: 6, resting: 40 };
 const MANY_ROWS = 50_000;
+const COARSE_CELL = 2;
 const SMALL_PART = 500;
 /** In line widths. */
 export const HEAD_RADIUS = 2.25;
@@ -60,6 +62,10 @@ export function mannerOf(trace: Trace, { x, lineWidth }: Pick<TraceView, 'x' | '
 }
 
 function outlineOf(trace: Trace, { kind }: Manner, decimator: Decimator, x: Scale, y: Scale): Outline {
+  if (kind === 'scatter') {
+    const { from, to } = rowsIn(trace, x);
+    return new Scatter(trace, x, y, COARSE_CELL, from).advance(to, Infinity);
+  }
   return kind === 'envelope' ? envelopeOutline(trace, decimator, x, y) : exactOutline(trace, x, y, kind === 'dotted');
 }
 
@@ -92,6 +98,10 @@ export function drawHead(pen: Pen, trace: Trace, view: TraceView): void {
   const [x, y] = [toPixel(view.x, trace.x.at(row)), toPixel(view.y, trace.y.at(row))];
   const inView = x >= view.x.from && x <= view.x.to + 1 && y >= view.y.to && y <= view.y.from;
   if (inView) pen.circle(x, y, view.lineWidth * HEAD_RADIUS, trace.color);
+}
+
+export function drawTail(pen: Pen, trace: Trace, view: TraceView, from: number): void {
+  drawOutline(pen, tailOutline(trace, view.x, view.y, from), trace.color, mannerOf(trace, view), view);
 }
 
 /** Draws one pair of series, and works out again only what a new view or new samples change. */
@@ -160,10 +170,20 @@ export class TracePainter {
     drawGaps(layer.pen, outline, view);
   }
 
-  /** Draws only what lies in a slice of the view's x-axis. Not for a scatter. */
+  /** Draws only what reaches into a box. */
+  drawWithin(pen: Pen, trace: Trace, view: TraceView, box: Box): void {
+    if (this.outlined?.view.key !== view.key) return this.draw(pen, trace, view);
+    const { manner } = this.outlined;
+    const near = grown(box, view.lineWidth * POINT_RADIUS);
+    for (const part of this.parts) drawOutline(pen, cutTo(part, near), trace.color, manner, view);
+  }
+
+  /** Draws only what lies in a slice of the view's x-axis. The trace has to ascend. */
   drawSlice(pen: Pen, trace: Trace, view: TraceView, slice: Scale): void {
     const manner = mannerOf(trace, view);
-    drawOutline(pen, outlineOf(trace, manner, this.sliceDecimator, slice, view.y), trace.color, manner, view);
+    // On the cells of the whole scatter, it keeps the same points.
+    const x = sliceOf(view.x, slice.from - ((slice.from - view.x.from) % COARSE_CELL), slice.to);
+    drawOutline(pen, outlineOf(trace, manner, this.sliceDecimator, x, view.y), trace.color, manner, view);
   }
 
   private isWhole(): boolean {
@@ -179,7 +199,7 @@ export class TracePainter {
       trace,
       view.x,
       view.y,
-      trace.marks === 'points' || to - from > MANY_ROWS ? 2 : 1,
+      trace.marks === 'points' || to - from > MANY_ROWS ? COARSE_CELL : 1,
       from,
     );
     const added = this.scatter.advance(to, deadline);

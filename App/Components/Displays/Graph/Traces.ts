@@ -1,11 +1,13 @@
 import { palette, space } from '../../../Theme';
 
 import { clamp } from '../../../Models/Clamp';
+import { grown } from '../Canvas/Polyline';
 import type { Box, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { laneOf, type Frame } from './Markup';
+import { lengthOf } from './Outline';
 import { keyOf, type Scale } from './Scale';
-import { drawHead, POINT_RADIUS, type TraceView } from './TracePainter';
+import { drawHead, drawTail, POINT_RADIUS, type TraceView } from './TracePainter';
 import { underlayOn } from './Underlay';
 import type { Viewport } from './Viewport';
 
@@ -18,8 +20,14 @@ const UNDERLAID_FROM = 50_000;
 const IN_FRONT = 4;
 const UNDERLAY_MS = { recording: 5, resting: 60 };
 
-function grown({ x, y, width, height }: Box, by: number): Box {
-  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+/** The part of a graph that has to be drawn, if not all of it. */
+export interface Portion {
+  slice?: Scale;
+  box?: Box;
+}
+
+function viewsOf({ x, y: scales, lineWidth }: Frame): TraceView[] {
+  return scales.map(y => ({ x, y, lineWidth, key: `${keyOf(x)} ${keyOf(y)} ${lineWidth}` }));
 }
 
 export function drawHint(pen: Pen, { plot, textSize }: Frame, hint: string): void {
@@ -86,17 +94,29 @@ function drawUnderlays(
   return { underlaid, finished };
 }
 
+/** Draws each trace from its row in `from` on, and the heads. */
+export function drawTails(pen: Pen, frame: Frame, traces: readonly Trace[], from: readonly number[]): void {
+  const views = viewsOf(frame);
+  const backToFront = [...traces.entries()].reverse();
+  for (const [index, trace] of backToFront) {
+    if (from[index] < lengthOf(trace))
+      pen.clipped(roomFor(frame, trace), () => drawTail(pen, trace, views[trace.axis], from[index]));
+  }
+  for (const [, trace] of backToFront) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
+}
+
 /**
  * Returns whether every trace is up to date. With many runs on show, those
- * that do not fit in this frame's time wait for a later one. Given a `slice` of the x-axis, it may leave out the rest.
+ * that do not fit in this frame's time wait for a later one.
  */
-export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewport: Viewport, slice?: Scale): boolean {
-  const views = frame.y.map((y): TraceView => ({
-    x: frame.x,
-    y,
-    lineWidth: frame.lineWidth,
-    key: `${keyOf(frame.x)} ${keyOf(y)} ${frame.lineWidth}`,
-  }));
+export function drawTraces(
+  pen: Pen,
+  frame: Frame,
+  all: readonly Trace[],
+  viewport: Viewport,
+  { slice, box }: Portion = {},
+): boolean {
+  const views = viewsOf(frame);
   const { underlaid, finished } = drawUnderlays(pen, frame, all, views, viewport);
   const traces = all.filter(trace => !underlaid.has(trace));
   const isCurrent = (trace: Trace): boolean => !!slice || viewport.painterOf(trace).isCurrent(trace, views[trace.axis]);
@@ -117,9 +137,11 @@ export function drawTraces(pen: Pen, frame: Frame, all: readonly Trace[], viewpo
   const backToFront = [...traces].reverse();
   for (const trace of backToFront) {
     const [painter, view] = [viewport.painterOf(trace), views[trace.axis]];
-    pen.clipped(roomFor(frame, trace), () =>
-      slice ? painter.drawSlice(pen, trace, view, slice) : painter.draw(pen, trace, view),
-    );
+    pen.clipped(roomFor(frame, trace), () => {
+      if (slice) painter.drawSlice(pen, trace, view, slice);
+      else if (box) painter.drawWithin(pen, trace, view, box);
+      else painter.draw(pen, trace, view);
+    });
   }
   for (const trace of backToFront) if (trace.growing) drawHead(pen, trace, views[trace.axis]);
   if (!traces.some(trace => trace.growing)) warmUp(pen, frame);

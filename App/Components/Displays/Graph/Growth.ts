@@ -1,0 +1,51 @@
+import { clamp } from '../../../Models/Clamp';
+import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
+import { isEmpty, noExtent } from '../../../Signal/Ticks';
+import { grown } from '../Canvas/Polyline';
+import type { Box } from '../Canvas/Scene';
+import { continues, type Impression } from './Changes';
+import type { GraphParts } from './GraphLayout';
+import type { Trace } from './GraphModel';
+import type { Frame } from './Markup';
+import { toPixel } from './Scale';
+import { HEAD_RADIUS } from './TracePainter';
+
+/** More new rows than this are drawn sooner with the whole trace, which leaves out those that land on its ink. */
+const MOST_NEW_ROWS = 500;
+
+/** How a graph against another column changes: new rows may fall anywhere, so they are drawn over the last frame. */
+export interface Growth extends Retouch {
+  /** The first new row of each trace. */
+  from: readonly number[];
+  /** These are then drawn anew: where the heads were, and where new rows may have covered the markup. */
+  mended: Box[];
+}
+
+function reachOf({ lineWidth }: Frame): number {
+  return Math.ceil(lineWidth * HEAD_RADIUS) + 1;
+}
+
+/** None if the rows have no values. */
+function boxesRound(trace: Trace, frame: Frame, from: number, to: number): Box[] {
+  const [x, y] = [frame.x, frame.y[trace.axis]];
+  const [across, up] = [trace.x, trace.y].map(values => values.extent(Math.max(0, from), to, noExtent()));
+  if (isEmpty(across) || isEmpty(up)) return [];
+  const [left, right] = [across.min, across.max].map(value => Math.round(clamp(toPixel(x, value), x.from, x.to)));
+  const [top, bottom] = [up.max, up.min].map(value => Math.round(clamp(toPixel(y, value), y.to, y.from)));
+  return [grown({ x: left, y: top, width: right - left, height: bottom - top }, reachOf(frame))];
+}
+
+/** Nothing where the whole graph has to be drawn again. */
+export function growthBetween(before: Impression, now: Impression, { model, markup }: GraphParts): Growth | undefined {
+  const from = before.lengths;
+  if (!continues(before, now) || now.lengths.some((length, index) => length - from[index] > MOST_NEW_ROWS))
+    return undefined;
+
+  const { frame, markers } = now.layout;
+  const isOverlaid = [markup.curves, markup.cursors, markers].some(marks => marks?.length);
+  const mended = model.traces.flatMap((trace, index) => {
+    if (!trace.growing && now.lengths[index] === from[index]) return [];
+    return boxesRound(trace, frame, from[index] - 1, (isOverlaid ? now.lengths : from)[index]);
+  });
+  return { from, mended, fresh: [grown(frame.plot, reachOf(frame))] };
+}
