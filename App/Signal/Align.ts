@@ -14,8 +14,8 @@ const SAME_SECONDS = 1e-9;
 export function recipeOf(values: Samples): Recipe {
   return {
     rows: () => values.length,
-    settled: () => values.length,
-    edition: () => values.revision,
+    settled: () => (values.settled ?? values).length,
+    edition: () => (values.settled ?? values).revision,
     read: (from, to) => values.read(from, to),
   };
 }
@@ -75,7 +75,7 @@ export function alignedTo(column: ColumnData, base: ColumnData): Samples {
   const derived = new Derived(onClockOf(base, column, recipeOf(column.values)));
   const step = (): void => derived.fillTo(derived.series.length + ROWS_PER_STEP);
   step();
-  const aligned = following(derived.series, step, (from, to) => overloadsDuring(base, column, from, to));
+  const aligned = following(derived, step, (from, to) => overloadsDuring(base, column, from, to));
   alignments.set(column.values, byTime.set(base.time, aligned));
   return aligned;
 }

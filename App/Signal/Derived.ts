@@ -46,11 +46,15 @@ export class Derived {
 }
 
 class Following implements Samples {
+  private readonly series: Series;
+
   constructor(
-    private readonly series: Series,
+    private readonly derived: Derived,
     private readonly catchUp: () => void,
     readonly overloadCount: Samples['overloadCount'],
-  ) {}
+  ) {
+    this.series = derived.series;
+  }
 
   get length(): number {
     this.catchUp();
@@ -60,6 +64,11 @@ class Following implements Samples {
   get revision(): number {
     this.catchUp();
     return this.series.revision;
+  }
+
+  get settled(): Samples['settled'] {
+    this.catchUp();
+    return { length: this.derived.settled, revision: this.derived.edition };
   }
 
   at(index: number): number {
@@ -84,6 +93,6 @@ class Following implements Samples {
 }
 
 /** A derived series that catches up with its sources whenever a reader polls it, and is overloaded where they are. */
-export function following(series: Series, catchUp: () => void, overloadCount: Samples['overloadCount']): Samples {
-  return new Following(series, catchUp, overloadCount);
+export function following(derived: Derived, catchUp: () => void, overloadCount: Samples['overloadCount']): Samples {
+  return new Following(derived, catchUp, overloadCount);
 }

@@ -19,6 +19,8 @@ export interface Samples {
   readonly length: number;
   /** Changes when a value is corrected or removed, and not when values are appended. */
   readonly revision: number;
+  /** Where the last rows change as more arrive, as a slope's do: the length and revision of the rows before those. */
+  readonly settled?: Pick<Samples, 'length' | 'revision'>;
   /** NaN outside the series. */
   at(index: number): number;
   /** Copies a range to the start of `into`, or to a new array, and returns the filled part. */

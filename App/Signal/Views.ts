@@ -66,7 +66,7 @@ export function evenTime(source: { readonly length: number }, rateHz: number, fi
 
 class Converted implements Samples {
   constructor(
-    private readonly source: Samples,
+    protected readonly source: Samples,
     private readonly scale: number,
     private readonly offset: number,
   ) {}
@@ -77,6 +77,10 @@ class Converted implements Samples {
 
   get revision(): number {
     return this.source.revision;
+  }
+
+  get settled(): Samples['settled'] {
+    return this.source.settled;
   }
 
   at(index: number): number {
@@ -115,6 +119,38 @@ class Converted implements Samples {
     extent.max = (this.scale < 0 ? min : max) * this.scale + this.offset;
     return extent;
   }
+}
+
+class HeldBack extends Converted {
+  constructor(
+    source: Samples,
+    private readonly mostRows: number,
+  ) {
+    super(source, 1, 0);
+  }
+
+  override get length(): number {
+    return (this.shown() ?? this.source).length;
+  }
+
+  override get revision(): number {
+    // The two kinds of revision are counted apart, and must not pass for each other.
+    return this.shown()?.revision ?? -1 - this.source.revision;
+  }
+
+  override at(index: number): number {
+    return index < this.length ? super.at(index) : NaN;
+  }
+
+  private shown(): Samples['settled'] {
+    const { length, settled } = this.source;
+    return settled && length - settled.length <= this.mostRows ? settled : undefined;
+  }
+}
+
+/** `source` without the last rows that will still change, unless there are more than `mostRows` of them. */
+export function settledPart(source: Samples, mostRows: number): Samples {
+  return mostRows >= 1 && source.settled ? new HeldBack(source, mostRows) : source;
 }
 
 /** `source` in another unit, with nothing copied. */

@@ -4,6 +4,7 @@ import { createCalculated } from '../../App/Services/Calculated';
 import { alignedTo } from '../../App/Signal/Align';
 import { fitRun } from '../../App/Signal/Fits/RunFit';
 import { Sheet } from '../../App/Signal/Formulas/Sheet';
+import { converted, settledPart } from '../../App/Signal/Views';
 import { finishNow } from '../../App/Signal/Work';
 import { column, formula, near, upTo, valuesOf } from './support';
 
@@ -89,6 +90,40 @@ test('live values equal those worked out afterwards, however samples and correct
       live.forEach(({ values }, index) => expect(valuesOf(values)).toEqual(near(valuesOf(afterwards[index].values))));
     }),
   );
+});
+
+test('the settled part of a live slope only grows, also in another unit and on another clock', () => {
+  fc.assert(
+    fc.property(fc.array(fc.array(fc.integer({ min: -9, max: 9 }), { maxLength: 7 }), { maxLength: 8 }), batches => {
+      const y = column('y', upTo(6));
+      const [slope] = columnsOf([formula('a', 'derivative(smooth(y, 5))', [y])], [y]);
+      const other = column('z', upTo(70), { times: upTo(70, row => row + 0.5) });
+      const parts = [converted(slope.values, { scale: 2, offset: 0 }), alignedTo(slope, other)].map(values => {
+        const part = settledPart(values, 3);
+        return { part, revision: part.revision, shown: [] };
+      });
+      for (const batch of batches) {
+        y.values.append(batch);
+        for (const seen of parts) {
+          const values = valuesOf(seen.part);
+          expect([seen.part.revision, values.slice(0, seen.shown.length)]).toEqual([seen.revision, seen.shown]);
+          seen.shown = values;
+        }
+        expect([parts[0].part.length, parts[0].part.at(y.values.length - 3)]).toEqual([y.values.length - 3, NaN]);
+      }
+    }),
+  );
+});
+
+test('the settled part follows a correction, and is the whole where too many rows would wait', () => {
+  const y = column('y', upTo(20));
+  const [{ values }] = columnsOf([formula('a', 'smooth(y, 9)', [y])], [y]);
+  const [part, whole] = [settledPart(values, 4), settledPart(values, 3)];
+  const before = [part.revision, whole.revision];
+  y.values.append([0]);
+  expect([part.length, whole.length, whole.revision === before[1]]).toEqual([17, 21, false]);
+  y.values.set(0, 5);
+  expect([part.revision === before[0], part.at(0)]).toEqual([false, 5]);
 });
 
 describe('over a long run', () => {

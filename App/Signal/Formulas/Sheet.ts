@@ -90,7 +90,7 @@ export class Sheet {
     const derived = new Derived(recipeFor(term, recipeOf(base.time), sourceOf));
     const roots = [...new Set(read.flatMap(source => source.roots))];
     const values = following(
-      derived.series,
+      derived,
       () => this.catchUp(),
       (from, to) => Math.max(0, ...roots.map(root => overloadsDuring(base, root, from, to))),
     );

@@ -7,6 +7,7 @@ import { alignedTo } from '../../../Signal/Align';
 import { type ColumnData, inUnit } from '../../../Signal/ColumnData';
 import { fitCurveIn } from '../../../Signal/Fits/Curves';
 import { conversionBetween, convert } from '../../../Signal/Units';
+import { settledPart } from '../../../Signal/Views';
 import { columnsIn, rangeIn, seriesColour, valueRangeIn, type DisplayData, type ShownRun } from './DisplayData';
 
 import type { Axis, Curve, GraphMarkup, GraphModel, Trace } from '../../../Components/Displays/Graph/GraphModel';
@@ -16,6 +17,9 @@ interface Extras {
   /** What to call an axis that several measurements share. */
   quantityName(column: Column): string;
 }
+
+/** A graph against another column is outlined afresh when a row changes, so it waits this long for a slope to settle. */
+const UNSEEN_LAG_SECONDS = 0.25;
 
 function plannedSeconds({ stop, rateHz }: Setup): number | undefined {
   if (stop.kind === 'manual') return undefined;
@@ -76,14 +80,16 @@ export function graphOf(
   const traces: Trace[] = [];
   const curves: Curve[] = [];
   runs.forEach((shown, runIndex) => {
+    const heldBack =
+      xColumn && shown.growing && shown.run.mode === 'continuous' ? shown.run.rateHz * UNSEEN_LAG_SECONDS : 0;
     for (const column of columnsIn(shown, chosen)) {
       const x = xColumn ? xFor(column, shown, xColumn) : { ...across, values: column.time };
       if (!x) continue;
       const source = names.run(shown.run) + (others.length > 0 ? `, ${names.column(x)}` : '');
       const axis = units.indexOf(column.unit);
       traces.push({
-        x: x.values,
-        y: column.values,
+        x: settledPart(x.values, heldBack),
+        y: settledPart(column.values, heldBack),
         axis,
         group: chosen.length > 1 ? source : undefined,
         label: chosen.length > 1 ? names.measurement(column.name) : source,
