@@ -44,6 +44,13 @@ export function valuesOf({ values }: SharedBatch, Precision: FloatArrayClass): F
   return new Precision(values.map(value => value ?? NaN));
 }
 
+export type SlotKind = 'layout' | 'run' | 'cells';
+
+/** The server keeps one message in each slot: the layout, and for each run its description and its cells. */
+export function slotName(kind: SlotKind, runId?: string): string {
+  return runId ? `${kind} ${runId}` : kind;
+}
+
 export interface RunPart {
   part: number;
   measurementId: string;

@@ -24,6 +24,10 @@ export const MAX_FRAME_BYTES = 2 * BYTES_PER_MB;
 export const MAX_GUEST_FRAME_BYTES = 1024;
 /** The layout, the runs' descriptions and the cells of one session, together. */
 export const MAX_SESSION_STATE_BYTES = 8 * BYTES_PER_MB;
+export const RATE_WINDOW_MS = 10_000;
+/** What a host may send in one window. It allows sending everything again. */
+export const MAX_HOST_BYTES = 4 * MAX_SESSION_STATE_BYTES;
+export const MAX_HOST_FRAMES = 2000;
 export const MAX_BATCH_VALUES = 10_000;
 /** More than a day at 1000 Hz. */
 export const MAX_SHARED_SERIES_LENGTH = 100_000_000;

@@ -142,7 +142,12 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
       .max(MAX_PARTICIPANTS)
       .optional(),
   }),
-  z.object({ type: z.literal('live'), runIds: z.array(uuidField) }),
+  z.object({
+    type: z.literal('live'),
+    runIds: z.array(uuidField),
+    /** By slot, and for the host only. */
+    keptBytes: z.record(z.string(), z.int()).optional(),
+  }),
   z.object({ type: z.literal('skipped') }),
   z.object({ type: z.literal('closed'), reason: closeReasonField, detail: z.string().optional() }),
 ]);

@@ -7,7 +7,9 @@ import type { ErrorCode } from '../../contracts/apiErrors';
 import {
   GREETING_MS,
   MAX_GUEST_FRAME_BYTES,
-  MAX_SESSION_STATE_BYTES,
+  MAX_HOST_BYTES,
+  MAX_HOST_FRAMES,
+  RATE_WINDOW_MS,
   SESSION_PROTOCOL,
 } from '../../contracts/sessionLimits';
 import { type CloseReason, guestMessageSchema, helloSchema, hostMessageSchema } from '../../contracts/sessionMessages';
@@ -20,11 +22,9 @@ import { carryOut, type Place } from './commands';
 import { dismiss, frameOf, Member } from './member';
 import type { Rooms } from './rooms';
 
-const RATE_WINDOW_MS = 10_000;
-
-/** What each role may send, and how much of it in one window. A host's share allows sending everything again. */
+/** What each role may send, and how much of it in one window. */
 const RIGHTS = {
-  host: { schema: hostMessageSchema, frames: 2000, bytes: 4 * MAX_SESSION_STATE_BYTES },
+  host: { schema: hostMessageSchema, frames: MAX_HOST_FRAMES, bytes: MAX_HOST_BYTES },
   guest: { schema: guestMessageSchema, frames: 50, bytes: 50 * MAX_GUEST_FRAME_BYTES },
 };
 

@@ -62,7 +62,8 @@ export class Room {
       if (member.held !== held) return;
       const recent = withRecent ? this.recent.map(entry => entry.frame) : [];
       if (this.guests.has(member)) for (const frame of [...snapshot.frames, ...held, ...recent]) member.send(frame);
-      member.send(frameOf({ type: 'live', runIds: runIdsAfter(snapshot, held) }));
+      const keptBytes = member.seat.role === 'host' ? snapshot.keptBytes : undefined;
+      member.send(frameOf({ type: 'live', runIds: runIdsAfter(snapshot, held), keptBytes }));
       member.held = null;
     } catch (error) {
       this.snapshot = null;

@@ -1,4 +1,5 @@
 import { MAX_RUNS } from '../../contracts/limits';
+import { slotName } from '../../contracts/sessionFrames';
 import { MAX_SESSION_STATE_BYTES } from '../../contracts/sessionLimits';
 import type { HostMessage } from '../../contracts/sessionMessages';
 import type { Backend } from '../backend';
@@ -14,9 +15,9 @@ type KeptMessage = Extract<HostMessage, { type: 'layout' | 'run-started' | 'run-
 
 /** A message replaces the one in its slot. Slots are replayed by rank: the layout, the runs in order, their cells. */
 function placeOf(message: KeptMessage): Pick<Tables['sharedFrames'], 'slot' | 'runId' | 'rank'> {
-  if (message.type === 'layout') return { slot: 'layout', runId: null, rank: 0 };
-  if (message.type === 'cells') return { slot: `cells ${message.runId}`, runId: message.runId, rank: 2 ** 53 };
-  return { slot: `run ${message.run.id}`, runId: message.run.id, rank: message.run.number };
+  if (message.type === 'layout') return { slot: slotName('layout'), runId: null, rank: 0 };
+  if (message.type === 'cells') return { slot: slotName('cells', message.runId), runId: message.runId, rank: 2 ** 53 };
+  return { slot: slotName('run', message.run.id), runId: message.run.id, rank: message.run.number };
 }
 
 /** Keeps a frame for those who connect later. */
@@ -54,16 +55,21 @@ export async function forgetRun({ db, blobs }: Backend, code: string, runId: str
 export interface Snapshot {
   frames: Buffer[];
   runIds: string[];
+  keptBytes: Record<string, number>;
 }
 
 export async function snapshotOf({ db }: Store, code: string): Promise<Snapshot> {
   const rows = await db
     .selectFrom('sharedFrames')
-    .select(['runId', 'body'])
+    .select(['slot', 'runId', 'size', 'body'])
     .where('code', '=', code)
     .orderBy('rank')
     .execute();
-  return { frames: rows.map(row => Buffer.from(row.body)), runIds: [...new Set(rows.flatMap(row => row.runId ?? []))] };
+  return {
+    frames: rows.map(row => Buffer.from(row.body)),
+    runIds: [...new Set(rows.flatMap(row => row.runId ?? []))],
+    keptBytes: Object.fromEntries(rows.map(row => [row.slot, row.size])),
+  };
 }
 
 /** Every guest who is catching up holds the same frames, and a large table takes 20 ms to parse. */

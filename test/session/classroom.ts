@@ -3,6 +3,7 @@ import createSagaMiddleware, { END } from 'redux-saga';
 import { Emitter } from '../../App/Models/Emitter';
 import { inputFor, newExperiment, type Experiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
+import { type Run, typedColumn } from '../../App/Models/Run';
 import { accountSaga } from '../../App/Sagas/AccountSaga';
 import { recordingSaga } from '../../App/Sagas/RecordingSaga';
 import { sessionSaga } from '../../App/Sagas/SessionSaga';
@@ -87,6 +88,25 @@ export async function storeLab({ services }: Device, change: Partial<Experiment>
   const experiment = { ...newExperiment(newId(), 'Impulse', new Date()), ...change };
   await services.vault.create(experiment);
   return experiment;
+}
+
+/** Each cell takes 18 bytes of a frame. */
+export async function storeTable(host: Device, mode: Run['mode'], columnCount: number, rowCount: number) {
+  const { experimentId } = host.session();
+  const columns = Array.from({ length: columnCount }, (_, n) =>
+    typedColumn({ id: `c${n}`, name: 'Length', unit: 'm', quantity: 'length' }),
+  );
+  const run = runOf(experimentId, { mode, columns });
+  await host.services.vault.stage(async stage => {
+    for (const { id } of columns)
+      await stage.append(run.id, { id, precision: 'float64' }, new Float64Array(rowCount).fill(Math.PI));
+    return { experimentId, runs: [run] };
+  });
+  return run.id;
+}
+
+export async function rowCounts({ services, stored }: Device) {
+  return Promise.all((await stored()).runs.map(({ id }) => services.vault.seriesLength(id, 'c0')));
 }
 
 /** Starts a run as the recorder does, and leaves its samples to the test. */

@@ -1,13 +1,21 @@
 import { newPage } from '../../App/Models/Page';
-import { MAX_TYPED_ROWS, type Run, typedColumn } from '../../App/Models/Run';
+import { MAX_TYPED_ROWS } from '../../App/Models/Run';
 import { newTile, type Tile } from '../../App/Models/Tile';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
 import { MAX_TEXT_LENGTH } from '../../contracts/limits';
 import { MAX_BATCH_VALUES } from '../../contracts/sessionLimits';
-import { runOf } from '../storage/contents';
 import { eventually } from '../support/server';
-import { beginRun, type Device, expectSameValues, startGuest, startHost, storeLab } from './classroom';
+import {
+  beginRun,
+  expectSameValues,
+  rowCounts,
+  startDevice,
+  startGuest,
+  startHost,
+  storeLab,
+  storeTable,
+} from './classroom';
 
 /** Three bytes to a character, so that 33 pages fit a frame and 34 do not. */
 function fullPages(count: number) {
@@ -15,20 +23,6 @@ function fullPages(count: number) {
   return Array.from({ length: count }, () =>
     newPage([{ ...newTile('text', { x: 0, y: 0, w: 6, h: 4 }), config } as Tile]),
   );
-}
-
-async function storeTable(host: Device, mode: Run['mode'], columnCount: number, rowCount: number) {
-  const { experimentId } = host.session();
-  const columns = Array.from({ length: columnCount }, (_, n) =>
-    typedColumn({ id: `c${n}`, name: 'Length', unit: 'm', quantity: 'length' }),
-  );
-  const run = runOf(experimentId, { mode, columns });
-  await host.services.vault.stage(async stage => {
-    for (const { id } of columns)
-      await stage.append(run.id, { id, precision: 'float64' }, new Float64Array(rowCount).fill(Math.PI));
-    return { experimentId, runs: [run] };
-  });
-  return run.id;
 }
 
 test('pages too large for a frame are named to the host and wait, while runs go on', async () => {
@@ -71,4 +65,25 @@ test('more kept rows than a batch holds wait until one is removed', async () => 
   host.dispatch(workspaceActions.rowDeleteRequested({ runId, row: 0 }));
   await eventually(async () => (await host.values())[0].c0.length === MAX_BATCH_VALUES);
   await expectSameValues(guest, host);
+});
+
+test('a table that the session has no room for waits, also after a reload, until another is deleted', async () => {
+  const first = await startHost();
+  const guest = await startGuest(first.session().code);
+  const runIds = [];
+  for (const rows of [1, ...Array(4).fill(MAX_TYPED_ROWS)])
+    runIds.push(await storeTable(first, 'table', rows > 1 ? 10 : 20, rows));
+  await eventually(async () => (await rowCounts(guest))[4] === MAX_TYPED_ROWS, 30_000);
+  first.dispatch(workspaceActions.cellTyped({ runId: runIds[0], columnId: 'c0', row: MAX_TYPED_ROWS - 1, value: 1 }));
+  await eventually(() => first.session()?.problem || first.session()?.ending !== null);
+  expect(first.session()).toMatchObject({ ending: null, problem: { key: 'session.tableTooLarge' } });
+
+  const host = await startDevice({ storage: first.ports.storage, keychain: first.ports.keychain });
+  expect(await eventually(() => host.session()?.problem)).toEqual({ key: 'session.tableTooLarge' });
+  (await beginRun(host)).record(10);
+  await eventually(() => guest.shown()?.length === 10);
+
+  await host.services.vault.removeRun(runIds[1]);
+  await eventually(async () => (await rowCounts(guest))[0] === MAX_TYPED_ROWS);
+  expect(host.session()).toMatchObject({ ending: null, problem: null });
 });

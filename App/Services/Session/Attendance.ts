@@ -1,4 +1,3 @@
-import { MAX_FRAME_BYTES } from '../../../contracts/sessionLimits';
 import type { ServerMessage } from '../../../contracts/sessionMessages';
 import { isServerFault } from '../../Models/Account';
 import { Fault, phraseOf } from '../../Models/Fault';
@@ -19,6 +18,7 @@ export class Attendance implements Venue {
   readonly transfers: Transfers;
   readonly role: Role;
   session: LiveSession;
+  isEnding = false;
   private readonly link: Link;
   private onFinished?: () => void;
 
@@ -39,11 +39,10 @@ export class Attendance implements Venue {
   }
 
   readonly send: Venue['send'] = message => {
-    if (this.session.connected) this.link.socket?.send(typeof message === 'string' ? message : JSON.stringify(message));
+    if (this.session.connected) this.link.send(typeof message === 'string' ? message : JSON.stringify(message));
   };
 
-  readonly isClear = (): boolean =>
-    this.session.connected && (this.link.socket?.unsentBytes() ?? Infinity) < MAX_FRAME_BYTES;
+  readonly isClear = (frames = 1): boolean => this.session.connected && (this.isEnding || this.link.canTake(frames));
 
   readonly show = (change: Partial<LiveSession>): void => {
     const changes = changedFields<Partial<LiveSession>>(this.session, change);
@@ -57,6 +56,7 @@ export class Attendance implements Venue {
   readonly end = async (): Promise<void> => {
     if (this.session.ending) return;
     const isHost = this.ticket.role === 'host';
+    this.isEnding = true;
     this.role.flush?.();
     this.send({ type: isHost ? 'close' : 'leave' });
     let ending: SessionEnding = 'left';

@@ -1,3 +1,4 @@
+import { slotName } from '../../../contracts/sessionFrames';
 import { TICK_MS } from '../../../contracts/sessionLimits';
 import { layoutSchema, type ServerMessage } from '../../../contracts/sessionMessages';
 import type { Experiment } from '../../Models/Experiment';
@@ -9,11 +10,10 @@ import type { WorkControl } from '../../Signal/Work';
 
 import { HostedRun } from './HostedRun';
 import type { Role, Venue } from './Session';
-import { fitsFrame, Withheld } from './Withheld';
+import { type Outlet, Slot } from './Slot';
+import { Withheld } from './Withheld';
 
 const TICKS_PER_READING = 4;
-/** However fast a large layout is edited, it takes no more of the connection than this. */
-const LAYOUT_BYTES_PER_TICK = 25_000;
 
 /** Sends an experiment as it is stored. It follows the vault and no screen, and never holds up a recording. */
 export class Host implements Role {
@@ -22,20 +22,22 @@ export class Host implements Role {
   /** Kept between tries, since a phone clears the files that it has written only at its next launch. */
   private readonly unsentFiles = new Map<string, DocumentFile>();
   private readonly inTurn = takingTurns();
-  private readonly timer = setInterval(() => this.tick(), TICK_MS);
+  private readonly timer = setInterval(() => this.tick(this.ticks++ % TICKS_PER_READING === 0), TICK_MS);
   private readonly stops: (() => void)[];
-  private readonly withheld: Withheld;
+  private readonly outlet: Outlet;
+  private readonly layoutSlot: Slot;
   private experiment: Experiment | null = null;
   private overloadedIds: string[] = [];
   private ticks = 0;
-  private layout = { due: '', sent: '', notBefore: 0 };
+  private layout: string | null = null;
   private isSyncDue = false;
   private changedElsewhere = false;
   private isStopped = false;
 
   constructor(private readonly venue: Venue) {
     const { vault, hub } = venue.needs;
-    this.withheld = new Withheld(venue);
+    this.outlet = { venue, withheld: new Withheld(venue), keptBytes: {} };
+    this.layoutSlot = new Slot(this.outlet, 'layout');
     this.stops = [
       vault.listen(({ experimentId, elsewhere }) => {
         if (experimentId !== venue.ticket.experimentId) return;
@@ -50,20 +52,19 @@ export class Host implements Role {
 
   async hear(message: ServerMessage): Promise<void> {
     // A hidden tab's timers may run only once a minute, but it still hears its socket.
-    if (message.type === 'pulse') this.sendDue(true);
+    if (message.type === 'pulse') this.tick(true);
     if (message.type !== 'live') return;
+    this.outlet.keptBytes = message.keptBytes ?? {};
     // At once, so that no tick sends new samples ahead of those that must go again.
-    this.runs.forEach(run => run.forgetSent());
+    this.forgetSent();
     await this.inTurn(() => {
-      this.layout = { due: '', sent: '', notBefore: 0 };
-      this.runs.forEach(run => run.forgetSent());
+      this.forgetSent();
       return this.sync(message.runIds);
     });
   }
 
   flush(): void {
-    this.layout.notBefore = 0;
-    this.tick();
+    this.sendDue();
   }
 
   async stop(): Promise<void> {
@@ -71,7 +72,14 @@ export class Host implements Role {
     clearInterval(this.timer);
     this.stops.forEach(stop => stop());
     await this.inTurn(async () => this.runs.forEach(run => run.drop()));
-    this.withheld.remove('layout');
+    this.layoutSlot.stopWithholding();
+  }
+
+  /** After a reconnect, nothing that went over the socket is known to have arrived. The next sync makes it all due. */
+  private forgetSent(): void {
+    this.layout = null;
+    this.layoutSlot.forgetSent();
+    this.runs.forEach(run => run.forgetSent());
   }
 
   private syncSoon(): void {
@@ -93,35 +101,24 @@ export class Host implements Role {
       this.runs.get(runId)?.drop();
       this.runs.delete(runId);
       venue.send({ type: 'run-deleted', runId });
+      for (const kind of ['run', 'cells'] as const) this.outlet.keptBytes[slotName(kind, runId)] = 0;
     }
     for (const run of stored.runs) {
-      const hosted = this.runs.get(run.id) ?? new HostedRun(venue, this.withheld, run);
+      const hosted = this.runs.get(run.id) ?? new HostedRun(this.outlet, run);
       this.runs.set(run.id, hosted);
       await hosted.update(run, changedElsewhere);
     }
+    this.sendDue();
   }
 
   private describe(experiment: Experiment): void {
     this.experiment = experiment;
     const mediaIds = mediaIdsOf(experiment.pages);
     const layout = layoutSchema.parse({ ...experiment, media: mediaIds.flatMap(id => this.uploads.get(id) ?? []) });
-    this.layout.due = JSON.stringify({ type: 'layout', layout });
-    this.sendLayout();
+    this.layout = JSON.stringify({ type: 'layout', layout });
     for (const id of mediaIds) {
       if (!this.uploads.has(id)) this.venue.transfers.add('media', id, control => this.upload(id, control));
     }
-  }
-
-  private sendLayout(): void {
-    const { due, sent, notBefore } = this.layout;
-    if (due === sent || this.ticks < notBefore) return;
-    if (fitsFrame(due)) {
-      this.venue.send(due);
-      this.withheld.remove('layout');
-    } else {
-      this.withheld.add('layout', 'session.pagesTooLarge');
-    }
-    this.layout = { due, sent: due, notBefore: this.ticks + due.length / LAYOUT_BYTES_PER_TICK };
   }
 
   private async upload(id: string, control: WorkControl): Promise<void> {
@@ -142,16 +139,15 @@ export class Host implements Role {
     this.syncSoon();
   }
 
-  private tick(): void {
-    this.sendDue(this.ticks % TICKS_PER_READING === 0);
+  private tick(withReadings: boolean): void {
+    this.sendDue();
+    if (withReadings && this.venue.isClear()) this.sendReadings();
   }
 
-  private sendDue(withReadings: boolean): void {
-    this.ticks++;
-    if (!this.venue.isClear()) return;
-    this.sendLayout();
-    this.runs.forEach(run => run.tick());
-    if (withReadings) this.sendReadings();
+  /** Everything goes from here, so that a run that had to wait is still described before the next. */
+  private sendDue(): void {
+    if (this.layout) this.layoutSlot.offer(this.layout);
+    this.runs.forEach(run => run.sendDue());
   }
 
   private sendReadings(): void {

@@ -6,8 +6,8 @@ import type { WorkControl } from '../../Signal/Work';
 import type { RunSeries } from '../Bank/Bank';
 
 import type { Venue } from './Session';
+import { type Outlet, Slot } from './Slot';
 import { sliceOf, uploadRun } from './WholeRuns';
-import { fitsFrame, type Withheld } from './Withheld';
 
 /** Keeps a frame within the server's limit, with the most columns that a run can have. */
 const VALUES_PER_BATCH = 1000;
@@ -17,49 +17,62 @@ function hasCells({ mode, state }: Run): boolean {
   return mode !== 'continuous' && state !== 'imported';
 }
 
+function canChange(run: Run): boolean {
+  return run.state === 'recording' || hasCells(run);
+}
+
 /** One of the host's runs, and how much of it the server has been sent. */
 export class HostedRun {
   /** Held in the bank for as long as it can change. */
   private series: RunSeries | null = null;
   /** Set once the whole run is on the server. */
   private tally: SeriesTally[] | null = null;
-  private sent = { description: '', cells: '', cursors: new Map<string, number>() };
+  private description: string | null = null;
+  private readonly venue: Venue;
+  private readonly slots: Record<'run' | 'cells', Slot>;
+  private readonly cursors = new Map<string, number>();
   private isDropped = false;
 
   constructor(
-    private readonly venue: Venue,
-    private readonly withheld: Withheld,
+    outlet: Outlet,
     private run: Run,
-  ) {}
+  ) {
+    this.venue = outlet.venue;
+    this.slots = { run: new Slot(outlet, 'run', run.id), cells: new Slot(outlet, 'cells', run.id) };
+  }
 
   async update(run: Run, changedElsewhere: boolean): Promise<void> {
     const { bank } = this.venue.needs;
-    const canChange = run.state === 'recording' || hasCells(run);
-    if (canChange) this.series ??= await bank.load(run);
+    if (canChange(run)) this.series ??= await bank.load(run);
     if (this.series && changedElsewhere) await bank.refresh(run);
-    // The last samples go before the news that the run has stopped.
-    this.tick();
     this.run = run;
     this.describe();
-    if (canChange) return;
-    this.release();
-    if (!this.tally) this.venue.transfers.add('runs', run.id, control => this.upload(control));
+    if (!canChange(run) && !this.tally) this.venue.transfers.add('runs', run.id, control => this.upload(control));
   }
 
-  tick(): void {
-    if (!this.series || !this.sent.description) return;
-    if (hasCells(this.run)) this.sendCells(this.series);
-    else this.sendSamples(this.series);
+  sendDue(): void {
+    const { run, series, description, slots } = this;
+    if (!description) return;
+    // The last samples go before the news that the run has stopped.
+    if (series && slots.run.sent && !hasCells(run)) this.sendSamples(series);
+    slots.run.offer(description);
+    // Guests drop the cells of a column that they have not been told of.
+    if (!series || slots.run.sent !== description) return;
+    if (hasCells(run)) this.sendCells(series);
+    else if (canChange(run)) this.sendSamples(series);
+    else this.release();
   }
 
-  /** After a reconnect, nothing that went over the socket is known to have arrived. */
+  /** Nothing is sent until the next `update`. */
   forgetSent(): void {
-    this.sent = { description: '', cells: '', cursors: new Map() };
+    this.description = null;
+    this.cursors.clear();
+    Object.values(this.slots).forEach(slot => slot.forgetSent());
   }
 
   drop(): void {
     this.isDropped = true;
-    this.withheld.remove(this.run.id);
+    Object.values(this.slots).forEach(slot => slot.stopWithholding());
     this.release();
   }
 
@@ -74,40 +87,32 @@ export class HostedRun {
       run.state === 'recording'
         ? { type: 'run-started', run }
         : { type: 'run-stopped', run, series: tally ?? [], stored: !!tally };
-    const description = JSON.stringify(message);
-    if (description !== this.sent.description && !this.isDropped) this.venue.send(description);
-    this.sent.description = description;
+    this.description = JSON.stringify(message);
   }
 
   private async upload(control: WorkControl): Promise<void> {
     if (this.isDropped) return;
     this.tally = await this.venue.needs.bank.using(this.run, all => uploadRun(this.venue, this.run.id, all, control));
     // Runs are first described in order, which after a reconnect is left to `update`.
-    if (this.sent.description) this.describe();
+    if (this.description) this.describe();
   }
 
   private sendCells(all: RunSeries): void {
-    const cells = [...all.values()].map(({ length, revision }) => `${length}.${revision}`).join();
-    if (cells === this.sent.cells) return;
-    this.sent.cells = cells;
-    const columns = [...all].map(([measurementId, series]) => ({
-      measurementId,
-      ...sliceOf(series, 0, series.length),
-    }));
-    const frame = cellsFrame(this.run.id, columns);
-    if (columns.every(({ values }) => values.length <= MAX_BATCH_VALUES) && fitsFrame(frame)) {
-      this.venue.send(frame);
-      this.withheld.remove(this.run.id);
-    } else {
-      this.withheld.add(this.run.id, 'session.tableTooLarge');
-    }
+    const revisions = [...all.values()].map(({ length, revision }) => `${length}.${revision}`);
+    this.slots.cells.offer(`${this.run.columns.length} ${revisions.join()}`, () => {
+      const columns = [...all].map(([measurementId, series]) => ({
+        measurementId,
+        ...sliceOf(series, 0, series.length),
+      }));
+      return columns.every(({ values }) => values.length <= MAX_BATCH_VALUES) ? cellsFrame(this.run.id, columns) : null;
+    });
   }
 
   private sendSamples(all: RunSeries): void {
     const { id: runId, rateHz } = this.run;
-    const { cursors } = this.sent;
+    const { cursors } = this;
     const backlog = Math.ceil((rateHz * MAX_LAG_MS) / 1000);
-    for (;;) {
+    while (this.venue.isClear()) {
       const batches: OutgoingBatch[] = [];
       for (const [measurementId, series] of all) {
         const startIndex = Math.max(cursors.get(measurementId) ?? 0, series.length - backlog);

@@ -1,7 +1,9 @@
-import { GREETING_MS, SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
+import { GREETING_MS, MAX_FRAME_BYTES, SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
 import { type ServerMessage, serverMessageSchema } from '../../../contracts/sessionMessages';
 import { takingTurns } from '../../Models/Turns';
 import type { OpenSocket, SocketPort } from '../../Platform/Socket/SocketPort';
+
+import { Allowance } from './Allowance';
 
 const FIRST_RETRY_MS = 250;
 const LAST_RETRY_MS = 4000;
@@ -23,7 +25,8 @@ function messageOf(text: string): ServerMessage {
 
 /** A session's socket, opened again with backoff whenever it drops, until the server or `stop` ends it. */
 export class Link {
-  socket: OpenSocket | null = null;
+  private socket: OpenSocket | null = null;
+  private allowance = new Allowance();
   private readonly inTurn = takingTurns();
   private timer?: ReturnType<typeof setTimeout>;
   private retryMs = FIRST_RETRY_MS;
@@ -47,7 +50,18 @@ export class Link {
       onClose: () => this.retry(),
     });
     this.socket = socket;
+    this.allowance = new Allowance();
     this.after(GREETING_MS, () => this.retry());
+  }
+
+  send(text: string): void {
+    this.socket?.send(text);
+    this.allowance.spend(text);
+  }
+
+  /** Whether that many more frames would neither pile up in the socket nor pass the server's limits. */
+  canTake(frames: number): boolean {
+    return (this.socket?.unsentBytes() ?? Infinity) < MAX_FRAME_BYTES && this.allowance.covers(frames);
   }
 
   stop(): void {
@@ -68,7 +82,10 @@ export class Link {
     if (message.type === 'pulse') this.retryMs = FIRST_RETRY_MS;
     // A pulse waits its turn, so that the server also learns when it is this device that is slow.
     void this.inTurn(() => {
-      if (message.type === 'pulse') socket.send(JSON.stringify(message));
+      if (message.type === 'pulse' && socket === this.socket) {
+        this.allowance = new Allowance();
+        socket.send(JSON.stringify(message));
+      }
       return this.listener.onMessage(message);
     });
   }

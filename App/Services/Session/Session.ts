@@ -54,9 +54,11 @@ export interface Venue {
   ticket: Ticket;
   transfers: Transfers;
   readonly session: LiveSession;
+  /** What is not sent now never will be. */
+  readonly isEnding: boolean;
   send: (message: HostMessage | GuestMessage | string) => void;
-  /** False while there is no connection, or it cannot keep up. */
-  isClear: () => boolean;
+  /** Whether there is a connection that can take one more frame, or as many as given. */
+  isClear: (frames?: number) => boolean;
   show: (change: Partial<LiveSession>) => void;
   tell: (event: SessionEvent) => void;
   report: (error: unknown) => void;

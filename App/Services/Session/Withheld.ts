@@ -1,19 +1,6 @@
-import { MAX_FRAME_BYTES } from '../../../contracts/sessionLimits';
-
 import type { Venue } from './Session';
 
-/** In UTF-8, for each unit of a string's length. */
-const MOST_BYTES_PER_CHARACTER = 3;
-
-type Cause = 'session.pagesTooLarge' | 'session.tableTooLarge';
-
-/** The server drops the connection over a larger frame, and would again after each reconnect. */
-export function fitsFrame(text: string): boolean {
-  return (
-    text.length * MOST_BYTES_PER_CHARACTER <= MAX_FRAME_BYTES ||
-    new TextEncoder().encode(text).length <= MAX_FRAME_BYTES
-  );
-}
+type Cause = 'session.pagesTooLarge' | 'session.tableTooLarge' | 'session.ended.tooLarge';
 
 /** Shows the host what is too large to share, for as long as anything is. */
 export class Withheld {
