@@ -27,7 +27,7 @@ export function dismiss(socket: WebSocket, reason: CloseReason, detail?: string)
 export class Member {
   readonly socket: WebSocket;
   readonly seat: OccupiedSeat;
-  /** Kept frames that arrived while a snapshot was being read for this member. Null at other times. */
+  /** Packets that arrived while a snapshot was being read for this member. Null at other times. */
   held: Buffer[] | null = null;
   /** The `participants` frame that it last got. */
   roster = '';
@@ -48,15 +48,18 @@ export class Member {
     if (this.hasRoom()) this.socket.send(frame, AS_TEXT);
   }
 
-  /** It keeps its place among the frames of `send`, since ws queues nothing while compression is off. */
   sendPassing(packet: Buffer): void {
-    if (!this.isBehind && !this.held && this.hasRoom()) this.wire.write(packet);
+    if (!this.isBehind) this.relay(packet);
   }
 
-  sendKept(frame: Buffer): void {
-    if (this.defers()) return;
-    if (this.held) this.held.push(frame);
-    else this.send(frame);
+  sendKept(packet: Buffer): void {
+    if (!this.defers()) this.relay(packet);
+  }
+
+  sendHeld(): void {
+    const { held } = this;
+    this.held = null;
+    held?.forEach(packet => this.relay(packet));
   }
 
   /** True if it is behind, in which case it is owed a snapshot once it has caught up. */
@@ -86,6 +89,12 @@ export class Member {
     const isOwed = this.missedKeptFrame;
     this.isBehind = this.missedKeptFrame = false;
     return isOwed;
+  }
+
+  /** A packet keeps its place among the frames of `send`, since ws queues nothing while compression is off. */
+  private relay(packet: Buffer): void {
+    if (this.held) this.held.push(packet);
+    else if (this.hasRoom()) this.wire.write(packet);
   }
 
   /** Ends a connection with too much unsent. */

@@ -5,7 +5,7 @@ import type { Backend } from '../backend';
 import { causeOf } from '../causes';
 import type { SessionRow } from '../database/tables';
 import { touchSeats } from '../sessions/seats';
-import { runIdsAfter, type Snapshot, snapshotOf } from '../sessions/sharedFrames';
+import { type Snapshot, snapshotOf } from '../sessions/sharedFrames';
 
 import type { Signal } from './bus';
 import { dismiss, frameOf, type Member } from './member';
@@ -51,20 +51,20 @@ export class Room {
     this.guests.delete(member);
   }
 
-  /** Sends a guest all that is kept, then tells the member that what follows is live. */
+  /** Sends a guest all that is kept, then tells the member that what follows is live, as is what came meanwhile. */
   async catchUp(member: Member, withRecent: boolean): Promise<void> {
     if (member.defers()) return;
     const held: Buffer[] = [];
     member.held = held;
+    const recent = withRecent ? this.recent.map(entry => entry.frame) : [];
     try {
       await this.subscribed;
       const snapshot = await (this.snapshot ??= snapshotOf(this.backend, this.session.code));
       if (member.held !== held) return;
-      const recent = withRecent ? this.recent.map(entry => entry.frame) : [];
-      if (this.guests.has(member)) for (const frame of [...snapshot.frames, ...held, ...recent]) member.send(frame);
+      if (this.guests.has(member)) for (const frame of [...snapshot.frames, ...recent]) member.send(frame);
       const keptBytes = member.seat.role === 'host' ? snapshot.keptBytes : undefined;
-      member.send(frameOf({ type: 'live', runIds: runIdsAfter(snapshot, held), keptBytes }));
-      member.held = null;
+      member.send(frameOf({ type: 'live', runIds: snapshot.runIds, keptBytes }));
+      member.sendHeld();
     } catch (error) {
       this.snapshot = null;
       this.report(error);
@@ -102,10 +102,12 @@ export class Room {
         if (signal === 'samples') this.remember(frame);
         break;
       }
-      case 'kept':
+      case 'kept': {
         this.snapshot = null;
-        for (const guest of this.guests) guest.sendKept(frame);
+        const packet = packetOf(frame);
+        for (const guest of this.guests) guest.sendKept(packet);
         break;
+      }
       case 'resync':
         this.snapshot = null;
         for (const guest of this.guests) void this.catchUp(guest, true);

@@ -71,18 +71,3 @@ export async function snapshotOf({ db }: Store, code: string): Promise<Snapshot>
     keptBytes: Object.fromEntries(rows.map(row => [row.slot, row.size])),
   };
 }
-
-/** Every guest who is catching up holds the same frames, and a large table takes 20 ms to parse. */
-const parsed = new WeakMap<Buffer, HostMessage>();
-
-/** The runs that are kept once `later` frames have followed a snapshot. */
-export function runIdsAfter({ runIds }: Snapshot, later: readonly Buffer[]): string[] {
-  const ids = new Set(runIds);
-  for (const frame of later) {
-    const message = parsed.get(frame) ?? (JSON.parse(frame.toString()) as HostMessage);
-    parsed.set(frame, message);
-    if ('run' in message) ids.add(message.run.id);
-    if (message.type === 'run-deleted') ids.delete(message.runId);
-  }
-  return [...ids];
-}

@@ -79,7 +79,7 @@ test('a participant more than 5 s behind skips to live and catches up on the lay
   expect(quick.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 1, 2]);
 });
 
-test('`live` takes in the runs that start or go while a guest is being caught up', async () => {
+test('what the host sends while a guest is being caught up follows `live`, in order and once', async () => {
   const { code, host } = await hostSession(server);
   const witness = await joinSession(server, code);
   const [gone, kept, fresh] = [1, 2, 3].map(number => sharedRun(number));
@@ -91,15 +91,25 @@ test('`live` takes in the runs that start or go while a guest is being caught up
   const reading = jest.spyOn(db, 'selectFrom').mockImplementation(table => {
     if (table === 'sharedFrames') {
       bus.publish(code, 'kept', frameOf({ type: 'run-started', run: fresh }));
+      bus.publish(code, 'samples', Buffer.from(forceFrame(fresh, 0, [1])));
       bus.publish(code, 'kept', frameOf({ type: 'run-deleted', runId: gone.id }));
     }
     return selectFrom(table);
   });
   const guest = await joinSession(server, code).finally(() => reading.mockRestore());
-  expect(guest.all('live')).toMatchObject([{ runIds: [kept.id, fresh.id] }]);
+  await guest.next('run-deleted');
+  expect(guest.received.filter(({ type }) => type !== 'pulse' && type !== 'participants')).toMatchObject([
+    { type: 'welcome' },
+    { type: 'run-started', run: gone },
+    { type: 'run-started', run: kept },
+    { type: 'live', runIds: [gone.id, kept.id] },
+    { type: 'run-started', run: fresh },
+    { type: 'samples', batches: [{ runId: fresh.id }] },
+    { type: 'run-deleted', runId: gone.id },
+  ]);
 });
 
-test('a table that arrives while a class is being caught up is read once, not once for each guest', async () => {
+test('a table that arrives while a class is being caught up is passed on unread', async () => {
   const { code } = await hostSession(server);
   const guests = await Promise.all([1, 2, 3].map(() => joinSession(server, code)));
   const table = cellsFrame(sharedRun().id, [{ measurementId: 'length', values: Float64Array.of(1, 2) }]);
@@ -108,7 +118,7 @@ test('a table that arrives while a class is being caught up is read once, not on
   server.backend().bus.publish(code, 'resync');
   server.backend().bus.publish(code, 'kept', frame);
   await Promise.all(guests.map(guest => guest.next('cells')));
-  expect(reading).toHaveBeenCalledTimes(1);
+  expect(reading).not.toHaveBeenCalled();
 });
 
 test('a connection that stays silent is dropped, and its seat waits', async () => {
