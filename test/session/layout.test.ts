@@ -91,6 +91,20 @@ test("the host's changes are mirrored, and a participant's answers, sketch, form
   expect(await guest.services.journal.list(experimentOf(guest).id)).toMatchObject([{ text: 'Which one?\n\nA' }]);
 });
 
+test("an answer given just as the host's pages arrive is kept", async () => {
+  const host = await startHost(everyKindOfTile);
+  const guest = await startGuest(host.session().code);
+  await eventually(() => tileOf(guest, 'video'));
+  const { vault } = guest.services;
+  jest.spyOn(vault, 'edit').mockImplementationOnce((...hostsEdit) => {
+    editTile(guest, 'assessment', { response: 'A' });
+    return vault.edit(...hostsEdit);
+  });
+  editTile(host, 'text', { markdown: 'Pull harder.' });
+  await eventually(() => JSON.stringify(tileOf(guest, 'text')).includes('harder'));
+  expect(tileOf(guest, 'assessment').config).toMatchObject({ response: 'A' });
+});
+
 test('each refusal of a join has its own message, and leaves no experiment', async () => {
   const host = await startHost();
   const { code } = host.session();

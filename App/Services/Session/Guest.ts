@@ -1,6 +1,7 @@
 import { v5, version } from 'uuid';
 
 import type { ServerMessage, SharedLayout } from '../../../contracts/sessionMessages';
+import type { Experiment, ExperimentEdit } from '../../Models/Experiment';
 import { mirrorEdit, strandedAnswers } from '../../Models/Mirror';
 import type { Run } from '../../Models/Run';
 
@@ -188,8 +189,9 @@ export class Guest implements Role {
     for (const text of stored ? strandedAnswers(stored.experiment, layout) : []) {
       await journal.saveText(this.venue.ticket.experimentId, undefined, text);
     }
-    const edit = stored ? mirrorEdit(stored.experiment, this.layout, layout) : {};
-    if (Object.keys(edit).length > 0) await vault.edit(this.venue.ticket.experimentId, edit);
+    // Merged again within the write, or an answer saved since the read would be lost.
+    const merge = (own: Experiment): ExperimentEdit => mirrorEdit(own, this.layout, layout);
+    if (stored && Object.keys(merge(stored.experiment)).length > 0) await vault.edit(stored.experiment.id, merge);
     this.layout = layout;
     for (const { item, uploadId } of layout.media) {
       if (await media.get(item.id)) continue;

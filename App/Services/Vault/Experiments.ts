@@ -45,7 +45,8 @@ export function experimentKeeping(
       await ledger.write(async (reader, changes) => {
         const { experiment, runCount } = await storedExperiment(reader, experimentId);
         const { id, createdAt, nextRunNumber } = experiment;
-        changes.push(...ledger.putExperiment({ ...experiment, ...edit, id, createdAt, nextRunNumber }, runCount));
+        const fields = typeof edit === 'function' ? edit(experiment) : edit;
+        changes.push(...ledger.putExperiment({ ...experiment, ...fields, id, createdAt, nextRunNumber }, runCount));
       });
       ledger.announce(experimentId);
     },

@@ -74,8 +74,11 @@ export interface Vault {
   open(experimentId: string): Promise<ExperimentContents | undefined>;
   /** Stores a new experiment that has no run yet. */
   create(experiment: Experiment): Promise<void>;
-  /** Changes only the fields given, so that another tab's edits to the rest survive. */
-  edit(experimentId: string, edit: ExperimentEdit): Promise<void>;
+  /**
+   * Changes only the fields given, so that another tab's edits to the rest survive.
+   * A function is given the experiment as it is stored at that moment.
+   */
+  edit(experimentId: string, edit: ExperimentEdit | ((stored: Experiment) => ExperimentEdit)): Promise<void>;
   /** Copies its runs, fits and journal too, and gives the copy's id. */
   duplicate(experimentId: string, title: string): Promise<string>;
   remove(experimentId: string): Promise<void>;
