@@ -2,6 +2,7 @@ import { newExperiment } from '../../App/Models/Experiment';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
+import { fakeStorage } from '../fakes/storage';
 import { runOf, storeRamps } from '../storage/contents';
 import { eventually } from '../support/server';
 import { forceFrame, hostSession, layoutMessage, sharedRun } from '../support/sessionPeer';
@@ -107,6 +108,22 @@ test('after a reload, host and guest return to the same session, seat and copy',
   await run.stop();
   await expectSameValues(again[1], again[0]);
   expect(again[0].session().participants).toHaveLength(1);
+});
+
+test("a run that a reload of the host's tab cuts short is stopped for guests, who can then fetch it whole", async () => {
+  const storage = { ...fakeStorage(), tabs: { tell: () => undefined, listen: () => () => undefined } };
+  const first = await startHost(storeLab, { storage });
+  const { code, experimentId } = first.session();
+  const guest = await startGuest(code);
+  (await beginRun(first)).record(2000);
+  await eventually(async () => (await first.values())[0].force.length === 2000);
+  jest.spyOn(first.services.vault, 'saveSamples').mockResolvedValue();
+
+  const host = await startDevice({ storage, keychain: first.ports.keychain });
+  await host.open(experimentId);
+  await eventually(() => guest.session().incompleteRunIds.length === 1);
+  guest.dispatch(sessionActions.repairRequested());
+  await expectSameValues(guest, host);
 });
 
 test('a guest who joins again from a new tab, or after leaving, has the same copy, and the seat even when locked', async () => {

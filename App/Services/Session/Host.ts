@@ -51,8 +51,7 @@ export class Host implements Role {
   }
 
   async hear(message: ServerMessage): Promise<void> {
-    // A hidden tab's timers may run only once a minute, but it still hears its socket.
-    if (message.type === 'pulse') this.tick(true);
+    if (message.type === 'pulse') return this.hearPulse();
     if (message.type !== 'live') return;
     this.outlet.keptBytes = message.keptBytes ?? {};
     // At once, so that no tick sends new samples ahead of those that must go again.
@@ -73,6 +72,13 @@ export class Host implements Role {
     this.stops.forEach(stop => stop());
     await this.inTurn(async () => this.runs.forEach(run => run.drop()));
     this.layoutSlot.stopWithholding();
+  }
+
+  private hearPulse(): void {
+    // A hidden tab's timers may run only once a minute, but it still hears its socket.
+    this.tick(true);
+    // A run whose tab was reloaded or closed turns to stopped with no word from the vault.
+    for (const run of this.runs.values()) if (run.hasStoodStill()) this.syncSoon();
   }
 
   /** After a reconnect, nothing that went over the socket is known to have arrived. The next sync makes it all due. */

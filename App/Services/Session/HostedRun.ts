@@ -31,6 +31,7 @@ export class HostedRun {
   private readonly venue: Venue;
   private readonly slots: Record<'run' | 'cells', Slot>;
   private readonly cursors = new Map<string, number>();
+  private seenValues = 0;
   private isDropped = false;
 
   constructor(
@@ -61,6 +62,13 @@ export class HostedRun {
     if (hasCells(run)) this.sendCells(series);
     else if (canChange(run)) this.sendSamples(series);
     else this.release();
+  }
+
+  /** Whether it is said to be recording, and has not grown since the last call. */
+  hasStoodStill(): boolean {
+    const before = this.seenValues;
+    this.seenValues = [...(this.series?.values() ?? [])].reduce((sum, { length }) => sum + length, 0);
+    return this.run.state === 'recording' && this.seenValues === before;
   }
 
   /** Nothing is sent until the next `update`. */
