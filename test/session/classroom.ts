@@ -65,8 +65,11 @@ export async function startDevice(given: Partial<FakePorts> = {}) {
 
 export type Device = Awaited<ReturnType<typeof startDevice>>;
 
-export async function startHost(prepare: (host: Device) => Promise<Experiment> = host => storeLab(host)) {
-  const host = await startDevice();
+export async function startHost(
+  prepare: (host: Device) => Promise<Experiment> = host => storeLab(host),
+  ports?: Partial<FakePorts>,
+) {
+  const host = await startDevice(ports);
   const { id: experimentId } = await prepare(host);
   await host.open(experimentId);
   host.dispatch(accountActions.signInRequested(TEST_LOGIN));

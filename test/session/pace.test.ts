@@ -55,6 +55,16 @@ test('a run and the pages pass a table that is waiting, and closing the session 
   expect((await guest.values())[0].c0[0]).toBe(0);
 });
 
+test('closing the session waits for a table that takes seconds to send', async () => {
+  const host = await startHost();
+  const { guest, type } = await shareLargeTable(host);
+  const resume = stallUplink(host);
+  await type(0);
+  await Promise.all([host.services.session.end(), sleep(4000).then(resume)]);
+  expect(await eventually(() => guest.session().ending)).toBe('closed');
+  expect((await guest.values())[0].c0[0]).toBe(0);
+});
+
 test('what piles up behind a stalled connection does not end the session when it arrives at once', async () => {
   const every = setInterval;
   const timers = jest

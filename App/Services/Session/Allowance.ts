@@ -17,16 +17,30 @@ export function bytesOf(text: string): number {
 
 /** The share of the server's limits that a host may use between two pulses. */
 export class Allowance {
-  private frames = (MAX_HOST_FRAMES - SPARE_FRAMES) / SHARES;
-  private bytes = MAX_HOST_BYTES / SHARES;
+  private frames = 0;
+  private bytes = 0;
+  private bytesBefore = 0;
 
   spend(text: string): void {
-    this.frames -= 1;
-    this.bytes -= bytesOf(text);
+    this.frames += 1;
+    this.bytes += bytesOf(text);
+  }
+
+  renew(): void {
+    this.bytesBefore = this.bytes;
+    this.frames = this.bytes = 0;
   }
 
   /** Whether that many more frames, of any size, are within it. */
   covers(frames: number): boolean {
-    return this.frames >= frames && this.bytes >= frames * MAX_FRAME_BYTES;
+    return (
+      this.frames + frames <= (MAX_HOST_FRAMES - SPARE_FRAMES) / SHARES &&
+      this.bytes + frames * MAX_FRAME_BYTES <= MAX_HOST_BYTES / SHARES
+    );
+  }
+
+  /** What no pulse has yet shown to have arrived. */
+  unconfirmedBytes(): number {
+    return this.bytesBefore + this.bytes;
   }
 }

@@ -10,7 +10,7 @@ import { Link } from './Link';
 import type { Role, SessionEvent, SessionNeeds, Ticket, Venue } from './Session';
 import { Transfers } from './Transfers';
 
-/** How long a host waits for the server to confirm a close over the socket. */
+/** How long a host waits for the server to confirm a close over the socket. One over HTTP overtakes the last frames. */
 const CLOSE_MS = 3000;
 
 /** This app's stay in one session, in either role: its connection, what the screens are told, and its end. */
@@ -81,7 +81,7 @@ export class Attendance implements Venue {
   private async confirmClose(): Promise<void> {
     if (this.session.connected) {
       await new Promise<void>(resolve => {
-        const timer = setTimeout(resolve, CLOSE_MS);
+        const timer = setTimeout(resolve, CLOSE_MS + this.link.backlogMs());
         this.onFinished = () => resolve(clearTimeout(timer));
       });
     }

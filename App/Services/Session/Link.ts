@@ -7,6 +7,7 @@ import { Allowance } from './Allowance';
 
 const FIRST_RETRY_MS = 250;
 const LAST_RETRY_MS = 4000;
+const POOR_BYTES_PER_MS = 100;
 
 export interface LinkListener {
   /** The next message waits for it. It must not reject. */
@@ -64,6 +65,11 @@ export class Link {
     return (this.socket?.unsentBytes() ?? Infinity) < MAX_FRAME_BYTES && this.allowance.covers(frames);
   }
 
+  /** How long what has been sent may yet take to arrive, on a poor network. */
+  backlogMs(): number {
+    return Math.min(this.allowance.unconfirmedBytes() / POOR_BYTES_PER_MS, SILENCE_MS);
+  }
+
   stop(): void {
     clearTimeout(this.timer);
     this.socket?.close();
@@ -83,7 +89,7 @@ export class Link {
     // A pulse waits its turn, so that the server also learns when it is this device that is slow.
     void this.inTurn(() => {
       if (message.type === 'pulse' && socket === this.socket) {
-        this.allowance = new Allowance();
+        this.allowance.renew();
         socket.send(JSON.stringify(message));
       }
       return this.listener.onMessage(message);
