@@ -1,7 +1,7 @@
 import type { Assessment } from '../../contracts/page';
 import { hasUsableOptions } from '../../contracts/references';
 import { mapTiles, type Page } from './Page';
-import { inReadingOrder } from './Tile';
+import { inReadingOrder, isBlank } from './Tile';
 
 export type { Assessment } from '../../contracts/page';
 
@@ -16,11 +16,11 @@ export function verdictOf({ type, options, correctIndex, response }: Assessment)
   return options[correctIndex] === response ? 'right' : 'wrong';
 }
 
-/** In the order that a student meets them. */
+/** In the order that a student meets them. A tile that was left empty asks nothing. */
 export function assessmentsOf(pages: readonly Page[]): Assessment[] {
   return pages
     .flatMap(page => inReadingOrder(page.tiles))
-    .flatMap(tile => (tile.kind === 'assessment' ? tile.config : []));
+    .flatMap(tile => (tile.kind === 'assessment' && !isBlank(tile) ? tile.config : []));
 }
 
 export function withoutResponses(pages: readonly Page[]): Page[] {
