@@ -68,6 +68,8 @@ function Journal({ experimentId }: { experimentId: string }): ReactElement {
   const [dialog, setDialog] = useState<EntryDialog | null>(null);
   const close = (): void => setDialog(null);
 
+  useEffect(() => () => void dispatch(journalActions.writingEnded()), [dispatch]);
+
   function remove(entryId: string): void {
     dispatch(journalActions.removeRequested({ experimentId, entryId }));
     close();

@@ -13,6 +13,7 @@ import { journalActions, type Writing } from '../../Stores/Journal/Slice';
 import { Dialog } from '../../Components/Dialog';
 import { Notice } from '../../Components/Notice';
 import { TextField } from '../../Components/TextField';
+import { LeaveGuard } from '../Shared/LeaveGuard';
 
 interface Props {
   experimentId: string;
@@ -62,6 +63,7 @@ export function WritingDialog({ experimentId, writing, entry }: Props): ReactEle
         style={styles.writing}
       />
       {warned && <Notice tone="caution" text={t('unsaved.title')} />}
+      <LeaveGuard unsaved={text !== stored} />
     </Dialog>
   );
 }

@@ -39,7 +39,8 @@ export const journalSlice = createSlice({
   initialState,
   reducers: {
     openRequested(state, { payload: { experimentId } }: PayloadAction<InJournal>): JournalState {
-      return { ...initialState, experimentId, entries: state.experimentId === experimentId ? state.entries : null };
+      const { entries, writing } = state.experimentId === experimentId ? state : initialState;
+      return { ...initialState, experimentId, entries, writing };
     },
     listed(state, { payload }: PayloadAction<{ experimentId: string; entries: ListedEntry[] }>): void {
       if (payload.experimentId === state.experimentId) state.entries = payload.entries;
