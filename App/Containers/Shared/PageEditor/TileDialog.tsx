@@ -2,6 +2,7 @@ import { useFormik } from 'formik';
 import { useState, type ReactElement } from 'react';
 
 import { useWords } from '../../../Helpers/useWords';
+import { useAppSelector } from '../../../Stores/Hooks';
 
 import { questionFaults, tidied } from '../../../Models/Assessment';
 import type { Setup } from '../../../Models/Experiment';
@@ -29,6 +30,7 @@ interface Props {
 export function TileDialog({ tile: given, columns, setup, guarded, onSave, onClose }: Props): ReactElement {
   const { t } = useWords();
   const [doubting, setDoubting] = useState(false);
+  const copying = useAppSelector(state => state.picker.step.name === 'copying');
   const { values, dirty, submitCount, setValues, submitForm } = useFormik<{ tile: Tile }>({
     initialValues: { tile: given },
     validateOnChange: false,
@@ -70,7 +72,7 @@ export function TileDialog({ tile: given, columns, setup, guarded, onSave, onClo
     <Dialog
       wide
       title={t(`tileKinds.${values.tile.kind}`)}
-      confirm={{ label: t('common.done'), onPress: () => void submitForm() }}
+      confirm={{ label: t('common.done'), disabled: copying, onPress: () => void submitForm() }}
       onCancel={dirty ? () => setDoubting(true) : onClose}
     >
       {fieldsOf(values.tile)}
