@@ -8,7 +8,7 @@ export const MAX_TABLE_CELLS = 40e6;
 /** A spreadsheet's full width, which also has room for a time column beside every column of every run. */
 export const MAX_TABLE_WIDTH = 16_384;
 export const MAX_ROW_LENGTH = BYTES_PER_MB;
-/** Rows labelled Total, Max and the like. In a table with more, the word is a name. */
+/** Rows labelled with one statistic, such as Total or Max. Past so many, the word is a name. */
 export const MAX_MARKED_ROWS = 10_000;
 export const MAX_ZIPPED_TABLES = 500;
 

@@ -1,5 +1,5 @@
 import type { Answer } from '../../../Models/DataImport';
-import { inAscii } from '../../../Signal/NumberText';
+import { inAscii, LIKE_THOUSANDS } from '../../../Signal/NumberText';
 
 export type DecimalMark = Answer<'decimalMark'>;
 
@@ -13,7 +13,6 @@ export interface NumberCell {
   unit?: string;
 }
 
-const DOUBTFUL = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const GROUPED = /^([+-]?[1-9]\d{0,2}([.,' ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)([.,])(\d*))?$/;
 const WITH_UNIT = /^(.*?\d) ?([^\d\s.,:;+\-/()][^\s\d]*\d?)$/;
@@ -35,7 +34,7 @@ export function otherMark(mark: DecimalMark): DecimalMark {
 
 function readBare(text: string): NumberCell | null {
   if (PLAIN.test(text))
-    return { value: Number(text.replace(',', '.')), mark: markIn(text), doubtful: DOUBTFUL.test(text) };
+    return { value: Number(text.replace(',', '.')), mark: markIn(text), doubtful: LIKE_THOUSANDS.test(text) };
   const [, whole, separator = '', decimal = '', fraction = ''] = GROUPED.exec(text) ?? [];
   if (whole === undefined) return null;
   const grouping = markIn(separator);

@@ -9,7 +9,7 @@ import { PlainLines } from './PlainLines';
 import type { Lines, Taken } from './Rows';
 import { labelRuns, type LabelledHeading } from './RunLabels';
 import type { MarkedRow } from './SummaryRows';
-import { mayBeName, statisticNamed } from './SummaryWords';
+import { mayBeName, statisticNamed, type Statistic } from './SummaryWords';
 
 export interface SheetColumn extends LabelledHeading {
   kind: ColumnKind;
@@ -36,6 +36,7 @@ export class SheetBuilder {
   /** The rows above the values, by their first cell. They come again where one table stands under another. */
   private readonly preamble: Map<string, string>;
   readonly marked: MarkedRow[] = [];
+  private readonly markCounts = new Map<Statistic, number>();
 
   constructor(
     private readonly header: Header,
@@ -90,8 +91,11 @@ export class SheetBuilder {
 
   /** "Mean" in the place of a number or a date settles the matter. Other marked rows are read, and judged later. */
   private mark(cells: string[], column: number, row: number): MarkedRow | undefined {
-    const statistic = this.marked.length < MAX_MARKED_ROWS && statisticNamed(cells[column]);
+    const statistic = statisticNamed(cells[column]);
     if (!statistic) return undefined;
+    const count = this.markCounts.get(statistic) ?? 0;
+    if (count === MAX_MARKED_ROWS) return undefined;
+    this.markCounts.set(statistic, count + 1);
     const text = excerpt(cells[column]);
     const amongValues = column < this.readers.length && this.readers[column].holdsValues;
     if (amongValues) cells[column] = '';

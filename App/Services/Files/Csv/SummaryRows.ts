@@ -1,5 +1,6 @@
 import type { Example } from './ColumnReader';
 import { groupBy } from './GroupBy';
+import { pick, rowsWithValues } from './RowSets';
 import { mayBeName, type Statistic } from './SummaryWords';
 
 /** A row labelled with the word for a statistic. It may still be data: a pupil called Max, or the grade Average. */
@@ -37,10 +38,12 @@ function bodyOf(columns: readonly Float64Array[], marked: readonly MarkedRow[]):
 /** The marked rows whose values and place show them to be summaries. `ask` settles a row that could be either. */
 export function summariesAmong(
   marked: readonly MarkedRow[],
-  columns: readonly Float64Array[],
+  table: readonly Float64Array[],
   holdsNames: (column: number) => boolean,
   ask: (row: MarkedRow) => boolean,
 ): MarkedRow[] {
+  // Each summary becomes a gap in these copies, so that it counts towards no later one.
+  const columns = table.map(values => values.slice());
   const summaries = new Set<number>();
   const { first, last } = bodyOf(columns, marked);
   // A summary covers the rows since the one like it, and the last may cover them all.
@@ -54,16 +57,10 @@ export function summariesAmong(
     return (starts.get(row) ?? []).some(start => {
       const checked = columns
         .filter(values => Number.isFinite(values[row]))
-        .map(values => ({
-          shown: values[row],
-          above: values
-            .subarray(start, end)
-            .filter((value, index) => !Number.isNaN(value) && !summaries.has(start + index))
-            .sort(),
-        }))
+        .map(values => ({ shown: values[row], above: pick(values, rowsWithValues([values], start, end)) }))
         .filter(({ above }) => above.length > 1);
       return (
-        checked.some(({ above }) => !mayBeName(text) || above[0] < above[above.length - 1]) &&
+        checked.some(({ above }) => !mayBeName(text) || above.some(value => value !== above[0])) &&
         checked.every(({ shown, above }) => statistic(above).some(exact => isRounded(shown, exact)))
       );
     });
@@ -82,7 +79,10 @@ export function summariesAmong(
     return amongData ? telling && ask(candidate) : telling || ask(candidate);
   }
 
-  for (const [index, candidate] of marked.entries())
-    if (isSummary(candidate, marked[index + 1])) summaries.add(candidate.row);
+  for (const [index, candidate] of marked.entries()) {
+    if (!isSummary(candidate, marked[index + 1])) continue;
+    summaries.add(candidate.row);
+    for (const values of columns) values[candidate.row] = NaN;
+  }
   return marked.filter(({ row }) => summaries.has(row));
 }

@@ -1,27 +1,36 @@
-/** What a summary of two or more values, given in rising order, may show. */
+import { pooled, spreadOf } from '../../../Signal/Spread';
+
+/** What a summary of two or more values, with no gap among them, may show. */
 export type Statistic = (values: Float64Array) => number[];
 
-function sumOf(values: Float64Array): number {
-  return values.reduce((sum, value) => sum + value, 0);
+const momentsOf = (values: Float64Array): ReturnType<typeof pooled> => pooled([spreadOf(values, 0, values.length)]);
+const leastOf = (values: Float64Array): number => values.reduce((least, value) => Math.min(least, value));
+const mostOf = (values: Float64Array): number => values.reduce((most, value) => Math.max(most, value));
+
+function medianOf(values: Float64Array): number {
+  const rising = values.slice().sort();
+  return (rising[(rising.length - 1) >> 1] + rising[rising.length >> 1]) / 2;
 }
 
 /** Of a sample, and of a whole population. */
 function deviationsOf(values: Float64Array): number[] {
-  const mean = sumOf(values) / values.length;
-  const squares = sumOf(values.map(value => (value - mean) ** 2));
-  return [values.length - 1, values.length].map(count => Math.sqrt(squares / count));
+  const { count, m2 } = momentsOf(values);
+  return [Math.sqrt(m2 / (count - 1)), Math.sqrt(m2 / count)];
 }
 
 const STATISTICS: [words: string, statistic: Statistic][] = [
-  ['(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|итого|合[计計]', values => [sumOf(values)]],
+  [
+    '(?:grand |sub)?totale?s?|sum|summe|suma|somme|gesamt|итого|合[计計]',
+    values => [momentsOf(values).mean * values.length],
+  ],
   [
     'mean|average|avg|mittelwert|durchschnitt|moyenne|promedio|m[eé]dia|среднее|平均',
-    values => [sumOf(values) / values.length],
+    values => [momentsOf(values).mean],
   ],
-  ['median', values => [(values[(values.length - 1) >> 1] + values[values.length >> 1]) / 2]],
-  ['min(?:imum)?', values => [values[0]]],
-  ['max(?:imum)?', values => [values[values.length - 1]]],
-  ['range', values => [values[values.length - 1] - values[0]]],
+  ['median', values => [medianOf(values)]],
+  ['min(?:imum)?', values => [leastOf(values)]],
+  ['max(?:imum)?', values => [mostOf(values)]],
+  ['range', values => [mostOf(values) - leastOf(values)]],
   ['count', values => [values.length]],
   ['sd|std|std?\\.? ?dev|standard deviation', deviationsOf],
   ['slope|gradient|intercept', () => []],
