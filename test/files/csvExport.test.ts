@@ -134,6 +134,17 @@ test('a column named like a time reads back as values, and retimes nothing', asy
   expect(await imported(text)).toEqual(['[]', 't (s): 0=5 1=6', 'x (m): 0=1 1=2', 'v (m/s): 0=3 1=4']);
 });
 
+test('so do several such columns in one run', async () => {
+  const columns = [typed('Fall time', 's'), typed('t', 's'), typed('x', 'm')];
+  const text = await exported([
+    [
+      { columns, rateHz: 1 },
+      { 'Fall time': [9, 2], t: [5, 6], x: [3, 4] },
+    ],
+  ]);
+  expect(await imported(text)).toEqual(['[]', 't (s): 0=5 1=6', 'Fall time (s): 0=9 1=2', 'x (m): 0=3 1=4']);
+});
+
 test('runs with the same name stay apart', async () => {
   const text = await exported([
     [{ name: 'Try: a' }, { force: [1] }],

@@ -60,3 +60,11 @@ test('a run named over its values takes the time column before them', async () =
     'T: 0=5 2=6',
   ]);
 });
+
+test.each([
+  ['A: Fall time (s),B: Time (s),B: x\n1,0,5\n2,1,6\n', ['[A]', 'Fall time (s): 1 2', '[B]', 'x: 0=5 1=6']],
+  ['Run 1: pH,Time trial 2: Laps\n7,1\n8,2\n', ['[]', 'Run 1: pH: 7 8', 'Time trial 2: Laps: 1 2']],
+  ['Time (s),x,Half-life (s)\n0,5,9e8\n1,6,7\n', ['[]', 'x: 0=5 1=6', 'Half-life (s): 0=900000000 1=7']],
+])('no column is lost for looking like a time: %j', async (text, expected) => {
+  expect(await imported(text)).toEqual(expected);
+});

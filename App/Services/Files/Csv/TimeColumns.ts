@@ -92,7 +92,8 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
   const runs = groupBy(fields, field => field.run);
   const timesByRun = new Map([...runs].map(([run, own]) => [run, timeKey === null ? [] : timesOf(own, timeKey)]));
   const times = new Set([...timesByRun.values()].flat());
-  const isValue = (field: Field): boolean => field.kind === 'number' && (times.size === 0 || !holdsInstants(field));
+  const isValue = (field: Field): boolean =>
+    field.kind === 'number' && (times.size === 0 || field.timeClaim === 'unit' || !holdsInstants(field));
 
   const keysByRun = new Map(
     [...runs].map(([run, own]) => [
@@ -126,7 +127,7 @@ export function pairWithTimes(fields: readonly Field[], timeKey: string | null |
   const used = new Set(timeOf.values());
   for (const own of timesByRun.values()) {
     const time = own.filter(field => used.has(field)).pop();
-    for (const field of own) if (time && !used.has(field) && isValue(field)) timeOf.set(field, time);
+    for (const field of own) if (!used.has(field) && isValue(field)) timeOf.set(field, time);
   }
   return fields.filter(field => timeOf.has(field)).map(field => ({ field, time: timeOf.get(field) }));
 }

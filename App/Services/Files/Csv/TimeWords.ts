@@ -60,7 +60,8 @@ export function timeClaimOf({ name, unit }: Heading): TimeClaim {
   const hasUnit = inTime || parts.some(spellsUnit);
   const suggestsTime = core === 't' || (core === '' && /elapsed|epoch/i.test(words));
   if (PLAIN_NAME.test(core) || (suggestsTime && hasUnit)) return 'plain';
-  if (TIME_WORD.test(words) || suggestsTime) return 'partly';
+  // What stands before a colon is a label, as in "Time trial 2: Laps".
+  if (TIME_WORD.test(words.replace(/^.*: /, '')) || suggestsTime) return 'partly';
   return (inTime && !TIME_LOOKALIKE.test(unit)) || (core === '' && hasUnit) ? 'unit' : null;
 }
 

@@ -71,11 +71,10 @@ function prefixesOf(runs: readonly RunColumns[], locale: CsvLocale): string[] {
 
 /** Further along the row, "Fall time (s)" would pass for the time of the columns after it. */
 function timeLikeFirst(columns: readonly ColumnData[], locale: CsvLocale): ColumnData[] {
-  const timeLike = columns.filter(({ name, unit }, index) => {
-    const claim = timeClaimOf({ name: locale.measurement(name), unit });
-    return claim === 'plain' || (claim === 'partly' && index < columns.length - 1);
-  });
-  return [...new Set([...timeLike, ...columns])];
+  const claims = columns.map(({ name, unit }) => timeClaimOf({ name: locale.measurement(name), unit }));
+  const plain = columns.filter((_column, index) => claims[index] === 'plain');
+  const partly = columns.slice(0, -1).filter((_column, index) => claims[index] === 'partly');
+  return [...new Set([...plain, ...partly, ...columns])];
 }
 
 function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
