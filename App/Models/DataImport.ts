@@ -6,6 +6,7 @@ export type TimeUnit = (typeof TIME_UNITS)[number];
 /** What a table can leave open, and the answers that settle it. */
 export const ANSWERS = {
   decimalMark: ['point', 'comma'],
+  yearPlace: ['yearFirst', 'yearLast'],
   dateOrder: ['dayFirst', 'monthFirst'],
   shortClock: ['minutesSeconds', 'hoursMinutes'],
   backwards: ['split', 'sort'],

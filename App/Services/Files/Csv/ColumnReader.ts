@@ -26,6 +26,8 @@ export class ColumnReader {
   /** What the column's own cells have shown of how it is written. */
   mark?: DecimalMark;
   order?: DateOrder;
+  /** Its first date, if every date may also be read with the year first. */
+  yearInDoubt?: Example;
   /** The first cell of each sort that a message may have to quote. */
   readonly examples: Partial<Record<'text' | 'decimalMark' | 'dateOrder' | 'shortClock', Example>> = {};
   valueCount = 0;
@@ -137,7 +139,9 @@ export class ColumnReader {
     this.put(row, value);
   }
 
-  private addDate({ kind, value, order, doubtful }: DateCell, cell: string, row: number): void {
+  private addDate({ kind, value, order, doubtful, yearMayLead }: DateCell, cell: string, row: number): void {
+    if (!yearMayLead) this.yearInDoubt = undefined;
+    else if (!this.dates) this.yearInDoubt = { row, text: excerpt(cell) };
     if (doubtful) {
       this.doubts.dayFirst.push(row);
       this.examples.dateOrder ??= { row, text: excerpt(cell) };

@@ -16,6 +16,8 @@ export interface DateCell {
   order?: DateOrder;
   /** True of "1/2/2024", which `value` holds with the month first. */
   doubtful?: boolean;
+  /** True of "25-03-01", which `value` holds with the year last. */
+  yearMayLead?: boolean;
 }
 
 const MINUTE_MS = 60_000;
@@ -39,12 +41,14 @@ function readDay([, first = '', separator, second = '', third = '']: RegExpExecA
   if (/\D/.test(first)) return { kind, value: dayFrom(text, `MMMM d ${year}`) };
   const month = /\D/.test(second) ? 'MMMM' : 'M';
   if (first.length === 4) return { kind, value: dayFrom(text, `yyyy ${month} d`) };
+  if (separator === '年') return { kind, value: dayFrom(text, 'yy M d') };
+  const yearMayLead = /^\d\d \d+ \d\d?$/.test(text) && !Number.isNaN(dayFrom(text, 'yy M d'));
   const dayFirst = dayFrom(text, `d ${month} ${year}`);
-  if (month === 'MMMM' || separator === '.') return { kind, value: dayFirst };
+  if (month === 'MMMM' || separator === '.') return { kind, value: dayFirst, yearMayLead };
   const monthFirst = dayFrom(text, `M d ${year}`);
-  if (Number.isNaN(monthFirst)) return { kind, value: dayFirst, order: 'dayFirst' };
+  if (Number.isNaN(monthFirst)) return { kind, value: dayFirst, order: 'dayFirst', yearMayLead };
   if (Number.isNaN(dayFirst)) return { kind, value: monthFirst, order: 'monthFirst' };
-  return { kind, value: monthFirst, doubtful: dayFirst !== monthFirst };
+  return { kind, value: monthFirst, doubtful: dayFirst !== monthFirst, yearMayLead };
 }
 
 const KNOWN_DAYS_LIMIT = 1000;
@@ -84,11 +88,17 @@ export function readDate(typed: string): DateCell | null {
   if (match[0].length === text.length) return day;
   // Finnish, Danish and Indonesian clocks are written 12.30.45.
   const clock = readClock(text.slice(match[0].length).replace(/^(\d+)\.(\d\d)\./, '$1:$2:'));
-  return clock && { kind: 'dateTime', value: day.value + clock.value, order: day.order, doubtful: day.doubtful };
+  const { order, doubtful, yearMayLead } = day;
+  return clock && { kind: 'dateTime', value: day.value + clock.value, order, doubtful, yearMayLead };
 }
 
 export function swapDayAndMonth(value: number): number {
   const read = new Date(value);
   const swapped = new Date(value);
   return swapped.setUTCMonth(read.getUTCDate() - 1, read.getUTCMonth() + 1);
+}
+
+export function swapDayAndYear(value: number): number {
+  const read = new Date(value);
+  return read.setUTCFullYear(2000 + read.getUTCDate(), read.getUTCMonth(), read.getUTCFullYear() % 100);
 }

@@ -1,11 +1,14 @@
 import Papa from 'papaparse';
 
-import { shapeOf } from './Cell';
+import { Fault } from '../../../Models/Fault';
+import { excerpt, shapeOf, tidy } from './Cell';
+import { readHeading } from './Heading';
 
 // Papa's own guess goes by the number of fields, so it takes the decimal commas of "0,5;1,25" for separators.
 
 const TAB = '\t';
 const SAMPLE_LINES = 12;
+const SPACED_NUMBERS = /^ *(?=\S+ +\S)(?:[+-]?\d+(?:[.,]\d+)?(?:e[+-]?\d+)?(?: +|$))+$/i;
 
 function split(line: string, delimiter: string): string[] {
   return line.includes('"') ? (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []) : line.split(delimiter);
@@ -33,6 +36,20 @@ function isOneColumn(lines: readonly string[]): boolean {
   const heading = lines[first - 1];
   if (heading === undefined || isDivided(heading, ',')) return false;
   return lines.slice(first).every(isOneCell);
+}
+
+/** "1 100" may be two columns. It is one number only under a one-word name, or beside a "900" or a "2 050". */
+export function refuseSpacedColumns(head: readonly string[]): void {
+  const first = head.findIndex(line => line.includes(' ') && SPACED_NUMBERS.test(line));
+  if (first < 0) return;
+  const heading = head.slice(0, first).filter(Boolean).pop() ?? '';
+  if (heading.includes(',') && head[first].includes(',')) return;
+  const isValue = (cell: string): boolean => shapeOf(cell) === 'value';
+  const spaced = head.filter(line => SPACED_NUMBERS.test(line));
+  const others = head.filter(line => !spaced.includes(line) && line.split(/[,;\t]/).some(isValue));
+  const mayGroup = /^\S+$/.test(readHeading(tidy(heading)).name) || spaced.some(line => / 0\d\d/.test(line));
+  if (others.length >= spaced.length || (mayGroup && spaced.every(isValue))) return;
+  throw new Fault('fileFaults.spaces', { row: first + 1, text: excerpt(head[first]) });
 }
 
 export function findDelimiter(head: readonly string[]): string {

@@ -1,8 +1,9 @@
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../../../contracts/limits';
 import type { NamedColumn } from '../../../Models/DataImport';
-import type { ColumnKind, Example } from './ColumnReader';
+import type { ColumnKind, ColumnReader, Example } from './ColumnReader';
+import { DAY_MS, swapDayAndYear } from './DateCell';
 import type { Findings } from './Findings';
-import { fillOf, without } from './RowSets';
+import { fillOf, pick, rowsWithValues, without } from './RowSets';
 import type { Sheet } from './Sheet';
 import type { SheetColumn } from './SheetBuilder';
 import { summariesAmong } from './SummaryRows';
@@ -41,21 +42,36 @@ function isConstant(values: Float64Array): boolean {
   return values.every(value => value === last || Number.isNaN(value)) && fillOf(values).count > 1;
 }
 
+/** Whether two successive dates are over half a year apart, as when days are read as years. */
+function leaps(dates: Float64Array): boolean {
+  const present = pick(dates, rowsWithValues([dates], 0, Infinity));
+  return present.some((date, index) => Math.abs(date - present[index - 1]) > 183 * DAY_MS);
+}
+
 export function fieldsOf({ columns, firstRow, commaSeparated, marked }: Sheet, findings: Findings): Field[] {
   const mark = agreed(columns.map(({ cells }) => cells.mark));
   const order = agreed(columns.map(({ cells }) => cells.order));
   const quoted = ({ row, text }: Example): { row: number; text: string } => ({ row: firstRow + row, text });
 
+  function readDates(cells: ColumnReader): Float64Array {
+    const { yearInDoubt } = cells;
+    // With slashes or points the year is nearly always last.
+    const open = yearInDoubt && (/\d-\d+-/.test(yearInDoubt.text) || leaps(cells.read('dayFirst')));
+    if (open && findings.ask('yearPlace', quoted(yearInDoubt)) !== 'yearLast')
+      return cells.read('dayFirst').map(swapDayAndYear);
+    const { dateOrder } = cells.examples;
+    return cells.read(dateOrder && (cells.order ?? order ?? findings.ask('dateOrder', quoted(dateOrder))));
+  }
+
   function read({ kind, cells, unit }: SheetColumn): Float64Array {
-    const { decimalMark, dateOrder, shortClock } = cells.examples;
+    const { decimalMark, shortClock } = cells.examples;
     if (kind === 'number') {
       const usual = commaSeparated && decimalMark?.text.includes('.') ? 'point' : undefined;
       return cells.read(
         decimalMark && (cells.mark ?? mark ?? usual ?? findings.ask('decimalMark', quoted(decimalMark))),
       );
     }
-    if (kind === 'date' || kind === 'dateTime')
-      return cells.read(dateOrder && (cells.order ?? order ?? findings.ask('dateOrder', quoted(dateOrder))));
+    if (kind === 'date' || kind === 'dateTime') return readDates(cells);
     // Beside "0:12.5", "0:26" can only be minutes and seconds.
     if (kind === 'stopwatch') return cells.read('minutesSeconds');
     const ofDay = /^h/i.test(unit) || columns.some(column => column.kind === 'date');

@@ -25,6 +25,14 @@ export const HEAD_ROWS = 200;
 export const USUAL_HEAD_ROWS = BODY_ROWS + 10;
 const MAX_SYMBOL_LENGTH = 4;
 const IN_BRACKETS = /^[([](.*)[)\]]$/;
+/** Alone in a cell, these are more often the name of a column than its unit. */
+const CALENDAR_NAME = /^(?:[Dd]ay|week|month|year|(?:Week|Month|Year)s?)$/;
+const NO_RESULT = new RegExp(
+  '^(?:absente?|away|sick|ill|missing|excused|unknown|dn[fs]|(?:did )?not .+|no (?:data|result|reading)|abwesend|fehlt|' +
+    'krank|ausente|assente|afwezig|ziek|frånvarande|fraværende|poissa|chybí|nieobecn[ay]|hiányzik|yok|absen|vắng|' +
+    'отсутствует|жоқ|απών|απούσα|נעדרת?|غائبة?|ขาด|[缺欠]席|결석)$',
+  'i',
+);
 
 /** The text of a header's cell, without the apostrophe that keeps a spreadsheet from taking it for a formula. */
 export function headingText(cell: string): string {
@@ -76,7 +84,7 @@ function coversOf(shapes: readonly CellShape[][]): Cover[] {
 function isUnitsRow(cells: readonly string[]): boolean {
   const filled = cells.filter(cell => shapeOf(cell) !== 'gap');
   if (filled.some(cell => shapeOf(cell) === 'value')) return false;
-  const units = filled.filter(cell => IN_BRACKETS.test(cell) || isKnownUnit(cell));
+  const units = filled.filter(cell => IN_BRACKETS.test(cell) || (isKnownUnit(cell) && !CALENDAR_NAME.test(cell)));
   return units.length > 0 && units.length >= filled.length / 2;
 }
 
@@ -96,7 +104,8 @@ function isMishap(cells: readonly string[], above: readonly string[]): boolean {
 function mergedNames(upper: readonly string[], lower: readonly string[]): string[] | undefined {
   const first = upper.findIndex(Boolean);
   const spans = lower.some((cell, index) => cell && !upper[index] && upper[index - 1] && lower[index - 1]);
-  if (!spans || lower[first] || !hasLabel(upper) || hasLabel(lower)) return undefined;
+  const distinct = new Set(lower.filter(Boolean)).size > 1;
+  if (!spans || !distinct || lower[first] || !hasLabel(upper) || hasLabel(lower)) return undefined;
   let start = 0;
   const names = lower.map((part, index) => {
     if (upper[index]) start = index;
@@ -124,7 +133,8 @@ export function findHeader(rows: readonly string[][], whole: boolean): Header | 
   const isNames = (row: number): boolean => covers[row]?.value === 0 && covers[row].text > 0.5;
   const isBody = ({ value, text }: Cover): boolean => text < value / 2 && (value > 0.5 || value >= median);
 
-  const firstValues = covers.findIndex(cover => cover.value > 0);
+  // One value alone may be a detail, such as "Group, 4".
+  const firstValues = shapes.findIndex(row => row.indexOf('value') < row.lastIndexOf('value'));
   for (const lower of [firstValues - 1, firstValues]) {
     const merged = rows[lower]?.includes('') && mergedNames(textAt(lower - 1), textAt(lower));
     if (merged) return { names: merged, units: [], groups: [], bodyStart: lower + 1 };
@@ -149,8 +159,12 @@ export function findHeader(rows: readonly string[][], whole: boolean): Header | 
     };
   }
 
+  const lacksResults = (row: number): boolean =>
+    textAt(row).every(
+      (cell, index) => shapes[body][index] !== 'value' || shapes[row][index] === 'gap' || NO_RESULT.test(cell),
+    );
   let names = body;
-  while (!isNames(names)) names--;
+  while (!isNames(names) || (names > firstNames && lacksResults(names))) names--;
   if (isNames(names - 1) && isUnitsRow(textAt(names))) names--;
   else while (isNames(names - 1) && isMishap(textAt(names), textAt(names - 1))) names--;
   const units = isUnitsRow(textAt(names + 1)) ? textAt(names + 1) : [];

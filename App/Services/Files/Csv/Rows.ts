@@ -4,7 +4,7 @@ import { joined } from '../../../Models/Bytes';
 import { Fault } from '../../../Models/Fault';
 import { inPieces, type ByteStream } from '../ByteStream';
 import { MAX_ROW_LENGTH } from '../Limits';
-import { findDelimiter } from './Delimiter';
+import { findDelimiter, refuseSpacedColumns } from './Delimiter';
 import { HEAD_ROWS, USUAL_HEAD_ROWS } from './Header';
 
 const LINE_FEED = 10;
@@ -75,6 +75,7 @@ class RowParser {
     if (!last && head.length <= HEAD_ROWS && this.waiting.length < HEAD_BYTES) return undefined;
     if (head.some(line => line.length > MAX_ROW_LENGTH)) throw new Fault('fileFaults.notText');
     if (!last) head.pop();
+    refuseSpacedColumns(head);
     const delimiter = findDelimiter(head);
     // The sink takes no lines until it knows the header, so the rows that should show it go ahead.
     const { length } = head.slice(0, USUAL_HEAD_ROWS).join('\r\n');

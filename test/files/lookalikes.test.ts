@@ -1,0 +1,105 @@
+import { imported, notesOn, readTable, refusalOf } from './device';
+
+describe('spaces between numbers', () => {
+  test.each([
+    ['t F\n1 100\n2 200\n', 'Row 2 has “1 100”'],
+    ['1 100\n2 200\n3', 'Row 1 has “1 100”'],
+    ['t F\n1 100,5\n2 200,5\n', 'Row 2 has “1 100,5”'],
+    ['Lab 3, Ada\n\nTime (s) Force (N)\n0 1.5\n', 'Row 4 has “0 1.5”'],
+    ['Springs\n  0.0e0  -1.5\n  1.0e0   2.5\n', 'Row 2 has “0.0e0  -1.5”'],
+  ])('are named where they may part columns: %j', async (text, row) => {
+    expect(await refusalOf(imported(text))).toContain(`${row}. Separate columns with commas`);
+  });
+
+  test.each([
+    ['Mass (g)\n\n1 100\n2 200\n', 'Mass (g): 1100 2200'],
+    ['Step count\n1 100\n2 050\n', 'Step count: 1100 2050'],
+    ['Step count\n1 100\n900\n', 'Step count: 1100 900'],
+    ['Step count\n1\u00a0100\n2\u00a0200\n', 'Step count: 1100 2200'],
+    ['Steps up,Steps down\n3 300,1 100\n4 400,2 200\n', 'Steps down: 1100 2200'],
+    ['1, 100\n2, 200\n', 'B: 100 200'],
+    ['1 ,100\n2 ,200\n', 'B: 100 200'],
+  ])('group thousands, or pad cells, where the file shows it: %j', async (text, column) => {
+    expect((await imported(text)).pop()).toBe(column);
+  });
+});
+
+describe('a year of two digits', () => {
+  const dated = (...dates: string[]) => `Date,T\n${dates.map((date, row) => `${date},${row}\n`).join('')}`;
+  const apart = (days: number) => ['[]', `T: 0=0 ${days * 86_400}=1`];
+
+  test.each([
+    ['25-03-01', '25-03-02', 1, 365],
+    ['25/03/01 6:00', '25/03/02 18:00', 1.5, 365.5],
+    ['25.03.01', '25.03.02', 1, 365],
+    ['24-03-01', '25-03-01', 365, 1],
+  ])('may be at either end of %s and %s', async (first, last, ifFirst, ifLast) => {
+    const text = dated(first, last);
+    expect(await refusalOf(imported(text))).toBe(`Row 2 has “${first}”. Where is the year?`);
+    expect(await imported(text, { yearPlace: 'yearFirst' })).toEqual(apart(ifFirst));
+    expect(await imported(text, { yearPlace: 'yearLast' })).toEqual(apart(ifLast));
+  });
+
+  test.each([
+    ['13/03/25', '14/03/25'],
+    ['31.12.24', '01.01.25'],
+    ['03-12-25', '03-13-25'],
+    ['13-03-99', '14-03-99'],
+    ['13-Mar-25', '14-Mar-25'],
+    ['25年3月1日', '25年3月2日'],
+  ])('needs no question in %s and %s', async (first, last) => {
+    expect(await imported(dated(first, last))).toEqual(apart(1));
+  });
+
+  test('leaves the day and month open only if it is last', async () => {
+    const text = dated('12-03-01', '12-03-02');
+    expect(await imported(text, { yearPlace: 'yearFirst' })).toEqual(apart(1));
+    expect(await refusalOf(imported(text, { yearPlace: 'yearLast' }))).toContain('the day or the month');
+  });
+});
+
+describe('a table under another', () => {
+  const stacked = (upper: string, lower: string) => `${upper}\n0,1\n1,2\n${lower}\n5,7\n6,8\n`;
+
+  test.each([
+    ['Time (s),F', 'Time (s),F (mN)', 'Row 4 has “F (mN)”'],
+    ['Time (s),F (N)', '\nTime (min),T (°C)', 'Row 5 has “Time (min)”'],
+    ['x,Load (coins)', 'x,Load (bags)', 'Row 4 has “Load (bags)”'],
+    ['Time,F\ns,N', 'Time,F\ns,mN', 'Row 6 has “mN”'],
+  ])('%j is not merged with %j', async (upper, lower, row) => {
+    expect(await refusalOf(imported(stacked(upper, lower)))).toContain(`${row}. The unit differs`);
+  });
+
+  test('other names in the same units are noted', async () => {
+    expect(await notesOn(stacked('x,y', 'x2,y2'))).toEqual([
+      expect.stringContaining('“x2” in row 4'),
+      expect.stringContaining('“y2” in row 4'),
+    ]);
+  });
+
+  test.each(['\ufeffTime (s), F (N)', 'Time (sec),Pull (N)', 'Group (A),'])('%j changes no unit', async lower => {
+    expect(await imported(stacked('Time (s),F (N)', lower))).toEqual(['[]', 'F (N): 0=1 1=2 5=7 6=8']);
+  });
+});
+
+describe('the header', () => {
+  test.each([
+    'Name,Height\nAda,absent\nBo,150\nCy,151\n',
+    'Name,Height\nAda,Absent\nMin,not measured\nBo,150\nCy,151\n',
+    'Name,House,Height\nAda,Red,欠席\nBo,Red,150\nCy,Blue,151\n',
+  ])('is not a first pupil with no result: %j', async text => {
+    expect(await imported(text)).toEqual(['[]', 'Height: 150 151']);
+    expect((await readTable(text)).preview.notes.pop()?.values).toMatchObject({ row: 2, column: 'Height' });
+  });
+
+  test.each([
+    ['Teacher,Lee\nName,Height\nBo,150\n', ['Height: 150']],
+    ['School,North,Spring\nClass,Present,Absent\nRed,25,2\n', ['Present: 25', 'Absent: 2']],
+    ['Site,Hill\nYear,CO2\n2001,371\n2002,373\n', ['Year: 2001 2002', 'CO2: 371 373']],
+    ['Time,Height\nWeeks,cm\n1,3\n2,5\n', ['Time (Weeks): 1 2', 'Height (cm): 3 5']],
+    ['Time (s),T,\n,°C,°C\n0,80,81\n', ['T (°C): 0=80', 'C (°C): 0=81']],
+    ['Group,4,\nMass (g),L (cm),\n,1,2\n10,5,6\n20,7,8\n', ['Mass (g): 10 20', 'L 1 (cm): 5 7', 'L 2 (cm): 6 8']],
+  ])('is told from details and units: %j', async (text, columns) => {
+    expect(await imported(text)).toEqual(['[]', ...columns]);
+  });
+});
