@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { piecesInside, straightened } from '../../App/Components/Displays/Canvas/Polyline';
+import { isScribble, piecesInside, straightened } from '../../App/Components/Displays/Canvas/Polyline';
 import { autoX, autoY } from '../../App/Components/Displays/Graph/Autoscale';
 import type { GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
 import { envelopeOutline, exactOutline, type Outline } from '../../App/Components/Displays/Graph/Outline';
@@ -201,4 +201,10 @@ describe('automatic axes', () => {
       }),
     ).toEqual({ min: 0, max: 300 });
   });
+});
+
+test('a line that keeps doubling back is a scribble, and a loop gone round as often is not', () => {
+  const round = (step: number) =>
+    Array.from({ length: 500 }, (_, row) => [100 * Math.cos(row * step), 100 * Math.sin(row * step)]).flat();
+  expect([isScribble([round(2.5)], 300), isScribble([round(0.5)], 300)]).toEqual([true, false]);
 });

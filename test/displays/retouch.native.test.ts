@@ -1,4 +1,5 @@
 import { Hatching } from '../../App/Components/Displays/Canvas/Hatching';
+import { RasterLayer } from '../../App/Components/Displays/Canvas/Layer';
 import { showOn } from '../../App/Components/Displays/Canvas/Projector';
 import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
 import { pressKey } from '../../App/Components/Displays/Graph/Desk';
@@ -122,6 +123,45 @@ test.each<[string, Case]>([
     ]);
   }
   expect(kept.retouched()).toBeGreaterThanOrEqual(leastRetouched);
+});
+
+test('two growing traces against another column are retouched over one layer of older runs', () => {
+  const across = Array.from({ length: 200 }, (_, row) => (row % 2) - 1.5);
+  const older = Array.from({ length: 24 }, () =>
+    traceOf(
+      across.map((_, row) => row / 200),
+      { x: seriesOf(across), ascending: false, color: '#0000FF' },
+    ),
+  );
+  const [x, ...ys] = [0, 0, -1].map(first => seriesOf([first]));
+  const growing = ys.map(y => traceOf([], { x, y, ascending: false, growing: true, color: '#0000FF' }));
+  const made = jest.spyOn(RasterLayer, 'make');
+  const [kept, whole] = [0, 1].map(() => ({
+    ...graphOf([...growing, ...older], { xAxis: VOLTS, yAxes: [VOLTS] }),
+    ...screenOf(1, true),
+  }));
+  function showWhole({ scene, show }: typeof kept) {
+    do show(scene, false);
+    while (scene.unfinished);
+  }
+
+  showWhole(kept);
+  for (let row = 1; row <= 10; row++) {
+    x.push(row / 6);
+    ys.forEach((y, index) => y.push((row % 2) / 2 - index));
+    kept.show(kept.scene, true);
+  }
+  expect([kept.retouched(), made.mock.calls.length]).toEqual([10, 1]);
+  made.mockRestore();
+  showWhole(whole);
+  expect([...strays(kept.raster, whole.raster, 2), ...strays(whole.raster, kept.raster, 2)]).toEqual([]);
+});
+
+test('a scribble that is drawn in several paths has no break', () => {
+  const size = { width: 6000, height: 200 };
+  const corners = Array.from({ length: 600 }, (_, index) => [index * 10, (index % 2) * 200]);
+  const inked = inkOf({ draw: pen => pen.polyline(corners.flat(), { color: '#FF0000', width: 2 }) }, size, true);
+  expect(corners.slice(1).filter(([x]) => !inked(x - 5, 100))).toEqual([]);
 });
 
 test('the rehearsal of a run gets as far as a retouch', () => {

@@ -90,16 +90,23 @@ export function straightened(piece: readonly number[]): number[] {
   return kept;
 }
 
-/** Whether a line runs from left to right in strokes so steep that smoothing their edges would not show. */
+/** Whether smoothing a line's edges would not show: it runs from left to right in steep strokes, or keeps doubling back. */
 export function isScribble(pieces: readonly number[][], width: number): boolean {
-  let travel = 0;
+  let ascends = true;
+  let rise = 0;
+  let doubledBack = 0;
   for (const piece of pieces) {
-    for (let index = 2; index < piece.length; index += 2) {
-      if (piece[index] < piece[index - 2]) return false;
-      travel += Math.abs(piece[index + 1] - piece[index - 1]);
+    for (let index = 2, lastDx = 0, lastDy = 0; index < piece.length; index += 2) {
+      const dx = piece[index] - piece[index - 2];
+      const dy = piece[index + 1] - piece[index - 1];
+      ascends &&= dx >= 0;
+      rise += Math.abs(dy);
+      if (dx * lastDx + dy * lastDy < 0) doubledBack += Math.max(Math.abs(dx), Math.abs(dy));
+      lastDx = dx;
+      lastDy = dy;
     }
   }
-  return travel > SCRIBBLE_FROM * width;
+  return (ascends ? rise : doubledBack) > SCRIBBLE_FROM * width;
 }
 
 /** A polygon round each stretch of a band, whose edges are x, top, bottom and so on, each stretch ended by a NaN x. */

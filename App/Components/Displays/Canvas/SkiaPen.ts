@@ -25,6 +25,8 @@ const OVERSCAN = 16;
 const TIE_BREAK = 1e-3;
 /** In line widths. */
 const LONE_POINT_RADIUS = 0.65;
+/** Skia's time for one path grows with the number of times that it crosses itself. */
+const SCRIBBLE_POINTS_AT_ONCE = 256;
 
 const idleRecorders: SkPictureRecorder[] = [];
 
@@ -77,8 +79,8 @@ export class Easel {
   }
 
   layer(key: string, size: Size): Layer | null {
-    const layer =
-      this.previousLayers.get(key) ?? RasterLayer.make(size, this.density, canvas => new SkiaPen(canvas, size, this));
+    const known = this.layers.get(key) ?? this.previousLayers.get(key);
+    const layer = known ?? RasterLayer.make(size, this.density, canvas => new SkiaPen(canvas, size, this));
     this.previousLayers.delete(key);
     if (layer) this.layers.set(key, layer);
     return layer;
@@ -123,7 +125,10 @@ class SkiaPen implements Pen {
     this.dots(lone, stroke.width * LONE_POINT_RADIUS, stroke.color);
     if (lines.length === 0) return;
     if (stroke.dashed) return this.path(lines, paintOf(stroke));
-    if (this.easel.inSoftware) return this.path(lines, (isScribble(lines, width) ? hardEdgedStroke : paintOf)(stroke));
+    if (this.easel.inSoftware) {
+      if (isScribble(lines, width)) return this.path(lines, hardEdgedStroke(stroke), SCRIBBLE_POINTS_AT_ONCE);
+      return this.path(lines, paintOf(stroke));
+    }
 
     const pixel = 1 / this.density;
     const ribbonWidth = Math.max(stroke.width, pixel) + pixel;
@@ -204,16 +209,22 @@ class SkiaPen implements Pen {
     mesh.dispose();
   }
 
-  private path(lines: readonly ArrayLike<number>[], paint: SkPaint): void {
+  private path(lines: readonly ArrayLike<number>[], paint: SkPaint, pointsAtOnce = Infinity): void {
     // One list crosses into Skia faster than a call for each point.
     const commands: number[][] = [];
+    const flush = (): void => {
+      const path = Skia.Path.MakeFromCmds(commands.splice(0));
+      if (path) this.canvas.drawPath(path, paint);
+      path?.dispose();
+    };
     for (const line of lines) {
       for (let index = 0; index < line.length; index += 2) {
         commands.push([index === 0 ? PathVerb.Move : PathVerb.Line, line[index], line[index + 1]]);
+        if (commands.length < pointsAtOnce) continue;
+        flush();
+        commands.push([PathVerb.Move, line[index], line[index + 1]]);
       }
     }
-    const path = Skia.Path.MakeFromCmds(commands);
-    if (path) this.canvas.drawPath(path, paint);
-    path?.dispose();
+    flush();
   }
 }

@@ -8,10 +8,8 @@ import type { GraphParts } from './GraphLayout';
 import type { Trace } from './GraphModel';
 import type { Frame } from './Markup';
 import { toPixel } from './Scale';
+import { ALWAYS_EXACT } from './Scatter';
 import { HEAD_RADIUS } from './TracePainter';
-
-/** More new rows than this are drawn sooner with the whole trace, which leaves out those that land on its ink. */
-const MOST_NEW_ROWS = 500;
 
 /** How a graph against another column changes: new rows may fall anywhere, so they are drawn over the last frame. */
 export interface Growth extends Retouch {
@@ -38,8 +36,9 @@ function boxesRound(trace: Trace, frame: Frame, from: number, to: number): Box[]
 /** Nothing where the whole graph has to be drawn again. */
 export function growthBetween(before: Impression, now: Impression, { model, markup }: GraphParts): Growth | undefined {
   const from = before.lengths;
-  if (!continues(before, now) || now.lengths.some((length, index) => length - from[index] > MOST_NEW_ROWS))
-    return undefined;
+  // So many rows are drawn sooner with the whole trace, which leaves out those that land on its ink.
+  const isFlooded = now.lengths.some((length, index) => length - from[index] > ALWAYS_EXACT);
+  if (isFlooded || !continues(before, now)) return undefined;
 
   const { frame, markers } = now.layout;
   const isOverlaid = [markup.curves, markup.cursors, markers].some(marks => marks?.length);

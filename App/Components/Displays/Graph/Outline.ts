@@ -48,14 +48,19 @@ export function isRagged({ line, band, dots }: Outline, { from, to }: Scale): bo
   return dots.length === 0 && spikes * COLUMNS_PER_SPIKE > to - from;
 }
 
-/** Without the lines and dots that lie outside a box. */
-export function cutTo(outline: Outline, box: Box): Outline {
+/** The lines and dots of a scatter's parts that lie in a box. */
+export function cutTo(parts: readonly Outline[], box: Box): Outline {
   const [right, bottom] = [box.x + box.width, box.y + box.height];
-  return {
-    ...outline,
-    line: piecesInside(outline.line, box).flatMap(piece => [...piece, NaN, NaN]),
-    dots: outline.dots.filter(({ x, y }) => x >= box.x && x <= right && y >= box.y && y <= bottom),
-  };
+  const cut = emptyOutline();
+  for (const { line, dots } of parts) {
+    for (const piece of piecesInside(line, box)) {
+      for (const place of piece) cut.line.push(place);
+      cut.line.push(NaN, NaN);
+    }
+    for (const dot of dots)
+      if (dot.x >= box.x && dot.x <= right && dot.y >= box.y && dot.y <= bottom) cut.dots.push(dot);
+  }
+  return cut;
 }
 
 export function lengthOf({ x, y }: Trace): number {

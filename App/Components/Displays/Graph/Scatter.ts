@@ -7,7 +7,7 @@ const ROWS_AT_ONCE = 4096;
 const SEGMENT_SLOTS = 1 << 15;
 const SHORT_SEGMENT = 3;
 /** A trace with no more rows than this keeps every long segment. */
-const ALWAYS_EXACT = 10_000;
+export const ALWAYS_EXACT = 10_000;
 
 const xBuffer = new Float64Array(ROWS_AT_ONCE);
 const yBuffer = new Float64Array(ROWS_AT_ONCE);

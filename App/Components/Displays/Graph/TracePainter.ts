@@ -170,12 +170,11 @@ export class TracePainter {
     drawGaps(layer.pen, outline, view);
   }
 
-  /** Draws only what reaches into a box. */
+  /** Draws only what reaches into a box. For a scatter. */
   drawWithin(pen: Pen, trace: Trace, view: TraceView, box: Box): void {
     if (this.outlined?.view.key !== view.key) return this.draw(pen, trace, view);
-    const { manner } = this.outlined;
-    const near = grown(box, view.lineWidth * POINT_RADIUS);
-    for (const part of this.parts) drawOutline(pen, cutTo(part, near), trace.color, manner, view);
+    const near = cutTo(this.parts, grown(box, view.lineWidth * (trace.marks === 'line' ? 1 : POINT_RADIUS)));
+    drawOutline(pen, near, trace.color, this.outlined.manner, view);
   }
 
   /** Draws only what lies in a slice of the view's x-axis. The trace has to ascend. */
