@@ -32,6 +32,7 @@ export class Member {
   /** The `participants` frame that it last got. */
   roster = '';
   private readonly wire: Writable;
+  private heldBytes = 0;
   private isBehind = false;
   private missedKeptFrame = false;
   private pulse: number | null = null;
@@ -59,6 +60,7 @@ export class Member {
   sendHeld(): void {
     const { held } = this;
     this.held = null;
+    this.heldBytes = 0;
     held?.forEach(packet => this.relay(packet));
   }
 
@@ -93,13 +95,15 @@ export class Member {
 
   /** A packet keeps its place among the frames of `send`, since ws queues nothing while compression is off. */
   private relay(packet: Buffer): void {
-    if (this.held) this.held.push(packet);
-    else if (this.hasRoom()) this.wire.write(packet);
+    if (!this.hasRoom()) return;
+    if (!this.held) return void this.wire.write(packet);
+    this.held.push(packet);
+    this.heldBytes += packet.length;
   }
 
   /** Ends a connection with too much unsent. */
   private hasRoom(): boolean {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
+    if (this.socket.bufferedAmount + this.heldBytes > MAX_UNSENT_BYTES) this.socket.terminate();
     return this.socket.readyState === this.socket.OPEN;
   }
 

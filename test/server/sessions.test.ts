@@ -1,9 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { cellsFrame } from '../../contracts/sessionFrames';
-import { MAX_LAG_MS, PULSE_MS, SEAT_IDLE_MS, SESSION_LIFE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
+import {
+  MAX_FRAME_BYTES,
+  MAX_LAG_MS,
+  PULSE_MS,
+  SEAT_IDLE_MS,
+  SESSION_LIFE_MS,
+  SILENCE_MS,
+} from '../../contracts/sessionLimits';
 import { frameOf } from '../../server/relay/member';
-import { startTestServer, type TestServer } from '../support/server';
+import { eventually, startTestServer, type TestServer } from '../support/server';
 import { connectPeer, forceFrame, hostSession, joinSession, layoutMessage, sharedRun } from '../support/sessionPeer';
 import { sessionChecks } from './sessionChecks';
 
@@ -119,6 +126,20 @@ test('a table that arrives while a class is being caught up is passed on unread'
   server.backend().bus.publish(code, 'kept', frame);
   await Promise.all(guests.map(guest => guest.next('cells')));
   expect(reading).not.toHaveBeenCalled();
+});
+
+test('a guest is dropped, to connect again, once too much has piled up behind its catching up', async () => {
+  const { code } = await hostSession(server);
+  const guest = await joinSession(server, code);
+  const { db, bus } = server.backend();
+  const frame = Buffer.from(forceFrame(sharedRun(), 0, [1]).padEnd(MAX_FRAME_BYTES));
+  // SQLite has one connection, so no snapshot is read until this ends.
+  await db.connection().execute(async () => {
+    bus.publish(code, 'resync');
+    for (let n = 0; n < 20; n++) bus.publish(code, 'samples', frame);
+    await eventually(() => guest.socket.readyState === guest.socket.CLOSED);
+  });
+  expect(guest.all('closed')).toEqual([]);
 });
 
 test('a connection that stays silent is dropped, and its seat waits', async () => {
