@@ -113,13 +113,14 @@ export async function rowCounts({ services, stored }: Device) {
 }
 
 /** Starts a run as the recorder does, and leaves its samples to the test. */
-export async function beginRun(host: Device) {
-  const run = runOf(host.session().experimentId, { state: 'recording' });
+export async function beginRun(host: Device, change: Partial<Run> = {}) {
+  const run = runOf(host.session().experimentId, { state: 'recording', ...change });
   const { writer } = await host.services.bank.begin(run, emptySeriesFor(run), () => undefined);
   stops.push(writer.close);
   const force = writer.series.get('force')!;
   return {
     force,
+    series: writer.series,
     stop: writer.close,
     record: (count: number) => force.append(Array.from({ length: count }, (_, n) => Math.sin(force.length + n))),
   };

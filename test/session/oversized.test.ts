@@ -3,7 +3,7 @@ import { MAX_TYPED_ROWS } from '../../App/Models/Run';
 import { newTile, type Tile } from '../../App/Models/Tile';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
-import { MAX_TEXT_LENGTH } from '../../contracts/limits';
+import { MAX_COLUMNS, MAX_TEXT_LENGTH } from '../../contracts/limits';
 import { MAX_BATCH_VALUES } from '../../contracts/sessionLimits';
 import { eventually } from '../support/server';
 import {
@@ -86,4 +86,17 @@ test('a table that the session has no room for waits, also after a reload, until
   await host.services.vault.removeRun(runIds[1]);
   await eventually(async () => (await rowCounts(guest))[0] === MAX_TYPED_ROWS);
   expect(host.session()).toMatchObject({ ending: null, problem: null });
+});
+
+test('a run of more columns than the server takes is named to the host until it is deleted, while others go on', async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  const runId = await storeTable(host, 'keep', MAX_COLUMNS + 1, 1);
+  await eventually(() => host.session()?.problem || host.session()?.ending !== null);
+  expect(host.session()).toMatchObject({ ending: null, problem: { key: 'session.ended.tooLarge' } });
+  await storeTable(host, 'keep', MAX_COLUMNS, 2);
+  await eventually(async () => (await rowCounts(guest))[0] === 2);
+
+  await host.services.vault.removeRun(runId);
+  await eventually(() => host.session().problem === null);
 });

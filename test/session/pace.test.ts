@@ -1,10 +1,24 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { newId } from '../../App/Models/Id';
 import { MAX_TYPED_ROWS } from '../../App/Models/Run';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
-import { TICK_MS } from '../../contracts/sessionLimits';
+import { MAX_COLUMNS, MAX_RATE_HZ, MAX_RUNS } from '../../contracts/limits';
+import { MAX_FRAME_BYTES, PULSE_MS, TICK_MS } from '../../contracts/sessionLimits';
+import { runOf, storeRamps } from '../storage/contents';
 import { eventually } from '../support/server';
-import { beginRun, type Device, expectSameValues, rowCounts, startGuest, startHost, storeTable } from './classroom';
+import { joinSession } from '../support/sessionPeer';
+import {
+  beginRun,
+  type Device,
+  expectSameValues,
+  rowCounts,
+  school,
+  startGuest,
+  startHost,
+  storeLab,
+  storeTable,
+} from './classroom';
 
 async function shareLargeTable(host: Device) {
   const guest = await startGuest(host.session().code);
@@ -89,4 +103,61 @@ test('what piles up behind a stalled connection does not end the session when it
   expect((await guest.values())[0].force[2199]).toBe(run.force.at(2199));
   guest.services.session.repair();
   await expectSameValues(guest, host);
+});
+
+test("a run's last samples wait for room on the connection, and still go before its stop", async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  const run = await beginRun(host);
+  run.record(10);
+  await eventually(() => guest.shown()?.length === 10);
+  const full = jest.spyOn(host.ports.socket.latest, 'bufferedAmount', 'get').mockReturnValue(MAX_FRAME_BYTES);
+  run.record(10);
+  await run.stop();
+  await sleep(4 * TICK_MS);
+  full.mockRestore();
+  expect(guest.shown()!.length).toBe(10);
+  await expectSameValues(guest, host);
+});
+
+test('the last samples of a run that stops while the host is reconnecting are sent too', async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  const run = await beginRun(host);
+  run.record(10);
+  await eventually(() => guest.shown()?.length === 10);
+  host.ports.socket.latest.terminate();
+  await eventually(() => !host.session().connected);
+  run.record(10);
+  await run.stop();
+  await expectSameValues(guest, host);
+});
+
+test("a run of the host's own tab that waits for values does not have the experiment read at every pulse", async () => {
+  const host = await startHost();
+  const guest = await startGuest(host.session().code);
+  await beginRun(host);
+  await eventually(guest.shown);
+  await host.open((await storeLab(host)).id);
+  const reading = jest.spyOn(host.services.vault, 'open');
+  await sleep(1.5 * PULSE_MS);
+  expect(reading).not.toHaveBeenCalledWith(host.session().experimentId);
+});
+
+test('the last run that an experiment can have arrives live and whole, with the most columns at the top rate', async () => {
+  const host = await startHost(
+    async ({ services }) => (await storeRamps(services.vault, Array(MAX_RUNS - 1).fill(1))).experiment,
+  );
+  const guest = await joinSession(school.server, host.session().code);
+  const [force] = runOf('').columns;
+  const columns = Array.from({ length: MAX_COLUMNS }, (_, n) => ({ ...force, id: n ? newId() : force.id }));
+  const run = await beginRun(host, { columns, rateHz: MAX_RATE_HZ });
+  for (const start = Date.now(); run.force.length < 7 * MAX_RATE_HZ; await sleep(TICK_MS)) {
+    const due = new Float32Array(Date.now() - start - run.force.length).fill(-0.00123);
+    run.series.forEach(series => series.append(due));
+  }
+  await run.stop();
+  await guest.next('run-stopped', ({ run }) => run.number === MAX_RUNS);
+  const batches = guest.all('samples').flatMap(({ batches }) => batches);
+  expect(batches.reduce((sum, { values }) => sum + values.length, 0)).toBe(MAX_COLUMNS * run.force.length);
 });

@@ -2,8 +2,9 @@ import { valuesOf } from '../../../contracts/sessionFrames';
 import type { SeriesTally, SharedBatch } from '../../../contracts/sessionMessages';
 import { isFault } from '../../Models/Fault';
 import { MAX_RUN_VALUES, type Run } from '../../Models/Run';
-import { changedFields } from '../../Models/Same';
+import { changedFields, same } from '../../Models/Same';
 import { takingTurns } from '../../Models/Turns';
+import type { WorkControl } from '../../Signal/Work';
 import type { RunSeries, RunWriter } from '../Bank/Bank';
 
 import type { Venue } from './Session';
@@ -48,6 +49,7 @@ export class CopiedRun {
     const changes = changedFields(editableOf(this.original ?? this.copy), editableOf(original));
     if (!this.original && this.copy.name) delete changes.name;
     this.original = original;
+    if (tally && !same(tally, this.tally)) this.isWhole = false;
     this.tally = tally ?? this.tally;
     if (Object.keys(changes).length === 0) return;
     await this.unlessGone(async () => {
@@ -98,26 +100,32 @@ export class CopiedRun {
   }
 
   fetch(): void {
-    this.venue.transfers.add('runs', this.copy.id, async control => {
-      if (!this.original || !this.tally || this.isGone) return;
-      const parts = await downloadRun(this.venue, this.original, this.tally, control).catch((error: unknown) => {
-        // Unless the host has deleted the run meanwhile.
-        if (this.tally) throw error;
-      });
-      if (!parts) return;
-      await this.refill(all =>
-        parts.forEach(part => all.get(part.measurementId)?.append(part.values, part.overloadFlags)),
-      );
-      this.isWhole = true;
-      this.isIncomplete = false;
-      this.onFetched();
-    });
+    this.venue.transfers.add('runs', this.copy.id, control => this.download(control));
   }
 
   /** The server no longer has the run. */
   async withdraw(): Promise<void> {
     this.tally = null;
     await this.close();
+  }
+
+  private async download(control: WorkControl): Promise<void> {
+    const { original, tally } = this;
+    if (!original || !tally || this.isGone) return;
+    // Meanwhile the host may delete the run, or upload a longer one.
+    const isOutdated = (): boolean => !same(tally, this.tally);
+    const parts = await downloadRun(this.venue, original, tally, control).catch((error: unknown) => {
+      if (!isOutdated()) throw error;
+    });
+    if (parts) {
+      await this.refill(all =>
+        parts.forEach(part => all.get(part.measurementId)?.append(part.values, part.overloadFlags)),
+      );
+    }
+    if (isOutdated()) return this.download(control);
+    this.isWhole = true;
+    this.isIncomplete = false;
+    this.onFetched();
   }
 
   /** Saves what has arrived. */

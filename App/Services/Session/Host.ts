@@ -77,8 +77,7 @@ export class Host implements Role {
   private hearPulse(): void {
     // A hidden tab's timers may run only once a minute, but it still hears its socket.
     this.tick(true);
-    // A run whose tab was reloaded or closed turns to stopped with no word from the vault.
-    for (const run of this.runs.values()) if (run.hasStoodStill()) this.syncSoon();
+    for (const run of this.runs.values()) if (run.needsWatching()) this.syncSoon();
   }
 
   /** After a reconnect, nothing that went over the socket is known to have arrived. The next sync makes it all due. */

@@ -1,3 +1,4 @@
+import { runSchema } from '../../../contracts/run';
 import { cellsFrame, type OutgoingBatch, samplesFrame } from '../../../contracts/sessionFrames';
 import { MAX_BATCH_VALUES, MAX_LAG_MS } from '../../../contracts/sessionLimits';
 import type { HostMessage, SeriesTally } from '../../../contracts/sessionMessages';
@@ -31,7 +32,8 @@ export class HostedRun {
   private readonly venue: Venue;
   private readonly slots: Record<'run' | 'cells', Slot>;
   private readonly cursors = new Map<string, number>();
-  private seenValues = 0;
+  private readonly isWrittenHere: boolean;
+  private mayHaveGrown = false;
   private isDropped = false;
 
   constructor(
@@ -40,12 +42,22 @@ export class HostedRun {
   ) {
     this.venue = outlet.venue;
     this.slots = { run: new Slot(outlet, 'run', run.id), cells: new Slot(outlet, 'cells', run.id) };
+    const { bank } = this.venue.needs;
+    this.isWrittenHere = bank.holdWritten(run.id);
+    if (this.isWrittenHere) bank.release(run.id);
   }
 
   async update(run: Run, changedElsewhere: boolean): Promise<void> {
     const { bank } = this.venue.needs;
     if (canChange(run)) this.series ??= await bank.load(run);
-    if (this.series && changedElsewhere) await bank.refresh(run);
+    const isStale = changedElsewhere || this.isRecordedElsewhere();
+    if (this.series && isStale) await bank.refresh(run);
+    // A tab that is frozen for some seconds passes for closed, and then records on.
+    this.mayHaveGrown ||= isStale;
+    if (await this.hasOutgrownUpload()) {
+      await bank.refresh(run);
+      this.tally = null;
+    }
     this.run = run;
     this.describe();
     if (!canChange(run) && !this.tally) this.venue.transfers.add('runs', run.id, control => this.upload(control));
@@ -55,8 +67,9 @@ export class HostedRun {
     const { run, series, description, slots } = this;
     if (!description) return;
     // The last samples go before the news that the run has stopped.
-    if (series && slots.run.sent && !hasCells(run)) this.sendSamples(series);
-    slots.run.offer(description);
+    if (series && !hasCells(run) && (slots.run.sent || !canChange(run))) this.sendSamples(series);
+    // The server ends the connection over a run that breaks its schema, as one of too many columns does.
+    slots.run.offer(description, () => (runSchema.safeParse(run).success ? description : null));
     // Guests drop the cells of a column that they have not been told of.
     if (!series || slots.run.sent !== description) return;
     if (hasCells(run)) this.sendCells(series);
@@ -64,11 +77,9 @@ export class HostedRun {
     else this.release();
   }
 
-  /** Whether it is said to be recording, and has not grown since the last call. */
-  hasStoodStill(): boolean {
-    const before = this.seenValues;
-    this.seenValues = [...(this.series?.values() ?? [])].reduce((sum, { length }) => sum + length, 0);
-    return this.run.state === 'recording' && this.seenValues === before;
+  /** Whether it may change with no word from the vault, as when the tab that records it is closed. */
+  needsWatching(): boolean {
+    return this.isRecordedElsewhere() || (this.mayHaveGrown && !!this.tally);
   }
 
   /** Nothing is sent until the next `update`. */
@@ -82,6 +93,19 @@ export class HostedRun {
     this.isDropped = true;
     Object.values(this.slots).forEach(slot => slot.stopWithholding());
     this.release();
+  }
+
+  private isRecordedElsewhere(): boolean {
+    return this.run.state === 'recording' && !this.isWrittenHere;
+  }
+
+  private async hasOutgrownUpload(): Promise<boolean> {
+    if (!this.tally || !this.mayHaveGrown) return false;
+    this.mayHaveGrown = false;
+    for (const { measurementId, length } of this.tally) {
+      if ((await this.venue.needs.vault.seriesLength(this.run.id, measurementId)) > length) return true;
+    }
+    return false;
   }
 
   private release(): void {
