@@ -1,3 +1,4 @@
+import { MAX_COLUMNS } from '../../contracts/limits';
 import { KEPT_TIME_ID } from '../../App/Models/Run';
 import { recordingActions } from '../../App/Stores/Recording/Slice';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
@@ -33,6 +34,22 @@ test('kept rows take the live reading; typed cells can be corrected and rows rem
   for (const columnId of ['force', KEPT_TIME_ID]) await rig.act(cellTyped({ runId, columnId, row: 0, value: 99 }));
   expect(rig.toast()).toBe('recording.readingsFixed');
   expect((await rig.saved()).values).toEqual({ [KEPT_TIME_ID]: [0, 4], volume: [0.1, 0.35], force: [10, 30] });
+});
+
+test.each([
+  [MAX_COLUMNS - 1, 1, undefined],
+  [MAX_COLUMNS, 0, 'recording.tooWide'],
+])('a sensor beside %i typed columns makes %i run', async (length, runs, notice) => {
+  const sensor = scriptedSensor('force');
+  const rig = newRig();
+  const typedColumns = Array.from({ length }, (_, index) => ({ ...mass, id: `mass${index}` }));
+  await rig.prepare([sensor], { mode: 'keep', typedColumns });
+  await rig.act(recordingActions.viewerJoined());
+  sensor.send([1]);
+  await rig.act(recordingActions.keepRequested());
+  const { workspace, recording } = rig.state();
+  expect([workspace.runs.length, recording.notice?.key]).toEqual([runs, notice]);
+  await rig.stop();
 });
 
 test('a table is typed with no sensor, and its columns stay in step through a failed save', async () => {

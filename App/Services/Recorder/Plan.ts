@@ -1,3 +1,4 @@
+import { MAX_COLUMNS } from '../../../contracts/limits';
 import type { Experiment, SensorInput, Setup } from '../../Models/Experiment';
 import { Fault } from '../../Models/Fault';
 import { type Measurement, rateCapHz } from '../../Models/Measurement';
@@ -43,6 +44,7 @@ export function planFor({ id, inputs, setup }: Experiment, hub: Hub): Plan {
     ...column,
     timeId: KEPT_TIME_ID,
   }));
+  if (mode === 'keep' && kept.length > MAX_COLUMNS) throw new Fault('recording.tooWide', { limit: MAX_COLUMNS });
   const rateHz = Math.min(setup.rateHz, rateCapHz(feeds.map(feed => feed.measurement)));
   return { experimentId: id, mode, rateHz, start, stop, feeds, columns: mode === 'keep' ? kept : recorded };
 }
