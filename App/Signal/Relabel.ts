@@ -48,7 +48,9 @@ export function relabelledFit(fit: FitResult, columns: readonly Relabelled[]): F
   };
 }
 
+/** A unit stays while a column still has it: another one may only be passing through m on its way to mL. */
 function unitNow(unit: string, axis: readonly Relabelled[]): string {
+  if (axis.some(column => column.formerUnit === unit && column.unit === unit)) return unit;
   return axis.find(column => column.formerUnit === unit)?.unit ?? unit;
 }
 

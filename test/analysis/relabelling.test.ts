@@ -128,3 +128,12 @@ test('a prediction and a fixed range take a first unit with their column, and st
   for (const typed of ['m', 'mm']) await table.setUp(lengthIn(typed), { ...Y, unit: 'kg' });
   expect(tile().config).toEqual(drawnIn('mm'));
 });
+
+test("a fixed range stays with its column while another column's unit is typed through the same letters", async () => {
+  const table = await typedTable();
+  const tile = () => table.state().workspace.experiment!.pages[0].tiles.find(isDisplayTile)!;
+  const config = { measurementIds: [], axes: {}, ranges: { y: { min: 0, max: 99, unit: 'g' } } };
+  await table.act(workspaceActions.tileEdited({ ...tile(), config }));
+  for (const unit of ['g', 'g/', 'g/L']) await table.setUp({ ...X, unit }, Y);
+  expect(tile().config).toEqual(config);
+});
