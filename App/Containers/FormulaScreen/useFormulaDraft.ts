@@ -11,10 +11,10 @@ import { newId } from '../../Models/Id';
 import type { Column, Run } from '../../Models/Run';
 import { timeUnitOf } from '../../Signal/Align';
 import { planFormulas } from '../../Signal/Formulas/Check';
+import { doubtIn, withUsableAdvice } from '../../Signal/Formulas/Doubts';
+import { TIME_SYMBOL } from '../../Signal/Formulas/Functions';
 import { type Input, inputsOf } from '../../Signal/Formulas/Parse';
-import { inputsFor, quantityOf, unitOf, withSymbols } from '../../Signal/Formulas/Suggest';
-import { numbersIn } from '../../Signal/Formulas/Tokens';
-import type { NumberText } from '../../Signal/NumberText';
+import { builtInsOf, inputsFor, quantityOf, unitOf, withSymbols } from '../../Signal/Formulas/Suggest';
 import { shownUnit } from '../../Signal/Units';
 import { useAppSelector } from '../../Stores/Hooks';
 import { selectUnits } from '../../Stores/Settings/Selectors';
@@ -66,13 +66,10 @@ const settled: typeof checked = (id, typed, inputs, experiment, columns) => {
   return checked(id, { ...typed, expression, name: asTyped.formula.name }, inputs, experiment, columns);
 };
 
-/** A stored formula has no language, so a point that may group thousands is questioned only as it is first typed. */
-function doubtIn(expression: string, saved: Formula | undefined, numbers: NumberText): Phrase | undefined {
-  const accepted = numbersIn(saved?.expression ?? '');
-  return numbersIn(expression)
-    .filter(number => number.includes('.') && !accepted.includes(number))
-    .map(numbers.doubtAbout)
-    .find(Boolean);
+/** No column takes a symbol from the saved formula, or `t` from runs over time, which have no other name for it. */
+function reservedSymbols({ setup, inputs }: Experiment, runs: readonly Run[], saved: Formula | undefined): string[] {
+  const isOverTime = setup.mode === 'continuous' && (inputs.length > 0 || runs.at(-1)?.mode === 'continuous');
+  return [...(saved ? builtInsOf(saved) : []), ...(isOverTime ? [TIME_SYMBOL] : [])];
 }
 
 export function useFormulaDraft(
@@ -92,7 +89,10 @@ export function useFormulaDraft(
         .map(column => ({ ...column, name: names.measurement(column.name), unit: shownUnit(column, units) })),
     [experiment, runs, id, units, names],
   );
-  const inputs = useMemo(() => inputsFor(columns, saved?.inputs ?? [], saved?.expression), [columns, saved]);
+  const inputs = useMemo(
+    () => inputsFor(columns, saved?.inputs ?? [], reservedSymbols(experiment, runs, saved)),
+    [columns, experiment, runs, saved],
+  );
   const [initialValues] = useState((): Typed => {
     const following = { expression: saved?.expression ?? '', name: null, unit: null };
     const { name, unit } = settled(id, following, inputs, experiment, columns).formula;
@@ -101,12 +101,16 @@ export function useFormulaDraft(
       : following;
   });
 
+  function objectionTo({ formula, fault }: ReturnType<typeof settled>): Phrase | undefined {
+    return fault ? withUsableAdvice(fault, numbers) : doubtIn(formula, saved?.expression ?? '', numbers);
+  }
+
   const form = useFormik({
     initialValues,
     onSubmit({ expression, name, unit }): void {
       const tidy = { expression: expression.trim(), name: name?.trim() || null, unit: unit?.trim() ?? null };
-      const { formula, fault } = settled(id, tidy, inputs, experiment, columns);
-      if (!fault && !doubtIn(expression, saved, numbers)) onSave(formula);
+      const made = settled(id, tidy, inputs, experiment, columns);
+      if (!objectionTo(made)) onSave(made.formula);
     },
   });
 
@@ -117,7 +121,7 @@ export function useFormulaDraft(
 
   return {
     formula: draft.formula,
-    fault: draft.fault ?? doubtIn(form.values.expression, saved, numbers),
+    fault: objectionTo(draft),
     expression: form.values.expression,
     offered: inputs.map((input, index) => ({ input, column: columns[index] })),
     isChanged: form.dirty,

@@ -133,6 +133,16 @@ export function parseFormula({ expression, inputs }: Pick<Formula, 'expression' 
   return termOf(jsep(strictNotation(tokens)), inputs);
 }
 
+/** Undefined if the formula has a fault. */
+export function soundTermOf(formula: Pick<Formula, 'expression' | 'inputs'>): Term | undefined {
+  try {
+    return parseFormula(formula);
+  } catch (error) {
+    if (error instanceof Fault) return undefined;
+    throw error;
+  }
+}
+
 /** A term and all the terms within it. */
 export function partsOf(term: Term): Term[] {
   const parts = [term];

@@ -1,10 +1,12 @@
 import type { Quantity } from '../../../contracts/quantities';
+import type { Formula } from '../../Models/Experiment';
 import { unusedName } from '../../Models/Naming';
 import type { Column } from '../../Models/Run';
+import { same } from '../../Models/Same';
 import { unitProduct } from '../UnitAlgebra';
 import { conversionBetween, quantityOfUnit } from '../Units';
 import { CONSTANTS, functionNamed, TIME_SYMBOL } from './Functions';
-import type { Input, Term } from './Parse';
+import { type Input, soundTermOf, type Term } from './Parse';
 import { plainForm } from './Tokens';
 
 // prettier-ignore
@@ -15,6 +17,8 @@ const USUAL_SYMBOLS: Partial<Record<Quantity, string>> = {
   soundLevel: 'L', speed: 'v', temperature: 'T', voltage: 'V', volume: 'V',
 };
 
+const BUILT_IN = [TIME_SYMBOL, ...CONSTANTS.keys()];
+
 function symbolStem({ name, quantity }: Column): string {
   const plain = plainForm(name).trim();
   if (/^\p{L}[\p{L}\d]{0,2}$/u.test(plain)) return plain;
@@ -22,23 +26,34 @@ function symbolStem({ name, quantity }: Column): string {
   return letter + (/ ([xyz])$/.exec(plain)?.[1] ?? '');
 }
 
+/** The symbols by which a formula reads the time or a constant, written or not: `derivative(y)` reads `t`. */
+export function builtInsOf({ expression, inputs }: Pick<Formula, 'expression' | 'inputs'>): string[] {
+  const rivals = BUILT_IN.map(symbol => ({ symbol, columnId: '', unit: '' }));
+  const term = soundTermOf({ expression, inputs });
+  return rivals
+    .filter(rival => term && !same(term, soundTermOf({ expression, inputs: [...inputs, rival] })))
+    .map(({ symbol }) => symbol);
+}
+
 /**
- * A short symbol for each column. One that is named by a symbol gets it, even `t` or `e`, because that is what
- * people type for it. The symbols of a saved `expression` keep their meaning, and their unit if they can.
+ * A short symbol for each column. One that is named by a symbol gets it, even `t` or `e` unless that is `reserved`,
+ * because that is what people type for it. The `kept` inputs keep their symbol, and their unit if they can.
  */
-export function inputsFor(columns: readonly Column[], kept: readonly Input[], expression = ''): Input[] {
-  const builtIn = [TIME_SYMBOL, ...CONSTANTS.keys()];
-  const words = plainForm(expression).replace(/\p{L}+/gu, word => (functionNamed(word) ? '' : word));
+export function inputsFor(
+  columns: readonly Column[],
+  kept: readonly Input[],
+  reserved: readonly string[] = [],
+): Input[] {
   const given = [...kept];
   for (const column of columns) {
     const symbol = symbolStem(column);
     const isFree =
       !given.some(input => input.symbol === symbol || input.columnId === column.id) &&
-      !(builtIn.includes(symbol) && words.includes(symbol)) &&
+      !reserved.includes(symbol) &&
       !functionNamed(symbol);
     if (symbol === column.name && isFree) given.push({ symbol, columnId: column.id, unit: column.unit });
   }
-  const taken = new Set([...builtIn, ...given.map(input => input.symbol)]);
+  const taken = new Set([...BUILT_IN, ...given.map(input => input.symbol)]);
   return columns.map(column => {
     const old = given.find(input => input.columnId === column.id);
     if (old) return conversionBetween(column.unit, old.unit) ? old : { ...old, unit: column.unit };
