@@ -1,14 +1,23 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, type KeyboardTypeOptions } from 'react-native';
 
 import { useNumbers } from '../Helpers/useNumbers';
 import { usePhrase } from '../Helpers/usePhrase';
+import { useReveal } from '../Helpers/useReveal';
 
 import { lettering } from '../Theme';
 
+import { same } from '../Models/Same';
 import { inAscii } from '../Signal/NumberText';
 
+import { fieldStyles } from './FieldFrame';
 import { TextField, type TextFieldProps } from './TextField';
+
+/** Text that is not taken as a number, and why. */
+export interface Refusal {
+  text: string;
+  message: string;
+}
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
   value: number | null;
@@ -20,6 +29,15 @@ interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeTex
   positive?: boolean;
   /** It holds a count, so 1,000 and 1.000 are both a thousand. */
   whole?: boolean;
+  /** For a field with no room for a message. Its parent shows the refusal, and keeps it while the field is away. */
+  held?: { refusal: Refusal | undefined; onChange: (refusal: Refusal | undefined) => void };
+}
+
+interface Typed {
+  text: string;
+  over: number | null;
+  /** The focus has moved on, so a beginning such as 2e will not become a number. */
+  isLeft?: boolean;
 }
 
 const SIGNED_KEYPAD = Platform.select<KeyboardTypeOptions>({ ios: 'numbers-and-punctuation', android: 'numeric' });
@@ -30,18 +48,31 @@ function sameNumber(a: number | null, b: number | null): boolean {
 }
 
 /** Takes either decimal mark, and grouped digits. */
-export function NumberField({ value, onChange, label, unit, positive, whole, error, ...field }: Props): ReactElement {
+export function NumberField(props: Props): ReactElement {
+  const { value, onChange, label, unit, positive, whole, held, error, ...field } = props;
   const phrase = usePhrase();
   const numbers = useNumbers();
   const read = (written: string): number | null => numbers.parse(written, whole);
   // What was typed stays on show for as long as it is being edited, or until `value` changes from outside.
-  const [typed, setTyped] = useState<{ text: string; over: number | null } | null>(null);
+  const [typed, setTyped] = useState<Typed | null>(
+    held?.refusal ? { text: held.refusal.text, over: value, isLeft: true } : null,
+  );
   const current = typed && (typed.over === value || sameNumber(read(typed.text), value));
   if (typed && typed.over !== value) setTyped(current ? { ...typed, over: value } : null);
   const settled = value === null ? '' : numbers.format(value, { digits: 12 });
   const text = current ? typed.text : settled;
-  const unfinished = !/\d$/.test(inAscii(text)) && read(`${text}0`) !== null;
-  const unreadable = read(text) === null && !unfinished;
+  const isNoNumber = read(text) === null && text.trim() !== '';
+  const unfinished = !typed?.isLeft && !/\d$/.test(inAscii(text)) && read(`${text}0`) !== null;
+  const message =
+    isNoNumber && !unfinished ? phrase(numbers.doubtAbout(text) ?? { key: 'common.notANumber' }) : undefined;
+  const fault = message ?? error;
+
+  const report = useEffectEvent((refusal: Refusal | undefined) => {
+    if (held && !same(refusal, held.refusal)) held.onChange(refusal);
+  });
+  useEffect(() => report(message ? { text, message } : undefined), [text, message]);
+
+  const focusedFrame = useReveal<HTMLElement>(held ? held.refusal?.message : fault);
 
   function type(next: string): void {
     setTyped({ text: next, over: value });
@@ -58,13 +89,19 @@ export function NumberField({ value, onChange, label, unit, positive, whole, err
       {...field}
       label={unit ? `${label} (${unit})` : label}
       value={text}
-      error={unreadable ? phrase(numbers.doubtAbout(text) ?? { key: 'common.notANumber' }) : error}
+      error={held ? undefined : fault}
+      aria-invalid={!!fault}
       onChangeText={type}
+      onFocus={event => {
+        if (Platform.OS === 'web') focusedFrame.current = (event.target as unknown as HTMLElement).parentElement;
+        field.onFocus?.(event);
+      }}
       onBlur={event => {
-        if (!unreadable) setTyped(null);
+        focusedFrame.current = null;
+        setTyped(isNoNumber ? { text, over: value, isLeft: true } : null);
         field.onBlur?.(event);
       }}
-      style={[lettering.figures, field.style]}
+      style={[lettering.figures, !!fault && fieldStyles.invalid, field.style]}
     />
   );
 }

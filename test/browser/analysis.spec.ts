@@ -33,3 +33,21 @@ test('a table is typed, sketched on and read with cursors by keyboard', async ({
   await control(page, 'Start of range', 'slider').press('PageUp');
   await expect(control(page, 'Mean: 5.625', 'group')).toBeVisible();
 });
+
+test('a refused number has its message in sight, and leaves none of its first keystrokes behind', async ({ page }) => {
+  const slowly = { delay: 800 };
+  await page.goto('/');
+  for (const step of ['New Experiment', /^Type a table/, 'Next']) await tap(page, step);
+  await tap(page, 'x, row 1', 'textbox');
+  await page.keyboard.type('1\n10\n2\n20\n3\n60\n4\n', { delay: 30 });
+  await page.keyboard.type('1,800', slowly);
+  await expect(page.getByText(/^y, row 4: “1,800” can be read in two ways/)).toBeInViewport({ ratio: 0.9 });
+  await expect(control(page, 'y, row 4', 'textbox')).toBeInViewport({ ratio: 0.9 });
+
+  await tap(page, 'Analyse');
+  await tap(page, 'To', 'textbox');
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.type('2,500', slowly);
+  await expect(page.getByText(/^“2,500” can be read in two ways/)).toBeInViewport({ ratio: 0.9 });
+  await expect(control(page, 'Mean: 30', 'group')).toBeVisible();
+});

@@ -30,6 +30,8 @@ export const styles = StyleSheet.create({
   toolOn: { backgroundColor: palette.accent },
 
   rangeFields: { ...layout.wrappingRow, alignItems: 'flex-start' },
+  limits: { ...layout.wrappingRow, alignItems: 'flex-start', flexGrow: 1, flexBasis: 4 * size.control + space.s },
   rangeField: { flexGrow: 1, flexBasis: 2 * size.control },
+  rangeFault: { width: '100%' },
   selectAll: { alignSelf: 'flex-end' },
 });

@@ -22,6 +22,7 @@ import { SetupFields } from '../../Components/Setup/SetupFields';
 import { Txt } from '../../Components/Txt';
 import { ExperimentGate } from '../Shared/ExperimentGate';
 import { LayoutChooser } from '../Shared/LayoutChooser';
+import { LeaveGuard } from '../Shared/LeaveGuard';
 import { Screen } from '../Shared/Screen';
 import { DisplayTypeChoice } from './DisplayTypeChoice';
 
@@ -31,7 +32,7 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
   const { isPhone, wide } = useLayout();
   const units = useAppSelector(selectUnits);
   const running = useAppSelector(state => selectIsRecordingIn(state, experiment.id));
-  const { valid, ...editing } = useSetupForm(experiment);
+  const { valid, isChanged, ...editing } = useSetupForm(experiment);
 
   function next(): void {
     if (!flow) {
@@ -59,6 +60,7 @@ function DisplaySetup({ experiment, flow }: { experiment: Experiment; flow?: 'ne
           <SetupFields {...editing} inputs={experiment.inputs} units={units} />
         </View>
       </View>
+      <LeaveGuard unsaved={isChanged && !valid} />
     </Screen>
   );
 }

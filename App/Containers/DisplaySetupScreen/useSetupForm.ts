@@ -18,6 +18,7 @@ interface SetupEditing {
   form: SetupForm;
   capHz: number;
   valid: boolean;
+  isChanged: boolean;
   onChange: (change: Partial<SetupForm>) => void;
 }
 
@@ -31,7 +32,7 @@ function firstForm({ setup, inputs }: Experiment, capHz: number, { settings, wor
   };
 }
 
-/** Every valid state of the form goes straight into the experiment, so leaving the screen loses nothing. */
+/** Every valid state of the form goes straight into the experiment, so only one with a fault can be lost. */
 export function useSetupForm(experiment: Experiment): SetupEditing {
   const dispatch = useAppDispatch();
   const capHz = Math.max(MIN_RATE_HZ, useAppSelector(selectRateCapHz));
@@ -48,7 +49,7 @@ export function useSetupForm(experiment: Experiment): SetupEditing {
     dispatch(workspaceActions.edited({ setup: next }));
   }
 
-  const { values, setValues } = useFormik({ initialValues, onSubmit: apply });
+  const { values, dirty, setValues } = useFormik({ initialValues, onSubmit: apply });
   const onValues = useEffectEvent(apply);
   useEffect(() => onValues(values), [values]);
 
@@ -63,6 +64,7 @@ export function useSetupForm(experiment: Experiment): SetupEditing {
     form: values,
     capHz,
     valid: readSetupForm(values, capHz).setup !== null,
+    isChanged: dirty,
     onChange,
   };
 }

@@ -73,6 +73,8 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
               value={values[index]}
               onChange={value => setValues(values.map((old, which) => (which === index ? value : old)))}
               submitBehavior="submit"
+              // react-native-web knows only this older name.
+              blurOnSubmit={false}
               onSubmitEditing={submit}
             />
           ))}

@@ -5,6 +5,7 @@ import { useLayout } from '../../../Helpers/useLayout';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useWords } from '../../../Helpers/useWords';
+import { useRefusals } from './useRefusals';
 
 import { layout, lettering, palette, space } from '../../../Theme';
 import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, sheetWidth, styles } from './RowsStyle';
@@ -36,11 +37,16 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   const [doomedRow, setDoomedRow] = useState<number | null>(null);
   // The row after the one being typed is there before that is saved, so that Enter has somewhere to go.
   const [begunCount, setBegunCount] = useState(0);
+  const [removals, setRemovals] = useState(0);
+  const refusals = useRefusals();
+  const filledCount = Math.max(count, begunCount, ...refusals.cells.map(({ row }) => row + 1));
+  const refused = refusals.cells.at(-1);
+  const refusedColumn = typedColumns.find(({ id }) => id === refused?.columnId);
   const isEditable = typedColumns.length > 0 || mode === 'keep';
   const order =
     mode === 'keep'
       ? Array.from({ length: count }, (_, index) => count - 1 - index)
-      : Array.from({ length: isEditable ? Math.max(count, begunCount) + 1 : count }, (_, index) => index);
+      : Array.from({ length: isEditable ? filledCount + 1 : count }, (_, index) => index);
 
   function askToRemove(row: number): void {
     // The cell being typed is saved before the rows move up.
@@ -52,6 +58,13 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
     rows.remove(row);
     setDoomedRow(null);
     setBegunCount(0);
+    refusals.removeRow(row);
+    // The cells start afresh, so that nothing typed stays behind in a row that it was not meant for.
+    setRemovals(removals + 1);
+  }
+
+  function nameOf(column: ColumnData, row: number): string {
+    return t('typedTable.cell', { column: names.column(column), row: row + 1 });
   }
 
   function cell(column: ColumnData, row: number): ReactElement {
@@ -61,12 +74,15 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
       return <Txt figures>{row < count ? numbers.format(value, { digits: 5 }) : ''}</Txt>;
     return (
       <TypedCell
+        key={removals}
         ref={field => void fields.current.set(place, field)}
-        label={t('typedTable.cell', { column: names.column(column), row: row + 1 })}
+        label={nameOf(column, row)}
         saved={value}
         onSave={typed => rows.type(column, row, typed)}
         onType={() => setBegunCount(Math.max(begunCount, row + 1))}
         onEnter={() => fields.current.get(place + 1)?.focus()}
+        refusal={refusals.at(column.id, row)}
+        onRefusal={refusal => refusals.set(column.id, row, refusal)}
       />
     );
   }
@@ -99,6 +115,12 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
 
   return (
     <View style={layout.fill}>
+      {/* A cell is too narrow for its message, and a keyboard may cover the table's foot. */}
+      {refused && refusedColumn && (
+        <Txt role="alert" kind="small" tone="danger" style={styles.refusal}>
+          {`${nameOf(refusedColumn, refused.row)}: ${refused.refusal.message}`}
+        </Txt>
+      )}
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
         <View style={[styles.sheet, { width: sheetWidth(columns.length, cellWidth) }]}>
           <View style={styles.head}>

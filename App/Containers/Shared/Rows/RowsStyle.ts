@@ -26,5 +26,7 @@ export const styles = StyleSheet.create({
   number: { width: space.l },
   cell: { flex: 1, maxWidth: MAX_CELL_WIDTH },
   field: { minHeight: size.target, paddingVertical: space.xs },
+  refusedField: { backgroundColor: palette.dangerTint },
   trailing: { width: size.target },
+  refusal: { paddingHorizontal: space.s, paddingVertical: space.xs, backgroundColor: palette.dangerTint },
 });

@@ -5,7 +5,7 @@ import { useLull } from '../../../Helpers/useLull';
 
 import { styles } from './RowsStyle';
 
-import { NumberField } from '../../../Components/NumberField';
+import { NumberField, type Refusal } from '../../../Components/NumberField';
 
 interface Props {
   label: string;
@@ -15,13 +15,15 @@ interface Props {
   /** The first keystroke, and each one after it. */
   onType: () => void;
   onEnter: () => void;
+  refusal: Refusal | undefined;
+  onRefusal: (refusal: Refusal | undefined) => void;
   ref: Ref<TextInput>;
 }
 
 const TYPING_MS = 700;
 
 /** Saves when typing pauses, so that nothing is lost however the user leaves the cell. */
-export function TypedCell({ label, saved, onSave, onType, onEnter, ref }: Props): ReactElement {
+export function TypedCell({ label, saved, onSave, onType, onEnter, refusal, onRefusal, ref }: Props): ReactElement {
   const lull = useLull(TYPING_MS);
   const [isFocused, setFocused] = useState(false);
   const [draft, setDraft] = useState<{ value: number | null; over: number } | null>(null);
@@ -47,12 +49,13 @@ export function TypedCell({ label, saved, onSave, onType, onEnter, ref }: Props)
       label={label}
       value={draft ? draft.value : stored}
       onChange={type}
+      held={{ refusal, onChange: onRefusal }}
       onFocus={() => setFocused(true)}
       onBlur={leave}
       returnKeyType="next"
       submitBehavior="submit"
       onSubmitEditing={onEnter}
-      style={styles.field}
+      style={[styles.field, refusal && styles.refusedField]}
     />
   );
 }
