@@ -85,3 +85,8 @@ body {
   outline: 3px solid #0a6b5c;
   outline-offset: -3px;
 }
+
+/* The ring covers a field's red border. */
+[aria-invalid='true']:focus-visible {
+  outline-color: #c62828;
+}
