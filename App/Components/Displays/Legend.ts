@@ -21,16 +21,21 @@ const MOST_KEYS = 4;
 const MOST_GROUPS_KEYED = 60;
 
 function entriesOf(traces: readonly Key[]): Entry[] {
-  const [first, ...later] = new Set(traces.map(trace => trace.group));
+  const groups = [...new Set(traces.map(trace => trace.group))];
   const membersOf = (group?: string): Key[] => traces.filter(trace => trace.group === group);
-  return [
-    { label: first ?? '', keys: [] },
-    ...membersOf(first).map(trace => ({ label: trace.label, keys: [trace] })),
-    ...later.map((group, index) => ({
-      label: group ?? '',
-      keys: index < MOST_GROUPS_KEYED ? membersOf(group).slice(0, MOST_KEYS) : [],
-    })),
-  ].filter(entry => entry.label);
+  const named = new Set<string>();
+  /** A group names the members that no group before it has, and shows only the colours of the rest. */
+  function entriesFor(group: string | undefined, members: readonly Key[]): Entry[] {
+    const unnamed = members.filter(trace => !named.has(trace.label));
+    unnamed.forEach(trace => named.add(trace.label));
+    return [
+      { label: group ?? '', keys: members.filter(trace => !unnamed.includes(trace)).slice(0, MOST_KEYS) },
+      ...unnamed.map(trace => ({ label: trace.label, keys: [trace] })),
+    ];
+  }
+  return groups
+    .flatMap((group, index) => entriesFor(group, index <= MOST_GROUPS_KEYED ? membersOf(group) : []))
+    .filter(entry => entry.label);
 }
 
 function drawKeys(pen: Pen, keys: readonly Key[], x: number, y: number, size: number): void {
