@@ -125,7 +125,10 @@ test.each<[string, Case]>([
   expect(kept.retouched()).toBeGreaterThanOrEqual(leastRetouched);
 });
 
-test('two growing traces against another column are retouched over one layer of older runs', () => {
+test.each<[string, number[]]>([
+  ['with no gap', []],
+  ['through a gap', [4, 5]],
+])('two growing traces against another column are retouched over one layer of older runs: %s', (_name, gapRows) => {
   const across = Array.from({ length: 200 }, (_, row) => (row % 2) - 1.5);
   const older = Array.from({ length: 24 }, () =>
     traceOf(
@@ -147,7 +150,7 @@ test('two growing traces against another column are retouched over one layer of 
 
   showWhole(kept);
   for (let row = 1; row <= 10; row++) {
-    x.push(row / 6);
+    x.push(gapRows.includes(row) ? NaN : row / 6);
     ys.forEach((y, index) => y.push((row % 2) / 2 - index));
     kept.show(kept.scene, true);
   }

@@ -46,5 +46,7 @@ export function growthBetween(before: Impression, now: Impression, { model, mark
     if (!trace.growing && now.lengths[index] === from[index]) return [];
     return boxesRound(trace, frame, from[index] - 1, (isOverlaid ? now.lengths : from)[index]);
   });
+  // A frame that draws no older run lets their layer go, and they would vanish until it is filled again.
+  if (mended.length === 0) mended.push({ ...frame.plot, width: 0, height: 0 });
   return { from, mended, fresh: [grown(frame.plot, reachOf(frame))] };
 }
