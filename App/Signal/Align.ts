@@ -16,6 +16,7 @@ export function recipeOf(values: Samples): Recipe {
     rows: () => values.length,
     settled: () => (values.settled ?? values).length,
     edition: () => (values.settled ?? values).revision,
+    draft: () => values.revision,
     read: (from, to) => values.read(from, to),
   };
 }
@@ -42,6 +43,7 @@ export function onClockOf(base: Timed, column: Timed, recipe: Recipe): Recipe {
     rows: () => covered(recipe.rows()),
     settled: () => covered(recipe.settled()),
     edition: () => recipe.edition() + column.time.revision + base.time.revision,
+    draft: recipe.draft,
     read(from, to): Float64Array {
       const wanted = base.time.read(from, to);
       const first = Math.max(0, lowerBound(column.time, wanted[0]) - 1);

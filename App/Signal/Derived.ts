@@ -8,6 +8,8 @@ export interface Recipe {
   settled(): number;
   /** Changes when any row may have changed. */
   edition(): number;
+  /** Changes when an unsettled row may have changed, which on a slower clock can happen with no new row. */
+  draft(): number;
   /** Finite numbers and NaN. */
   read(from: number, to: number): Float64Array;
 }
@@ -17,7 +19,7 @@ export class Derived {
   readonly series = new Series('float64');
   /** Counts the times that the series was begun afresh. */
   edition = 0;
-  private seen = { rows: 0, settled: 0, edition: 0 };
+  private seen = { rows: 0, settled: 0, edition: 0, draft: 0 };
 
   constructor(private readonly recipe: Recipe) {}
 
@@ -31,10 +33,11 @@ export class Derived {
     const rows = recipe.rows();
     const settled = Math.max(0, recipe.settled());
     const edition = recipe.edition();
-    if (rows !== seen.rows || settled !== seen.settled || edition !== seen.edition) {
+    const draft = settled < rows ? recipe.draft() : 0;
+    if (rows !== seen.rows || settled !== seen.settled || edition !== seen.edition || draft !== seen.draft) {
       if (edition !== seen.edition) this.edition++;
       series.truncate(edition === seen.edition ? Math.min(seen.settled, settled) : 0);
-      this.seen = { rows, settled, edition };
+      this.seen = { rows, settled, edition, draft };
     }
     return rows - series.length;
   }

@@ -115,6 +115,22 @@ test('the settled part of a live slope only grows, also in another unit and on a
   );
 });
 
+test('a slower clock follows the last rows of a live mean as they change', () => {
+  const y = column('y', []);
+  const slow = column('z', upTo(3), { times: [0, 10, 20] });
+  const mean = formula('a', 'smooth(y, 9)', [y]);
+  const formulas = [mean, formula('b', 'z + a', [slow, mean])];
+  function onSlowClock() {
+    const [a, b] = columnsOf(formulas, [y, slow]);
+    return [alignedTo(a, slow), alignedTo(b, slow)];
+  }
+  const live = onSlowClock();
+  for (let row = 0; row < 24; row++) {
+    y.values.append([row ** 2]);
+    expect(live.map(valuesOf)).toEqual(onSlowClock().map(values => near(valuesOf(values))));
+  }
+});
+
 test('the settled part follows a correction, and is the whole where too many rows would wait', () => {
   const y = column('y', upTo(20));
   const [{ values }] = columnsOf([formula('a', 'smooth(y, 9)', [y])], [y]);

@@ -31,6 +31,7 @@ export function recipeFor(formula: Term, time: Recipe, sourceOf: (input: Input) 
       rows,
       settled: () => sources.reduce((least, source) => Math.min(least, source.settled()), Infinity) - reach,
       edition: () => sources.reduce((sum, source) => sum + source.edition(), 0),
+      draft: () => sources.reduce((sum, source) => sum + source.draft(), 0),
       read,
     };
   }
