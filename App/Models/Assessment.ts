@@ -1,7 +1,7 @@
 import type { Assessment } from '../../contracts/page';
 import { hasUsableOptions } from '../../contracts/references';
 import { mapTiles, type Page } from './Page';
-import { inReadingOrder, isBlank } from './Tile';
+import { inReadingOrder, isBlank, isDisplayTile } from './Tile';
 
 export type { Assessment } from '../../contracts/page';
 
@@ -28,6 +28,21 @@ export function withoutResponses(pages: readonly Page[]): Page[] {
     if (tile.kind !== 'assessment') return tile;
     const { response: _response, ...config } = tile.config;
     return { ...tile, config };
+  });
+}
+
+/** Edited pages with the answers and sketches of the `current` ones, which another tab may have changed meanwhile. */
+export function withWorkOf(current: readonly Page[], edited: readonly Page[]): Page[] {
+  const tiles = new Map(current.flatMap(page => page.tiles).map(tile => [tile.id, tile]));
+  return mapTiles(edited, tile => {
+    const now = tiles.get(tile.id) ?? tile;
+    if (isDisplayTile(tile) && isDisplayTile(now) && tile.config.prediction !== now.config.prediction) {
+      return { ...tile, config: { ...tile.config, prediction: now.config.prediction } };
+    }
+    if (tile.kind === 'assessment' && now.kind === 'assessment' && tile.config.response !== now.config.response) {
+      return { ...tile, config: tidied({ ...tile.config, response: now.config.response }) };
+    }
+    return tile;
   });
 }
 

@@ -7,6 +7,7 @@ import { usePageEditing } from '../Shared/PageEditor/usePageEditing';
 
 import { styles } from './PageBuilderScreenStyle';
 
+import { withWorkOf } from '../../Models/Assessment';
 import { knownColumns } from '../../Models/Display';
 import type { Experiment } from '../../Models/Experiment';
 import { selectRuns } from '../../Stores/Workspace/Selectors';
@@ -35,7 +36,8 @@ function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
   }, [saved, routes]);
 
   function save(): void {
-    dispatch(workspaceActions.edited({ pages: editing.pages, pageIndex: editing.pageIndex }));
+    const pages = withWorkOf(experiment.pages, editing.pages);
+    dispatch(workspaceActions.edited({ pages, pageIndex: editing.pageIndex }));
     setSaved(true);
   }
 
