@@ -1,10 +1,11 @@
 import { isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { actionChannel, call, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
+import { actionChannel, call, delay, fork, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import { phraseOf } from '../Models/Fault';
 import type { Journal } from '../Services/Journal';
 import type { Services } from '../Services/Services';
 import { journalActions } from '../Stores/Journal/Slice';
+import type { RootState } from '../Stores/Reducers';
 import { uiActions } from '../Stores/Ui/Slice';
 import { guarded } from './Guard';
 
@@ -19,23 +20,26 @@ function* confirm(key: string): SagaGenerator<void> {
 }
 
 function* saveText(journal: Journal, { payload }: ReturnType<typeof textWritten>): SagaGenerator<void> {
+  // The dialog may have been left, and another opened.
+  const isAwaited = (state: RootState): boolean => state.journal.writing?.saving === payload.text;
   try {
     yield* call(() => journal.saveText(payload.experimentId, payload.entryId, payload.text));
-    yield* put(journalActions.writingEnded());
+    if (yield* select(isAwaited)) yield* put(journalActions.writingEnded());
   } catch (error) {
+    if (!(yield* select(isAwaited))) throw error;
     yield* put(journalActions.writingFailed(phraseOf(error)));
   }
 }
 
 function* saveAnnotated(journal: Journal, { payload }: ReturnType<typeof imageAnnotated>): SagaGenerator<void> {
-  yield* put(journalActions.annotationsStateChanged('saving'));
+  const { annotatorId } = payload;
   try {
     yield* call(() => journal.saveAnnotated(payload.experimentId, payload.entryId, payload));
   } catch (error) {
-    yield* put(journalActions.annotationsStateChanged('open'));
+    yield* put(journalActions.annotatorProgressed({ annotatorId, progress: 'open' }));
     throw error;
   }
-  yield* put(journalActions.annotationsStateChanged('saved'));
+  yield* put(journalActions.annotatorProgressed({ annotatorId, progress: 'saved' }));
   yield* confirm('journal.saved');
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 
 import { useLayout } from '../../Helpers/useLayout';
@@ -6,6 +6,7 @@ import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useServices } from '../Root/ServicesContext';
+import { useWhileInFront } from '../Shared/useWhileInFront';
 import { useDrafting } from './useDrafting';
 import { useMarkLabel } from './useMarkLabel';
 
@@ -15,6 +16,7 @@ import { styles } from './AnnotateScreenStyle';
 import { finishedPicture } from '../../Components/Annotation/FinishedPicture';
 import { letteringFor } from '../../Components/Displays/Canvas/Lettering';
 import { phraseOf } from '../../Models/Fault';
+import { newId } from '../../Models/Id';
 import type { MediaItem } from '../../Models/MediaItem';
 import type { RouteParams } from '../../Models/Route';
 import { journalActions } from '../../Stores/Journal/Slice';
@@ -38,27 +40,32 @@ export function Annotator({ experimentId, entryId, original, uri }: Props): Reac
   const dispatch = useAppDispatch();
   const { ports } = useServices();
   const { wide, short } = useLayout();
-  const progress = useAppSelector(state => state.journal.annotationsState);
+  const [annotatorId] = useState(newId);
+  const progress = useAppSelector(state => state.journal.annotators[annotatorId] ?? 'open');
   const editor = useDrafting(original.annotations);
   const { marks, asking } = editor.drafting;
   const labelOf = useMarkLabel(marks);
   const [listing, setListing] = useState(false);
 
-  useEffect(() => {
-    if (progress === 'saved') routes.goBack();
-  }, [progress, routes]);
+  useWhileInFront(
+    useCallback(() => {
+      if (progress === 'saved' && routes.isFocused()) routes.goBack();
+    }, [progress, routes]),
+  );
 
   async function save(): Promise<void> {
-    dispatch(journalActions.annotationsStateChanged('saving'));
+    dispatch(journalActions.annotatorProgressed({ annotatorId, progress: 'saving' }));
     try {
       const lettering = letteringFor(ports.fonts, language);
       const finished =
         marks.length > 0
           ? await finishedPicture(uri, marks, { image: original, labelOf }, lettering, ports.mediaFiles)
           : null;
-      dispatch(journalActions.imageAnnotated({ experimentId, entryId, original, annotations: marks, finished }));
+      dispatch(
+        journalActions.imageAnnotated({ annotatorId, experimentId, entryId, original, annotations: marks, finished }),
+      );
     } catch (error) {
-      dispatch(journalActions.annotationsStateChanged('open'));
+      dispatch(journalActions.annotatorProgressed({ annotatorId, progress: 'open' }));
       dispatch(uiActions.toasted({ tone: 'error', phrase: phraseOf(error) }));
     }
   }

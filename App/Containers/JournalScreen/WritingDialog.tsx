@@ -47,7 +47,7 @@ export function WritingDialog({ experimentId, writing, entry }: Props): ReactEle
       confirm={{
         label: t('common.save'),
         disabled: isNote && !text,
-        busy: !!writing.saving,
+        busy: writing.saving !== undefined,
         onPress: () => dispatch(journalActions.textWritten({ experimentId, entryId: entry?.id, text })),
       }}
     >

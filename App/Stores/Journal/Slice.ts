@@ -12,9 +12,12 @@ interface InJournal {
 /** A note or a caption being written. Its dialog stays open until it is stored, so a failure loses nothing. */
 export interface Writing {
   entryId?: string;
-  saving?: boolean;
+  /** The text that is being stored. */
+  saving?: string;
   failure?: Phrase;
 }
+
+type SaveProgress = 'open' | 'saving' | 'saved';
 
 /** The journal of one experiment. Its entries are already stored. */
 interface JournalState {
@@ -23,7 +26,8 @@ interface JournalState {
   entries: ListedEntry[] | null;
   failure: Phrase | null;
   writing: Writing | null;
-  annotationsState: 'open' | 'saving' | 'saved';
+  /** By annotator, since a save can outlast the screen that began it. */
+  annotators: Partial<Record<string, SaveProgress>>;
 }
 
 const initialState: JournalState = {
@@ -31,7 +35,7 @@ const initialState: JournalState = {
   entries: null,
   failure: null,
   writing: null,
-  annotationsState: 'open',
+  annotators: {},
 };
 
 export const journalSlice = createSlice({
@@ -40,7 +44,7 @@ export const journalSlice = createSlice({
   reducers: {
     openRequested(state, { payload: { experimentId } }: PayloadAction<InJournal>): JournalState {
       const { entries, writing } = state.experimentId === experimentId ? state : initialState;
-      return { ...initialState, experimentId, entries, writing };
+      return { ...state, experimentId, entries, writing, failure: null };
     },
     listed(state, { payload }: PayloadAction<{ experimentId: string; entries: ListedEntry[] }>): void {
       if (payload.experimentId === state.experimentId) state.entries = payload.entries;
@@ -53,7 +57,7 @@ export const journalSlice = createSlice({
     },
     /** Without `entryId`, the text is a new note. */
     textWritten(state, { payload }: PayloadAction<InJournal & { entryId?: string; text: string }>): void {
-      state.writing = { entryId: payload.entryId, saving: true };
+      state.writing = { entryId: payload.entryId, saving: payload.text };
     },
     writingFailed(state, { payload }: PayloadAction<Phrase>): void {
       if (state.writing) state.writing = { entryId: state.writing.entryId, failure: payload };
@@ -61,8 +65,8 @@ export const journalSlice = createSlice({
     writingEnded(state): void {
       state.writing = null;
     },
-    annotationsStateChanged(state, { payload }: PayloadAction<JournalState['annotationsState']>): void {
-      state.annotationsState = payload;
+    annotatorProgressed(state, { payload }: PayloadAction<{ annotatorId: string; progress: SaveProgress }>): void {
+      state.annotators[payload.annotatorId] = payload.progress;
     },
   },
 });
@@ -73,7 +77,9 @@ export const journalActions = {
   snapshotTaken: createAction<InJournal & PixelSize & { png: string }>('journal/snapshotTaken'),
   mediaChosen: createAction<InJournal & { item: MediaItem }>('journal/mediaChosen'),
   /** Without `entryId`, the image is a new entry. */
-  imageAnnotated: createAction<InJournal & AnnotatedImage & { entryId?: string }>('journal/imageAnnotated'),
+  imageAnnotated: createAction<InJournal & AnnotatedImage & { annotatorId: string; entryId?: string }>(
+    'journal/imageAnnotated',
+  ),
   moveRequested: createAction<InJournal & { entryId: string; step: number }>('journal/moveRequested'),
   removeRequested: createAction<InJournal & { entryId: string }>('journal/removeRequested'),
 };
