@@ -1,12 +1,14 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
-import { call, put, takeEvery, takeLatest, takeLeading, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, select, takeEvery, takeLatest, takeLeading, type SagaGenerator } from 'typed-redux-saga';
 
 import { phraseOf } from '../Models/Fault';
 import { newId } from '../Models/Id';
 import { experimentFrom, type Activity } from '../Models/LabActivity';
+import { mediaIdsOf } from '../Models/Page';
 import type { Services } from '../Services/Services';
 import { libraryActions } from '../Stores/Library/Slice';
 import { uiActions } from '../Stores/Ui/Slice';
+import { selectWorkspace } from '../Stores/Workspace/Selectors';
 import { guarded } from './Guard';
 
 function* list({ activities }: Services): SagaGenerator<void> {
@@ -24,9 +26,11 @@ function* open({ vault, ports }: Services, { payload }: PayloadAction<Activity>)
 }
 
 /** The lab does not wait for its pictures, and goes on without them. */
-function* fetchMedia({ activities }: Services, { payload }: PayloadAction<Activity>): SagaGenerator<void> {
+function* fetchMedia({ activities }: Services): SagaGenerator<void> {
+  const { experiment } = yield* select(selectWorkspace);
+  if (!experiment?.labActivityId) return;
   try {
-    yield* call(activities.fetchMedia, payload.id);
+    yield* call(activities.fetchMedia, experiment.labActivityId, mediaIdsOf(experiment.pages));
   } catch {
     yield* put(uiActions.toasted({ tone: 'error', phrase: { key: 'library.mediaUnavailable' } }));
   }
@@ -61,7 +65,7 @@ function* remove(services: Services, { payload }: PayloadAction<string>): SagaGe
 export function* librarySaga(services: Services): SagaGenerator<void> {
   yield* takeLatest(libraryActions.listRequested, () => list(services));
   yield* takeLeading(libraryActions.openRequested, guarded(open), services);
-  yield* takeEvery(libraryActions.openRequested, fetchMedia, services);
+  yield* takeEvery(libraryActions.mediaRequested, fetchMedia, services);
   yield* takeLeading(libraryActions.saveRequested, ({ payload }) => save(services, payload));
   yield* takeEvery(libraryActions.received, guarded(receive), services);
   yield* takeEvery(libraryActions.removeRequested, guarded(remove), services);

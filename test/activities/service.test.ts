@@ -104,7 +104,7 @@ describe('the online catalogue', () => {
     expect(JSON.stringify(shelf.refused[0].cause)).toMatch(cause);
   });
 
-  test("fetches an activity's pictures once", async () => {
+  test("fetches an activity's pictures once, and only those that are wanted", async () => {
     const id = newId();
     const item: MediaItem = {
       id,
@@ -123,8 +123,10 @@ describe('the online catalogue', () => {
     jest.spyOn(services.media, 'get').mockImplementation(async () => storing.mock.lastCall?.[0]);
 
     await download({ ...lab, media: [item] });
-    await activities.fetchMedia(lab.id);
-    await activities.fetchMedia(lab.id);
+    await activities.fetchMedia(lab.id, [newId()]);
+    expect(fetching).not.toHaveBeenCalled();
+    await activities.fetchMedia(lab.id, [id]);
+    await activities.fetchMedia(lab.id, [id]);
 
     expect(fetching.mock.calls).toEqual([[lab.id, item.id]]);
     expect(storing.mock.calls).toEqual([[item, Uint8Array.of(1, 2, 3)]]);

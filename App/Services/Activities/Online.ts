@@ -15,8 +15,8 @@ export interface OnlineCatalogue {
   cached(): Promise<Activity[]>;
   /** Brings the cache into step with the server, on which only a higher version replaces a cached activity. */
   download(signal?: AbortSignal): Promise<Shelf>;
-  /** Fetches the pictures and videos of a catalogue activity that are not here yet. Other activities have none to fetch. */
-  fetchMedia(activityId: string): Promise<void>;
+  /** Fetches those of the wanted pictures and videos that are not here yet. Only a catalogue activity has any. */
+  fetchMedia(activityId: string, wantedIds: readonly string[]): Promise<void>;
 }
 
 interface Cached extends Activity {
@@ -53,9 +53,9 @@ export function onlineCatalogue(needs: OnlineNeeds): OnlineCatalogue {
       return { activities: withoutMedia(current.values()), refused };
     },
 
-    async fetchMedia(activityId) {
+    async fetchMedia(activityId, wantedIds) {
       for (const item of (await cache.get(activityId))?.media ?? []) {
-        if (await needs.media.get(item.id)) continue;
+        if (!wantedIds.includes(item.id) || (await needs.media.get(item.id))) continue;
         await needs.media.restore(item, await needs.api.downloadActivityMedia(activityId, item.id));
       }
     },

@@ -2,7 +2,7 @@ import { newExperiment } from '../../Models/Experiment';
 import { Fault } from '../../Models/Fault';
 import { newId } from '../../Models/Id';
 import { activityFrom, byTitle, type Activity, type Offer, type Shelf } from '../../Models/LabActivity';
-import { copyPages } from '../../Models/Page';
+import { copyPages, mediaIdsOf } from '../../Models/Page';
 import { same } from '../../Models/Same';
 import type { Ports } from '../../Platform/Ports';
 import type { Vault } from '../Vault/Vault';
@@ -52,7 +52,7 @@ export function createActivities(needs: Needs): Activities {
       activity => activity.id === id,
     );
     if (!original) throw new Fault('author.originGone');
-    await online.fetchMedia(id);
+    await online.fetchMedia(id, mediaIdsOf(original.pages));
     return { activity: { ...original, id: newId(), version: 1, pages: copyPages(original.pages) }, isCopy: true };
   }
 

@@ -52,5 +52,7 @@ export const libraryActions = {
   received: createAction<Activity>('library/received'),
   /** Copies an activity into a new experiment and opens the player. */
   openRequested: createAction<Activity>('library/openRequested'),
+  /** Fetches what the open experiment still lacks of its online activity's pictures and videos. */
+  mediaRequested: createAction('library/mediaRequested'),
   removeRequested: createAction<string>('library/removeRequested'),
 };
