@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { newExperiment, type Experiment } from '../../App/Models/Experiment';
+import { newExperiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
 import { mediaIdsOf, newPage } from '../../App/Models/Page';
 import { newSession } from '../../App/Models/Session';
@@ -12,21 +12,12 @@ import { fakeDocument } from '../fakes/documents';
 import { sample } from '../journal/samples';
 import { choose, startApp, tap, typeInto } from '../support/app';
 import { SIZES } from '../support/sizes';
-
-async function openLab(fields: Partial<Experiment> = {}) {
-  const app = await startApp({ size: 'tablet' });
-  const lab = { ...newExperiment(newId(), 'Pendulum', new Date()), labActivityId: newId(), ...fields };
-  await act(() => app.services.vault.create(lab));
-  await tap(/^Pendulum/);
-  await screen.findByRole('button', { name: 'Hand in' });
-  return app;
-}
+import { openLab, takePhoto, typeNote } from './labSteps';
 
 async function beginNote(text: string) {
   const app = await openLab();
   await choose('Menu', 'Journal');
-  await tap('Add note');
-  await act(async () => fireEvent.changeText(screen.getByDisplayValue(''), text));
+  await typeNote(text);
   return app;
 }
 
@@ -82,12 +73,8 @@ test("the way back to another experiment's session asks before it drops an unsav
   await act(() => services.vault.create(shown));
   const session = newSession({ role: 'guest', code: 'ABC234', experimentId: shown.id });
   act(() => void store.dispatch(sessionActions.changed(session)));
-  ports.camera.inView.photo = sample('located.jpg');
   await choose('Menu', 'Journal');
-  await tap('Add image');
-  await tap('Take photo');
-  await tap('Capture');
-  await screen.findByRole('button', { name: 'Save to journal' });
+  await takePhoto(ports);
 
   await tap(/^Open: /);
   await tap('Keep editing');
