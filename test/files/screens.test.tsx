@@ -6,6 +6,10 @@ import { fakeDocument } from '../fakes/documents';
 import { storeRamps } from '../storage/contents';
 import { choose, startApp, tap, typeInto } from '../support/app';
 
+// On real timers, a toast would come and go while the next screen is being compiled.
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
 test('a table is previewed, questioned and corrected before anything is stored', async () => {
   const { ports, services } = await startApp();
   ports.documents.toPick.push(
