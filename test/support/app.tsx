@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 import { END } from 'redux-saga';
@@ -13,7 +13,6 @@ import { SIZES, type SizeName } from './sizes';
 const running: Kymo[] = [];
 
 afterEach(() => {
-  cleanup();
   for (const kymo of running.splice(0)) {
     kymo.store.dispatch(END);
     kymo.queries.clear();

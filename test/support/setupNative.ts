@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 
 jest.mock(
@@ -11,3 +11,6 @@ Platform.constants.isDisableAnimations = true;
 
 // A screen is compiled when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The library's own clean-up waits a turn first, in which a list's overdue timer would render outside `act`.
+afterEach(cleanupAsync);
