@@ -74,6 +74,11 @@ test("a run goes on through every way back from another experiment's screens", a
   await visitOtherJournal(page);
   await tap(page, /^Open: /);
   await expectRunGoing();
+  await choose(page, 'Menu', 'Home');
+  await tap(page, /^Pendulum/);
+  await expect(control(page, /^Pendulum/, 'heading')).toBeVisible();
+  await tap(page, /^Open: /);
+  await expectRunGoing();
   await page.goBack();
   await expect(control(page, 'New Experiment')).toBeVisible();
   await page.goForward();

@@ -47,15 +47,15 @@ export function OngoingBar(): ReactElement | null {
   const session = useAppSelector(state => state.session.current);
 
   const collects = name === 'LiveCollection' || name === 'Player';
-  if (phase !== 'idle' && recordedId && !collects) {
+  const shownId = params && 'experimentId' in params ? params.experimentId : undefined;
+  if (phase !== 'idle' && recordedId && !(collects && shownId === recordedId)) {
     return (
       <WayBack kind="run" text={t(phase === 'armed' ? 'live.armed' : 'home.recording')} experimentId={recordedId} />
     );
   }
   if (!session || session.ending || name === 'ShareSession') return null;
   const { role, code, participantCount, experimentId } = session;
-  const isWithin = params && 'experimentId' in params && params.experimentId === experimentId;
-  if (isWithin && (collects || role === 'guest')) return null;
+  if (shownId === experimentId && (collects || role === 'guest')) return null;
   const text =
     role === 'host' ? t('session.hosting', { code, joined: participantCount }) : t('session.title', { code });
   return <WayBack kind="session" text={text} experimentId={experimentId} />;

@@ -10,7 +10,6 @@ import { useWords } from '../../Helpers/useWords';
 import { useAppDispatch, useAppSelector } from '../../Stores/Hooks';
 import { useRoutes } from '../Root/ScreenProps';
 import { useRecordingHere } from './Record/useRecordingHere';
-import { useReturnTo } from './useReturnTo';
 import { useRunColumns } from './useRunColumns';
 
 import { space } from '../../Theme';
@@ -44,7 +43,6 @@ function useSensorBanners(experiment: Experiment): Banner[] {
   const units = useAppSelector(selectUnits);
   const recording = useAppSelector(selectRecording);
   const { phase, busyExperimentId } = useRecordingHere(experimentId);
-  const open = { label: t('common.open'), onPress: useReturnTo(busyExperimentId ?? experimentId) };
   if (!records(experiment)) return [];
 
   function amount(value: number, column: Column): string {
@@ -74,7 +72,7 @@ function useSensorBanners(experiment: Experiment): Banner[] {
     const action = { label: t('common.close'), onPress: () => void dispatch(recordingActions.noticeDismissed()) };
     banners.push({ id: 'ended', tone: 'caution', text: phrase(recording.notice), action });
   }
-  if (busyExperimentId) banners.push({ id: 'busy', text: t('recording.busy'), action: open });
+  if (busyExperimentId) banners.push({ id: 'busy', text: t('recording.busy') });
   if (inputs.length === 0) {
     const action = {
       label: t('sensorConnect.chooseSensors'),
