@@ -8,7 +8,8 @@ function pacedBy(pace: Pace) {
     requestAnimationFrame: (callback: () => void) => void (onFrame = callback),
     cancelAnimationFrame: () => (onFrame = undefined),
   });
-  const stop = pace.everyFrame(() => {
+  const stop = pace.everyFrame(function* () {
+    yield;
     state.log += 'd';
     jest.setSystemTime(Date.now() + state.costMs);
   });
@@ -55,4 +56,17 @@ test('nothing is drawn after the stop, though a drawing was due', () => {
 
 test('a pace with no limit always draws in the frame', () => {
   expect(pacedBy(new Pace()).frames(20, 15)).toBe('[d]'.repeat(20));
+});
+
+test('ticks go through each stage together, however many stages each has', () => {
+  const pace = new Pace();
+  const { frames } = pacedBy(pace);
+  const done: string[] = [];
+  for (const stages of ['abc', 'A', '12']) {
+    pace.everyFrame(function* () {
+      for (const stage of stages) yield void done.push(stage);
+    });
+  }
+  frames(1, 1);
+  expect(done.join('')).toBe('aA1b2c');
 });

@@ -1,6 +1,6 @@
 import { Hatching } from '../../App/Components/Displays/Canvas/Hatching';
 import { RasterLayer } from '../../App/Components/Displays/Canvas/Layer';
-import { showOn } from '../../App/Components/Displays/Canvas/Projector';
+import { showingOn } from '../../App/Components/Displays/Canvas/Projector';
 import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
 import { pressKey } from '../../App/Components/Displays/Graph/Desk';
 import type { GraphMarkup, GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
@@ -27,15 +27,16 @@ function screenOf(density: number, keepsLayers = false) {
   let retouched = 0;
   const screen: SoftwareScreen = {
     close: () => raster.dispose(),
-    show(picture, _, __, retouch) {
+    show: () => undefined,
+    draw(picture, _, __, retouch) {
       if (retouch) retouched++;
-      raster.draw(picture, density, retouch);
+      return raster.draw(picture, density, retouch);
     },
   };
   return {
     raster,
     retouched: () => retouched,
-    show: (scene: GraphScene, intact: boolean) => showOn(screen, scene, easel, SIZE, intact),
+    show: (scene: GraphScene, intact: boolean) => [...showingOn(screen, scene, easel, SIZE, intact)],
   };
 }
 

@@ -1,4 +1,4 @@
-import type { SkSize } from '@shopify/react-native-skia';
+import type { SkRect, SkSize } from '@shopify/react-native-skia';
 import type { CanvasKit } from 'canvaskit-wasm';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 
@@ -38,15 +38,19 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
   let raster: Raster | undefined;
   let image: ImageData | undefined;
 
-  const copyOut = (from: Raster, { x, y, width, height } = from.bounds): void => {
+  const show = ({ x, y, width, height }: SkRect): void => {
+    if (!raster) return;
     // A view of CanvasKit's memory is emptied when that memory grows.
-    if (!image?.data.length) image = new ImageData(from.bytes(), from.bounds.width);
+    if (!image?.data.length) image = new ImageData(raster.bytes(), raster.bounds.width);
     context?.putImageData(image, 0, 0, x, y, width, height);
+    // An opaque canvas is black until it is drawn on.
+    if (!canvas.parentNode) view.append(canvas);
   };
-  canvas.addEventListener('contextrestored', () => raster && copyOut(raster));
+  canvas.addEventListener('contextrestored', () => raster && show(raster.bounds));
 
   return {
-    show(picture, size, density, retouch) {
+    show,
+    draw(picture, size, density, retouch) {
       const [width, height] = [size.width, size.height].map(length => Math.max(1, Math.round(length * density)));
       if (raster?.bounds.width !== width || raster.bounds.height !== height) {
         const resized = new Raster(kit, width, height, opaque);
@@ -62,9 +66,7 @@ function softwareScreenIn(view: unknown, opaque: boolean): SoftwareScreen | null
         });
       }
       if (!opaque && !retouch) raster.bytes().fill(0);
-      copyOut(raster, raster.draw(picture, density, retouch));
-      // An opaque canvas is black until it is drawn on.
-      if (!canvas.parentNode) view.append(canvas);
+      return raster.draw(picture, density, retouch);
     },
     close() {
       canvas.remove();

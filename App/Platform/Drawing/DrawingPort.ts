@@ -20,16 +20,17 @@ export interface DeskListener {
 
 /** How to make a frame out of the one before it. In dp. */
 export interface Retouch {
-  /** What is in this box first moves left, by a whole number of device pixels. */
-  slide?: { box: SkRect; by: number };
+  /** What is in these boxes first moves left, by a whole number of device pixels. */
+  slide?: { boxes: SkRect[]; by: number };
   /** The only parts that are drawn again, at least one. */
   fresh: SkRect[];
 }
 
 /** A canvas that Skia draws on without a graphics processor, and that keeps its pixels between frames. */
 export interface SoftwareScreen {
-  /** A retouch needs a frame of the same size and density before it. */
-  show(picture: SkPicture, size: SkSize, density: number, retouch?: Retouch): void;
+  /** Returns the device pixels to `show`. A retouch needs a frame of the same size and density before it. */
+  draw(picture: SkPicture, size: SkSize, density: number, retouch?: Retouch): SkRect;
+  show(pixels: SkRect): void;
   close(): void;
 }
 

@@ -1,6 +1,7 @@
 import type { SkPicture, SkRect } from '@shopify/react-native-skia';
 import type { CanvasKit, SkPicture as KitPicture, MallocObj, Surface } from 'canvaskit-wasm';
 
+import { around } from './Boxes';
 import type { Retouch } from './DrawingPort';
 
 const BYTES_PER_PIXEL = 4;
@@ -8,13 +9,6 @@ const BYTES_PER_PIXEL = 4;
 function inPixels({ x, y, width, height }: SkRect, density: number): SkRect {
   const [left, top, right, bottom] = [x, y, x + width, y + height].map(edge => Math.round(edge * density));
   return { x: left, y: top, width: right - left, height: bottom - top };
-}
-
-function around(one: SkRect, other: SkRect): SkRect {
-  const [x, y] = [Math.min(one.x, other.x), Math.min(one.y, other.y)];
-  const right = Math.max(one.x + one.width, other.x + other.width);
-  const bottom = Math.max(one.y + one.height, other.y + other.height);
-  return { x, y, width: right - x, height: bottom - y };
 }
 
 /** Pixels in CanvasKit's memory, which Skia draws on in software. */
@@ -56,7 +50,7 @@ export class Raster {
   draw(picture: SkPicture, density: number, retouch?: Retouch): SkRect {
     const { kit } = this;
     const { slide } = retouch ?? {};
-    const slid = slide ? [this.slide(inPixels(slide.box, density), Math.round(slide.by * density))] : [];
+    const slid = slide?.boxes.map(box => this.slide(inPixels(box, density), Math.round(slide.by * density))) ?? [];
     const fresh = retouch?.fresh.map(box => inPixels(box, density)) ?? [this.bounds];
     const canvas = this.surface.getCanvas();
     for (const { x, y, width, height } of fresh) {

@@ -6,9 +6,15 @@ const NEWEST_SHARE = 0.1;
 /** One long drawing counts for no more than this, so that it alone does not change the pace. */
 const MOST_COUNTED_MS = 12;
 
-/** Calls all its ticks together once for each frame, so that React hands their pictures over in one pass. */
+/** It yields between its stages. */
+type Tick = () => Iterator<void>;
+
+/**
+ * Calls all its ticks together once for each frame, so that React hands their pictures over in one pass.
+ * They go through each stage together, while its code is still in the processor's cache.
+ */
 export class Pace {
-  private readonly ticks = new Set<() => void>();
+  private readonly ticks = new Set<Tick>();
   private frame = 0;
   private meanMs = 0;
   private between?: 'due' | 'done';
@@ -20,7 +26,7 @@ export class Pace {
   constructor(private readonly heavyMs = Infinity) {}
 
   /** Returns the function that stops. */
-  everyFrame(tick: () => void): () => void {
+  everyFrame(tick: Tick): () => void {
     if (this.ticks.size === 0) this.frame = requestAnimationFrame(this.onFrame);
     this.ticks.add(tick);
     return () => {
@@ -44,7 +50,8 @@ export class Pace {
   private tickAll(): void {
     if (isAnsweringTap()) return;
     const start = Date.now();
-    this.ticks.forEach(tick => tick());
+    let going = Array.from(this.ticks, tick => tick());
+    while (going.length > 0) going = going.filter(stages => !stages.next().done);
     this.meanMs += (clamp(Date.now() - start, 0, MOST_COUNTED_MS) - this.meanMs) * NEWEST_SHARE;
   }
 }

@@ -1,13 +1,11 @@
-import type { Box } from './Scene';
+import type { Box, Point } from './Scene';
 
 /** How far a dropped point may lie from the line that replaces it, in dp. */
 const TOLERANCE = 0.12;
 /** How many times its canvas's width a scribble rises and falls. */
 const SCRIBBLE_FROM = 8;
-
-export function grown({ x, y, width, height }: Box, by: number): Box {
-  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
-}
+/** More pieces than this that start within so many dp cover each other's edges. */
+const KNOT = { pieces: 40, across: 60 };
 
 /** The part of a segment that is inside a box, as shares of its length. Empty if `enter` passes `leave`. */
 function crossing(x: number, y: number, dx: number, dy: number, box: Box): { enter: number; leave: number } {
@@ -90,8 +88,19 @@ export function straightened(piece: readonly number[]): number[] {
   return kept;
 }
 
-/** Whether smoothing a line's edges would not show: it runs from left to right in steep strokes, or keeps doubling back. */
+function isKnot(pieces: readonly number[][]): boolean {
+  const [[firstX, firstY]] = pieces;
+  return (
+    pieces.length > KNOT.pieces && pieces.every(([x, y]) => Math.abs(x - firstX) + Math.abs(y - firstY) < KNOT.across)
+  );
+}
+
+/**
+ * Whether smoothing a line's edges would not show: it runs from left to right in steep
+ * strokes, keeps doubling back, or passes through one spot again and again.
+ */
 export function isScribble(pieces: readonly number[][], width: number): boolean {
+  if (isKnot(pieces)) return true;
   let ascends = true;
   let rise = 0;
   let doubledBack = 0;
@@ -107,6 +116,24 @@ export function isScribble(pieces: readonly number[][], width: number): boolean 
     }
   }
   return (ascends ? rise : doubledBack) > SCRIBBLE_FROM * width;
+}
+
+/** The top and the bottom of each device pixel column in a band. Null if there are more than `most` columns. */
+export function bandColumns(edges: readonly number[], margin: number, density: number, most: number): Point[] | null {
+  const ends: Point[] = [];
+  for (let at = 0; at + 3 < edges.length; at += 3) {
+    // In Skia's precision, so that an edge on a half pixel goes the same way as a path's.
+    const [left, right] = [Math.fround(edges[at]), Math.fround(edges[at + 3])];
+    for (let column = Math.round(left * density); column < Math.round(right * density); column++) {
+      if (ends.length === 2 * most) return null;
+      const x = (column + 0.5) / density;
+      const share = (x - left) / (right - left);
+      const top = edges[at + 1] + share * (edges[at + 4] - edges[at + 1]);
+      const bottom = edges[at + 2] + share * (edges[at + 5] - edges[at + 2]);
+      ends.push({ x, y: top - margin }, { x, y: bottom + margin });
+    }
+  }
+  return ends;
 }
 
 /** A polygon round each stretch of a band, whose edges are x, top, bottom and so on, each stretch ended by a NaN x. */

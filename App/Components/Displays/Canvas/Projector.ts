@@ -16,8 +16,14 @@ const HEAVY_IN_SOFTWARE_MS = 4;
 
 const paces = { views: new Pace(), screens: new Pace(HEAVY_IN_SOFTWARE_MS) };
 
-/** `intact` says that the screen still shows this scene's last frame. */
-export function showOn(screen: SoftwareScreen, scene: Scene, easel: Easel, size: Size, intact: boolean): void {
+/** Yields between its stages. `intact` says that the screen still shows this scene's last frame. */
+export function* showingOn(
+  screen: SoftwareScreen,
+  scene: Scene,
+  easel: Easel,
+  size: Size,
+  intact: boolean,
+): Generator<void> {
   let retouch: Retouch | undefined;
   const draw = (pen: Pen): void => {
     if (scene.drawChanges) retouch = scene.drawChanges(pen, size, intact);
@@ -25,7 +31,10 @@ export function showOn(screen: SoftwareScreen, scene: Scene, easel: Easel, size:
   };
   const picture = easel.paint({ draw }, size);
   try {
-    screen.show(picture, size, easel.density, retouch);
+    yield;
+    const changed = screen.draw(picture, size, easel.density, retouch);
+    yield;
+    screen.show(changed);
   } finally {
     picture.dispose();
   }
@@ -47,7 +56,12 @@ export class Projector {
   /** Returns the function that stops. */
   run(scene: Scene, easel: Easel, size: Size, screen: SoftwareScreen | null): () => void {
     let painted: { fonts: number; stamp: number | string } | undefined;
-    const stop = (screen ? paces.screens : paces.views).everyFrame(() => {
+    const publish = (showing: Showing): void => {
+      if (showing.picture) this.undisposed.push(showing.picture);
+      this.showing = showing;
+      this.changes.emit();
+    };
+    const stop = (screen ? paces.screens : paces.views).everyFrame(function* () {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
       try {
@@ -55,15 +69,12 @@ export class Projector {
         const intact = fonts === painted?.fonts;
         if (intact && stamp === painted?.stamp) return;
         painted = { fonts, stamp };
-        if (screen) return showOn(screen, scene, easel, size, intact);
-        const picture = easel.paint(scene, size);
-        this.undisposed.push(picture);
-        this.showing = { picture };
+        if (screen) yield* showingOn(screen, scene, easel, size, intact);
+        else publish({ picture: easel.paint(scene, size) });
       } catch (error) {
         stop();
-        this.showing = { failure: error instanceof Error ? error : new Error(String(error)) };
+        publish({ failure: error instanceof Error ? error : new Error(String(error)) });
       }
-      this.changes.emit();
     });
     // Without the font, the scene is drawn with no text, and the lettering tries again.
     easel.lettering.prepare('').catch(() => undefined);

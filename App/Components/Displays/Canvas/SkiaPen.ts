@@ -11,10 +11,11 @@ import {
   type SkPictureRecorder,
 } from '@shopify/react-native-skia';
 
+import { grown } from '../../../Platform/Drawing/Boxes';
 import { RasterLayer } from './Layer';
 import type { Lettering } from './Lettering';
 import { hardEdgedPaint, hardEdgedStroke, paintOf, ribbonPaint } from './Paints';
-import { bandPolygons, isScribble, piecesInside, straightened } from './Polyline';
+import { bandColumns, bandPolygons, isScribble, piecesInside, straightened } from './Polyline';
 import type { Box, Layer, Pen, Point, Scene, Size, Stroke, TextAnchor, TextLook } from './Scene';
 import { Strip } from './Strip';
 
@@ -27,6 +28,8 @@ const TIE_BREAK = 1e-3;
 const LONE_POINT_RADIUS = 0.65;
 /** Skia's time for one path grows with the number of times that it crosses itself. */
 const SCRIBBLE_POINTS_AT_ONCE = 256;
+/** A band of no more pixel columns, as in a retouch, is drawn sooner in hairlines than a path of it is made. */
+const MOST_BAND_COLUMNS = 80;
 
 const idleRecorders: SkPictureRecorder[] = [];
 
@@ -117,8 +120,7 @@ class SkiaPen implements Pen {
 
   polyline(points: ArrayLike<number>, stroke: Stroke): void {
     const { width, height } = this.size;
-    const spare = Math.max(OVERSCAN, stroke.width);
-    const reach = { x: -spare, y: -spare, width: width + 2 * spare, height: height + 2 * spare };
+    const reach = grown({ x: 0, y: 0, width, height }, Math.max(OVERSCAN, stroke.width));
     const pieces = piecesInside(points, reach).map(straightened);
     const lone = pieces.filter(piece => piece.length === 2).map(([x, y]) => ({ x, y }));
     const lines = pieces.filter(piece => piece.length > 2);
@@ -139,7 +141,11 @@ class SkiaPen implements Pen {
 
   band(edges: readonly number[], { color, width }: Stroke): void {
     if (edges.length === 0) return;
-    if (this.easel.inSoftware) return this.path(bandPolygons(edges, width / 2), hardEdgedPaint(color));
+    if (this.easel.inSoftware) {
+      const ends = bandColumns(edges, width / 2, this.density, MOST_BAND_COLUMNS);
+      if (ends) return this.canvas.drawPoints(PointMode.Lines, ends, hardEdgedStroke({ color, width: 0 }));
+      return this.path(bandPolygons(edges, width / 2), hardEdgedPaint(color));
+    }
     const strip = new Strip();
     strip.band(edges, width / 2);
     this.mesh(strip.vertices, null, paintOf(color));

@@ -52,15 +52,15 @@ export function continues(before: Impression, now: Impression): boolean {
   return now.layout.surround === before.layout.surround && now.key === before.key && !shrunk;
 }
 
-/** Whether the labels are the same ones, and so far from the plot's ends that they can slide with it. */
-function labelsSlide(before: GraphLayout, { frame, xTicks }: GraphLayout, by: number): boolean {
+/** Whether the labels are the same ones, and so far from the display's ends that they can slide with the plot. */
+function labelsSlide(before: GraphLayout, { frame, xTicks }: GraphLayout, by: number, width: number): boolean {
   const { x, textSize } = frame;
   const half = widestLabel(xTicks, textSize) / 2 + 2;
   return (
     xTicks.length === before.xTicks.length &&
     xTicks.every(({ value, label }, index) => {
       const pixel = toPixel(x, value);
-      return label === before.xTicks[index].label && pixel - half >= x.from && pixel + half + 2 * by <= x.to;
+      return label === before.xTicks[index].label && pixel >= half && pixel + half + 2 * by <= width;
     })
   );
 }
@@ -92,7 +92,7 @@ export function changesBetween(
 
   const box = { x: slidesFrom, y, width: x.to - slidesFrom, height };
   const labels = { x: 0, y: y + height, width: size.width, height: textSize * 1.7 - overhang };
-  return labelsSlide(before.layout, now.layout, by)
-    ? { slice, slide: { box: { ...box, height: height + labels.height }, by }, fresh: [strip] }
-    : { slice, slide: { box, by }, fresh: [strip, labels], relabelled: true };
+  return labelsSlide(before.layout, now.layout, by, size.width)
+    ? { slice, slide: { boxes: [box, labels], by }, fresh: [strip] }
+    : { slice, slide: { boxes: [box], by }, fresh: [strip, labels], relabelled: true };
 }

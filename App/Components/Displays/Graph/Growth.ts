@@ -1,7 +1,7 @@
 import { clamp } from '../../../Models/Clamp';
+import { around, grown } from '../../../Platform/Drawing/Boxes';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
 import { isEmpty, noExtent } from '../../../Signal/Ticks';
-import { grown } from '../Canvas/Polyline';
 import type { Box } from '../Canvas/Scene';
 import { continues, type Impression } from './Changes';
 import type { GraphParts } from './GraphLayout';
@@ -19,10 +19,6 @@ export interface Growth extends Retouch {
   mended: Box[];
 }
 
-function reachOf({ lineWidth }: Frame): number {
-  return Math.ceil(lineWidth * HEAD_RADIUS) + 1;
-}
-
 /** None if the rows have no values. */
 function boxesRound(trace: Trace, frame: Frame, from: number, to: number): Box[] {
   const [x, y] = [frame.x, frame.y[trace.axis]];
@@ -30,7 +26,9 @@ function boxesRound(trace: Trace, frame: Frame, from: number, to: number): Box[]
   if (isEmpty(across) || isEmpty(up)) return [];
   const [left, right] = [across.min, across.max].map(value => Math.round(clamp(toPixel(x, value), x.from, x.to)));
   const [top, bottom] = [up.max, up.min].map(value => Math.round(clamp(toPixel(y, value), y.to, y.from)));
-  return [grown({ x: left, y: top, width: right - left, height: bottom - top }, reachOf(frame))];
+  return [
+    grown({ x: left, y: top, width: right - left, height: bottom - top }, Math.ceil(frame.lineWidth * HEAD_RADIUS) + 1),
+  ];
 }
 
 /** Nothing where the whole graph has to be drawn again. */
@@ -42,11 +40,13 @@ export function growthBetween(before: Impression, now: Impression, { model, mark
 
   const { frame, markers } = now.layout;
   const isOverlaid = [markup.curves, markup.cursors, markers].some(marks => marks?.length);
-  const mended = model.traces.flatMap((trace, index) => {
-    if (!trace.growing && now.lengths[index] === from[index]) return [];
-    return boxesRound(trace, frame, from[index] - 1, (isOverlaid ? now.lengths : from)[index]);
-  });
+  const fromOldHeads = (ends: readonly number[]): Box[] =>
+    model.traces.flatMap((trace, index) =>
+      trace.growing || now.lengths[index] > from[index] ? boxesRound(trace, frame, from[index] - 1, ends[index]) : [],
+    );
+  const touched = fromOldHeads(now.lengths);
+  const mended = isOverlaid ? touched : fromOldHeads(from);
   // A frame that draws no older run lets their layer go, and they would vanish until it is filled again.
   if (mended.length === 0) mended.push({ ...frame.plot, width: 0, height: 0 });
-  return { from, mended, fresh: [grown(frame.plot, reachOf(frame))] };
+  return { from, mended, fresh: [[...touched, ...mended].reduce(around)] };
 }

@@ -1,0 +1,12 @@
+import type { SkRect } from '@shopify/react-native-skia';
+
+export function grown({ x, y, width, height }: SkRect, by: number): SkRect {
+  return { x: x - by, y: y - by, width: width + 2 * by, height: height + 2 * by };
+}
+
+export function around(one: SkRect, other: SkRect): SkRect {
+  const [x, y] = [Math.min(one.x, other.x), Math.min(one.y, other.y)];
+  const right = Math.max(one.x + one.width, other.x + other.width);
+  const bottom = Math.max(one.y + one.height, other.y + other.height);
+  return { x, y, width: right - x, height: bottom - y };
+}
