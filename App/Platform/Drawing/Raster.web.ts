@@ -1,7 +1,7 @@
 import type { SkPicture, SkRect } from '@shopify/react-native-skia';
 import type { CanvasKit, SkPicture as KitPicture, MallocObj, Surface } from 'canvaskit-wasm';
 
-import { around } from './Boxes';
+import { around } from '../../Models/Box';
 import type { Retouch } from './DrawingPort';
 
 const BYTES_PER_PIXEL = 4;

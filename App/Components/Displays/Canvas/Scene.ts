@@ -1,5 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
+import type { Box } from '../../../Models/Box';
 import type { DrawingPort, Retouch } from '../../../Platform/Drawing/DrawingPort';
 import type { FontsPort } from '../../../Platform/Fonts/FontsPort';
 
@@ -18,7 +19,7 @@ export interface Size {
   height: number;
 }
 
-export type Box = Point & Size;
+export type { Box };
 
 /** Colours are CSS strings, so `#RRGGBBAA` gives a tint. */
 export interface Stroke {

@@ -11,7 +11,7 @@ import {
   type SkPictureRecorder,
 } from '@shopify/react-native-skia';
 
-import { grown } from '../../../Platform/Drawing/Boxes';
+import { grown } from '../../../Models/Box';
 import { RasterLayer } from './Layer';
 import type { Lettering } from './Lettering';
 import { hardEdgedPaint, hardEdgedStroke, paintOf, ribbonPaint } from './Paints';

@@ -1,5 +1,5 @@
 import { clamp } from '../../../Models/Clamp';
-import { around, grown } from '../../../Platform/Drawing/Boxes';
+import { around, grown } from '../../../Models/Box';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
 import { isEmpty, noExtent } from '../../../Signal/Ticks';
 import type { Box } from '../Canvas/Scene';

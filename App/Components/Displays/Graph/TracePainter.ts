@@ -1,7 +1,7 @@
 import { palette } from '../../../Theme';
 
 import { Decimator } from '../../../Signal/Decimation';
-import { grown } from '../../../Platform/Drawing/Boxes';
+import { grown } from '../../../Models/Box';
 import type { Box, Layer, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { cutTo, envelopeOutline, exactOutline, inkOf, isRagged, lengthOf, rowsIn, type Outline } from './Outline';

@@ -1,7 +1,7 @@
 import { palette, space } from '../../../Theme';
 
 import { clamp } from '../../../Models/Clamp';
-import { grown } from '../../../Platform/Drawing/Boxes';
+import { grown } from '../../../Models/Box';
 import type { Box, Pen } from '../Canvas/Scene';
 import type { Trace } from './GraphModel';
 import { laneOf, type Frame } from './Markup';
