@@ -7,10 +7,8 @@ import { snapshotOf } from '../../App/Components/Displays/Canvas/Snapshot';
 import { pressKey, turnWheel } from '../../App/Components/Displays/Graph/Desk';
 import { toPixel, toValue } from '../../App/Components/Displays/Graph/Scale';
 import { Touches } from '../../App/Components/Displays/Graph/Touches';
-import { drawBars } from '../../App/Components/Displays/Readout/Bars';
-import { drawDigits } from '../../App/Components/Displays/Readout/Digits';
-import { drawMeters } from '../../App/Components/Displays/Readout/Meter';
 import { stampOf } from '../../App/Components/Displays/Readout/Reading';
+import { ReadoutScene, type ReadoutKind } from '../../App/Components/Displays/Readout/ReadoutScene';
 import { metricsOf } from '../../App/Components/Displays/Table/TableModel';
 import type { FitResult } from '../../App/Models/FitResult';
 import { fitCurveIn } from '../../App/Signal/Fits/Curves';
@@ -197,8 +195,7 @@ test.each([[[]], [[NaN, NaN]], [[0]], [[5, 5, 5]], [[1e-300, 2e-300]], [[-1.7e30
     const seen = seriesOf(values).extent(0, values.length, noExtent());
     const readings = [{ name: 'Force', unit: 'N', source: '', color: RED, value: values[0] ?? NaN, seen }];
     for (const size of [SIZE, { width: 30, height: 8 }]) {
-      for (const draw of [drawBars, drawDigits, drawMeters])
-        inkOf({ draw: pen => draw(pen, size, readings, look) }, size);
+      for (const kind of ['bar', 'digits', 'meter'] as const) inkOf(new ReadoutScene(kind, () => readings, look), size);
       for (const against of [{}, { x: seriesOf(values), ascending: false }]) {
         const { scene, viewport } = graphOf([traceOf(values, against)]);
         inkOf(scene, size);
@@ -209,7 +206,7 @@ test.each([[[]], [[NaN, NaN]], [[0]], [[5, 5, 5]], [[1e-300, 2e-300]], [[-1.7e30
 );
 
 test("a bar's height and a meter's arc follow the value", () => {
-  const inked = (draw: typeof drawBars, value: number) => {
+  const inked = (kind: ReadoutKind, value: number) => {
     const reading = {
       name: '',
       unit: 'N',
@@ -219,13 +216,13 @@ test("a bar's height and a meter's arc follow the value", () => {
       seen: noExtent(),
       range: { min: 0, max: 10 },
     };
-    const at = inkOf({ draw: pen => draw(pen, SIZE, [reading], look) });
+    const at = inkOf(new ReadoutScene(kind, () => [reading], look));
     let count = 0;
     for (let x = 0; x < SIZE.width; x += 2) for (let y = 0; y < SIZE.height; y++) count += Number(at(x, y));
     return count;
   };
-  for (const draw of [drawBars, drawMeters]) {
-    const [low, middle, high] = [2, 5, 8].map(value => inked(draw, value));
+  for (const kind of ['bar', 'meter'] as const) {
+    const [low, middle, high] = [2, 5, 8].map(value => inked(kind, value));
     expect((high - middle) / (middle - low)).toBeCloseTo(1, 1);
   }
 });

@@ -1,6 +1,5 @@
 import { Hatching } from '../../App/Components/Displays/Canvas/Hatching';
 import { RasterLayer } from '../../App/Components/Displays/Canvas/Layer';
-import { showingOn } from '../../App/Components/Displays/Canvas/Projector';
 import { Easel } from '../../App/Components/Displays/Canvas/SkiaPen';
 import { pressKey } from '../../App/Components/Displays/Graph/Desk';
 import type { GraphMarkup, GraphModel, Trace } from '../../App/Components/Displays/Graph/GraphModel';
@@ -9,52 +8,16 @@ import { firstFrames } from '../../App/Components/Displays/Graph/Rehearsal';
 import { toPixel } from '../../App/Components/Displays/Graph/Scale';
 import { TracePainter } from '../../App/Components/Displays/Graph/TracePainter';
 import { Viewport } from '../../App/Components/Displays/Graph/Viewport';
-import type { SoftwareScreen } from '../../App/Platform/Drawing/DrawingPort';
 import { Raster } from '../../App/Platform/Drawing/Raster.web';
 import { evenTime, seriesOf } from '../../App/Signal/Views';
 import { randomFrom } from '../analysis/classroomCases';
 import { graphOf, inkOf, lettering, look, traceOf } from './ink';
+import { screenOf, SIZE, strays } from './screens';
 
-const SIZE = { width: 300, height: 160 };
 const FRAMES = 120;
 const VOLTS = { name: 'Voltage', unit: 'V', range: { min: -2, max: 2 } };
 
 beforeAll(() => lettering.prepare(''));
-
-function screenOf(density: number, keepsLayers = false) {
-  const raster = new Raster(CanvasKit, SIZE.width * density, SIZE.height * density, true);
-  const easel = new Easel(lettering, density, true, keepsLayers);
-  let retouched = 0;
-  const screen: SoftwareScreen = {
-    close: () => raster.dispose(),
-    show: () => undefined,
-    draw(picture, _, __, retouch) {
-      if (retouch) retouched++;
-      return raster.draw(picture, density, retouch);
-    },
-  };
-  return {
-    raster,
-    retouched: () => retouched,
-    show: (scene: GraphScene, intact: boolean) => [...showingOn(screen, scene, easel, SIZE, intact)],
-  };
-}
-
-/** The pixels of one picture that are lighter or darker than all those within `slack` in the other. */
-function strays(one: Raster, other: Raster, slack: number) {
-  const [{ width }, ours, theirs] = [one.bounds, one.bytes(), other.bytes()];
-  const found = [];
-  for (let at = 0; at < ours.length; at += 4) {
-    if (ours[at] === theirs[at]) continue;
-    const near = [];
-    for (let dy = -slack; dy <= slack; dy++)
-      for (let dx = -slack; dx <= slack; dx++) near.push(theirs[at + (dy * width + dx) * 4]);
-    // A rule is 22 darker than the page.
-    if (ours[at] < Math.min(...near) - 20 || ours[at] > Math.max(...near) + 20)
-      found.push([(at / 4) % width, Math.floor(at / 4 / width)].join());
-  }
-  return found;
-}
 
 interface Case {
   rateHz: number;

@@ -1,6 +1,6 @@
 import { palette, space } from '../../Theme';
 
-import type { Pen, Size } from './Canvas/Scene';
+import type { Pen, Ruler, Size } from './Canvas/Scene';
 import type { Trace } from './Graph/GraphModel';
 
 type Key = Pick<Trace, 'label' | 'group' | 'color' | 'marks'>;
@@ -49,7 +49,7 @@ function drawKeys(pen: Pen, keys: readonly Key[], x: number, y: number, size: nu
 }
 
 /** As many entries as fit in a few rows at the top, then a count of the rest. */
-export function legendOf(ruler: Pick<Pen, 'measure'>, traces: readonly Key[], display: Size, size: number): Legend {
+export function legendOf(ruler: Ruler, traces: readonly Key[], display: Size, size: number): Legend {
   const box = {
     x: space.m,
     y: space.xs,

@@ -73,6 +73,8 @@ export interface Pen {
   layer(key: number): Layer | null;
 }
 
+export type Ruler = Pick<Pen, 'measure'>;
+
 /** A line that runs from left to right and a band, in the forms that the pen takes. */
 export interface Scribble {
   line: readonly number[];

@@ -1,12 +1,14 @@
 import { palette, space } from '../../../Theme';
 
+import { grown } from '../../../Models/Box';
 import { clamp } from '../../../Models/Clamp';
 import { DIGIT_WIDTH, drawRule, drawUprightAxis, fittedTitle, gutterFor, uprightTicks } from '../Axes';
-import type { Box, Pen, Size } from '../Canvas/Scene';
+import type { Box, Pen, Ruler, Size } from '../Canvas/Scene';
 import { toPixel } from '../Graph/Scale';
 import { legendOf } from '../Legend';
 import { textSizeIn, type Look } from '../Look';
-import { cellsFor, readingText, restOf, scaleOf, type Reading } from './Reading';
+import { movingText, type Face, type Mover } from './Face';
+import { cellsFor, restOf, scaleOf, shownValue, type Reading } from './Reading';
 
 const BAR_SHARE = 0.62;
 /** In ems. Bars with less room than this leave their names to a legend. */
@@ -29,8 +31,30 @@ function drawLabels(pen: Pen, labels: readonly string[], plot: Box, textSize: nu
   });
 }
 
-/** Bars that share a unit, on one axis. Returns the plot. */
-function drawPanel(pen: Pen, cell: Box, bars: readonly Reading[], textSize: number, { numbers }: Look): Box {
+/** `foot` is where the bar stands, and has no height. */
+function movingBar(reading: Reading, foot: Box, tipOf: (shown: Reading) => number): Mover {
+  const tip = tipOf(reading);
+  const upTo = (level: number): Box => ({ ...foot, y: Math.min(tip, level), height: Math.abs(tip - level) });
+  const box = upTo(foot.y);
+  // The bar is drawn past its base and cut there, so that only its tip is rounded.
+  const overshot = { ...box, y: tip > foot.y ? foot.y - space.s : tip, height: box.height + space.s };
+  const rounding = Math.min(space.xs, foot.width / 4);
+  return {
+    reading,
+    draw: pen => pen.clipped(box, () => pen.rect(overshot, reading.color, rounding)),
+    sweptSince: before => grown(upTo(tipOf(before)), rounding),
+  };
+}
+
+/** Bars that share a unit, on one axis. */
+function panelFace(
+  ruler: Ruler,
+  cell: Box,
+  bars: readonly Reading[],
+  textSize: number,
+  { numbers }: Look,
+  labelOf: (bar: Reading) => string,
+): Face {
   const [first] = bars;
   const name = bars.every(bar => bar.name === first.name) ? first.name : '';
   const top = Math.round(cell.y + textSize * 1.6);
@@ -39,10 +63,9 @@ function drawPanel(pen: Pen, cell: Box, bars: readonly Reading[], textSize: numb
   const ticks = uprightTicks(scale, height, textSize, numbers);
   const gutter = gutterFor(ticks, textSize);
   const plot = { x: cell.x + gutter, y: top, width: Math.max(1, cell.width - gutter - textSize), height };
-  const title = fittedTitle(pen, { name, unit: first.unit }, height, textSize);
-  drawUprightAxis(pen, { scale, ticks, title, side: 'left', keys: [] }, plot, cell.x, textSize);
 
   const levelOf = (value: number): number => clamp(toPixel(scale, value), scale.to, scale.from);
+  const tipOf = (bar: Reading): number => levelOf(shownValue(bar));
   const base = levelOf(restOf(first));
   const slot = plot.width / bars.length;
   const width = Math.min(slot * BAR_SHARE, height / 2);
@@ -52,20 +75,27 @@ function drawPanel(pen: Pen, cell: Box, bars: readonly Reading[], textSize: numb
     bold: true,
   };
 
-  bars.forEach((bar, index) => {
-    const x = plot.x + slot * (index + 0.5);
-    const tip = Number.isNaN(bar.value) ? base : levelOf(bar.value);
-    const box = { x: x - width / 2, y: Math.min(tip, base), width, height: Math.abs(tip - base) };
-    // The bar is drawn past its base and cut there, so that only its tip is rounded.
-    const overshot = { ...box, y: tip > base ? base - space.s : tip, height: box.height + space.s };
-    pen.clipped(box, () => pen.rect(overshot, bar.color, Math.min(space.xs, width / 4)));
-    if (figure.size >= 10) pen.text(readingText(bar, numbers), x, box.y - figure.size * 0.7, figure, 'center');
-  });
-  drawRule(pen, { ...plot, y: base, height: 0 }, palette.outline);
-  return plot;
+  return {
+    drawStill(pen) {
+      const title = fittedTitle(pen, { name, unit: first.unit }, height, textSize);
+      drawUprightAxis(pen, { scale, ticks, title, side: 'left', keys: [] }, plot, cell.x, textSize);
+      drawRule(pen, { ...plot, y: base, height: 0 }, palette.outline);
+      drawLabels(pen, bars.map(labelOf), plot, textSize);
+    },
+    movers: bars.flatMap((reading, index) => {
+      const x = plot.x + slot * (index + 0.5);
+      const bar = movingBar(reading, { x: x - width / 2, y: base, width, height: 0 }, tipOf);
+      if (figure.size < 10) return bar;
+      const text = movingText(ruler, reading, numbers, figure, (length, shown) => ({
+        x: x - length / 2,
+        y: Math.min(tipOf(shown), base) - figure.size * 0.7,
+      }));
+      return [bar, text];
+    }),
+  };
 }
 
-export function drawBars(pen: Pen, size: Size, readings: readonly Reading[], look: Look): void {
+export function barFaces(ruler: Ruler, size: Size, readings: readonly Reading[], look: Look): Face[] {
   const textSize = textSizeIn(size, look);
   const units = [...new Set(readings.map(reading => reading.unit))];
   const keys = [
@@ -74,18 +104,13 @@ export function drawBars(pen: Pen, size: Size, readings: readonly Reading[], loo
   const oneSource = readings.every(reading => reading.source === readings[0].source);
   const namedBelow =
     oneSource && keys.length > 1 && size.width / (readings.length * units.length) >= textSize * ROOM_FOR_A_NAME;
-  const legend = legendOf(pen, namedBelow || keys.length === units.length ? [] : keys, size, textSize);
+  const legend = legendOf(ruler, namedBelow || keys.length === units.length ? [] : keys, size, textSize);
   const top = legend.height;
-  legend.draw(pen);
-
-  cellsFor(units.length, { ...size, height: size.height - top }, 1).forEach((cell, index) => {
+  const panels = cellsFor(units.length, { ...size, height: size.height - top }, 1).map((cell, index) => {
     const bars = readings.filter(reading => reading.unit === units[index]);
-    const plot = drawPanel(pen, { ...cell, y: cell.y + top }, bars, textSize, look);
-    drawLabels(
-      pen,
-      bars.map(bar => (namedBelow ? bar.name : bar.source)),
-      plot,
-      textSize,
+    return panelFace(ruler, { ...cell, y: cell.y + top }, bars, textSize, look, bar =>
+      namedBelow ? bar.name : bar.source,
     );
   });
+  return [{ drawStill: pen => legend.draw(pen), movers: [] }, ...panels];
 }

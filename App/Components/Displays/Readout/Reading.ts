@@ -50,6 +50,11 @@ export function restOf(reading: Reading): number {
   return reading.unit === 'dB' ? scaleOf(reading).min : 0;
 }
 
+/** Where a bar or an arc ends. */
+export function shownValue(reading: Reading): number {
+  return Number.isNaN(reading.value) ? restOf(reading) : reading.value;
+}
+
 /** Cuts a display into the grid that gives each of `count` faces, of the given width to height, the most room. */
 export function cellsFor(count: number, { width, height }: Size, aspect: number): Box[] {
   const roomWith = (columns: number): number => Math.min(width / columns / aspect, height / Math.ceil(count / columns));

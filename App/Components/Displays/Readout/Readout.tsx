@@ -3,22 +3,19 @@ import { useTicker } from '../../../Helpers/useTicker';
 import { useWords } from '../../../Helpers/useWords';
 import { useLook } from '../Look';
 
-import { layout, palette } from '../../../Theme';
+import { layout } from '../../../Theme';
 
-import type { DisplayHandle, DisplayPorts, Scene } from '../Canvas/Scene';
-import { drawBars } from './Bars';
-import { drawDigits } from './Digits';
-import { drawMeters } from './Meter';
-import { captionOf, readingText, stampOf, type Reading } from './Reading';
+import type { DisplayHandle, DisplayPorts } from '../Canvas/Scene';
+import { captionOf, readingText, type Reading } from './Reading';
+import { ReadoutScene, type ReadoutKind } from './ReadoutScene';
 
 import { View } from 'react-native';
 import { SceneCanvas } from '../Canvas/SceneCanvas';
 
-const DRAWINGS = { digits: drawDigits, meter: drawMeters, bar: drawBars };
 const SUMMARY_EVERY_MS = 500;
 
 interface Props {
-  kind: keyof typeof DRAWINGS;
+  kind: ReadoutKind;
   /** Polled every frame. */
   read: () => readonly Reading[];
   ports: DisplayPorts;
@@ -31,17 +28,7 @@ interface Props {
 export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
   const { t } = useWords();
   const look = useLook(large);
-  const scene = useMemo(
-    (): Scene => ({
-      opaque: true,
-      stamp: () => stampOf(read(), look.numbers),
-      draw(pen, size) {
-        pen.ground(palette.page);
-        DRAWINGS[kind](pen, size, read(), look);
-      },
-    }),
-    [kind, read, look],
-  );
+  const scene = useMemo(() => new ReadoutScene(kind, read, look), [kind, read, look]);
   const spoken = useTicker(
     () =>
       read()

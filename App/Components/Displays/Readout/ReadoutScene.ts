@@ -1,0 +1,67 @@
+import { palette } from '../../../Theme';
+
+import { grown } from '../../../Models/Box';
+import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
+import type { Pen, Scene, Size } from '../Canvas/Scene';
+import type { Look } from '../Look';
+import { barFaces } from './Bars';
+import { digitFaces, figureEms } from './Digits';
+import type { FaceMaker, Mover } from './Face';
+import { meterFaces } from './Meter';
+import { scaleOf, stampOf, type Reading } from './Reading';
+
+const FACES = { digits: digitFaces, meter: meterFaces, bar: barFaces } satisfies Record<string, FaceMaker>;
+/** Smoothed edges and snapped text reach a little beyond their boxes. */
+const FRINGE = 2;
+
+export type ReadoutKind = keyof typeof FACES;
+
+interface Shown {
+  /** Holds all that the faces' still parts depend on. */
+  key: string;
+  readings: readonly Reading[];
+  movers: Mover[];
+}
+
+export class ReadoutScene implements Scene {
+  readonly opaque = true;
+
+  private onScreen?: Shown;
+
+  constructor(
+    private readonly kind: ReadoutKind,
+    private readonly read: () => readonly Reading[],
+    private readonly look: Look,
+  ) {}
+
+  stamp(): string {
+    return stampOf(this.read(), this.look.numbers);
+  }
+
+  draw(pen: Pen, size: Size): Shown {
+    const { look } = this;
+    const readings = this.read();
+    const faces = FACES[this.kind](pen, size, readings, look);
+    const stills = readings.map(reading => {
+      const { name, unit, source, color } = reading;
+      return [name, unit, source, color, scaleOf(reading), figureEms(reading, look.numbers)];
+    });
+    const key = JSON.stringify([this.kind, size, look, stills]);
+    const movers = faces.flatMap(face => face.movers);
+
+    pen.ground(palette.page);
+    pen.reused(key, steady => faces.forEach(face => face.drawStill(steady)));
+    movers.forEach(mover => mover.draw(pen));
+    return { key, readings, movers };
+  }
+
+  drawChanges(pen: Pen, size: Size, intact: boolean): Retouch | undefined {
+    const before = this.onScreen;
+    this.onScreen = this.draw(pen, size);
+    const { key, readings, movers } = this.onScreen;
+    if (!intact || key !== before?.key || movers.length === 0) return undefined;
+    return {
+      fresh: movers.map(mover => grown(mover.sweptSince(before.readings[readings.indexOf(mover.reading)]), FRINGE)),
+    };
+  }
+}
