@@ -33,7 +33,10 @@ function mapKeeping<Item>(items: Item[], change: (item: Item) => Item): Item[] {
  * Runs as they are shown: a typed column takes the name and unit that the set-up has given it since,
  * unless its values were typed in another unit.
  */
-export function withPlannedLabels(runs: Run[], planned: readonly Column[] = []): Run[] {
+export function withPlannedLabels<Held extends Pick<Run, 'columns'>>(
+  runs: Held[],
+  planned: readonly Column[] = [],
+): Held[] {
   return mapKeeping(runs, run => {
     const columns = mapKeeping(run.columns, column => labelled(column, planned));
     return columns === run.columns ? run : { ...run, columns };

@@ -5,11 +5,12 @@ import type { Experiment } from '../Models/Experiment';
 import { Fault, phraseOf } from '../Models/Fault';
 import { fitOf, type FitRequest, type FitResult, requestFor } from '../Models/FitResult';
 import { newId } from '../Models/Id';
+import type { Column } from '../Models/Run';
 import { same } from '../Models/Same';
 import { isDisplayTile } from '../Models/Tile';
 import type { FitUnits } from '../Services/Fits';
 import type { Services } from '../Services/Services';
-import { relabelledColumns, relabelledDisplay, relabelledFit } from '../Signal/Relabel';
+import { heldColumns, relabelledColumns, relabelledDisplay, relabelledFit } from '../Signal/Relabel';
 import type { WorkControl } from '../Signal/Work';
 import { analysisActions } from '../Stores/Analysis/Slice';
 import { selectUnits } from '../Stores/Settings/Selectors';
@@ -94,9 +95,9 @@ function* relabelFits(before: Experiment, after: Experiment): SagaGenerator<bool
   return changed.length > 0;
 }
 
-function* relabelDisplays(before: Experiment, after: Experiment): SagaGenerator<void> {
-  const newest = (yield* select(selectWorkspace)).runs.at(-1);
-  const columns = newest ? relabelledColumns(newest, before, after) : [];
+function* relabelDisplays(before: Experiment, after: Experiment, drawnUnder: readonly Column[]): SagaGenerator<void> {
+  const { runs } = yield* select(selectWorkspace);
+  const columns = relabelledColumns(heldColumns(after, runs, drawnUnder), before, after);
   if (columns.every(column => column.unit === column.formerUnit)) return;
   for (const tile of after.pages.flatMap(page => page.tiles).filter(isDisplayTile)) {
     const config = relabelledDisplay(tile.config, after, columns);
@@ -106,22 +107,26 @@ function* relabelDisplays(before: Experiment, after: Experiment): SagaGenerator<
 
 /** Units and formulas change here, in another tab, or at a session's host. */
 function* followColumns(services: Services): SagaGenerator<void> {
-  const { opened, edited, refreshed } = workspaceActions;
+  const { opened, edited, refreshed, tileEdited } = workspaceActions;
   const following: Partial<Record<Change, Task>> = {};
   function* follow(changed: Change): SagaGenerator<void> {
     following[changed]?.cancel();
     following[changed] = yield* fork(() => guarded(followChange)(services, changed));
   }
 
+  // The typed columns when a sketch or a fixed range could last have been made. A unit arrives letter by letter.
+  let drawnUnder: readonly Column[] | undefined;
   for (;;) {
     const last = yield* select(selectExperiment);
-    const action = yield* take([opened.type, edited.type, refreshed.type]);
+    const action = yield* take([opened.type, edited.type, refreshed.type, tileEdited.type]);
     const after = yield* select(selectExperiment);
     if (!after) continue;
     const before = last?.id === after.id ? last : after;
-    if (edited.match(action)) yield* relabelDisplays(before, after);
-    // Another tab relabels the fits itself, and a session's host has none of a participant's.
+    const isRedrawn = opened.match(action) || (!refreshed.match(action) && after.pages !== before.pages);
+    if (isRedrawn || !drawnUnder) drawnUnder = before.setup.typedColumns;
+    // Another tab relabels the sketches and fits itself, and a session's host has none of a participant's.
     const isOwnTask = edited.match(action) || after.sourceSessionCode !== undefined;
+    if (isOwnTask) yield* relabelDisplays(before, after, drawnUnder);
     const isRelabelled = yield* relabelFits(isOwnTask ? before : after, after);
     if (isRelabelled) yield* follow('rows');
     if (isRelabelled || after.formulas !== before.formulas) yield* follow('formulas');

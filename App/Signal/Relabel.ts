@@ -1,24 +1,37 @@
 import { chosenColumns, xColumnIdOf } from '../Models/Display';
-import type { Experiment } from '../Models/Experiment';
+import { sourcesOf, type Experiment } from '../Models/Experiment';
 import type { FitResult } from '../Models/FitResult';
-import type { Column, Run } from '../Models/Run';
+import { typedColumn, type Column, type Run } from '../Models/Run';
 import type { AxisRange, DisplayConfig } from '../Models/Tile';
 import { withPlannedLabels } from '../Models/TypedColumns';
 import { conversionBetween, convert } from './Units';
 
 type Labels = Pick<Experiment, 'setup' | 'formulas'>;
+type Held = Pick<Run, 'columns'>;
 
 /** A column whose values stayed as they were through an edit. If its unit did not, it was retyped, not converted. */
 interface Relabelled extends Column {
   formerUnit: string;
 }
 
-function columnsUnder({ setup, formulas }: Labels, run: Run): (Column & { expression?: string })[] {
+function columnsUnder({ setup, formulas }: Labels, run: Held): (Column & { expression?: string })[] {
   return [...withPlannedLabels([run], setup.typedColumns)[0].columns, ...formulas];
 }
 
+/**
+ * The stored columns that displays follow: the newest run's, and the planned ones that it lacks. A typed column that
+ * no run holds counts as stored in its unit in `drawnUnder`, so only a first unit relabels what was drawn.
+ */
+export function heldColumns({ setup, inputs }: Experiment, runs: readonly Run[], drawnUnder: readonly Column[]): Held {
+  const newest = runs.at(-1)?.columns ?? [];
+  const unitless = setup.typedColumns.map(column => ({ ...column, unit: '' }));
+  const known = new Map([...unitless, ...drawnUnder, ...runs.flatMap(run => run.columns)].map(each => [each.id, each]));
+  const lacking = sourcesOf({ needs: inputs, setup }).filter(planned => newest.every(({ id }) => id !== planned.id));
+  return { columns: [...newest, ...lacking.map(planned => typedColumn(known.get(planned.id) ?? planned))] };
+}
+
 /** `run` is as it is stored. */
-export function relabelledColumns(run: Run, before: Labels, after: Labels): Relabelled[] {
+export function relabelledColumns(run: Held, before: Labels, after: Labels): Relabelled[] {
   const former = columnsUnder(before, run);
   return columnsUnder(after, run).flatMap(column => {
     const old = former.find(({ id, expression }) => id === column.id && expression === column.expression);

@@ -116,14 +116,15 @@ test('a fit that was stored without the unit of its column takes it as the exper
   expect(table.state().workspace.fits).toMatchObject([{ xUnit: 'mL', count: 2, params: near([10, 0]) }]);
 });
 
+const drawnIn = (unit: string) => ({
+  measurementIds: [],
+  prediction: { xUnit: unit, yUnit: 'g', strokes: [[[1, 10] as [number, number]]] },
+  ranges: { x: { min: 0, max: 5, unit }, y: { min: 0, max: 99, unit: 'g' } },
+});
+
 test('a prediction and a fixed range take a first unit with their column, and stay in one that was typed in', async () => {
   const table = await typedTable();
   const tile = () => table.state().workspace.experiment!.pages[0].tiles.find(isDisplayTile)!;
-  const drawnIn = (unit: string) => ({
-    measurementIds: [],
-    prediction: { xUnit: unit, yUnit: 'g', strokes: [[[1, 10] as [number, number]]] },
-    ranges: { x: { min: 0, max: 5, unit }, y: { min: 0, max: 99, unit: 'g' } },
-  });
   await table.act(workspaceActions.tileEdited({ ...tile(), config: drawnIn('') }));
   for (const typed of ['m', 'mm']) await table.setUp(lengthIn(typed), { ...Y, unit: 'kg' });
   expect(tile().config).toEqual(drawnIn('mm'));
@@ -136,4 +137,44 @@ test("a fixed range stays with its column while another column's unit is typed t
   await table.act(workspaceActions.tileEdited({ ...tile(), config }));
   for (const unit of ['g', 'g/', 'g/L']) await table.setUp({ ...X, unit }, Y);
   expect(tile().config).toEqual(config);
+});
+
+async function sketchedBeforeAnyRun(x: Column) {
+  const rig = newRig({ sagas: [...RECORDING_SAGAS, analysisSaga] });
+  await rig.prepare([], { mode: 'keep', typedColumns: [X, Y] });
+  const experiment = () => rig.state().workspace.experiment!;
+  const tile = () => experiment().pages[0].tiles.find(isDisplayTile)!;
+  const setUp = (column: Column) => rig.act(edited({ setup: { ...experiment().setup, typedColumns: [column, Y] } }));
+  await setUp(x);
+  await rig.act(workspaceActions.tileEdited({ ...tile(), config: drawnIn(x.unit) }));
+  return { ...rig, experiment, setUp, tile };
+}
+
+test('a prediction that was sketched before any run takes the first unit of its column', async () => {
+  const { setUp, tile } = await sketchedBeforeAnyRun(X);
+  for (const typed of ['m', 'mn', 'm', 'mm']) await setUp(lengthIn(typed));
+  expect(tile().config).toEqual(drawnIn('mm'));
+});
+
+test("a participant's prediction takes the first unit that the session's host gives", async () => {
+  const { act, experiment, tile, vault } = await sketchedBeforeAnyRun(X);
+  await act(edited({ sourceSessionCode: 'ABC234' }));
+  await vault.edit(experiment().id, { setup: { ...experiment().setup, typedColumns: [VOLUME, Y] } });
+  await act();
+  expect(tile().config).toEqual(drawnIn('mL'));
+});
+
+test('a prediction that was sketched in a unit before any run stays in it, to be converted', async () => {
+  const { setUp, tile } = await sketchedBeforeAnyRun(lengthIn('cm'));
+  for (const typed of ['c', '', 'm']) await setUp(lengthIn(typed));
+  expect(tile().config).toEqual(drawnIn('cm'));
+});
+
+test('a prediction takes the first unit of a column that was added after the last run', async () => {
+  const table = await typedTable();
+  const tile = () => table.state().workspace.experiment!.pages[0].tiles.find(isDisplayTile)!;
+  await table.setUp({ ...X, id: 'added' }, Y);
+  await table.act(workspaceActions.tileEdited({ ...tile(), config: drawnIn('') }));
+  for (const typed of ['m', 'mm']) await table.setUp({ ...lengthIn(typed), id: 'added' }, Y);
+  expect(tile().config).toEqual(drawnIn('mm'));
 });
