@@ -19,7 +19,7 @@ export interface Refusal {
   message: string;
 }
 
-interface Props extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
   value: number | null;
   /** Null while the field is empty or holds no number. */
   onChange: (value: number | null) => void;
@@ -77,6 +77,7 @@ export function NumberField(props: Props): ReactElement {
   function type(next: string): void {
     setTyped({ text: next, over: value });
     onChange(read(next));
+    field.onChangeText?.(next);
   }
 
   return (

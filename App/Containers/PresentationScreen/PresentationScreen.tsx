@@ -15,6 +15,7 @@ import { CollectionView } from '../Shared/CollectionView';
 import { ExperimentGate } from '../Shared/ExperimentGate';
 import { PageTurner } from '../Shared/PageTurner';
 import { ToolButton } from '../Shared/Record/ToolButton';
+import { RefusalKeeper } from '../Shared/Rows/RefusalKeeper';
 
 export default function PresentationScreen({ route }: ScreenProps<'Presentation'>): ReactElement {
   const { experimentId, tileId } = route.params;
@@ -38,11 +39,13 @@ function Presentation({ experiment, tileId }: { experiment: Experiment; tileId?:
     <SafeAreaView role="main" style={styles.page}>
       <StatusBar hidden />
       {!tile && <PageTurner experiment={experiment} />}
-      <CollectionView
-        large
-        page={page}
-        tools={<ToolButton icon="arrow-collapse" label={t('common.close')} onPress={routes.goBack} />}
-      />
+      <RefusalKeeper>
+        <CollectionView
+          large
+          page={page}
+          tools={<ToolButton icon="arrow-collapse" label={t('common.close')} onPress={routes.goBack} />}
+        />
+      </RefusalKeeper>
     </SafeAreaView>
   );
 }

@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useMemo, type ReactElement } from 'react';
+import { lazy, Suspense, useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useWindowDimensions } from 'react-native';
 
@@ -6,6 +6,7 @@ import { PhoneContext } from '../../Helpers/useLayout';
 import { MirroredContext } from '../../Helpers/useMirrored';
 import { NumbersContext } from '../../Helpers/useNumbers';
 import { useAppSelector } from '../../Stores/Hooks';
+import { useReloadGuard } from '../Shared/useReloadGuard';
 import { useServices } from './ServicesContext';
 import { useGuestScreens } from './useGuestScreens';
 
@@ -32,9 +33,7 @@ function ExportWatch(): ReactElement {
 
 /** Reloading or closing a browser's tab would end the run. */
 function RunGuard(): null {
-  const { leaving } = useServices().ports;
-  const going = useAppSelector(state => state.recording.phase !== 'idle');
-  useEffect(() => (going ? leaving.askFirst() : undefined), [going, leaving]);
+  useReloadGuard(useAppSelector(state => state.recording.phase !== 'idle'));
   return null;
 }
 

@@ -15,6 +15,7 @@ import { NameDialog } from '../../Components/NameDialog';
 import { CollectionView } from './CollectionView';
 import { PageTurner } from './PageTurner';
 import { PredictionSketch } from './PredictionSketch';
+import { RefusalKeeper } from './Rows/RefusalKeeper';
 import { Screen } from './Screen';
 
 interface Props {
@@ -44,12 +45,14 @@ export function CollectionScreen({ experiment, steps }: Props): ReactElement {
   return (
     <Screen body="fill" menu={menu}>
       {sketched && <PredictionSketch tile={sketched} onClose={finish} />}
-      {!sketched && !wasSketching && (
-        <>
-          {!short && turner}
-          <CollectionView page={page} steps={steps ?? (short && turner)} />
-        </>
-      )}
+      <RefusalKeeper>
+        {!sketched && !wasSketching && (
+          <>
+            {!short && turner}
+            <CollectionView page={page} steps={steps ?? (short && turner)} />
+          </>
+        )}
+      </RefusalKeeper>
       {task === 'rename' && (
         <NameDialog
           title={t('home.renameTitle')}

@@ -84,8 +84,8 @@ export function KeepPanel({ fold }: Props): ReactElement {
   const isAsking =
     awaitedRow !== null && run?.id !== finishedRunId && awaitedRow < rows.count && rows.typedColumns.length > 0;
   const points =
-    rows.count > 0 ? (
-      <RowsEditor key={run?.id} mode="keep" rows={rows} />
+    run && rows.count > 0 ? (
+      <RowsEditor key={run.id} runId={run.id} mode="keep" rows={rows} />
     ) : (
       <Txt tone="muted" style={styles.hint}>
         {t('keep.hint')}

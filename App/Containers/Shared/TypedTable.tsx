@@ -61,7 +61,7 @@ export function TypedTable(): ReactElement {
         </View>
         <Button {...add} kind="plain" icon="plus" />
       </View>
-      <RowsEditor key={run.id} mode="table" rows={rows} />
+      <RowsEditor key={run.id} runId={run.id} mode="table" rows={rows} />
     </View>
   );
 }

@@ -4,12 +4,14 @@ import type { TextInput } from 'react-native';
 import { useNames } from '../../../Helpers/useNames';
 import { useNumbers } from '../../../Helpers/useNumbers';
 import { useWords } from '../../../Helpers/useWords';
+import { useRefusedCells } from './useRefusals';
 
 import type { Rows } from './useRows';
 
 import { EntryDialog } from '../../../Components/EntryDialog';
 import { NumberField } from '../../../Components/NumberField';
 import { PanelLine } from '../../../Components/Panel';
+import { LeaveGuard } from '../LeaveGuard';
 
 interface Props {
   rows: Rows;
@@ -25,6 +27,8 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
   const { columns, typedColumns } = rows;
   const fields = useRef<(TextInput | null)[]>([]);
   const [values, setValues] = useState(() => typedColumns.map((): number | null => null));
+  const [isBegun, setBegun] = useState(false);
+  const { guarded } = useRefusedCells();
   const firstEmpty = values.indexOf(null);
 
   function save(): void {
@@ -72,12 +76,14 @@ export function KeptPointDialog({ rows, row, onClose }: Props): ReactElement {
               }
               value={values[index]}
               onChange={value => setValues(values.map((old, which) => (which === index ? value : old)))}
+              onChangeText={() => setBegun(true)}
               submitBehavior="submit"
               // react-native-web knows only this older name.
               blurOnSubmit={false}
               onSubmitEditing={submit}
             />
           ))}
+          <LeaveGuard unsaved={isBegun && !guarded} />
         </>
       )}
     </EntryDialog>

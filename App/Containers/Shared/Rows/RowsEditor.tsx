@@ -11,22 +11,25 @@ import { layout, lettering, palette, space } from '../../../Theme';
 import { MAX_CELL_WIDTH, MIN_CELL_WIDTH, sheetWidth, styles } from './RowsStyle';
 
 import { longestWordEms } from '../../../Helpers/TextWidth';
+import type { Column } from '../../../Models/Run';
 import type { ColumnData } from '../../../Signal/ColumnData';
 import type { Rows } from './useRows';
 
 import { Dialog } from '../../../Components/Dialog';
 import { IconButton } from '../../../Components/IconButton';
 import { Txt } from '../../../Components/Txt';
+import { RefusalLine } from './RefusalLine';
 import { TypedCell } from './TypedCell';
 
 interface Props {
+  runId: string;
   rows: Rows;
   /** A typed table ends with an empty row to type in. Kept points are listed newest first, next to Keep. */
   mode: 'keep' | 'table';
 }
 
 /** Typed cells can be corrected and rows removed. Readings and calculated values are only shown. */
-export function RowsEditor({ rows, mode }: Props): ReactElement {
+export function RowsEditor({ runId, rows, mode }: Props): ReactElement {
   const { t } = useWords();
   const names = useNames();
   const numbers = useNumbers();
@@ -38,10 +41,8 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   // The row after the one being typed is there before that is saved, so that Enter has somewhere to go.
   const [begunCount, setBegunCount] = useState(0);
   const [removals, setRemovals] = useState(0);
-  const refusals = useRefusals();
+  const refusals = useRefusals(runId);
   const filledCount = Math.max(count, begunCount, ...refusals.cells.map(({ row }) => row + 1));
-  const refused = refusals.cells.at(-1);
-  const refusedColumn = typedColumns.find(({ id }) => id === refused?.columnId);
   const isEditable = typedColumns.length > 0 || mode === 'keep';
   const order =
     mode === 'keep'
@@ -63,7 +64,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
     setRemovals(removals + 1);
   }
 
-  function nameOf(column: ColumnData, row: number): string {
+  function nameOf(column: Column, row: number): string {
     return t('typedTable.cell', { column: names.column(column), row: row + 1 });
   }
 
@@ -116,11 +117,7 @@ export function RowsEditor({ rows, mode }: Props): ReactElement {
   return (
     <View style={layout.fill}>
       {/* A cell is too narrow for its message, and a keyboard may cover the table's foot. */}
-      {refused && refusedColumn && (
-        <Txt role="alert" kind="small" tone="danger" style={styles.refusal}>
-          {`${nameOf(refusedColumn, refused.row)}: ${refused.refusal.message}`}
-        </Txt>
-      )}
+      <RefusalLine runId={runId} columns={typedColumns} nameOf={nameOf} />
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.sheet}>
         <View style={[styles.sheet, { width: sheetWidth(columns.length, cellWidth) }]}>
           <View style={styles.head}>

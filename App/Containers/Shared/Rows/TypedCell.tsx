@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useLull } from '../../../Helpers/useLull';
+import { useReloadGuard } from '../useReloadGuard';
 
 import { styles } from './RowsStyle';
 
@@ -29,10 +30,18 @@ export function TypedCell({ label, saved, onSave, onType, onEnter, refusal, onRe
   const [draft, setDraft] = useState<{ value: number | null; over: number } | null>(null);
   if (draft && !isFocused && !Object.is(draft.over, saved)) setDraft(null);
   const stored = Number.isNaN(saved) ? null : saved;
+  const [isWaiting, setWaiting] = useState(false);
+  const [hasText, setHasText] = useState(false);
+  // A beginning such as 2e is neither saved nor refused until the cell is left.
+  useReloadGuard(isWaiting || (isFocused && hasText && draft?.value === null));
 
   function type(value: number | null): void {
     setDraft({ value, over: saved });
-    lull.after(() => (value === null && stored === null ? undefined : onSave(value)));
+    setWaiting(true);
+    lull.after(() => {
+      if (value !== null || stored !== null) onSave(value);
+      setWaiting(false);
+    });
     onType();
   }
 
@@ -49,6 +58,7 @@ export function TypedCell({ label, saved, onSave, onType, onEnter, refusal, onRe
       label={label}
       value={draft ? draft.value : stored}
       onChange={type}
+      onChangeText={text => setHasText(text.trim() !== '')}
       held={{ refusal, onChange: onRefusal }}
       onFocus={() => setFocused(true)}
       onBlur={leave}

@@ -1,11 +1,28 @@
-import { useState } from 'react';
+import { createContext, useContext, type Dispatch, type SetStateAction } from 'react';
 
 import type { Refusal } from '../../../Components/NumberField';
 
-interface RefusedCell {
+export interface RefusedCell {
+  runId: string;
   columnId: string;
   row: number;
   refusal: Refusal;
+}
+
+interface RefusedCells {
+  /** Of every run. The newest is last. */
+  cells: RefusedCell[];
+  setCells: Dispatch<SetStateAction<RefusedCell[]>>;
+  /** Whether the screen already asks before it is left. */
+  guarded: boolean;
+}
+
+export const RefusedCellsContext = createContext<RefusedCells | null>(null);
+
+export function useRefusedCells(): RefusedCells {
+  const kept = useContext(RefusedCellsContext);
+  if (!kept) throw new Error('useRefusedCells needs a RefusalKeeper above it');
+  return kept;
 }
 
 interface Refusals {
@@ -16,20 +33,24 @@ interface Refusals {
   removeRow: (row: number) => void;
 }
 
-/** The cells whose text is not a number. It is not saved, so it is kept here while rows scroll away or move up. */
-export function useRefusals(): Refusals {
-  const [cells, setCells] = useState<RefusedCell[]>([]);
+/** A run's cells whose text is not a number. It is not saved, so it is kept here while rows scroll away or move up. */
+export function useRefusals(runId: string): Refusals {
+  const { cells: all, setCells } = useRefusedCells();
+  const cells = all.filter(cell => cell.runId === runId);
+  const isIn = (cell: RefusedCell, row: number): boolean => cell.runId === runId && cell.row === row;
   return {
     cells,
     at: (columnId, row) => cells.find(cell => cell.columnId === columnId && cell.row === row)?.refusal,
     set: (columnId, row, refusal) =>
       setCells(old => [
-        ...old.filter(cell => cell.columnId !== columnId || cell.row !== row),
-        ...(refusal ? [{ columnId, row, refusal }] : []),
+        ...old.filter(cell => cell.columnId !== columnId || !isIn(cell, row)),
+        ...(refusal ? [{ runId, columnId, row, refusal }] : []),
       ]),
     removeRow: row =>
       setCells(old =>
-        old.filter(cell => cell.row !== row).map(cell => (cell.row > row ? { ...cell, row: cell.row - 1 } : cell)),
+        old
+          .filter(cell => !isIn(cell, row))
+          .map(cell => (cell.runId === runId && cell.row > row ? { ...cell, row: cell.row - 1 } : cell)),
       ),
   };
 }
