@@ -65,7 +65,7 @@ function* remove(services: Services, { payload }: PayloadAction<string>): SagaGe
 export function* librarySaga(services: Services): SagaGenerator<void> {
   yield* takeLatest(libraryActions.listRequested, () => list(services));
   yield* takeLeading(libraryActions.openRequested, guarded(open), services);
-  yield* takeEvery(libraryActions.mediaRequested, fetchMedia, services);
+  yield* takeLatest(libraryActions.mediaRequested, fetchMedia, services);
   yield* takeLeading(libraryActions.saveRequested, ({ payload }) => save(services, payload));
   yield* takeEvery(libraryActions.received, guarded(receive), services);
   yield* takeEvery(libraryActions.removeRequested, guarded(remove), services);

@@ -29,6 +29,20 @@ function withoutMedia(records: Iterable<Cached>): Activity[] {
 
 export function onlineCatalogue(needs: OnlineNeeds): OnlineCatalogue {
   const cache = needs.vault.collection<Cached>('catalogue');
+  const arriving = new Map<string, Promise<void>>();
+
+  async function fetchMissing(activityId: string, item: MediaItem): Promise<void> {
+    if (await needs.media.get(item.id)) return;
+    await needs.media.restore(item, await needs.api.downloadActivityMedia(activityId, item.id));
+  }
+
+  /** A download outlasts the screen that began it, so whoever asks meanwhile waits for the same one. */
+  function fetchOnce(activityId: string, item: MediaItem): Promise<void> {
+    const arrival = arriving.get(item.id) ?? fetchMissing(activityId, item).finally(() => arriving.delete(item.id));
+    arriving.set(item.id, arrival);
+    return arrival;
+  }
+
   return {
     cached: async () => withoutMedia(await cache.list()),
 
@@ -55,8 +69,7 @@ export function onlineCatalogue(needs: OnlineNeeds): OnlineCatalogue {
 
     async fetchMedia(activityId, wantedIds) {
       for (const item of (await cache.get(activityId))?.media ?? []) {
-        if (!wantedIds.includes(item.id) || (await needs.media.get(item.id))) continue;
-        await needs.media.restore(item, await needs.api.downloadActivityMedia(activityId, item.id));
+        if (wantedIds.includes(item.id)) await fetchOnce(activityId, item);
       }
     },
   };
