@@ -7,9 +7,12 @@ import { usePageEditing } from '../Shared/PageEditor/usePageEditing';
 
 import { styles } from './PageBuilderScreenStyle';
 
-import { withWorkOf } from '../../Models/Assessment';
+import { MAX_PAGES } from '../../../contracts/limits';
 import { knownColumns } from '../../Models/Display';
 import type { Experiment } from '../../Models/Experiment';
+import { openPageOf } from '../../Models/Page';
+import { mergedPages } from '../../Models/PageMerge';
+import { uiActions } from '../../Stores/Ui/Slice';
 import { selectRuns } from '../../Stores/Workspace/Selectors';
 import { workspaceActions } from '../../Stores/Workspace/Slice';
 
@@ -36,8 +39,14 @@ function PageBuilder({ experiment }: { experiment: Experiment }): ReactElement {
   }, [saved, routes]);
 
   function save(): void {
-    const pages = withWorkOf(experiment.pages, editing.pages);
-    dispatch(workspaceActions.edited({ pages, pageIndex: editing.pageIndex }));
+    const pages = mergedPages({ initial: editing.initial, edited: editing.pages, current: experiment.pages });
+    if (pages.length > MAX_PAGES) {
+      dispatch(uiActions.toasted({ tone: 'error', phrase: { key: 'builder.full', values: { limit: MAX_PAGES } } }));
+      return;
+    }
+    const followed = pages.findIndex(({ id }) => id === openPageOf(editing).id);
+    const pageIndex = followed >= 0 ? followed : Math.min(editing.pageIndex, pages.length - 1);
+    dispatch(workspaceActions.edited({ pages, pageIndex }));
     setSaved(true);
   }
 

@@ -5,6 +5,8 @@ import { useUndoable, type Undoable } from '../../../Helpers/useUndoable';
 import { renumbered, type Page } from '../../../Models/Page';
 
 export interface PageEditing extends Pick<Undoable<Page[]>, 'undo' | 'redo'> {
+  /** The pages as they were when editing began. */
+  initial: Page[];
   pages: Page[];
   pageIndex: number;
   changed: boolean;
@@ -30,6 +32,7 @@ export function usePageEditing(given: Page[], firstIndex = 0): PageEditing {
   if (shown.pages !== pages) show({ pages, index: pageIndex });
 
   return {
+    initial,
     pages,
     pageIndex,
     undo,
