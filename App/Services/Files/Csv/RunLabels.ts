@@ -116,13 +116,26 @@ function labelsAll(reading: Reading): boolean {
   return !labels.has(undefined) && (repeatsAcrossRuns(reading) || labels.size < named.length);
 }
 
+/** "Run 1: Mass (g)", an empty column, then "Run 2: pH": whole tables, which share neither a name nor a time. */
+export function tablesApart(texts: readonly string[]): Reading | undefined {
+  const labels = texts.map(text => /^(.+?): ./.exec(text)?.[1]);
+  const starts = labels.filter((_label, index) => texts[index] && !texts[index - 1]);
+  const oneEach = [starts, labels].every(some => new Set(some.filter(Boolean)).size === starts.length);
+  if (starts.length < 2 || !oneEach) return undefined;
+  return labels.map((run, index) => ({
+    ...readHeading(texts[index].slice(run ? run.length + 2 : 0)),
+    run: run?.trim(),
+  }));
+}
+
 /** Reads a header's cells, and tells which run each belongs to when runs stand side by side. */
 export function labelRuns(texts: readonly string[], groups: readonly string[]): LabelledHeading[] {
   const plain = texts.map(readHeading);
   const written = [byPrefix(texts, plain), withoutSideLabels(bySuffix(texts, plain))];
   const startsWithTime = plain.length > 0 && timeClaimOf(plain[0]) !== null;
   return filledIn(
-    written.find(labelsTime) ??
+    tablesApart(texts) ??
+      written.find(labelsTime) ??
       written.find(labelsAll) ??
       [byTimeName(plain), byGroupRow(plain, groups), startsWithTime ? byRepetition(plain) : []].find(
         repeatsAcrossRuns,

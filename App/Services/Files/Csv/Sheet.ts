@@ -4,6 +4,7 @@ import type { ByteStream } from '../ByteStream';
 import { groupBy } from './GroupBy';
 import { findHeader, type Header } from './Header';
 import { readRows, type RowSink } from './Rows';
+import { tablesApart } from './RunLabels';
 import { SheetBuilder, type Allowance, type SheetColumn } from './SheetBuilder';
 import type { MarkedRow } from './SummaryRows';
 import { timeClaimOf } from './TimeWords';
@@ -16,6 +17,8 @@ export interface Sheet {
   columns: SheetColumn[];
   /** Whether commas separate the cells, which leaves the point as the usual decimal mark. */
   commaSeparated: boolean;
+  /** Whether each run is a table of its own, whose time is no other run's. */
+  runsApart: boolean;
   /** The rows at which the header comes again. */
   repeats: number[];
   /** The rows whose label suggests a total or an average. */
@@ -73,5 +76,14 @@ export async function readSheet(
   const columns = builder.columns();
   refuseSprawl(columns);
   const { repeats, marked } = builder;
-  return { path, firstRow: header.bodyStart + 1, columns, commaSeparated: delimiter === ',', repeats, marked };
+  const runsApart = tablesApart(header.names) !== undefined;
+  return {
+    path,
+    firstRow: header.bodyStart + 1,
+    columns,
+    commaSeparated: delimiter === ',',
+    runsApart,
+    repeats,
+    marked,
+  };
 }

@@ -92,7 +92,9 @@ function columnsBetween(track: Track, from: number, to: number, sorted: boolean)
 /** Works out a table's runs. */
 export function* runsOf(sheet: Sheet, findings: Findings): Work<{ runs: TableRun[]; fields: Field[] }> {
   const fields = fieldsOf(sheet, findings);
-  const groups = groupBy(pairWithTimes(fields, findings.choices.timeKey), ({ field }) => field.run);
+  const tables = sheet.runsApart ? [...groupBy(fields, field => field.run).values()] : [fields];
+  const paired = tables.flatMap(table => pairWithTimes(table, findings.choices.timeKey));
+  const groups = groupBy(paired, ({ field }) => field.run);
   const runs: TableRun[] = [];
   let done = 0;
   for (const [run, members] of groups) {

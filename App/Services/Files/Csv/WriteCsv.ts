@@ -10,11 +10,12 @@ import { shapeOf } from './Cell';
 import { groupBy } from './GroupBy';
 import { readHeading } from './Heading';
 import { readNumber } from './NumberCell';
+import { labelRuns } from './RunLabels';
 import { timeClaimOf } from './TimeWords';
 
 interface CsvColumn {
   heading: string;
-  values: Samples;
+  values: Pick<Samples, 'read'>;
   length: number;
   tidy: (value: number) => number;
 }
@@ -26,6 +27,7 @@ const BATCH_CELLS = 1 << 13;
 const APPEND_LENGTH = 1 << 19;
 /** The powers of ten that a float64 holds exactly. */
 const POWERS_OF_TEN = Array.from({ length: 23 }, (_unused, power) => Number(`1e${power}`));
+const EMPTY_COLUMN: CsvColumn = { heading: '', values: { read: () => new Float64Array(0) }, length: 0, tidy: exactly };
 
 function rounded(value: number, digits: number): number {
   const scale = POWERS_OF_TEN[digits - 1 - Math.floor(Math.log10(Math.abs(value || 1)))];
@@ -65,7 +67,7 @@ function prefixesOf(runs: readonly RunColumns[], locale: CsvLocale): string[] {
   );
   return names.map((name, index) => {
     const unique = names.indexOf(name) === names.lastIndexOf(name);
-    return runs.length === 1 ? '' : `${name}${unique ? '' : ` #${runs[index].run.number}`}: `;
+    return `${name}${unique ? '' : ` #${runs[index].run.number}`}: `;
   });
 }
 
@@ -77,26 +79,42 @@ function timeLikeFirst(columns: readonly ColumnData[], locale: CsvLocale): Colum
   return [...new Set([...plain, ...partly, ...columns])];
 }
 
+function columnsOf({ run, columns }: RunColumns, locale: CsvLocale): CsvColumn[] {
+  return [...groupBy(columns, column => column.clock).values()].flatMap(together => {
+    const ordered = run.mode === 'table' ? together : timeLikeFirst(together, locale);
+    const own = ordered.map(({ name, unit, values, origin }) => ({
+      heading: headingOf(locale.measurement(name), unit),
+      values,
+      length: values.length,
+      tidy: origin === 'sensor' ? asRead : exactly,
+    }));
+    const { time, values } = together.reduce((longest, column) =>
+      column.values.length > longest.values.length ? column : longest,
+    );
+    const heading = headingOf(locale.time, 's');
+    return run.mode === 'table' ? own : [{ heading, values: time, length: values.length, tidy: exactly }, ...own];
+  });
+}
+
+/** "Left: Force" beside "Right: Force" would be read back as two runs, unless both bear the name of one. */
+function passesForRuns(columns: readonly CsvColumn[]): boolean {
+  const headings = columns.map(({ heading }) => heading);
+  return labelRuns(headings, []).some(({ run }) => run !== '');
+}
+
 function layOut(given: readonly RunColumns[], locale: CsvLocale): CsvColumn[] {
   // Runs without time go first, where no reader can take another run's time column for theirs.
-  const runs = [...given.filter(({ run }) => run.mode === 'table'), ...given.filter(({ run }) => run.mode !== 'table')];
+  const typed = given.filter(({ run }) => run.mode === 'table');
+  const runs = [...typed, ...given.filter(({ run }) => run.mode !== 'table')];
+  const tables = runs.map(run => columnsOf(run, locale));
+  if (tables.length === 1 && !passesForRuns(tables[0])) return tables[0];
   const prefixes = prefixesOf(runs, locale);
-  return runs.flatMap(({ run, columns }, index) =>
-    [...groupBy(columns, column => column.clock).values()].flatMap(together => {
-      const ordered = run.mode === 'table' ? together : timeLikeFirst(together, locale);
-      const own = ordered.map(({ name, unit, values, origin }) => ({
-        heading: prefixes[index] + headingOf(locale.measurement(name), unit),
-        values,
-        length: values.length,
-        tidy: origin === 'sensor' ? asRead : exactly,
-      }));
-      const { time, values } = together.reduce((longest, column) =>
-        column.values.length > longest.values.length ? column : longest,
-      );
-      const heading = prefixes[index] + headingOf(locale.time, 's');
-      return run.mode === 'table' ? own : [{ heading, values: time, length: values.length, tidy: exactly }, ...own];
-    }),
-  );
+  // A typed table has no time column to show where it starts, so empty columns part the runs.
+  const between = typed.length > 0 ? [EMPTY_COLUMN] : [];
+  return tables.flatMap((columns, index) => [
+    ...(index > 0 ? between : []),
+    ...columns.map(column => ({ ...column, heading: prefixes[index] + column.heading })),
+  ]);
 }
 
 /** Lines of commas and points. Numbers need no quoting, and JSON writes them natively, far faster than a cell at a time. */
