@@ -33,6 +33,9 @@ describe('a year of two digits', () => {
     ['25/03/01 6:00', '25/03/02 18:00', 1.5, 365.5],
     ['25.03.01', '25.03.02', 1, 365],
     ['24-03-01', '25-03-01', 365, 1],
+    ['23/03/01', '24/03/01', 366, 1],
+    ['23.09.15', '24.09.15', 366, 1],
+    ['24/10/01', '25/12/01', 426, 62],
   ])('may be at either end of %s and %s', async (first, last, ifFirst, ifLast) => {
     const text = dated(first, last);
     expect(await refusalOf(imported(text))).toBe(`Row 2 has “${first}”. Where is the year?`);
@@ -43,12 +46,19 @@ describe('a year of two digits', () => {
   test.each([
     ['13/03/25', '14/03/25'],
     ['31.12.24', '01.01.25'],
+    ['19/03/19', '20/03/19'],
     ['03-12-25', '03-13-25'],
     ['13-03-99', '14-03-99'],
     ['13-Mar-25', '14-Mar-25'],
     ['25年3月1日', '25年3月2日'],
   ])('needs no question in %s and %s', async (first, last) => {
     expect(await imported(dated(first, last))).toEqual(apart(1));
+  });
+
+  test('is not first if that lies in the future', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2027, 0, 8));
+    const lines = await imported(dated('26/03/25', '27/03/25')).finally(() => now.mockRestore());
+    expect(lines).toEqual(apart(1));
   });
 
   test('leaves the day and month open only if it is last', async () => {

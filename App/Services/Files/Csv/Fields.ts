@@ -44,8 +44,22 @@ function isConstant(values: Float64Array): boolean {
 
 /** Whether two successive dates are over half a year apart, as when days are read as years. */
 function leaps(dates: Float64Array): boolean {
+  return dates.some((date, index) => Math.abs(date - dates[index - 1]) > 183 * DAY_MS);
+}
+
+/** Whether "23/03/01, 24/03/01", read with the year first, are later dates that have passed, with other times between them. */
+function mayBeRecentYears(dates: Float64Array): boolean {
+  const now = Date.now();
+  const shiftOf = (date: number): number => swapDayAndYear(date) - date;
+  const firstShift = shiftOf(dates[0]);
+  const isCredible = (date: number): boolean => shiftOf(date) > 0 && swapDayAndYear(date) <= now;
+  return dates.every(isCredible) && dates.some(date => shiftOf(date) !== firstShift);
+}
+
+/** With slashes or points the year is nearly always last, so the dates have to give a reason to ask. */
+function isYearOpen({ text }: Example, dates: Float64Array): boolean {
   const present = pick(dates, rowsWithValues([dates], 0, Infinity));
-  return present.some((date, index) => Math.abs(date - present[index - 1]) > 183 * DAY_MS);
+  return /\d-\d+-/.test(text) || leaps(present) || mayBeRecentYears(present);
 }
 
 export function fieldsOf({ columns, firstRow, commaSeparated, marked }: Sheet, findings: Findings): Field[] {
@@ -55,8 +69,7 @@ export function fieldsOf({ columns, firstRow, commaSeparated, marked }: Sheet, f
 
   function readDates(cells: ColumnReader): Float64Array {
     const { yearInDoubt } = cells;
-    // With slashes or points the year is nearly always last.
-    const open = yearInDoubt && (/\d-\d+-/.test(yearInDoubt.text) || leaps(cells.read('dayFirst')));
+    const open = yearInDoubt && isYearOpen(yearInDoubt, cells.read('dayFirst'));
     if (open && findings.ask('yearPlace', quoted(yearInDoubt)) !== 'yearLast')
       return cells.read('dayFirst').map(swapDayAndYear);
     const { dateOrder } = cells.examples;
