@@ -76,8 +76,55 @@ describe('a table under another', () => {
     ['Time (s),F (N)', '\nTime (min),T (°C)', 'Row 5 has “Time (min)”'],
     ['x,Load (coins)', 'x,Load (bags)', 'Row 4 has “Load (bags)”'],
     ['Time,F\ns,N', 'Time,F\ns,mN', 'Row 6 has “mN”'],
+    ['Time (s),F (N)', 'Time (s),Load (bags)', 'Row 4 has “Load (bags)”'],
+    ['x,Load (coins)', 'y,Height (bricks)', 'Row 4 has “Height (bricks)”'],
+    ['Time (s),F (N)', 'Time (s),pH', 'Row 4 has “pH”'],
+    ['Trial,pH', 'Trial,Bubbles', 'Row 4 has “Bubbles”'],
+    ['Mass,Length', '\nCircuit\nVolts,Amps', 'Row 6 has “Volts”'],
+    ['Time,F\ns,N', 'Time,Load\ns,bags', 'Row 5 has “Load”'],
   ])('%j is not merged with %j', async (upper, lower, row) => {
     expect(await refusalOf(imported(stacked(upper, lower)))).toContain(`${row}. The unit differs`);
+  });
+
+  test.each([
+    ['Mass (g)\n1\n2\n\npH\n7\n', 'Row 5 has “pH”'],
+    ['Time (s),F (N)\n0,1\n1,2\n\nLoad (bags),\n5,\n6,\n', 'Row 5 has “Load (bags)”'],
+    ['F (N)\n1\n2\n\nLoad (bags),Sag\n5,7\n6,7\n7,7\n', 'Row 5 has “Load (bags)”'],
+    ['Name,H (cm)\nAda,5\nBo,6\n\nTime (s),Drop (cm)\n0,1\n1,2\n', 'Row 5 has “Time (s)”'],
+    ['x,y\n0,1\n1,2\n\nmoved the cart\n2,3\n\nVolts,Amps\n3,4\n', 'Row 8 has “Volts”'],
+    ['Load (coins)\n1\n2\nHeight (bricks)\n3\n', 'Row 4 has “Height (bricks)”'],
+    ['Name,Height (cm)\nAda,150\nBo,151\nName,Span (hands)\nAda,9\n', 'Row 4 has “Span (hands)”'],
+    ['Name,Height (cm)\nAda,150\nBo,151\n,\nPlant,Leaves (count)\nBean,9\n', 'Row 5 has “Leaves (count)”'],
+    ['Time (s),F (N),x (m)\n0,1,1\n1,2,2\nTime (s),Load (bags),\n5,7,\n', 'Row 4 has “Load (bags)”'],
+    ['Time (s),F (N)\n0,1\n1,2\nTime (s),Load (bags),Sag\n5,7,1\n', 'Row 4 has “Load (bags)”'],
+  ])('is refused whatever its shape: %j', async (text, row) => {
+    expect(await refusalOf(imported(text))).toContain(`${row}. The unit differs`);
+  });
+
+  test('does not displace a short log that then gained many columns', async () => {
+    const lines = await imported('Time (s),a\n0,1\n1,2\nTime (s),a,b,c\n2,3,0,0\n3,4,0,0\n4,5,0,0\n');
+    expect(lines[1]).toBe('a: 0=1 1=2 2=3 3=4 4=5');
+  });
+
+  test('is refused between long logs', async () => {
+    const log = '1,2\n'.repeat(40_000);
+    const text = `x,F (N)\n${log}y,Load (bags)\n${log}`;
+    expect(await refusalOf(imported(text))).toContain('Row 40002 has “Load (bags)”');
+  });
+
+  test.each([
+    'Name,H (cm)\nAda,1\nBo,forgot kit (again)\nCy,2\nDi,3\n',
+    'Name,H (cm)\n\nAda,1\n\nCy,2\n\nBo,forgot kit\n\nDi,3\n',
+    'Name,H (cm)\nAda,1\nCy,2\n\nBo,absent (ill)\nDi,3\n',
+    'x,H (cm)\n1,1\n2,2\nerror (timeout),error (timeout)\n3,3\n',
+    'x,H (cm)\n1,1\n2,2\n\nmoved the cart (again)\n3,3\n',
+    'H (cm)\n1\n2\n\nSecond go\nH (cm)\n3\n',
+    'Group,Ada\nx,H (cm)\n1,1\n2,2\n\nGroup,Bo\nx,H (cm)\n3,3\n',
+    'H (cm)\n1\n2\nabout 3 (guess)\n3\n',
+    'H (cm)\n1\n2\n3\n\nMeasured by Ada (7B)\n',
+    'Name,H (cm)\nAda,1\nCy,2\nDi,3\n\nStatistic,Value\nMean,2\n',
+  ])('is not seen in a remark or a summary: %j', async text => {
+    expect((await imported(text)).pop()).toBe('H (cm): 1 2 3');
   });
 
   test('other names in the same units are noted', async () => {
@@ -103,6 +150,32 @@ describe('the header', () => {
   });
 
   test.each([
+    ['1,forgot kit\n2,12.5\n3,13\n', ['A: 1 2 3', 'B: NaN 12.5 13']],
+    ['Ada,11,forgot kit\nBen,12,12.5\n', ['B: 11 12', 'C: NaN 12.5']],
+    ['Ada,forgot kit,11\nBen,12.5,12\n', ['B: NaN 12.5', 'C: 11 12']],
+    ['Ada,11,12,absent\nBen,12,13,14\n', ['B: 11 12', 'C: 12 13', 'D: NaN 14']],
+    ['Ada,11,\nBo,10,n/a\nBen,12,12.5\nCy,13,14\n', ['B: 11 10 12 13', 'C: NaN NaN 12.5 14']],
+    ['2025-03-01,sensor off\n2025-03-02,5\n', ['B: 0=NaN 86400=5']],
+  ])('is not the first row of a table with none, if its values are like those below: %j', async (text, columns) => {
+    expect(await imported(text)).toEqual(['[]', ...columns]);
+  });
+
+  test.each([
+    ['Name,jump distance\nBen,12.5\n', 'jump distance: 12.5'],
+    ['Name,2024,Change\nBen,12,3\nCy,13,4\n', 'Change: 3 4'],
+    ['Trial,10,20\n1,10.1,19.9\n2,9.9,20.2\n', '20: 19.9 20.2'],
+    ['Name,1,2,Best\nBen,1,2,2\nCy,3,1,3\n', 'Best: 2 3'],
+    ['1,2,Mean\n1,3,2\n2,2,2\n', 'Mean: 2 2'],
+    ['Depth (m),20\n1,19\n2,21\n', '20: 19 21'],
+  ])('may hold numbers, or any words: %j', async (text, column) => {
+    expect((await imported(text)).pop()).toBe(column);
+  });
+
+  test.each([
+    ['2025-03-01\n10:30\nx,y\n1,2\n3,4\n5,6\n', ['x: 1 3 5', 'y: 2 4 6']],
+    ['Device,Phone\nSensor,F (N)\nRate,100\nGain,2\nTime (s),F (N)\n0,1\n1,2\n', ['F (N): 0=1 1=2']],
+    ['Device,Phone (mine)\nRate,100\nGain,2\nx,y,z\n1,2,3\n4,5,6\n', ['x: 1 4', 'y: 2 5', 'z: 3 6']],
+    ['Group,4,\n1,5,12\n2,6,13\n', ['Group: 1 2', '4: 5 6', 'C: 12 13']],
     ['Teacher,Lee\nName,Height\nBo,150\n', ['Height: 150']],
     ['School,North,Spring\nClass,Present,Absent\nRed,25,2\n', ['Present: 25', 'Absent: 2']],
     ['Site,Hill\nYear,CO2\n2001,371\n2002,373\n', ['Year: 2001 2002', 'CO2: 371 373']],

@@ -63,6 +63,11 @@ export class ColumnReader {
     return Math.max(this.valueCount, this.dates?.valueCount ?? 0) > this.textCount;
   }
 
+  /** Its numbers or its dates, whichever it has more of, while rows are still being added. */
+  get soFar(): Float64Array {
+    return (this.dates && this.dates.valueCount > this.valueCount ? this.dates : this).read(undefined);
+  }
+
   /** The value of a plain number, written as those before it were. NaN for any other cell. */
   plainValue(cell: string): number {
     if (this.valueCount === 0 || (this.mark !== 'point' && cell.includes('.'))) return NaN;

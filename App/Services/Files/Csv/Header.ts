@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../../../contracts/limits';
 import { shapeOf, tidy, type CellShape } from './Cell';
 import { readHeading } from './Heading';
-import { timeClaimOf } from './TimeWords';
+import { hasLabel, holdsOnlyNumbers, isRowOfResults, saysNoResult } from './RowSigns';
 import { isKnownUnit } from './UnitNames';
 
 export interface Header {
@@ -27,12 +27,6 @@ const MAX_SYMBOL_LENGTH = 4;
 const IN_BRACKETS = /^[([](.*)[)\]]$/;
 /** Alone in a cell, these are more often the name of a column than its unit. */
 const CALENDAR_NAME = /^(?:[Dd]ay|week|month|year|(?:Week|Month|Year)s?)$/;
-const NO_RESULT = new RegExp(
-  '^(?:absente?|away|sick|ill|missing|excused|unknown|dn[fs]|(?:did )?not .+|no (?:data|result|reading)|abwesend|fehlt|' +
-    'krank|ausente|assente|afwezig|ziek|frånvarande|fraværende|poissa|chybí|nieobecn[ay]|hiányzik|yok|absen|vắng|' +
-    'отсутствует|жоқ|απών|απούσα|נעדרת?|غائبة?|ขาด|[缺欠]席|결석)$',
-  'i',
-);
 
 /** The text of a header's cell, without the apostrophe that keeps a spreadsheet from taking it for a formula. */
 export function headingText(cell: string): string {
@@ -88,10 +82,6 @@ function isUnitsRow(cells: readonly string[]): boolean {
   return units.length > 0 && units.length >= filled.length / 2;
 }
 
-function hasLabel(cells: readonly string[]): boolean {
-  return cells.map(readHeading).some(heading => isKnownUnit(heading.unit) || timeClaimOf(heading) === 'plain');
-}
-
 /** Whether a row of text is a first row that went wrong, such as "error, error" or "about 20", under the real header. */
 function isMishap(cells: readonly string[], above: readonly string[]): boolean {
   if (cells.length > above.length || hasLabel(cells)) return false;
@@ -115,6 +105,24 @@ function mergedNames(upper: readonly string[], lower: readonly string[]): string
     return `${name} ${part}${unit && ` (${unit})`}`.trim();
   });
   return names.every(name => name !== undefined) ? [...names, ...upper.slice(names.length)] : undefined;
+}
+
+/** The row after a table that stands over `names`, if one does. Export details have words, and no units over them. */
+function endOfUpperTable(rows: readonly string[][], shapes: readonly CellShape[][], names: number): number | undefined {
+  const isUnderUnits = (row: number): boolean => {
+    const over = (rows[row - 1] ?? []).filter(
+      (_cell, at) => shapes[row][at] === 'value' && shapes[row + 1][at] === 'value',
+    );
+    return hasLabel(over.map(headingText)) && (rows[row - 2] ?? []).filter(Boolean).length < 2;
+  };
+  const start = shapes.findIndex(
+    (shape, row) =>
+      row < names - 1 &&
+      shape.includes('value') &&
+      (isUnderUnits(row) || rows.slice(row, row + 2).every(holdsOnlyNumbers)),
+  );
+  if (start < 0) return undefined;
+  return shapes.findIndex((shape, row) => row === names || (row > start && !shape.includes('value')));
 }
 
 /**
@@ -144,12 +152,16 @@ export function findHeader(rows: readonly string[][], whole: boolean): Header | 
   const body = firstNames < 0 ? -1 : covers.findIndex((cover, row) => row > firstNames && isBody(cover));
   // Text under a good part of the values is a remark among them, not their header.
   if (body < 0 || covers.slice(0, firstNames).filter(isBody).length > usual.length / 2) {
-    const first = Math.max(
+    let first = Math.max(
       0,
       covers.findIndex(cover => cover.value > 0 && (cover.gap === 0 || isBody(cover))),
     );
+    const holdsResults = (row: number): boolean =>
+      textAt(row).length >= rows[first].length && isRowOfResults(textAt(row), rows.slice(row + 1, row + BODY_ROWS));
     // Names can be numbers, as in "Time, 10, 20, 30", or be too few for the values.
-    if (covers[first].text > 0) return { names: textAt(first), units: [], groups: [], bodyStart: first + 1 };
+    if (covers[first].text > 0 && !holdsResults(first))
+      return { names: textAt(first), units: [], groups: [], bodyStart: first + 1 };
+    while (holdsResults(first - 1)) first--;
     const above = textAt(first - 1);
     return {
       names: above.filter(Boolean).length > 1 || hasLabel(above) ? above : [],
@@ -161,10 +173,13 @@ export function findHeader(rows: readonly string[][], whole: boolean): Header | 
 
   const lacksResults = (row: number): boolean =>
     textAt(row).every(
-      (cell, index) => shapes[body][index] !== 'value' || shapes[row][index] === 'gap' || NO_RESULT.test(cell),
+      (cell, index) => shapes[body][index] !== 'value' || shapes[row][index] === 'gap' || saysNoResult(cell),
     );
   let names = body;
   while (!isNames(names) || (names > firstNames && lacksResults(names))) names--;
+  // The last rows weigh most, so a longer or wider table would hide the one above it.
+  const upperEnd = endOfUpperTable(rows, shapes, names);
+  if (upperEnd) return findHeader(rows.slice(0, upperEnd), true);
   if (isNames(names - 1) && isUnitsRow(textAt(names))) names--;
   else while (isNames(names - 1) && isMishap(textAt(names), textAt(names - 1))) names--;
   const units = isUnitsRow(textAt(names + 1)) ? textAt(names + 1) : [];

@@ -5,13 +5,12 @@ import { MAX_MARKED_ROWS, MAX_TABLE_CELLS } from '../Limits';
 import { excerpt, shapeOf } from './Cell';
 import { ColumnReader, type ColumnKind } from './ColumnReader';
 import { headingText, type Header } from './Header';
-import { readHeading } from './Heading';
+import { LowerTables } from './LowerTables';
 import { PlainLines } from './PlainLines';
 import type { Lines, Taken } from './Rows';
 import { labelRuns, type LabelledHeading } from './RunLabels';
 import type { MarkedRow } from './SummaryRows';
 import { mayBeName, statisticNamed, type Statistic } from './SummaryWords';
-import { isKnownUnit, timeUnitOf } from './UnitNames';
 
 export interface SheetColumn extends LabelledHeading {
   kind: ColumnKind;
@@ -39,6 +38,7 @@ export class SheetBuilder {
   private readonly preamble: Map<string, string>;
   readonly marked: MarkedRow[] = [];
   private readonly markCounts = new Map<Statistic, number>();
+  private readonly lower: LowerTables;
 
   constructor(
     private readonly header: Header,
@@ -46,6 +46,7 @@ export class SheetBuilder {
     private readonly allowance: Allowance,
   ) {
     this.preamble = new Map(above.map(cells => [cells[0], String(cells)]));
+    this.lower = new LowerTables(header, this.readers, this.marked);
     this.widen(header.names);
   }
 
@@ -70,6 +71,7 @@ export class SheetBuilder {
   }
 
   columns(): SheetColumn[] {
+    this.lower.settle();
     return this.readers.map((cells, index) => {
       const { name = '', run = '' } = this.headings[index] ?? {};
       return { name, run, unit: cells.unit, kind: cells.close(), cells };
@@ -78,35 +80,22 @@ export class SheetBuilder {
 
   private isData(cells: string[], row: number): boolean {
     const label = cells.find(cell => cell !== '');
+    if (label === undefined) this.lower.takeBlank(row);
     if (label === undefined || REMARK.test(label)) return false;
     // From the end, since a row mostly starts with a date, which is slow to read.
     const hasValue = cells.reduceRight((found, cell) => found || shapeOf(cell) === 'value', false);
     const texts = hasValue ? [] : cells.map(headingText);
     const { names } = this.header;
     if (!hasValue && names.length > 0 && names.every((name, index) => name === '' || texts[index] === name)) {
+      this.lower.settle();
       // A logger that starts again writes its header again, with any columns that it has gained.
       this.repeats.push(row);
       if (cells.length > this.readers.length) this.widen(texts);
       return false;
     }
     if (this.preamble.has(cells[0]) && this.preamble.get(cells[0]) === String(cells)) return false;
-    if (!hasValue) this.refuseOtherUnits(texts, row);
+    if (!hasValue) this.lower.takeTexts(texts, row, this.headings, this.repeats.at(-1) === row - 1);
     return this.mark(cells, cells.indexOf(label), row)?.skipped !== true;
-  }
-
-  /** Text over every column of values heads another table, whose values cannot join these if a unit differs. */
-  private refuseOtherUnits(texts: readonly string[], row: number): void {
-    const { readers, header } = this;
-    if (readers.some((reader, index) => reader.holdsValues && !texts[index])) return;
-    const ofUnits = header.units.length > 0 && this.repeats.at(-1) === row - 1;
-    for (const [index, text] of texts.slice(0, readers.length).entries()) {
-      const heading = readHeading(text);
-      const unit = heading.unit || (ofUnits ? standardUnit(text) : '');
-      const stated = unit !== '' && (ofUnits || isKnownUnit(unit) || heading.name === this.headings[index]?.name);
-      const { holdsValues, unit: above } = readers[index];
-      if (stated && holdsValues && (timeUnitOf(unit) ?? unit) !== (timeUnitOf(above) ?? above))
-        throw new Fault('fileFaults.otherUnit', { row: header.bodyStart + row + 1, text: excerpt(text) });
-    }
   }
 
   /** "Mean" in the place of a number or a date settles the matter. Other marked rows are read, and judged later. */
@@ -127,6 +116,7 @@ export class SheetBuilder {
   /** Values past the header's end mean that a separator is also inside the cells, so no cell can be trusted. */
   private takeExtra(cells: readonly string[], row: number): void {
     if (!cells.slice(this.readers.length).some(cell => shapeOf(cell) === 'value')) return;
+    this.lower.refuseWider();
     if (this.header.names.length > 0) throw new Fault('fileFaults.ragged', { row: this.header.bodyStart + row + 1 });
     this.widen(cells.map(() => ''));
   }
