@@ -83,7 +83,7 @@ describe('a table under another', () => {
     ['Mass,Length', '\nCircuit\nVolts,Amps', 'Row 6 has “Volts”'],
     ['Time,F\ns,N', 'Time,Load\ns,bags', 'Row 5 has “Load”'],
   ])('%j is not merged with %j', async (upper, lower, row) => {
-    expect(await refusalOf(imported(stacked(upper, lower)))).toContain(`${row}. The unit differs`);
+    expect(await refusalOf(imported(stacked(upper, lower)))).toContain(`${row}. The name or unit differs`);
   });
 
   test.each([
@@ -98,7 +98,7 @@ describe('a table under another', () => {
     ['Time (s),F (N),x (m)\n0,1,1\n1,2,2\nTime (s),Load (bags),\n5,7,\n', 'Row 4 has “Load (bags)”'],
     ['Time (s),F (N)\n0,1\n1,2\nTime (s),Load (bags),Sag\n5,7,1\n', 'Row 4 has “Load (bags)”'],
   ])('is refused whatever its shape: %j', async (text, row) => {
-    expect(await refusalOf(imported(text))).toContain(`${row}. The unit differs`);
+    expect(await refusalOf(imported(text))).toContain(`${row}. The name or unit differs`);
   });
 
   test('does not displace a short log that then gained many columns', async () => {

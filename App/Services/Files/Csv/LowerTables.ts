@@ -104,6 +104,6 @@ export class LowerTables {
   }
 
   private faultAt({ row, text }: Example): Fault {
-    return new Fault('fileFaults.otherUnit', { row: this.header.bodyStart + row + 1, text: excerpt(text) });
+    return new Fault('fileFaults.otherTable', { row: this.header.bodyStart + row + 1, text: excerpt(text) });
   }
 }
