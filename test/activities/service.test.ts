@@ -145,6 +145,20 @@ describe('Mine', () => {
     expect(await activities.mine()).toEqual([{ ...lab, title: 'Better', version: 2 }]);
   });
 
+  test('of two tabs that edit one activity, the later saves beside the earlier', async () => {
+    const { activities } = start();
+    const lab = exampleActivity();
+    await activities.save(lab);
+    const { activity } = await activities.draft({ activityId: lab.id });
+    for (const title of ['First', 'First', 'Second']) await activities.save({ ...activity, title });
+
+    const mine = await activities.mine();
+    expect(mine.map(({ title, id }) => [title, id === lab.id])).toEqual([
+      ['First', true],
+      ['Second', false],
+    ]);
+  });
+
   test('a file never overwrites an activity, and opening it twice adds it once', async () => {
     const { activities } = start();
     const lab = exampleActivity({ title: 'Edited here' });

@@ -25,7 +25,7 @@ export interface Activities extends OnlineCatalogue {
   mine(): Promise<Activity[]>;
   /** The next version of one's own activity, a copy of any other, one made from an experiment, or else an empty one. */
   draft(origin: { activityId?: string; fromExperimentId?: string }): Promise<Draft>;
-  /** Stores it under Mine, in place of any with its id. An unsound one is refused with its cause. */
+  /** Stores it under Mine, over its earlier version but beside one from another tab. An unsound one is refused. */
   save(activity: Activity): Promise<void>;
   /** Stores it under Mine beside what is there, unless the very same activity is there already. */
   receive(activity: Activity): Promise<void>;
@@ -68,7 +68,6 @@ export function createActivities(needs: Needs): Activities {
     ...online,
     preloaded,
     mine: async () => byTitle(await own.list()),
-    save: async activity => own.put(await vetted(activity)),
     remove: id => own.remove(id),
 
     async draft({ activityId, fromExperimentId }) {
@@ -76,6 +75,13 @@ export function createActivities(needs: Needs): Activities {
         ? await toEdit(activityId)
         : { activity: await toCreate(fromExperimentId), isCopy: false };
       return { ...start, offers: (await import('./Offers')).offeredMeasurements(needs.ports.motion) };
+    },
+
+    async save(given) {
+      const activity = await vetted(given);
+      const stored = await own.get(activity.id);
+      const isOvertaken = stored && stored.version >= activity.version && !same(stored, activity);
+      await own.put(isOvertaken ? { ...activity, id: newId() } : activity);
     },
 
     async receive(given) {
