@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { emptySeriesFor } from '../../App/Services/Bank/HeldRun';
+import { PULSE_MS } from '../../contracts/sessionLimits';
 import { openVault, ramp, runOf } from '../storage/contents';
 import { newBrowser } from '../storage/stores';
 import { eventually } from '../support/server';
@@ -30,7 +33,16 @@ async function recordInSecondTab() {
     thaw();
     await writer.close();
   }
-  return { guest, series, wakeAndStop };
+  async function wakeAndVanish() {
+    // By then the host has looked at the uploaded run again, and found no more.
+    await sleep(2 * PULSE_MS);
+    force.append(ramp(50, 100));
+    thaw();
+    await writer.flush();
+    vault.saveSamples = async () => undefined;
+    await writer.close();
+  }
+  return { guest, series, wakeAndStop, wakeAndVanish };
 }
 
 test('a run whose tab falls silent is uploaded with all that the tab had saved', async () => {
@@ -39,11 +51,17 @@ test('a run whose tab falls silent is uploaded with all that the tab had saved',
   expect(series).toEqual([{ measurementId: 'force', length: 100, gaps: 0 }]);
 });
 
-test('a run that goes on after its tab was frozen is uploaded again, and guests can fetch the rest', async () => {
-  const { guest, wakeAndStop } = await recordInSecondTab();
-  await eventually(async () => (await guest.values())[0].force.length === 100).finally(wakeAndStop);
-  await eventually(() => guest.session().incompleteRunIds.length === 1);
-  guest.services.session.repair();
-  await eventually(() => guest.session().incompleteRunIds.length === 0);
-  expect(await guest.values()).toEqual([{ force: ramp(150) }]);
-});
+test.each([
+  ['stopped', 'wakeAndStop'],
+  ['closed without Stop', 'wakeAndVanish'],
+] as const)(
+  'a run that goes on after its tab was frozen, and is %s, is uploaded again for guests to fetch',
+  async (_end, wake) => {
+    const { guest, ...tab } = await recordInSecondTab();
+    await eventually(async () => (await guest.values())[0].force.length === 100).finally(tab[wake]);
+    await eventually(() => guest.session().incompleteRunIds.length === 1);
+    guest.services.session.repair();
+    await eventually(() => guest.session().incompleteRunIds.length === 0);
+    expect(await guest.values()).toEqual([{ force: ramp(150) }]);
+  },
+);

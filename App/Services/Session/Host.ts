@@ -77,7 +77,7 @@ export class Host implements Role {
   private hearPulse(): void {
     // A hidden tab's timers may run only once a minute, but it still hears its socket.
     this.tick(true);
-    for (const run of this.runs.values()) if (run.needsWatching()) this.syncSoon();
+    for (const run of this.runs.values()) run.needsUpdate().then(isDue => isDue && this.syncSoon(), this.venue.report);
   }
 
   /** After a reconnect, nothing that went over the socket is known to have arrived. The next sync makes it all due. */

@@ -77,9 +77,9 @@ export class HostedRun {
     else this.release();
   }
 
-  /** Whether it may change with no word from the vault, as when the tab that records it is closed. */
-  needsWatching(): boolean {
-    return this.isRecordedElsewhere() || (this.mayHaveGrown && !!this.tally);
+  /** Whether it may have changed with no word from the vault, as when the tab that records it is closed. */
+  async needsUpdate(): Promise<boolean> {
+    return this.isRecordedElsewhere() || this.hasOutgrownUpload();
   }
 
   /** Nothing is sent until the next `update`. */
@@ -100,11 +100,15 @@ export class HostedRun {
   }
 
   private async hasOutgrownUpload(): Promise<boolean> {
-    if (!this.tally || !this.mayHaveGrown) return false;
-    this.mayHaveGrown = false;
-    for (const { measurementId, length } of this.tally) {
-      if ((await this.venue.needs.vault.seriesLength(this.run.id, measurementId)) > length) return true;
+    const { tally, run } = this;
+    if (!tally || !this.mayHaveGrown) return false;
+    const { vault } = this.venue.needs;
+    // Read first, since the lengths are final only once it is false.
+    const isUnfinished = await vault.isUnfinished(run.id);
+    for (const { measurementId, length } of tally) {
+      if ((await vault.seriesLength(run.id, measurementId)) > length) return true;
     }
+    this.mayHaveGrown = isUnfinished;
     return false;
   }
 
@@ -124,7 +128,9 @@ export class HostedRun {
 
   private async upload(control: WorkControl): Promise<void> {
     if (this.isDropped) return;
-    this.tally = await this.venue.needs.bank.using(this.run, all => uploadRun(this.venue, this.run.id, all, control));
+    const { bank, vault } = this.venue.needs;
+    if (await vault.isUnfinished(this.run.id)) this.mayHaveGrown = true;
+    this.tally = await bank.using(this.run, all => uploadRun(this.venue, this.run.id, all, control));
     // Runs are first described in order, which after a reconnect is left to `update`.
     if (this.description) this.describe();
   }

@@ -34,7 +34,9 @@ export function refuseIfRecording(runs: readonly Run[]): void {
   if (runs.some(run => run.state === 'recording')) throw new Fault('storage.stillRecording');
 }
 
-export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | 'removeRun' | 'saveSamples'> {
+export function runKeeping(
+  ledger: Ledger,
+): Pick<Vault, 'addRun' | 'editRun' | 'removeRun' | 'saveSamples' | 'isUnfinished'> {
   const { leases } = ledger;
 
   async function currentRun(reader: StorageReader, runId: string): Promise<Run> {
@@ -125,5 +127,7 @@ export function runKeeping(ledger: Ledger): Pick<Vault, 'addRun' | 'editRun' | '
       });
       if (noteworthy) ledger.announce(experimentId);
     },
+
+    isUnfinished: async runId => !!(await ledger.read(reader => reader.record('leases', runId))),
   };
 }

@@ -91,6 +91,8 @@ export interface Vault {
   removeRun(runId: string): Promise<void>;
   /** A run added as `recording` stays so until its `last` save. To other tabs, it must also be saved every few seconds. */
   saveSamples(runId: string, changes: SampleChanges, last: boolean): Promise<void>;
+  /** Whether a tab began to record the run and has not stopped it. It may be closed, or only frozen. */
+  isUnfinished(runId: string): Promise<boolean>;
   /** Hands a stored series to `visit` in order, a batch of blocks at a time. */
   readBlocks(
     runId: string,
