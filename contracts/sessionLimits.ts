@@ -19,6 +19,8 @@ export const PULSE_MS = 2000;
 export const GREETING_MS = 10_000;
 /** Either end gives a connection up after hearing nothing for this long. */
 export const SILENCE_MS = 30_000;
+/** A guest's link is waited for down to this speed, which is 40 kbit/s. */
+const SLOWEST_BYTES_PER_MS = 5;
 
 export const MAX_FRAME_BYTES = 2 * BYTES_PER_MB;
 export const MAX_GUEST_FRAME_BYTES = 1024;
@@ -34,6 +36,11 @@ export const MAX_SHARED_SERIES_LENGTH = 100_000_000;
 export const MAX_PART_VALUES = 65_536;
 export const MAX_PART_BYTES = BYTES_PER_MB;
 export const MAX_RUN_PARTS = 5000;
+
+/** How long a connection may stay silent while that many bytes are on their way. */
+export function patienceFor(bytes: number): number {
+  return Math.max(SILENCE_MS, bytes / SLOWEST_BYTES_PER_MS);
+}
 
 /** A join code as people type it: in any case, and perhaps in groups. */
 export function tidyCode(typed: string): string {

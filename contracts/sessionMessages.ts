@@ -100,6 +100,8 @@ export const helloSchema = z.object({
   type: z.literal('hello'),
   token: tokenField,
   protocol: z.int().default(SESSION_PROTOCOL),
+  /** Asks for `coming` messages, which an older app would not understand. */
+  wantsSizes: z.boolean().default(false),
 });
 
 export const hostMessageSchema = z.discriminatedUnion('type', [
@@ -149,6 +151,13 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     keptBytes: z.record(z.string(), z.int()).optional(),
   }),
   z.object({ type: z.literal('skipped') }),
-  z.object({ type: z.literal('closed'), reason: closeReasonField, detail: z.string().optional() }),
+  z.object({ type: z.literal('coming'), bytes: z.int().min(0) }),
+  z.object({
+    type: z.literal('closed'),
+    reason: closeReasonField,
+    detail: z.string().optional(),
+    /** The guest lacks kept messages that the server no longer has. */
+    incomplete: z.boolean().optional(),
+  }),
 ]);
 export type ServerMessage = z.infer<typeof serverMessageSchema>;

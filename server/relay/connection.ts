@@ -109,7 +109,7 @@ export class Connection {
 
   private async admit(json: unknown): Promise<void> {
     const { backend, rooms, code, wire, shareableAddress, countEntry } = this.door;
-    const { token, protocol } = helloSchema.parse(json);
+    const { token, protocol, wantsSizes } = helloSchema.parse(json);
     if (protocol !== SESSION_PROTOCOL) return this.refuse('outdated');
     const found = await seatOf(backend, code, token);
     // One answer for a wrong token and a wrong code, so that sockets cannot be used to search for codes.
@@ -120,7 +120,7 @@ export class Connection {
     clearTimeout(this.helloTimer);
     this.seat = seat;
 
-    const member = new Member(this.socket, wire, seat, backend.now());
+    const member = new Member({ socket: this.socket, wire, wantsSizes }, seat, backend.now());
     const address = shareableAddress();
     const joinUrl = address && `${address}/join/${session.code}`;
     member.send(

@@ -3,12 +3,20 @@ import type { Writable } from 'node:stream';
 
 import type { WebSocket } from 'ws';
 
-import { MAX_LAG_MS, MAX_SESSION_STATE_BYTES, PULSE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
+import { MAX_LAG_MS, MAX_SESSION_STATE_BYTES, patienceFor, PULSE_MS, SILENCE_MS } from '../../contracts/sessionLimits';
 import type { CloseReason, ServerMessage } from '../../contracts/sessionMessages';
 import type { OccupiedSeat } from '../sessions/seats';
 
+import { Missed } from './missed';
+
 const AS_TEXT = { binary: false };
 const MAX_UNSENT_BYTES = 4 * MAX_SESSION_STATE_BYTES;
+
+interface Line {
+  socket: WebSocket;
+  wire: Writable;
+  wantsSizes: boolean;
+}
 
 export function frameOf(message: ServerMessage): Buffer {
   return Buffer.from(JSON.stringify(message));
@@ -31,30 +39,44 @@ export class Member {
   held: Buffer[] | null = null;
   /** The `participants` frame that it last got. */
   roster = '';
+  readonly missed = new Missed();
+  isBehind = false;
   private readonly wire: Writable;
+  private readonly wantsSizes: boolean;
   private heldBytes = 0;
-  private isBehind = false;
-  private missedKeptFrame = false;
+  /** What was sent before the unanswered pulse, and since the last one. */
+  private bytesBeforePulse = 0;
+  private bytesAfterPulse = 0;
   private pulse: number | null = null;
   private pulsedAt: number;
+  private ending: CloseReason | null = null;
 
-  constructor(socket: WebSocket, wire: Writable, seat: OccupiedSeat, now: number) {
+  constructor({ socket, wire, wantsSizes }: Line, seat: OccupiedSeat, now: number) {
     this.socket = socket;
     this.wire = wire;
+    this.wantsSizes = wantsSizes;
     this.seat = seat;
     this.pulsedAt = now - PULSE_MS;
   }
 
   send(frame: Buffer | string): void {
-    if (this.hasRoom()) this.socket.send(frame, AS_TEXT);
+    if (!this.hasRoom()) return;
+    this.announce(frame.length);
+    this.socket.send(frame, AS_TEXT);
   }
 
-  sendPassing(packet: Buffer): void {
+  sendReadings(packet: Buffer): void {
     if (!this.isBehind) this.relay(packet);
   }
 
-  sendKept(packet: Buffer): void {
-    if (!this.defers()) this.relay(packet);
+  sendSamples(packet: Buffer, frame: Buffer): void {
+    if (this.isBehind) this.missed.addSamples(frame);
+    else this.relay(packet);
+  }
+
+  sendKept(packet: Buffer, frame: Buffer): void {
+    if (this.isBehind) this.missed.addKept(frame);
+    else this.relay(packet);
   }
 
   sendHeld(): void {
@@ -64,17 +86,23 @@ export class Member {
     held?.forEach(packet => this.relay(packet));
   }
 
-  /** True if it is behind, in which case it is owed a snapshot once it has caught up. */
-  defers(): boolean {
-    this.missedKeptFrame ||= this.isBehind;
-    return this.isBehind;
+  /** The session is over. A guest first gets what it missed, and its socket stays open until it has read that. */
+  seeOut(reason: CloseReason, now: number): void {
+    if (this.seat.role === 'host') return dismiss(this.socket, reason);
+    if (this.ending) return;
+    for (const frame of this.missed.frames) this.send(frame);
+    this.sendHeld();
+    this.sendPulse(now);
+    this.send(frameOf({ type: 'closed', reason, incomplete: this.missed.needsSnapshot || undefined }));
+    this.ending = reason;
+    this.isBehind = true;
   }
 
   tick(now: number): void {
     const waited = now - this.pulsedAt;
     if (this.pulse === null) {
       if (waited >= PULSE_MS) this.sendPulse(now);
-    } else if (waited > SILENCE_MS) {
+    } else if (waited > patienceFor(this.bytesBeforePulse)) {
       this.socket.terminate();
     } else if (waited > MAX_LAG_MS && !this.isBehind && !this.held && this.seat.role === 'guest') {
       this.isBehind = true;
@@ -83,34 +111,52 @@ export class Member {
     }
   }
 
-  /** Takes a pulse's answer. True if the member is now owed a snapshot. */
+  /** Takes a pulse's answer. True if the member is now owed kept frames. */
   answered(pulse: number): boolean {
     if (pulse !== this.pulse) return false;
+    if (this.ending) {
+      this.socket.close(1000, this.ending);
+      return false;
+    }
     this.pulse = null;
-    if (this.isBehind) this.send(frameOf({ type: 'skipped' }));
-    const isOwed = this.missedKeptFrame;
-    this.isBehind = this.missedKeptFrame = false;
-    return isOwed;
+    this.bytesBeforePulse = 0;
+    if (!this.isBehind) return false;
+    this.isBehind = false;
+    this.missed.trimSamples(0);
+    this.send(frameOf({ type: 'skipped' }));
+    return this.missed.hasKept();
   }
 
   /** A packet keeps its place among the frames of `send`, since ws queues nothing while compression is off. */
   private relay(packet: Buffer): void {
     if (!this.hasRoom()) return;
-    if (!this.held) return void this.wire.write(packet);
-    this.held.push(packet);
-    this.heldBytes += packet.length;
+    if (this.held) {
+      this.held.push(packet);
+      this.heldBytes += packet.length;
+    } else {
+      this.announce(packet.length);
+      this.wire.write(packet);
+    }
+  }
+
+  /** An app sees nothing of a message until all of it is there, and would take a long one for silence. */
+  private announce(bytes: number): void {
+    this.bytesAfterPulse += bytes;
+    if (this.wantsSizes && patienceFor(bytes) > SILENCE_MS) this.send(frameOf({ type: 'coming', bytes }));
   }
 
   /** Ends a connection with too much unsent. */
   private hasRoom(): boolean {
     if (this.socket.bufferedAmount + this.heldBytes > MAX_UNSENT_BYTES) this.socket.terminate();
-    return this.socket.readyState === this.socket.OPEN;
+    return this.socket.readyState === this.socket.OPEN && !this.ending;
   }
 
   private sendPulse(now: number): void {
     // Random, so that it cannot be answered unread.
     this.pulse = randomInt(2 ** 30);
     this.pulsedAt = now;
+    this.bytesBeforePulse += this.bytesAfterPulse;
+    this.bytesAfterPulse = 0;
     this.send(frameOf({ type: 'pulse', n: this.pulse }));
   }
 }

@@ -8,7 +8,7 @@ import { touchSeats } from '../sessions/seats';
 import { type Snapshot, snapshotOf } from '../sessions/sharedFrames';
 
 import type { Signal } from './bus';
-import { dismiss, frameOf, type Member } from './member';
+import { frameOf, type Member } from './member';
 import { packetOf } from './packet';
 import { callRoll } from './roster';
 
@@ -51,17 +51,20 @@ export class Room {
     this.guests.delete(member);
   }
 
-  /** Sends a guest all that is kept, then tells the member that what follows is live, as is what came meanwhile. */
-  async catchUp(member: Member, withRecent: boolean): Promise<void> {
-    if (member.defers()) return;
+  /** Sends a guest the kept frames it lacks, then tells the member that what follows is live, as is what came meanwhile. */
+  async catchUp(member: Member, afresh: boolean): Promise<void> {
+    if (afresh) member.missed.askForSnapshot();
+    if (member.isBehind) return;
     const held: Buffer[] = [];
     member.held = held;
-    const recent = withRecent ? this.recent.map(entry => entry.frame) : [];
+    const recent = afresh ? this.recent.map(entry => entry.frame) : [];
     try {
       await this.subscribed;
       const snapshot = await (this.snapshot ??= snapshotOf(this.backend, this.session.code));
       if (member.held !== held) return;
-      if (this.guests.has(member)) for (const frame of [...snapshot.frames, ...recent]) member.send(frame);
+      if (snapshot.isClosed) return member.seeOut('closed', this.backend.now());
+      const kept = member.missed.takeKept(snapshot.frames);
+      if (this.guests.has(member)) for (const frame of [...kept, ...recent]) member.send(frame);
       const keptBytes = member.seat.role === 'host' ? snapshot.keptBytes : undefined;
       member.send(frameOf({ type: 'live', runIds: snapshot.runIds, keptBytes }));
       member.sendHeld();
@@ -78,8 +81,8 @@ export class Room {
     if (this.members.size === 0) return now - this.usedAt < SILENCE_MS;
     this.usedAt = now;
     for (const member of this.members) {
-      if (now >= this.session.expiresAt) dismiss(member.socket, 'expired');
-      else member.tick(now);
+      if (now >= this.session.expiresAt) member.seeOut('expired', now);
+      member.tick(now);
     }
     if (now - this.reviewedAt >= REVIEW_MS) {
       this.reviewedAt = now;
@@ -95,17 +98,21 @@ export class Room {
 
   private hear(signal: Signal, frame: Buffer): void {
     switch (signal) {
-      case 'samples':
+      case 'samples': {
+        const packet = packetOf(frame);
+        for (const guest of this.guests) guest.sendSamples(packet, frame);
+        this.remember(frame);
+        break;
+      }
       case 'readings': {
         const packet = packetOf(frame);
-        for (const guest of this.guests) guest.sendPassing(packet);
-        if (signal === 'samples') this.remember(frame);
+        for (const guest of this.guests) guest.sendReadings(packet);
         break;
       }
       case 'kept': {
         this.snapshot = null;
         const packet = packetOf(frame);
-        for (const guest of this.guests) guest.sendKept(packet);
+        for (const guest of this.guests) guest.sendKept(packet, frame);
         break;
       }
       case 'resync':

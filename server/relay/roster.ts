@@ -36,7 +36,7 @@ export async function callRoll(backend: Backend, code: string, members: Member[]
   const seats = await seatsOf(backend, code);
   const session = await findSession(backend, code);
   if (!session || session.closed) {
-    for (const { socket } of members) dismiss(socket, 'closed');
+    for (const member of members) member.seeOut('closed', backend.now());
     return;
   }
   const frames = rosterFrames(session, seats, backend.now());

@@ -6,7 +6,7 @@ import type { Backend } from '../backend';
 import type { Tables } from '../database/tables';
 import { tooLarge } from '../http/refusal';
 
-import { holdSession, type Store } from './records';
+import { findSession, holdSession, type Store } from './records';
 
 /** The layout, and for each run its description and its cells. */
 const MAX_SLOTS = 1 + 2 * MAX_RUNS;
@@ -56,10 +56,12 @@ export interface Snapshot {
   frames: Buffer[];
   runIds: string[];
   keptBytes: Record<string, number>;
+  /** Its frames were deleted with the session, and not by the host. */
+  isClosed: boolean;
 }
 
-export async function snapshotOf({ db }: Store, code: string): Promise<Snapshot> {
-  const rows = await db
+export async function snapshotOf(store: Store, code: string): Promise<Snapshot> {
+  const rows = await store.db
     .selectFrom('sharedFrames')
     .select(['slot', 'runId', 'size', 'body'])
     .where('code', '=', code)
@@ -69,5 +71,6 @@ export async function snapshotOf({ db }: Store, code: string): Promise<Snapshot>
     frames: rows.map(row => Buffer.from(row.body)),
     runIds: [...new Set(rows.flatMap(row => row.runId ?? []))],
     keptBytes: Object.fromEntries(rows.map(row => [row.slot, row.size])),
+    isClosed: rows.length === 0 && (await findSession(store, code))?.closed !== 0,
   };
 }

@@ -10,9 +10,12 @@ import {
   SILENCE_MS,
 } from '../../contracts/sessionLimits';
 import { frameOf } from '../../server/relay/member';
+import { seatsOf } from '../../server/sessions/seats';
 import { eventually, startTestServer, type TestServer } from '../support/server';
 import { connectPeer, forceFrame, hostSession, joinSession, layoutMessage, sharedRun } from '../support/sessionPeer';
 import { sessionChecks } from './sessionChecks';
+
+type Peer = Awaited<ReturnType<typeof connectPeer>>;
 
 let server: TestServer;
 beforeAll(async () => (server = await startTestServer()));
@@ -22,11 +25,19 @@ afterAll(() => server.close());
 const join = (code: string, name = 'Table 1') => server.call(`POST /sessions/${code}/join`, undefined, { name });
 
 /** Moves the clock on, and waits until the server has acted on it and has heard `awake` answer. */
-async function pass(ms: number, awake: Awaited<ReturnType<typeof connectPeer>>) {
+async function pass(ms: number, awake: Peer) {
   const seen = awake.all('pulse');
   server.skip(ms);
   await awake.next('pulse', pulse => !seen.includes(pulse));
   await sleep(30);
+}
+
+/** Has the server keep that many tables, each nearly as large as a frame. */
+async function keepTables(count: number, host: Peer, witness: Peer) {
+  for (let n = 0; n < count; n++) {
+    host.send(cellsFrame(sharedRun().id, []).padEnd(0.95 * MAX_FRAME_BYTES));
+    await witness.next('cells');
+  }
 }
 
 sessionChecks(() => [server, server]);
@@ -84,6 +95,86 @@ test('a participant more than 5 s behind skips to live and catches up on the lay
   expect(slow.all('layout')).toMatchObject([{ layout: { title: 'Missed' } }]);
   expect(slow.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 2]);
   expect(quick.all('samples').map(({ batches }) => batches[0].startIndex)).toEqual([0, 1, 2]);
+});
+
+test('a guest that takes minutes over the kept messages gets each once, and then only what has changed', async () => {
+  const { code, host } = await hostSession(server);
+  const quick = await joinSession(server, code);
+  await keepTables(2, host, quick);
+  const slow = await connectPeer(server, code, (await join(code)).json.token);
+  slow.socket.pause();
+  await host.next('participants', ({ count }) => count === 2);
+  for (const ms of [PULSE_MS, ...Array(6).fill(SILENCE_MS / 2)]) await pass(ms, quick);
+  host.send(layoutMessage('Missed'));
+  await quick.next('layout');
+
+  slow.socket.resume();
+  await slow.next('layout');
+  await eventually(() => slow.all('live').length === 2);
+  expect(slow.all('cells')).toHaveLength(2);
+  expect(slow.texts.filter(text => text.includes('coming'))).toEqual([]);
+});
+
+test('a guest that asks is told the size of a large message ahead of it, kept or live', async () => {
+  const { code, host } = await hostSession(server);
+  await keepTables(1, host, await joinSession(server, code));
+  const guest = await connectPeer(server, code);
+  guest.send({ type: 'hello', token: (await join(code)).json.token, wantsSizes: true });
+  await guest.next('cells');
+  host.send(layoutMessage());
+  await keepTables(1, host, guest);
+  const table = [{ type: 'coming', bytes: expect.closeTo(0.95 * MAX_FRAME_BYTES, -2) }, { type: 'cells' }];
+  expect(guest.received.filter(({ type }) => type !== 'pulse' && type !== 'participants')).toMatchObject([
+    { type: 'welcome' },
+    ...table,
+    { type: 'live' },
+    { type: 'layout' },
+    ...table,
+  ]);
+});
+
+test('a close waits for a guest that is still reading, and not for ever for one that is not', async () => {
+  const { code, host } = await hostSession(server);
+  const [slow, stalled, quick] = await Promise.all([1, 2, 3].map(() => joinSession(server, code)));
+  for (const { socket } of [slow, stalled]) socket.pause();
+  await keepTables(4, host, quick);
+  host.send({ type: 'close' });
+  await quick.ended;
+  // Longer than a closed socket is given.
+  await sleep(2500);
+  slow.socket.resume();
+  expect([await slow.ended, slow.all('cells').length, slow.received.at(-1)]).toEqual([
+    1000,
+    4,
+    { type: 'closed', reason: 'closed' },
+  ]);
+
+  server.skip(SESSION_LIFE_MS / 8);
+  await eventually(async () => (await seatsOf(server.backend(), code)).every(seat => !seat.connectionId));
+  stalled.socket.terminate();
+});
+
+test.each(['catches up', 'is closed'])('a guest that misses more than the server holds for it, and %s', async end => {
+  const { code, host } = await hostSession(server);
+  const [slow, quick] = [await joinSession(server, code), await joinSession(server, code)];
+  slow.socket.pause();
+  for (const ms of [PULSE_MS, MAX_LAG_MS + 1]) await pass(ms, quick);
+  host.send(layoutMessage());
+  const table = cellsFrame(sharedRun().id, []).padEnd(MAX_FRAME_BYTES);
+  for (let n = 0; n < 5; n++) host.send(table);
+  await eventually(() => quick.all('cells').length === 5);
+  if (end === 'is closed') {
+    host.send({ type: 'close' });
+    await quick.ended;
+  }
+  slow.received.length = 0;
+  slow.socket.resume();
+  await slow.next(end === 'is closed' ? 'closed' : 'live');
+  expect(slow.received.filter(({ type }) => type !== 'pulse' && type !== 'participants')).toMatchObject(
+    end === 'is closed'
+      ? [{ type: 'closed', incomplete: true }]
+      : ['skipped', 'layout', 'cells', 'live'].map(type => ({ type })),
+  );
 });
 
 test('what the host sends while a guest is being caught up follows `live`, in order and once', async () => {

@@ -1,4 +1,10 @@
-import { GREETING_MS, MAX_FRAME_BYTES, SESSION_PROTOCOL, SILENCE_MS } from '../../../contracts/sessionLimits';
+import {
+  GREETING_MS,
+  MAX_FRAME_BYTES,
+  patienceFor,
+  SESSION_PROTOCOL,
+  SILENCE_MS,
+} from '../../../contracts/sessionLimits';
 import { type ServerMessage, serverMessageSchema } from '../../../contracts/sessionMessages';
 import { takingTurns } from '../../Models/Turns';
 import type { OpenSocket, SocketPort } from '../../Platform/Socket/SocketPort';
@@ -45,7 +51,7 @@ export class Link {
       onOpen: () => {
         // The server must give this attempt up first, or its late hello would take the seat from the next.
         this.after(GREETING_MS, () => this.retry());
-        socket.send(JSON.stringify({ type: 'hello', token: this.token, protocol: SESSION_PROTOCOL }));
+        socket.send(JSON.stringify({ type: 'hello', token: this.token, protocol: SESSION_PROTOCOL, wantsSizes: true }));
       },
       onText: text => this.receive(socket, messageOf(text)),
       onClose: () => this.retry(),
@@ -83,7 +89,7 @@ export class Link {
 
   private receive(socket: OpenSocket, message: ServerMessage): void {
     if (message.type === 'closed') this.stop();
-    else this.after(SILENCE_MS, () => this.retry());
+    else this.after(patienceFor(message.type === 'coming' ? message.bytes : 0), () => this.retry());
     // Only a connection that has lasted until a pulse counts as a success.
     if (message.type === 'pulse') this.retryMs = FIRST_RETRY_MS;
     // A pulse waits its turn, so that the server also learns when it is this device that is slow.
