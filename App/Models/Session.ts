@@ -29,7 +29,7 @@ export interface LiveSession {
   participants: Participant[];
   /** Whole runs or media are on their way. */
   transferring: boolean;
-  /** A guest's stopped runs that lack samples which the server has. */
+  /** A guest's stopped runs that lack samples which the server has, and after the end all that lack any. */
   incompleteRunIds: string[];
   /** The columns whose sensor is overloaded at the host. */
   overloadedIds: string[];

@@ -1,7 +1,10 @@
 import { call, put, type SagaGenerator, select, takeEvery, takeLeading } from 'typed-redux-saga';
 
+import { MAX_MARKERS, MAX_NAME_LENGTH } from '../../contracts/limits';
 import { translator } from '../Localization';
+import { namesIn } from '../Localization/Names';
 import { phraseOf } from '../Models/Fault';
+import { newId } from '../Models/Id';
 import type { LiveSession } from '../Models/Session';
 import type { Services } from '../Services/Services';
 import type { SessionEvent } from '../Services/Session/Session';
@@ -13,6 +16,7 @@ import { workspaceActions } from '../Stores/Workspace/Slice';
 
 import { channelOf } from './Events';
 import { guarded } from './Guard';
+import { editRun } from './Workspace/RunEdits';
 
 /** Gives nothing if the request was refused, which its screen then shows. */
 function* request<Result>(work: () => Promise<Result>): SagaGenerator<Result | undefined> {
@@ -49,12 +53,21 @@ function* announceEnd({ api }: Services, { role, ending, experimentId }: LiveSes
     yield* call(() => api.profile().catch(() => undefined));
 }
 
+function* markBreak(services: Services, runId: string, seconds: number): SagaGenerator<void> {
+  yield* editRun(services, runId, run => {
+    const label = translator.t('session.missed', { run: namesIn(translator.t).run(run) }).slice(0, MAX_NAME_LENGTH);
+    return { markers: [...run.markers, { id: newId(), seconds, label }].slice(0, MAX_MARKERS) };
+  });
+}
+
 function* hear(services: Services, event: SessionEvent): SagaGenerator<void> {
   if (event.type === 'changed') {
     yield* put(sessionActions.changed(event.session));
     if (event.session.ending) yield* announceEnd(services, event.session);
   } else if (event.type === 'skipped') {
     yield* put(uiActions.toasted({ tone: 'info', phrase: { key: 'session.skipped' } }));
+  } else if (event.type === 'brokeOff') {
+    yield* guarded(markBreak)(services, event.runId, event.seconds);
   } else {
     yield* put(workspaceActions.seriesEdited());
   }

@@ -6,6 +6,7 @@ import { beginRun, school, startGuest, startHost } from '../session/classroom';
 import { storedColumns } from '../storage/contents';
 import { choose, layOut, startApp, tap, typeInto } from '../support/app';
 import { eventually, TEST_LOGIN } from '../support/server';
+import { forceFrame, hostSession, sharedRun } from '../support/sessionPeer';
 
 // One test renders one app, so each end is taken through its screens with the other running beside it.
 test('check 8: a signed-in host on a tablet shares and records, and a participant gets the same values', async () => {
@@ -69,4 +70,25 @@ test('check 8: a participant on a phone joins, follows the run, and analyses the
   await tap('Analyse');
   layOut();
   expect(await screen.findByLabelText(/^Mean: 3\.5\sN$/)).toBeOnTheScreen();
+});
+
+test('a participant who lacks the end of a run at the close is told, and the list of runs counts what is missing', async () => {
+  await school.server.restart();
+  const { code, host } = await hostSession(school.server);
+  await startApp({ size: 'phone', ports: { origin: fakeOrigin(school.server.address) } });
+  await tap('Join Session');
+  await typeInto('Join code', code);
+  await typeInto('Your name', 'Table 1');
+  await tap('Join');
+  const run = sharedRun();
+  host.send({ type: 'run-started', run });
+  await screen.findByRole('button', { name: 'Runs: Run 1' });
+  host.send(forceFrame(run, 0, [1, 2]));
+  host.send({ type: 'run-stopped', run, series: [{ measurementId: 'force', length: 5, gaps: 0 }], stored: false });
+  host.send({ type: 'close' });
+  await screen.findByText('The session is closed.');
+  expect(screen.getByText('You missed part of Run 1.')).toBeOnTheScreen();
+  await tap('Close');
+  await tap('Runs: Run 1');
+  await screen.findByText(/^5 samples .* 3 missing/);
 });

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import createSagaMiddleware, { END } from 'redux-saga';
 
 import { Emitter } from '../../App/Models/Emitter';
@@ -15,6 +17,7 @@ import { accountActions } from '../../App/Stores/Account/Slice';
 import { sessionActions } from '../../App/Stores/Session/Slice';
 import { openStore } from '../../App/Stores/Store';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
+import { MAX_LAG_MS, PULSE_MS } from '../../contracts/sessionLimits';
 import { fakeOrigin } from '../fakes/origin';
 import { type FakePorts, fakePorts } from '../fakes/ports';
 import { runOf, storedColumns } from '../storage/contents';
@@ -85,6 +88,18 @@ export async function startGuest(code: string, ports?: Partial<FakePorts>) {
   await eventually(() => guest.session()?.connected);
   await guest.open(guest.session().experimentId);
   return guest;
+}
+
+/** Stalls a guest's socket until the server has given up sending to it. */
+export async function fallBehind(guest: Device, host: Device) {
+  guest.ports.socket.latest.pause();
+  for (const ms of [PULSE_MS, MAX_LAG_MS + 1]) {
+    school.server.skip(ms);
+    await new Promise(resolve =>
+      host.ports.socket.latest.on('message', text => String(text).includes('pulse') && resolve(0)),
+    );
+    await sleep(30);
+  }
 }
 
 export async function storeLab({ services }: Device, change: Partial<Experiment> = {}) {

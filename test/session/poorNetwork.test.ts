@@ -1,26 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { serverFault } from '../../App/Models/Account';
 import { newPage } from '../../App/Models/Page';
 import { newTile, type Tile } from '../../App/Models/Tile';
 import { workspaceActions } from '../../App/Stores/Workspace/Slice';
-import { MAX_LAG_MS, PULSE_MS, TICK_MS } from '../../contracts/sessionLimits';
+import { PULSE_MS, TICK_MS } from '../../contracts/sessionLimits';
 import { sample } from '../journal/samples';
 import { storeRamps } from '../storage/contents';
 import { eventually } from '../support/server';
-import { beginRun, type Device, school, startGuest, startHost } from './classroom';
-
-/** Stalls a guest's socket until the server has given up sending to it. */
-async function fallBehind(guest: Device, host: Device) {
-  guest.ports.socket.latest.pause();
-  for (const ms of [PULSE_MS, MAX_LAG_MS + 1]) {
-    school.server.skip(ms);
-    await new Promise(resolve =>
-      host.ports.socket.latest.on('message', text => String(text).includes('pulse') && resolve(0)),
-    );
-    await sleep(30);
-  }
-}
+import { beginRun, type Device, fallBehind, school, startGuest, startHost } from './classroom';
 
 test('a participant more than 5 s behind skips to live with a marked gap', async () => {
   const host = await startHost();

@@ -9,6 +9,7 @@ import { useRoutes } from '../Root/ScreenProps';
 import { layout, palette, size } from '../../Theme';
 import { styles } from './SessionBarStyle';
 
+import type { Run } from '../../Models/Run';
 import type { LiveSession, SessionEnding } from '../../Models/Session';
 import { exportActions } from '../../Stores/Export/Slice';
 import { sessionActions } from '../../Stores/Session/Slice';
@@ -26,9 +27,15 @@ interface Props {
   session: LiveSession;
 }
 
+function useIncompleteRuns({ incompleteRunIds }: LiveSession): Run[] {
+  return useAppSelector(selectRuns).filter(({ id }) => incompleteRunIds.includes(id));
+}
+
 function Ending({ session, ending }: Props & { ending: SessionEnding }): ReactElement {
   const { t } = useWords();
   const say = usePhrase();
+  const names = useNames();
+  const missed = useIncompleteRuns(session).map(run => names.run(run));
   const dispatch = useAppDispatch();
   const dismiss = (): void => void dispatch(sessionActions.endingSeen());
   function save(): void {
@@ -42,6 +49,7 @@ function Ending({ session, ending }: Props & { ending: SessionEnding }): ReactEl
   return (
     <Dialog title={t(`session.ended.${ending}`)} {...offer} cancelLabel={t('common.close')} onCancel={dismiss}>
       {session.problem && <Notice tone="danger" text={say(session.problem)} />}
+      {missed.length > 0 && <Notice tone="caution" text={t('session.missed', { run: missed.join(', ') })} />}
     </Dialog>
   );
 }
@@ -90,14 +98,13 @@ function Status({ session }: Props): ReactElement {
   );
 }
 
-function Notices({ session: { problem, overloadedIds, incompleteRunIds, transferring } }: Props): ReactElement[] {
+function Notices({ session }: Props): ReactElement[] {
+  const { problem, overloadedIds, transferring } = session;
   const { t } = useWords();
   const names = useNames();
   const dispatch = useAppDispatch();
   const overloaded = useAppSelector(selectExperiment)?.inputs.filter(({ id }) => overloadedIds.includes(id)) ?? [];
-  const incomplete = useAppSelector(selectRuns)
-    .filter(({ id }) => incompleteRunIds.includes(id))
-    .at(-1);
+  const incomplete = useIncompleteRuns(session).at(-1);
   const fetchWhole = {
     label: t('session.fetchWhole'),
     busy: transferring,

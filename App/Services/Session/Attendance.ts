@@ -12,6 +12,8 @@ import { Transfers } from './Transfers';
 
 /** How long a host waits for the server to confirm a close over the socket. One over HTTP overtakes the last frames. */
 const CLOSE_MS = 3000;
+/** After these, a guest's copy may be written again, by another tab or another join. */
+const RESUMABLE: SessionEnding[] = ['left', 'replaced'];
 
 /** This app's stay in one session, in either role: its connection, what the screens are told, and its end. */
 export class Attendance implements Venue {
@@ -97,7 +99,9 @@ export class Attendance implements Venue {
   private async hear(message: ServerMessage): Promise<void> {
     if (this.session.ending) return;
     if (message.type === 'closed') {
-      return this.finish(message.reason === 'invalid' || message.reason === 'tooFast' ? 'refused' : message.reason);
+      const { reason, incomplete } = message;
+      const heardAll = reason === 'closed' && !incomplete && this.session.connected && this.session.state === 'live';
+      return this.finish(reason === 'invalid' || reason === 'tooFast' ? 'refused' : reason, heardAll);
     }
     if (message.type === 'welcome')
       this.show({ invitation: { joinUrl: message.joinUrl, expiresAt: message.expiresAt } });
@@ -115,11 +119,12 @@ export class Attendance implements Venue {
   }
 
   /** Everything is saved before the end is shown, since a file of the copy is offered then. */
-  private async finish(ending: SessionEnding): Promise<void> {
+  private async finish(ending: SessionEnding, heardAll = false): Promise<void> {
     if (this.session.ending) return;
     this.link.stop();
     this.transfers.stop();
     await this.role.stop().catch(this.report);
+    if (!RESUMABLE.includes(ending)) await this.role.markLosses?.(heardAll).catch(this.report);
     await this.needs.ports.keychain.clear('session').catch(this.report);
     if (this.ticket.role === 'guest' && ending !== 'replaced')
       await this.needs.ports.keychain.clear('seat').catch(this.report);

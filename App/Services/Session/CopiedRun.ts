@@ -1,24 +1,45 @@
 import { valuesOf } from '../../../contracts/sessionFrames';
-import type { SeriesTally, SharedBatch } from '../../../contracts/sessionMessages';
+import type { SeriesTally, ServerMessage, SharedBatch } from '../../../contracts/sessionMessages';
 import { isFault } from '../../Models/Fault';
 import { MAX_RUN_VALUES, type Run } from '../../Models/Run';
 import { changedFields, same } from '../../Models/Same';
 import { takingTurns } from '../../Models/Turns';
+import type { Series } from '../../Signal/Series';
 import type { WorkControl } from '../../Signal/Work';
 import type { RunSeries, RunWriter } from '../Bank/Bank';
 
 import type { Venue } from './Session';
 import { ARRAY_CLASSES, downloadRun, finite, tallyOf } from './WholeRuns';
 
+export type RunMessage = Extract<ServerMessage, { run: Run }>;
+
+/** Makes a series at least that long with a gap. Gives nothing if the run has no such series, or no room. */
+function padded(all: RunSeries, measurementId: string, length: number): Series | undefined {
+  const series = length > MAX_RUN_VALUES / all.size ? undefined : all.get(measurementId);
+  series?.skipTo(length);
+  return series;
+}
+
 /** Appends what is new in a batch, after a gap for whatever came before it and was missed. */
 function appendBatch(all: RunSeries, batch: SharedBatch): void {
   const { measurementId, startIndex, overloads = [] } = batch;
-  const series = all.get(measurementId);
-  if (!series || startIndex > MAX_RUN_VALUES / all.size) return;
-  series.skipTo(startIndex);
+  const series = padded(all, measurementId, startIndex);
+  if (!series) return;
   const known = series.length - startIndex;
   series.append(finite(valuesOf(batch, ARRAY_CLASSES[series.precision]).subarray(known)));
   for (const place of overloads) if (place >= known) series.flagOverload(startIndex + place);
+}
+
+function valueCount(tally: SeriesTally[]): number {
+  return tally.reduce((sum, { length, gaps }) => sum + length - gaps, 0);
+}
+
+function lastSecondsOf({ columns, rateHz }: Run, all: RunSeries): number {
+  const ends = columns.map(({ id, timeId }) => {
+    const last = (all.get(id)?.length ?? 0) - 1;
+    return (timeId ? all.get(timeId)?.at(last) : last / rateHz) ?? NaN;
+  });
+  return Math.max(0, ...ends.filter(Number.isFinite));
 }
 
 function editableOf({ name, markers, columns }: Run): Pick<Run, 'name' | 'markers' | 'columns'> {
@@ -27,11 +48,13 @@ function editableOf({ name, markers, columns }: Run): Pick<Run, 'name' | 'marker
 
 /** A guest's imported copy of one of the host's runs. */
 export class CopiedRun {
-  /** It has stopped, and lacks samples that the server has. */
+  /** It has stopped or broken off, and lacks samples that the host has. */
   isIncomplete = false;
   private original?: Run;
   /** What the server holds of the run, once that is all of it. */
   private tally: SeriesTally[] | null = null;
+  /** What the host has of a stopped run, which is known before its upload. Null while it records. */
+  private recorded: SeriesTally[] | null = [];
   private writer: RunWriter | null = null;
   private isWhole = false;
   /** The participant has deleted the copy. */
@@ -45,7 +68,11 @@ export class CopiedRun {
   ) {}
 
   /** Takes up the host's changes, and leaves alone a name that the participant gave. */
-  async describe(original: Run, tally: SeriesTally[] | null): Promise<void> {
+  async describe(message: RunMessage): Promise<void> {
+    const original = message.run;
+    const stop = message.type === 'run-stopped' ? message : null;
+    const tally = stop?.stored ? stop.series : null;
+    this.recorded = stop?.series ?? null;
     const changes = changedFields(editableOf(this.original ?? this.copy), editableOf(original));
     if (!this.original && this.copy.name) delete changes.name;
     this.original = original;
@@ -109,6 +136,19 @@ export class CopiedRun {
     await this.close();
   }
 
+  /** Nothing more can be fetched, and a copy that lacks its end must not pass for the whole run. */
+  async markLoss(heardAll: boolean): Promise<void> {
+    const { recorded, copy } = this;
+    if (recorded ? recorded.length === 0 || this.isWhole : heardAll) return;
+    await this.rewrite(all => {
+      const own = tallyOf(all);
+      this.isIncomplete = !recorded || valueCount(own) < valueCount(recorded);
+      if (valueCount(own) === 0) return;
+      if (recorded) recorded.forEach(({ measurementId, length }) => padded(all, measurementId, length));
+      else this.venue.tell({ type: 'brokeOff', runId: copy.id, seconds: lastSecondsOf(copy, all) });
+    });
+  }
+
   private async download(control: WorkControl): Promise<void> {
     const { original, tally } = this;
     if (!original || !tally || this.isGone) return;
@@ -137,11 +177,17 @@ export class CopiedRun {
 
   /** Swaps every series at one moment, so that neither a display nor the disk sees half of it. */
   private refill(fill: (all: RunSeries) => void): Promise<void> {
+    return this.rewrite(all => {
+      all.forEach(series => series.truncate(0));
+      fill(all);
+    });
+  }
+
+  private rewrite(change: (all: RunSeries) => void): Promise<void> {
     return this.unlessGone(async () => {
       // Closing reports any failure, and comes before the first timed save.
       const writer = await this.venue.needs.bank.write(this.copy, () => undefined);
-      writer.series.forEach(series => series.truncate(0));
-      fill(writer.series);
+      change(writer.series);
       this.venue.tell({ type: 'seriesEdited' });
       await writer.close();
     });

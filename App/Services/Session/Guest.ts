@@ -5,7 +5,7 @@ import type { Experiment, ExperimentEdit } from '../../Models/Experiment';
 import { mirrorEdit, strandedAnswers } from '../../Models/Mirror';
 import type { Run } from '../../Models/Run';
 
-import { CopiedRun } from './CopiedRun';
+import { CopiedRun, type RunMessage } from './CopiedRun';
 import { storeCopies } from './Copies';
 import type { Role, Venue } from './Session';
 
@@ -81,6 +81,11 @@ export class Guest implements Role {
     await Promise.all([...this.runs.values()].map(run => run.withdraw()));
   }
 
+  async markLosses(heardAll: boolean): Promise<void> {
+    for (const run of this.runs.values()) await run.markLoss(heardAll);
+    this.showIncomplete();
+  }
+
   private async apply(message: ServerMessage): Promise<void> {
     switch (message.type) {
       case 'samples':
@@ -132,10 +137,10 @@ export class Guest implements Role {
     );
   }
 
-  private async follow(message: Extract<ServerMessage, { run: Run }>): Promise<void> {
+  private async follow(message: RunMessage): Promise<void> {
     await this.adopt([message.run]);
     const run = this.runs.get(message.run.id);
-    await run?.describe(message.run, message.type === 'run-stopped' && message.stored ? message.series : null);
+    await run?.describe(message);
     if (message.type === 'run-started') await run?.open();
     else if (run) this.settle([run]);
   }

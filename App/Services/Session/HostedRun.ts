@@ -8,7 +8,7 @@ import type { RunSeries } from '../Bank/Bank';
 
 import type { Venue } from './Session';
 import { type Outlet, Slot } from './Slot';
-import { sliceOf, uploadRun } from './WholeRuns';
+import { sliceOf, tallyOf, uploadRun } from './WholeRuns';
 
 /** Keeps a frame within the server's limit, with the most columns that a run can have. */
 const VALUES_PER_BATCH = 1000;
@@ -28,6 +28,8 @@ export class HostedRun {
   private series: RunSeries | null = null;
   /** Set once the whole run is on the server. */
   private tally: SeriesTally[] | null = null;
+  /** What there was at Stop. Guests learn from it what they lack, even if the session closes during the upload. */
+  private recorded: SeriesTally[] = [];
   private description: string | null = null;
   private readonly venue: Venue;
   private readonly slots: Record<'run' | 'cells', Slot>;
@@ -59,6 +61,7 @@ export class HostedRun {
       this.tally = null;
     }
     this.run = run;
+    if (this.series && !canChange(run)) this.recorded = tallyOf(this.series);
     this.describe();
     if (!canChange(run) && !this.tally) this.venue.transfers.add('runs', run.id, control => this.upload(control));
   }
@@ -122,7 +125,7 @@ export class HostedRun {
     const message: HostMessage =
       run.state === 'recording'
         ? { type: 'run-started', run }
-        : { type: 'run-stopped', run, series: tally ?? [], stored: !!tally };
+        : { type: 'run-stopped', run, series: tally ?? this.recorded, stored: !!tally };
     this.description = JSON.stringify(message);
   }
 

@@ -20,7 +20,11 @@ export interface SessionNeeds {
   vault: Vault;
 }
 
-export type SessionEvent = { type: 'changed'; session: LiveSession } | { type: 'seriesEdited' | 'skipped' };
+export type SessionEvent =
+  | { type: 'changed'; session: LiveSession }
+  | { type: 'seriesEdited' | 'skipped' }
+  /** A guest's copy ends at that time, and nobody can say how much more the host recorded. */
+  | { type: 'brokeOff'; runId: string; seconds: number };
 
 export type HostCommand = Extract<HostMessage, { type: 'lock' | 'remove' }>;
 
@@ -74,4 +78,6 @@ export interface Role {
   repair?(): void;
   reading?(columnId: string): number;
   stop(): Promise<void>;
+  /** After `stop`, when there is no coming back. `heardAll` is whether the host's last message is known to have come. */
+  markLosses?(heardAll: boolean): Promise<void>;
 }
