@@ -16,6 +16,11 @@ function isAtRest() {
 /** What axe rates serious or critical, contrast included. */
 export async function accessFaults(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  // A menu's action starts only after the frame in which the menu closes.
+  await page.evaluate(
+    () =>
+      new Promise(done => requestAnimationFrame(() => setTimeout(() => requestIdleCallback(done, { timeout: 200 })))),
+  );
   await page.waitForFunction(isAtRest);
   const { violations } = await page.evaluate(() => {
     const front = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
