@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { APP_URL } from '../support/addresses';
 import { deviceOf } from '../support/sizes';
+import { openBuilder } from './builderSteps';
 import { openSetupWith, recordUntil, setUpWith } from './recordingSteps';
 import { choose, control, tap } from './steps';
 
@@ -89,18 +90,38 @@ test('a choice shows in the next frame, before the fields that it adds', async (
   await expect(control(page, /^Level/, 'textbox')).toBeVisible();
 });
 
-test('a tap cannot overtake the choice before it, even with no frame between the two', async ({ page }) => {
-  await openSetupWith(page, 'Accelerometer');
-  const places = [await control(page, 'Keep points', 'radio').boundingBox(), await control(page, 'Next').boundingBox()];
+/** Returns the function that lets them go on. */
+async function holdFrames(page: Page) {
   const resume = await page.evaluateHandle(() => {
     const { requestAnimationFrame } = window;
     const held: FrameRequestCallback[] = [];
     window.requestAnimationFrame = callback => held.push(callback);
     return () => held.forEach(callback => (window.requestAnimationFrame = requestAnimationFrame)(callback));
   });
+  return () => resume.evaluate(go => go());
+}
+
+test('a tap cannot overtake the choice before it, even with no frame between the two', async ({ page }) => {
+  await openSetupWith(page, 'Accelerometer');
+  const places = [await control(page, 'Keep points', 'radio').boundingBox(), await control(page, 'Next').boundingBox()];
+  const resume = await holdFrames(page);
   for (const place of places) await page.mouse.click(place!.x + 20, place!.y + 20);
-  await resume.evaluate(go => go());
+  await resume();
   await expect(control(page, 'Keep')).toBeVisible();
+});
+
+test('text that comes with no key, as when dictated, is not undone by the choice before it', async ({ page }) => {
+  await openBuilder(page, 'Dashboard');
+  await choose(page, 'Add tile', 'Assessment');
+  await tap(page, 'Question', 'textbox');
+  const place = await control(page, 'Free text', 'radio').boundingBox();
+  const resume = await holdFrames(page);
+  await page.mouse.click(place!.x + 20, place!.y + 20);
+  await control(page, 'Question', 'textbox').focus();
+  await page.keyboard.insertText('Why?');
+  await resume();
+  await expect(control(page, 'Option 1', 'textbox')).toBeHidden();
+  await expect(control(page, 'Question', 'textbox')).toHaveValue('Why?');
 });
 
 test("as Safari, which raises its keyboard only during a tap, a menu's dialog takes the focus at once", async ({
