@@ -22,6 +22,7 @@ beforeAll(() => lettering.prepare(''));
 interface Case {
   rateHz: number;
   density?: number;
+  size?: typeof SIZE;
   model?: Partial<GraphModel>;
   markup?: GraphMarkup;
   marks?: Trace['marks'];
@@ -43,6 +44,7 @@ test.each<[string, Case]>([
   ['a line against another column, under a fit', { rateHz: 30, markup: { curves: [level] }, ...swing }],
   ['a growing band', { rateHz: 100 }],
   ['a followed band', { rateHz: 500, model: { followSpan: 3 } }],
+  ['a followed line with large labels', { rateHz: 30, size: { width: 1100, height: 610 }, model: { followSpan: 10 } }],
   ['a followed line with markers', { rateHz: 30, model: { followSpan: 4, markers } }],
   [
     'points beside a second axis',
@@ -70,7 +72,7 @@ test.each<[string, Case]>([
   const [live, fresh] = [0, 1].map(
     () => new GraphScene({ model, markup, viewport: new Viewport(), look, plotLeft: 0 }),
   );
-  const [kept, whole] = [screenOf(density), screenOf(density)];
+  const [kept, whole] = [0, 1].map(() => screenOf(density, false, given.size));
 
   for (let frame = 1; frame <= FRAMES; frame++) {
     for (let seconds; (seconds = y.length / rateHz) < 96 + frame / 19;) {

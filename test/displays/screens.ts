@@ -7,8 +7,8 @@ import { lettering } from './ink';
 
 export const SIZE = { width: 300, height: 160 };
 
-export function screenOf(density: number, keepsLayers = false) {
-  const raster = new Raster(CanvasKit, SIZE.width * density, SIZE.height * density, true);
+export function screenOf(density: number, keepsLayers = false, size = SIZE) {
+  const raster = new Raster(CanvasKit, size.width * density, size.height * density, true);
   const easel = new Easel(lettering, density, true, keepsLayers);
   let retouched = 0;
   const screen: SoftwareScreen = {
@@ -22,7 +22,7 @@ export function screenOf(density: number, keepsLayers = false) {
   return {
     raster,
     retouched: () => retouched,
-    show: (scene: Scene, intact: boolean) => [...showingOn(screen, scene, easel, SIZE, intact)],
+    show: (scene: Scene, intact: boolean) => [...showingOn(screen, scene, easel, size, intact)],
   };
 }
 

@@ -12,6 +12,8 @@ import { HEAD_RADIUS, mannerOf } from './TracePainter';
 const RUN_UP = 4;
 /** A new sample can change this many columns before its own. */
 const UNSETTLED = 2;
+/** In ems below the plot: under the foot of the y-axis's lowest label, and over the x-axis's labels. */
+const LABELS_GAP = 0.58;
 
 /** What a frame showed, as far as the next one needs to know. */
 export interface Impression {
@@ -91,7 +93,8 @@ export function changesBetween(
   if (by === 0) return { slice, fresh: [strip] };
 
   const box = { x: slidesFrom, y, width: x.to - slidesFrom, height };
-  const labels = { x: 0, y: y + height, width: size.width, height: textSize * 1.7 - overhang };
+  const gap = Math.max(overhang, Math.round(textSize * LABELS_GAP));
+  const labels = { x: 0, y: plot.y + plot.height + gap, width: size.width, height: textSize * 1.7 - gap };
   return labelsSlide(before.layout, now.layout, by, size.width)
     ? { slice, slide: { boxes: [box, labels], by }, fresh: [strip] }
     : { slice, slide: { boxes: [box], by }, fresh: [strip, labels], relabelled: true };
