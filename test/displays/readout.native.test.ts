@@ -1,3 +1,4 @@
+import type { Pen } from '../../App/Components/Displays/Canvas/Scene';
 import type { Reading } from '../../App/Components/Displays/Readout/Reading';
 import { ReadoutScene } from '../../App/Components/Displays/Readout/ReadoutScene';
 import { noExtent, unionOf } from '../../App/Signal/Ticks';
@@ -19,7 +20,7 @@ describe.each(['digits', 'meter', 'bar'] as const)('a %s display that draws only
     const blank = { name: 'Force', unit: 'N', source: '', color: '#0000FF', value: NaN, seen: noExtent() };
     let readings: Reading[] = faces.map(face => ({ ...blank, ...face }));
     const live = new ReadoutScene(kind, () => readings, look);
-    const kept = screenOf(density);
+    const kept = screenOf(density, true);
 
     for (let frame = 0; frame < FRAMES; frame++) {
       const whole = screenOf(density);
@@ -40,4 +41,24 @@ describe.each(['digits', 'meter', 'bar'] as const)('a %s display that draws only
     }
     expect(kept.retouched()).toBeGreaterThan(FRAMES / 2);
   });
+});
+
+test.each([
+  [15, false, 1],
+  [15, false, 2],
+  [26, true, 1.5],
+])('a number of size %d looks as shaped text does (bold: %s, density %d)', (size, bold, density) => {
+  const [shaped, numeric] = [false, true].map(isNumeric => {
+    const screen = screenOf(density);
+    const draw = (pen: Pen) => {
+      pen.ground('#FFFFFF');
+      ['−0123456789', '4,5e−7', '0.25', '—'].forEach((text, line) =>
+        pen.text(text, 290, 20 + line * 40, { size, bold, color: '#000000', numeric: isNumeric }, 'right'),
+      );
+    };
+    screen.show({ stamp: () => 0, draw }, false);
+    return screen.raster;
+  });
+  expect(numeric.bytes().filter(level => level < 100).length).toBeGreaterThan(500);
+  expect([...strays(numeric, shaped, 1), ...strays(shaped, numeric, 1)]).toEqual([]);
 });

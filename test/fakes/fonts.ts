@@ -31,7 +31,7 @@ function noto(name: string) {
 }
 
 const FACES = {
-  latin: face('Noto Sans', 'App/Assets/Fonts/NotoSans-Regular.ttf'),
+  latin: face('Noto Sans', 'App/Assets/Fonts/NotoSans-Regular.ttf', 'App/Assets/Fonts/NotoSans-Bold.ttf'),
   arabic: face('Noto Naskh Arabic', 'App/Assets/WebFonts/NotoNaskhArabic-Regular.ttf'),
   hebrew: noto('Hebrew'),
   thai: noto('Thai'),

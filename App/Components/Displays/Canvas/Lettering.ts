@@ -12,12 +12,11 @@ import { runsRightToLeft, withUprightFigures } from '../../../Models/Bidi';
 import { Fault } from '../../../Models/Fault';
 import { readsRightToLeft } from '../../../Models/Language';
 import type { FontFace, FontsPort } from '../../../Platform/Fonts/FontsPort';
-import type { Size, TextLook } from './Scene';
+import { Numerals } from './Numerals';
+import type { ShapedText, TextLook } from './Scene';
 
-export interface ShapedText extends Size {
+interface LaidOut extends ShapedText {
   paragraph: SkParagraph;
-  /** From the paragraph's left edge to its text, which is 0 unless it is centred. */
-  indent: number;
 }
 
 const MOST_KEPT = 500;
@@ -37,13 +36,14 @@ export class Lettering {
   version = 0;
 
   private readonly provider = Skia.TypefaceFontProvider.Make();
-  private readonly typefaces = new Map<string, SkTypeface>();
+  private readonly typefaces = new Map<string, Record<'regular' | 'bold', SkTypeface>>();
+  private readonly numerals: Record<string, Numerals | undefined> = {};
   private readonly loads = new Map<string, Promise<void>>();
   private readonly preparing = new Set<Promise<void>>();
   // In browsers each new builder leaks a font collection, so they are reused.
   private readonly builders = new Map<string, SkParagraphBuilder>();
-  private recent = new Map<string, ShapedText>();
-  private older = new Map<string, ShapedText>();
+  private recent = new Map<string, LaidOut>();
+  private older = new Map<string, LaidOut>();
 
   constructor(
     private readonly fonts: FontsPort,
@@ -63,6 +63,10 @@ export class Lettering {
 
   /** Paint the result at once: it is disposed of here. Null until the first font has arrived. */
   shape(text: string, look: TextLook): ShapedText | null {
+    if (look.numeric) {
+      const numerals = (this.numerals[`${look.size}|${look.bold}`] ??= this.numeralsFor(look));
+      return numerals?.set(text, look.color) ?? null;
+    }
     const key = `${look.size}|${look.color}|${look.bold}|${look.maxWidth}|${look.lines}|${look.centred}|${text}`;
     const known = this.recent.get(key);
     if (known) return known;
@@ -73,6 +77,11 @@ export class Lettering {
     if (this.recent.size >= MOST_KEPT) this.age();
     this.recent.set(key, shaped);
     return shaped;
+  }
+
+  private numeralsFor({ size, bold }: TextLook): Numerals | undefined {
+    const weights = this.typefaces.get(this.fonts.facesFor('', this.language)[0].family);
+    return weights && new Numerals(bold ? weights.bold : weights.regular, size);
   }
 
   private age(): void {
@@ -97,7 +106,7 @@ export class Lettering {
     try {
       const weights = await Promise.all([...new Set([regular, bold])].map(typefaceAt));
       weights.forEach(typeface => this.provider.registerFont(typeface, family));
-      this.typefaces.set(family, weights[0]);
+      this.typefaces.set(family, { regular: weights[0], bold: weights[weights.length - 1] });
     } catch {
       setTimeout(() => {
         this.loads.delete(family);
@@ -112,7 +121,7 @@ export class Lettering {
   /** Leaves out the characters that would be drawn as empty boxes. */
   private drawable(text: string, faces: readonly FontFace[]): string {
     if (this.fonts.systemFallback || PLAIN_ASCII.test(text)) return text;
-    const typefaces = faces.flatMap(face => this.typefaces.get(face.family) ?? []);
+    const typefaces = faces.flatMap(face => this.typefaces.get(face.family)?.regular ?? []);
     const hasGlyph = (character: string): boolean =>
       character === '\n' || typefaces.some(typeface => typeface.getGlyphIDs(character, 1)[0] > 0);
     return [...text].filter(hasGlyph).join('');
@@ -133,7 +142,7 @@ export class Lettering {
     return builder;
   }
 
-  private layOut(text: string, look: TextLook): ShapedText | null {
+  private layOut(text: string, look: TextLook): LaidOut | null {
     const faces = this.fonts.facesFor(text, this.language);
     const fontFamilies = faces.map(face => face.family).filter(family => this.typefaces.has(family));
     if (fontFamilies.length < faces.length) {
@@ -160,6 +169,7 @@ export class Lettering {
     const width = Math.max(0, paragraph.getLongestLine());
     return {
       paragraph,
+      paint: (canvas, x, y) => paragraph.paint(canvas, x, y),
       indent: look.centred ? (paragraph.getMaxWidth() - width) / 2 : 0,
       width,
       height: paragraph.getHeight(),

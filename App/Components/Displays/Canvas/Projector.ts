@@ -55,7 +55,7 @@ export class Projector {
 
   /** Returns the function that stops. */
   run(scene: Scene, easel: Easel, size: Size, screen: SoftwareScreen | null): () => void {
-    let painted: { fonts: number; stamp: number | string } | undefined;
+    let painted: { fonts: number; stamp: number | string; span: number } | undefined;
     const publish = (showing: Showing): void => {
       if (showing.picture) this.undisposed.push(showing.picture);
       this.showing = showing;
@@ -64,11 +64,13 @@ export class Projector {
     const stop = (screen ? paces.screens : paces.views).everyFrame(function* () {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
+      const span = scene.everyMs ? Math.floor(Date.now() / scene.everyMs) : NaN;
+      if (span === painted?.span) return;
       try {
         const [fonts, stamp] = [easel.lettering.version, scene.stamp()];
         const intact = fonts === painted?.fonts;
         if (intact && stamp === painted?.stamp) return;
-        painted = { fonts, stamp };
+        painted = { fonts, stamp, span };
         if (screen) yield* showingOn(screen, scene, easel, size, intact);
         else publish({ picture: easel.paint(scene, size) });
       } catch (error) {

@@ -36,6 +36,15 @@ export interface TextLook {
   maxWidth?: number;
   lines?: number;
   centred?: boolean;
+  /** It is a number from `NumberText`, on one line, which is far quicker to draw. */
+  numeric?: boolean;
+}
+
+export interface ShapedText extends Size {
+  /** From where it is painted to its left edge, which is 0 unless it is centred. */
+  indent: number;
+  /** `y` is its top. */
+  paint(canvas: SkCanvas, x: number, y: number): void;
 }
 
 export type TextAnchor = 'left' | 'center' | 'right';
@@ -92,6 +101,9 @@ export interface Layer {
   show(on: Pen): void;
 }
 
+/** For a display of figures alone, which has no movement to keep smooth. */
+export const FIGURES_EVERY_MS = 40;
+
 /** Something that draws itself, on the screen and in a snapshot alike. */
 export interface Scene {
   /** Polled every frame. The scene is drawn again when the answer changes. */
@@ -102,6 +114,8 @@ export interface Scene {
    * call are `intact`, it may draw only what has changed, and return where that is.
    */
   drawChanges?(pen: Pen, size: Size, intact: boolean): Retouch | undefined;
+  /** It is drawn no more than once in each span of this length. */
+  readonly everyMs?: number;
   /** It paints a ground, so nothing behind it shows. */
   readonly opaque?: boolean;
   /** The last drawing left work for the next one. */

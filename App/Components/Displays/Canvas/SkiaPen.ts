@@ -175,7 +175,7 @@ class SkiaPen implements Pen {
 
   text(text: string, x: number, y: number, look: TextLook, anchor: TextAnchor = 'left'): Size {
     const shaped = this.easel.lettering.shape(text, look);
-    shaped?.paragraph.paint(
+    shaped?.paint(
       this.canvas,
       this.snap(x - shaped.indent - shaped.width * ANCHOR_SHARES[anchor]),
       this.snap(y - shaped.height / 2),

@@ -4,6 +4,10 @@ import type { Box, Pen, Point, Ruler, Size, TextLook } from '../Canvas/Scene';
 import type { Look } from '../Look';
 import { readingText, type Reading } from './Reading';
 
+/** In ems, from the middle of the line to the top of a digit and the tail of a comma. */
+const INK = { above: 0.36, below: 0.55 };
+const SAME_PLACE = 1e-6;
+
 /** A part of a display that follows a value. */
 export interface Mover {
   reading: Reading;
@@ -25,19 +29,27 @@ export function movingText(
   ruler: Ruler,
   reading: Reading,
   numbers: NumberText,
-  look: TextLook,
+  figure: TextLook,
   startOf: (width: number, shown: Reading) => Point,
 ): Mover {
-  const placed = (shown: Reading): Box & { text: string } => {
+  const look = { ...figure, numeric: true };
+  const placed = (shown: Reading): Box & { text: string; middle: number } => {
     const text = readingText(shown, numbers);
-    const { width, height } = ruler.measure(text, look);
+    const { width } = ruler.measure(text, look);
     const { x, y } = startOf(width, shown);
-    return { text, x, y: y - height / 2, width, height };
+    return { text, middle: y, x, y: y - look.size * INK.above, width, height: look.size * (INK.above + INK.below) };
   };
   const now = placed(reading);
   return {
     reading,
-    draw: pen => pen.text(now.text, now.x, now.y + now.height / 2, look),
-    sweptSince: before => around(placed(before), now),
+    draw: pen => pen.text(now.text, now.x, now.middle, look),
+    sweptSince(before) {
+      const then = placed(before);
+      const swept = around(then, now);
+      if (Math.hypot(then.x - now.x, then.y - now.y) > SAME_PLACE) return swept;
+      const changed = [...now.text].findIndex((character, index) => character !== then.text[index]);
+      const kept = ruler.measure(changed < 0 ? now.text : now.text.slice(0, changed), look).width;
+      return { ...swept, x: swept.x + kept, width: swept.width - kept };
+    },
   };
 }

@@ -71,7 +71,10 @@ function drawNeedle(pen: Pen, dial: Dial, reading: Reading): void {
   const { hub, radius, rim, scale } = dial;
   if (!Number.isNaN(reading.value)) {
     const [rest, angle] = [restOf(reading), reading.value].map(value => angleOf(dial, value));
-    pen.arc(hub, radius, rest, angle - rest, { color: reading.color, width: rim });
+    // Skia then skips the arc when only the figure below it is drawn again.
+    pen.clipped(grown(sweepBetween(dial, SWEEP.from, SWEEP.to), 1), () =>
+      pen.arc(hub, radius, rest, angle - rest, { color: reading.color, width: rim }),
+    );
     const tip = [-0.4, 0.4].map(turn => at(dial, angle + turn, 0.88));
     const tail = [168, -168].map(turn => at(dial, angle + turn, TAIL));
     const pinned = reading.range && (reading.value < scale.min || reading.value > scale.max);
@@ -84,8 +87,7 @@ function drawNeedle(pen: Pen, dial: Dial, reading: Reading): void {
   pen.circle(hub.x, hub.y, radius * 0.028, palette.page);
 }
 
-function sweepBetween(dial: Dial, ...readings: Reading[]): Box {
-  const ends = readings.map(reading => angleOf(dial, shownValue(reading)));
+function sweepBetween(dial: Dial, ...ends: number[]): Box {
   const passed = QUARTERS.filter(angle => angle > Math.min(...ends) && angle < Math.max(...ends));
   const about = (point: Point, reach: number): Box => grown({ ...point, width: 0, height: 0 }, reach);
   return [...ends, ...passed]
@@ -118,7 +120,7 @@ function meterFace(ruler: Ruler, cell: Box, reading: Reading, look: Look): Face 
       {
         reading,
         draw: pen => drawNeedle(pen, dial, reading),
-        sweptSince: before => sweepBetween(dial, before, reading),
+        sweptSince: before => sweepBetween(dial, ...[before, reading].map(shown => angleOf(dial, shownValue(shown)))),
       },
       ...figure.movers,
     ],

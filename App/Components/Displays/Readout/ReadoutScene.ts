@@ -2,7 +2,7 @@ import { palette } from '../../../Theme';
 
 import { grown } from '../../../Models/Box';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
-import type { Pen, Scene, Size } from '../Canvas/Scene';
+import { FIGURES_EVERY_MS, type Layer, type Pen, type Scene, type Size } from '../Canvas/Scene';
 import type { Look } from '../Look';
 import { barFaces } from './Bars';
 import { digitFaces, figureEms } from './Digits';
@@ -13,6 +13,8 @@ import { scaleOf, stampOf, type Reading } from './Reading';
 const FACES = { digits: digitFaces, meter: meterFaces, bar: barFaces } satisfies Record<string, FaceMaker>;
 /** Smoothed edges and snapped text reach a little beyond their boxes. */
 const FRINGE = 2;
+/** Dials that have stood for this many frames are likely to stay. */
+const SETTLED_FRAMES = 8;
 
 export type ReadoutKind = keyof typeof FACES;
 
@@ -25,14 +27,18 @@ interface Shown {
 
 export class ReadoutScene implements Scene {
   readonly opaque = true;
+  readonly everyMs?: number;
 
   private onScreen?: Shown;
+  private still?: { key: string; frames: number; layer?: Layer };
 
   constructor(
     private readonly kind: ReadoutKind,
     private readonly read: () => readonly Reading[],
     private readonly look: Look,
-  ) {}
+  ) {
+    if (kind === 'digits') this.everyMs = FIGURES_EVERY_MS;
+  }
 
   stamp(): string {
     return stampOf(this.read(), this.look.numbers);
@@ -49,8 +55,10 @@ export class ReadoutScene implements Scene {
     const key = JSON.stringify([this.kind, size, look, stills]);
     const movers = faces.flatMap(face => face.movers);
 
-    pen.ground(palette.page);
-    pen.reused(key, steady => faces.forEach(face => face.drawStill(steady)));
+    this.drawStill(pen, key, steady => {
+      steady.ground(palette.page);
+      faces.forEach(face => face.drawStill(steady));
+    });
     movers.forEach(mover => mover.draw(pen));
     return { key, readings, movers };
   }
@@ -63,5 +71,18 @@ export class ReadoutScene implements Scene {
     return {
       fresh: movers.map(mover => grown(mover.sweptSince(before.readings[readings.indexOf(mover.reading)]), FRINGE)),
     };
+  }
+
+  /** In software, a dial's curves cost far more than a copy of their pixels. */
+  private drawStill(pen: Pen, key: string, draw: (pen: Pen) => void): void {
+    if (this.still?.key !== key) this.still = { key, frames: 0 };
+    const layer = this.kind === 'meter' && pen.keepsLayers && ++this.still.frames > SETTLED_FRAMES && pen.layer(0);
+    if (!layer) return pen.reused(key, draw);
+    if (layer !== this.still.layer) {
+      draw(layer.pen);
+      layer.publish();
+      this.still.layer = layer;
+    }
+    layer.show(pen);
   }
 }
