@@ -59,6 +59,26 @@ test.describe('with a mouse and keys', () => {
     await expect(control(page, 'Autoscale')).toBeHidden();
   });
 
+  test('a live table keeps drawing new rows, lets the wheel look back, and ends on the last row', async ({ page }) => {
+    await setUpWith(page, 'Accelerometer');
+    await choose(page, 'Display: Graph', 'Table');
+    await recordUntil(page, 1.5);
+    const rows = page.getByTestId('table-rows');
+    const picture = () => rows.locator('canvas').evaluate((canvas: HTMLCanvasElement) => canvas.toDataURL());
+    await expect.poll(picture).not.toBe(await picture());
+
+    await rows.hover();
+    await page.mouse.wheel(0, -300);
+    await expect(rows.locator('canvas')).toBeHidden();
+    await rows.press('End');
+    await expect(rows.locator('canvas')).toBeVisible();
+
+    await tap(page, 'Stop');
+    await expect(control(page, 'Start')).toBeVisible();
+    const count = await page.getByRole('table').getAttribute('aria-rowcount');
+    await expect(page.getByRole('row').last()).toHaveAttribute('aria-rowindex', count!);
+  });
+
   test('a table scrolls by wheel and keys, and a snapshot of it reaches the journal', async ({ page }) => {
     await recordSpring(page);
     await choose(page, 'Display: Graph', 'Table');

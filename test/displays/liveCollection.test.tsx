@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { GraphScene } from '../../App/Components/Displays/Graph/GraphScene';
+import { LONGEST_TRACK } from '../../App/Components/Displays/Table/LongScroll';
 import { newExperiment, type Experiment } from '../../App/Models/Experiment';
 import { newId } from '../../App/Models/Id';
 import { singleDisplayPage } from '../../App/Models/Page';
@@ -147,6 +148,47 @@ test('a table holds only the rows in view, and reaches the last of 100,000', asy
       .slice(-2)
       .map(cell => cell.props.children),
   ).toEqual(['9999.9', '99999']);
+});
+
+describe('a table that follows a run', () => {
+  const lastCell = () => screen.getAllByRole('cell').at(-1)?.props.children;
+
+  /** Each value is its row's index. */
+  async function following() {
+    const { series } = await withFedRun([0], { pages: [singleDisplayPage('table')] });
+    const growTo = (rows: number) => series.append(Array.from({ length: rows }, (_, row) => row).slice(series.length));
+    await screen.findByTestId('table-rows');
+    growTo(100);
+    await screen.findByTestId('canvas', { includeHiddenElements: true });
+    return growTo;
+  }
+
+  test('gives a screen reader the newest rows, and ends on the last', async () => {
+    const growTo = await following();
+    growTo(200);
+    await pass(1000);
+    expect(lastCell()).toBe('199.00');
+
+    growTo(300);
+    await pass(3000);
+    expect(screen.queryByTestId('canvas', { includeHiddenElements: true })).toBeNull();
+    expect(lastCell()).toBe('299.00');
+  });
+
+  test('scrolls back from the newest row, holds still there, and follows again at the end', async () => {
+    const scrollTo = (y: number) =>
+      fireEvent.scroll(screen.getByTestId('table-rows'), { nativeEvent: { contentOffset: { y } } });
+    const growTo = await following();
+    growTo(200);
+    scrollTo(LONGEST_TRACK - 5);
+    expect(lastCell()).toBe('199.00');
+
+    growTo(300);
+    await pass(1000);
+    expect(lastCell()).toBe('199.00');
+    scrollTo(LONGEST_TRACK);
+    expect(lastCell()).toBe('299.00');
+  });
 });
 
 test('a fault while drawing stays in its tile, and Retry brings the tile back', async () => {

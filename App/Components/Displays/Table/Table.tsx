@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { useTicker } from '../../../Helpers/useTicker';
 import { useWords } from '../../../Helpers/useWords';
 import { useMeasuredSize } from '../Canvas/useMeasuredSize';
@@ -7,14 +7,24 @@ import { useLongScroll } from './useLongScroll';
 
 import { layout, space } from '../../../Theme';
 
-import type { DisplayHandle, DisplayPorts, Pen } from '../Canvas/Scene';
+import { FIGURES_EVERY_MS, type DisplayHandle, type DisplayPorts, type Pen } from '../Canvas/Scene';
 import { snapshotOf } from '../Canvas/Snapshot';
-import { metricsOf, RAIL_WIDTH, rowCountOf, windowOf, type TableColumn } from './TableModel';
+import {
+  metricsOf,
+  RAIL_WIDTH,
+  rowCountOf,
+  scrollReachOf,
+  stampOf,
+  windowOf,
+  type TableColumn,
+  type TableWindow,
+} from './TableModel';
 import { drawTable } from './TablePicture';
 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Direction } from '../../Direction';
 import { Txt } from '../../Txt';
+import { LiveRows } from './LiveRows';
 import { Scrubber } from './Scrubber';
 import { TableFace } from './TableFace';
 
@@ -28,7 +38,9 @@ interface Props {
   ref?: Ref<DisplayHandle>;
 }
 
-const REFRESH_MS = 40;
+/** For what only a screen reader meets: the count of rows, and the text under the live ones. */
+const UNSEEN_EVERY_MS = 1000;
+const SPARE_COLUMNS = 2;
 const PINNED_FACE = [0];
 
 /** A table of any length. Only the rows in view exist: they stay pinned while an empty track scrolls beneath. */
@@ -37,20 +49,26 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
   const look = useLook(large);
   const { size, onLayout } = useMeasuredSize();
   const [left, setLeft] = useState(0);
-  useTicker(() => active && columns.map(({ values }) => `${values.length} ${values.revision}`).join(), REFRESH_MS);
 
-  const metrics = metricsOf(columns, size, look);
-  const reachOf = (rows: number): number => Math.max(0, rows * metrics.rowHeight - metrics.bodyHeight);
-  const rowCount = rowCountOf(columns);
-  const growing = columns.filter(column => column.growing);
-  const { scroller, trackLength, top, reach, onScroll, jumpTo } = useLongScroll(
-    reachOf(rowCount),
-    growing.length > 0 && reachOf(rowCount) > 0 ? reachOf(rowCountOf(growing)) : null,
+  const metrics = useMemo(() => metricsOf(columns, size, look), [columns, size, look]);
+  const growingTop = useMemo(() => {
+    const growing = columns.filter(column => column.growing);
+    return growing.length > 0 ? () => scrollReachOf(growing, metrics) : null;
+  }, [columns, metrics]);
+  const wholeReach = (): number => scrollReachOf(columns, metrics);
+  const { scroller, trackLength, top, reach, followed, onScroll, jumpTo } = useLongScroll(
+    wholeReach,
+    wholeReach() > 0 ? growingTop : null,
   );
-  const shown = windowOf(columns, { left, top, width: size.width }, metrics, look.numbers);
+  const rowCount = rowCountOf(columns);
+  const shown = (): TableWindow =>
+    windowOf(columns, { left, top: followed?.() ?? top, width: size.width }, metrics, look.numbers, SPARE_COLUMNS);
+  const rowBelowView = Math.ceil((top + metrics.bodyHeight) / metrics.rowHeight) + 1;
+  useTicker(() => active && !followed && stampOf(columns, growingTop ? rowBelowView : Infinity), FIGURES_EVERY_MS);
+  useTicker(() => active && stampOf(columns), UNSEEN_EVERY_MS);
 
   useImperativeHandle(ref, () => {
-    const draw = (pen: Pen): void => drawTable(pen, size.width, shown, metrics, left);
+    const draw = (pen: Pen): void => drawTable(pen, size.width, shown(), metrics, left);
     return {
       snapshot: caption => snapshotOf({ draw }, size, { ports, language }, caption),
     };
@@ -80,7 +98,19 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
           }}
         >
           <View>
-            <TableFace shown={shown} metrics={metrics} rowCount={rowCount} />
+            <TableFace shown={shown()} metrics={metrics} rowCount={rowCount} />
+            {followed && (
+              <LiveRows
+                columns={columns}
+                metrics={metrics}
+                numbers={look.numbers}
+                left={left}
+                width={size.width}
+                top={followed}
+                ports={ports}
+                active={active}
+              />
+            )}
           </View>
           <View style={{ height: trackLength }} />
         </ScrollView>

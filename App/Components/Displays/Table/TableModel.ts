@@ -42,6 +42,16 @@ export function rowCountOf(columns: readonly TableColumn[]): number {
   return columns.reduce((most, column) => Math.max(most, column.values.length), 0);
 }
 
+/** How far down the columns can be scrolled. */
+export function scrollReachOf(columns: readonly TableColumn[], { rowHeight, bodyHeight }: TableMetrics): number {
+  return Math.max(0, rowCountOf(columns) * rowHeight - bodyHeight);
+}
+
+/** Changes when the rows before `endRow` do. */
+export function stampOf(columns: readonly TableColumn[], endRow = Infinity): string {
+  return columns.map(({ values }) => `${Math.min(endRow, values.length)} ${values.revision}`).join();
+}
+
 export function metricsOf(columns: readonly TableColumn[], size: Size, look: Look): TableMetrics {
   const textSize = Math.max(Math.round(15 * look.fontScale), textSizeIn(size, look));
   const headHeight = Math.round(textSize * (columns.some(column => column.source) ? 4.6 : 3.4));
@@ -66,17 +76,19 @@ function cellsOf({ values, style }: TableColumn, from: number, to: number, numbe
   return Array.from(cells, value => numbers.format(value, written));
 }
 
+/** It takes in `spare` more columns on each side. */
 export function windowOf(
   all: readonly TableColumn[],
   view: { left: number; top: number; width: number },
   metrics: TableMetrics,
   numbers: NumberText,
+  spare = 0,
 ): TableWindow {
   const { rowHeight, bodyHeight, columnWidth } = metrics;
   const firstRow = Math.floor(view.top / rowHeight);
   const endRow = Math.min(rowCountOf(all), Math.ceil((view.top + bodyHeight) / rowHeight));
-  const firstColumn = Math.max(0, Math.floor(view.left / columnWidth) - 2);
-  const columns = all.slice(firstColumn, Math.ceil((view.left + view.width) / columnWidth) + 2);
+  const firstColumn = Math.max(0, Math.floor(view.left / columnWidth) - spare);
+  const columns = all.slice(firstColumn, Math.ceil((view.left + view.width) / columnWidth) + spare);
   const cells = columns.map(column => cellsOf(column, firstRow, endRow, numbers));
   const rows = Array.from({ length: endRow - firstRow }, (_, row) => cells.map(column => column[row] ?? ''));
   return { firstRow, firstColumn, slide: Math.round(view.top - firstRow * rowHeight), columns, rows };

@@ -1,23 +1,33 @@
 import { palette, space } from '../../../Theme';
 
 import { drawRule } from '../Axes';
-import type { Pen } from '../Canvas/Scene';
+import type { Pen, Point } from '../Canvas/Scene';
 import type { TableMetrics, TableWindow } from './TableModel';
+
+/** `corner` is where the first column meets the head. */
+export function drawRows(pen: Pen, width: number, shown: TableWindow, metrics: TableMetrics, corner: Point): void {
+  const { textSize, rowHeight, columnWidth } = metrics;
+  const looks = shown.columns.map(({ color }) => ({
+    size: textSize,
+    color: color ? palette.ink : palette.muted,
+    numeric: true,
+  }));
+  shown.rows.forEach((cells, row) => {
+    const foot = corner.y - shown.slide + (row + 1) * rowHeight;
+    drawRule(pen, { x: 0, y: foot - 1, width, height: 0 }, palette.hairline);
+    cells.forEach((cell, column) => {
+      const end = corner.x + (shown.firstColumn + column + 1) * columnWidth;
+      pen.text(cell, end - space.s, foot - rowHeight / 2, looks[column], 'right');
+    });
+  });
+}
 
 /** Draws the part of a table that is in view, for a snapshot. `left` is how far it has scrolled sideways. */
 export function drawTable(pen: Pen, width: number, shown: TableWindow, metrics: TableMetrics, left: number): void {
-  const { textSize, rowHeight, headHeight, columnWidth } = metrics;
+  const { textSize, headHeight, columnWidth } = metrics;
   const endOf = (column: number): number => (shown.firstColumn + column + 1) * columnWidth - left;
 
-  shown.rows.forEach((cells, row) => {
-    const foot = headHeight - shown.slide + (row + 1) * rowHeight;
-    drawRule(pen, { x: 0, y: foot - 1, width, height: 0 }, palette.hairline);
-    cells.forEach((cell, column) => {
-      const color = shown.columns[column].color ? palette.ink : palette.muted;
-      pen.text(cell, endOf(column) - space.s, foot - rowHeight / 2, { size: textSize, color }, 'right');
-    });
-  });
-
+  drawRows(pen, width, shown, metrics, { x: -left, y: headHeight });
   pen.rect({ x: 0, y: 0, width, height: headHeight }, palette.wash);
   const sourceLook = { size: Math.round(textSize * 0.87), color: palette.muted, maxWidth: columnWidth - space.m };
   const titleLook = { ...sourceLook, color: palette.ink, bold: true, lines: 2 };
