@@ -12,6 +12,7 @@ import { snapshotOf } from '../Canvas/Snapshot';
 import {
   metricsOf,
   RAIL_WIDTH,
+  rowBelow,
   rowCountOf,
   scrollReachOf,
   stampOf,
@@ -63,8 +64,8 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
   const rowCount = rowCountOf(columns);
   const shown = (): TableWindow =>
     windowOf(columns, { left, top: followed?.() ?? top, width: size.width }, metrics, look.numbers, SPARE_COLUMNS);
-  const rowBelowView = Math.ceil((top + metrics.bodyHeight) / metrics.rowHeight) + 1;
-  useTicker(() => active && !followed && stampOf(columns, growingTop ? rowBelowView : Infinity), FIGURES_EVERY_MS);
+  const watchedRows = growingTop ? rowBelow(top, metrics) + 1 : Infinity;
+  useTicker(() => active && !followed && stampOf(columns, watchedRows), FIGURES_EVERY_MS);
   useTicker(() => active && stampOf(columns), UNSEEN_EVERY_MS);
 
   useImperativeHandle(ref, () => {

@@ -47,6 +47,11 @@ export function scrollReachOf(columns: readonly TableColumn[], { rowHeight, body
   return Math.max(0, rowCountOf(columns) * rowHeight - bodyHeight);
 }
 
+/** The first row below a view that starts at `top`. */
+export function rowBelow(top: number, { rowHeight, bodyHeight }: TableMetrics): number {
+  return Math.ceil((top + bodyHeight) / rowHeight);
+}
+
 /** Changes when the rows before `endRow` do. */
 export function stampOf(columns: readonly TableColumn[], endRow = Infinity): string {
   return columns.map(({ values }) => `${Math.min(endRow, values.length)} ${values.revision}`).join();
@@ -84,9 +89,9 @@ export function windowOf(
   numbers: NumberText,
   spare = 0,
 ): TableWindow {
-  const { rowHeight, bodyHeight, columnWidth } = metrics;
+  const { rowHeight, columnWidth } = metrics;
   const firstRow = Math.floor(view.top / rowHeight);
-  const endRow = Math.min(rowCountOf(all), Math.ceil((view.top + bodyHeight) / rowHeight));
+  const endRow = Math.min(rowCountOf(all), rowBelow(view.top, metrics));
   const firstColumn = Math.max(0, Math.floor(view.left / columnWidth) - spare);
   const columns = all.slice(firstColumn, Math.ceil((view.left + view.width) / columnWidth) + spare);
   const cells = columns.map(column => cellsOf(column, firstRow, endRow, numbers));
