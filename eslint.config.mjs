@@ -53,4 +53,5 @@ export default typescript.config(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['web/public/*.js'], languageOptions: { globals: globals.browser } },
 );

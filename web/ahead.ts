@@ -1,4 +1,5 @@
 import { loadScreen } from '../App/Containers/Root/LoadedScreens';
+import { painted } from '../App/Helpers/AfterPaint';
 import type { Kymo } from '../App/Launch';
 import { translator } from '../App/Localization';
 import { datesIn } from '../App/Localization/Dates';
@@ -7,6 +8,8 @@ import { lulls } from './lulls';
 async function prepare({ services, store }: Kymo): Promise<void> {
   const lull = lulls(store);
   const steps: (() => Promise<unknown>)[] = [
+    // Home is not whole without its icons.
+    () => painted().then(() => document.fonts.ready),
     // Skia starts first, since nothing can hold it back once it is under way.
     () => Promise.race([services.ports.drawing.ready(), loadScreen('SensorConnect', services)]),
     async () => datesIn(translator.language),

@@ -1,4 +1,5 @@
 import type { Kymo } from '../App/Launch';
+import { selectIsListed } from '../App/Stores/Experiments/Selectors';
 
 /** Lets a frame and a waiting tap through. */
 const BREATH_MS = 30;
@@ -15,8 +16,8 @@ export function lulls(store: Kymo['store']): () => Promise<void> {
   }
 
   function isLull(): boolean {
-    const { experiments, recording } = store.getState();
-    if (!(experiments.recent || experiments.failure) || recording.phase !== 'idle') return false;
+    const state = store.getState();
+    if (!selectIsListed(state) || state.recording.phase !== 'idle') return false;
     // Home's arrival counts as a screen that has just been drawn.
     tappedAt ??= performance.now() - DRAWN_MS;
     const since = performance.now() - tappedAt;

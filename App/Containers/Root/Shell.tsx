@@ -9,6 +9,7 @@ import { useAppSelector } from '../../Stores/Hooks';
 import { useReloadGuard } from '../Shared/useReloadGuard';
 import { useServices } from './ServicesContext';
 import { useGuestScreens } from './useGuestScreens';
+import { useListAwaited } from './useListAwaited';
 
 import { layout } from '../../Theme';
 
@@ -46,7 +47,8 @@ export function Shell({ router }: { router: Router }): ReactElement | null {
   useWindowDimensions();
   const isPhone = isPhoneScreen(useServices().ports.device.screenSize());
   useGuestScreens();
-  if (!language) return null;
+  const listAwaited = useListAwaited();
+  if (!language || listAwaited) return null;
   return (
     <PhoneContext value={isPhone}>
       <NumbersContext value={numbers}>
