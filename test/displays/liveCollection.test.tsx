@@ -175,6 +175,21 @@ describe('a table that follows a run', () => {
     expect(lastCell()).toBe('299.00');
   });
 
+  test('gives it the newest row alone only while a second brings more rows than are in view', async () => {
+    const growTo = await following();
+    const rowIndexes = () => screen.getAllByRole('row').map(row => row.props['aria-rowindex']);
+    const inView = rowIndexes().length;
+    expect(inView).toBeGreaterThan(3);
+
+    growTo(200);
+    await pass(1000);
+    expect(rowIndexes()).toEqual([201]);
+
+    growTo(202);
+    await pass(1000);
+    expect([rowIndexes().length, rowIndexes().at(-1)]).toEqual([inView, 203]);
+  });
+
   test('scrolls back from the newest row, holds still there, and follows again at the end', async () => {
     const scrollTo = (y: number) =>
       fireEvent.scroll(screen.getByTestId('table-rows'), { nativeEvent: { contentOffset: { y } } });

@@ -4,12 +4,14 @@ import { useWords } from '../../../Helpers/useWords';
 import { useMeasuredSize } from '../Canvas/useMeasuredSize';
 import { useLook } from '../Look';
 import { useLongScroll } from './useLongScroll';
+import { useRushing } from './useRushing';
 
 import { layout, space } from '../../../Theme';
 
 import { FIGURES_EVERY_MS, type DisplayHandle, type DisplayPorts, type Pen } from '../Canvas/Scene';
 import { snapshotOf } from '../Canvas/Snapshot';
 import {
+  lastRowOf,
   metricsOf,
   RAIL_WIDTH,
   rowBelow,
@@ -64,6 +66,8 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
   const rowCount = rowCountOf(columns);
   const shown = (): TableWindow =>
     windowOf(columns, { left, top: followed?.() ?? top, width: size.width }, metrics, look.numbers, SPARE_COLUMNS);
+  // A screen reader cannot go through rows that are all gone by the next renewal.
+  const rushing = useRushing(active ? followed : null, metrics.bodyHeight, UNSEEN_EVERY_MS);
   const watchedRows = growingTop ? rowBelow(top, metrics) + 1 : Infinity;
   useTicker(() => active && !followed && stampOf(columns, watchedRows), FIGURES_EVERY_MS);
   useTicker(() => active && stampOf(columns), UNSEEN_EVERY_MS);
@@ -99,7 +103,7 @@ export function Table({ columns, hint, ports, large, active = true, ref }: Props
           }}
         >
           <View>
-            <TableFace shown={shown()} metrics={metrics} rowCount={rowCount} />
+            <TableFace shown={rushing ? lastRowOf(shown()) : shown()} metrics={metrics} rowCount={rowCount} />
             {followed && (
               <LiveRows
                 columns={columns}

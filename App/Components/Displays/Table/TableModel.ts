@@ -98,3 +98,7 @@ export function windowOf(
   const rows = Array.from({ length: endRow - firstRow }, (_, row) => cells.map(column => column[row] ?? ''));
   return { firstRow, firstColumn, slide: Math.round(view.top - firstRow * rowHeight), columns, rows };
 }
+
+export function lastRowOf(shown: TableWindow): TableWindow {
+  return { ...shown, firstRow: shown.firstRow + shown.rows.length - 1, rows: shown.rows.slice(-1) };
+}
