@@ -1,14 +1,4 @@
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  useSyncExternalStore,
-  type ComponentPropsWithRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { useTicker } from '../../../Helpers/useTicker';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { useWords } from '../../../Helpers/useWords';
 import { useLook } from '../Look';
 import { useGraphGestures } from './useGraphGestures';
@@ -26,6 +16,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { Direction } from '../../Direction';
 import { IconButton } from '../../IconButton';
 import { SceneCanvas } from '../Canvas/SceneCanvas';
+import { Spoken } from '../Spoken';
 
 const NO_MARKUP = {};
 const SUMMARY_EVERY_MS = 1000;
@@ -61,11 +52,12 @@ export function Graph(props: GraphProps): ReactElement {
   return (
     <Direction mirrored={false} style={layout.fill}>
       <GestureDetector gesture={gesture} touchAction={inScroll ? 'pan-y' : 'none'}>
-        <Face
+        <Spoken
           ref={face}
           accessible
           collapsable={false}
           role={Platform.OS === 'web' ? 'img' : 'slider'}
+          everyMs={SUMMARY_EVERY_MS}
           summary={() => summaryOf(model, moved ? viewport.shown() : null, t, look.numbers)}
           tabIndex={0}
           accessibilityActions={Object.keys(KEY_OF_ACTION).map(name => ({ name }))}
@@ -73,7 +65,7 @@ export function Graph(props: GraphProps): ReactElement {
           style={styles.face}
         >
           <SceneCanvas ref={ref} scene={scene} ports={ports} active={active} />
-        </Face>
+        </Spoken>
       </GestureDetector>
       {(overlay || onPlotChange) && <Overlay viewport={viewport} overlay={overlay} onPlotChange={onPlotChange} />}
       {moved && (
@@ -89,11 +81,6 @@ export function Graph(props: GraphProps): ReactElement {
       )}
     </Direction>
   );
-}
-
-/** The summary changes throughout a run, and this is all that renders for it. */
-function Face({ summary, ...view }: ComponentPropsWithRef<typeof View> & { summary: () => string }): ReactElement {
-  return <View {...view} aria-label={useTicker(summary, SUMMARY_EVERY_MS)} />;
 }
 
 /** A zoom lasts for as long as the axes mean the same. */

@@ -1,5 +1,4 @@
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { useTicker } from '../../../Helpers/useTicker';
 import { useWords } from '../../../Helpers/useWords';
 import { useLook } from '../Look';
 
@@ -9,8 +8,8 @@ import type { DisplayHandle, DisplayPorts } from '../Canvas/Scene';
 import { captionOf, readingText, type Reading } from './Reading';
 import { ReadoutScene, type ReadoutKind } from './ReadoutScene';
 
-import { View } from 'react-native';
 import { SceneCanvas } from '../Canvas/SceneCanvas';
+import { Spoken } from '../Spoken';
 
 const SUMMARY_EVERY_MS = 500;
 
@@ -29,17 +28,13 @@ export function Readout({ kind, read, large, ...canvas }: Props): ReactElement {
   const { t } = useWords();
   const look = useLook(large);
   const scene = useMemo(() => new ReadoutScene(kind, read, look), [kind, read, look]);
-  const spoken = useTicker(
-    () =>
-      read()
-        .map(reading => `${captionOf(reading)}: ${readingText(reading, look.numbers)} ${reading.unit}`)
-        .join('; '),
-    SUMMARY_EVERY_MS,
-  );
+  const spoken = (reading: Reading): string =>
+    `${captionOf(reading)}: ${readingText(reading, look.numbers)} ${reading.unit}`;
+  const summary = (): string => `${t(`tileKinds.${kind}`)}. ${read().map(spoken).join('; ')}`;
 
   return (
-    <View accessible role="img" aria-label={`${t(`tileKinds.${kind}`)}. ${spoken}`} style={layout.fill}>
+    <Spoken accessible role="img" summary={summary} everyMs={SUMMARY_EVERY_MS} style={layout.fill}>
       <SceneCanvas scene={scene} {...canvas} />
-    </View>
+    </Spoken>
   );
 }
