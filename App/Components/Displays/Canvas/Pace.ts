@@ -5,6 +5,7 @@ import { clamp } from '../../../Models/Clamp';
 const NEWEST_SHARE = 0.1;
 /** One long drawing counts for no more than this, so that it alone does not change the pace. */
 const MOST_COUNTED_MS = 12;
+const CLAIMED_FRAMES = 10;
 
 /** It yields between its stages. */
 type Tick = () => Iterator<void>;
@@ -17,6 +18,7 @@ export class Pace {
   private readonly ticks = new Set<Tick>();
   private frame = 0;
   private meanMs = 0;
+  private claimedFrames = 0;
   private between?: 'due' | 'done';
 
   /**
@@ -34,6 +36,16 @@ export class Pace {
     };
   }
 
+  /** A tick that wants every frame calls this as it draws. */
+  claim(): void {
+    this.claimedFrames = CLAIMED_FRAMES;
+  }
+
+  /** Whether the other ticks should leave such a one more time. */
+  isShort(): boolean {
+    return this.claimedFrames > 0 && this.meanMs > this.heavyMs;
+  }
+
   private readonly onFrame = (): void => {
     this.frame = requestAnimationFrame(this.onFrame);
     if (this.between === 'due') return;
@@ -49,6 +61,7 @@ export class Pace {
 
   private tickAll(): void {
     if (isAnsweringTap()) return;
+    this.claimedFrames--;
     const start = Date.now();
     let going = Array.from(this.ticks, tick => tick());
     while (going.length > 0) going = going.filter(stages => !stages.next().done);

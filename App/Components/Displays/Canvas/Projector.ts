@@ -3,7 +3,7 @@ import type { SkPicture } from '@shopify/react-native-skia';
 import { Emitter } from '../../../Models/Emitter';
 import type { Retouch, SoftwareScreen } from '../../../Platform/Drawing/DrawingPort';
 import { Pace } from './Pace';
-import type { Pen, Scene, Size } from './Scene';
+import { FIGURES_EVERY_MS, type Pen, type Scene, type Size } from './Scene';
 import type { Easel } from './SkiaPen';
 
 export interface Showing {
@@ -61,16 +61,19 @@ export class Projector {
       this.showing = showing;
       this.changes.emit();
     };
-    const stop = (screen ? paces.screens : paces.views).everyFrame(function* () {
+    const pace = screen ? paces.screens : paces.views;
+    const stop = pace.everyFrame(function* () {
       // Drawing before the first font has come would lay the scene out twice.
       if (easel.lettering.version === 0) return;
-      const span = scene.everyMs ? Math.floor(Date.now() / scene.everyMs) : NaN;
+      const sparing = scene.rate === 'figures' || (scene.rate === 'yielding' && pace.isShort());
+      const span = sparing ? Math.floor(Date.now() / FIGURES_EVERY_MS) : NaN;
       if (span === painted?.span) return;
       try {
         const [fonts, stamp] = [easel.lettering.version, scene.stamp()];
         const intact = fonts === painted?.fonts;
         if (intact && stamp === painted?.stamp) return;
         painted = { fonts, stamp, span };
+        if (!scene.rate) pace.claim();
         if (screen) yield* showingOn(screen, scene, easel, size, intact);
         else publish({ picture: easel.paint(scene, size) });
       } catch (error) {

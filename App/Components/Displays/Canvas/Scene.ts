@@ -104,6 +104,9 @@ export interface Layer {
 /** For a display of figures alone, which has no movement to keep smooth. */
 export const FIGURES_EVERY_MS = 40;
 
+/** `yielding` is every frame, but falls to the rate of figures while it would take frames from a graph. */
+export type Rate = 'figures' | 'yielding';
+
 /** Something that draws itself, on the screen and in a snapshot alike. */
 export interface Scene {
   /** Polled every frame. The scene is drawn again when the answer changes. */
@@ -114,8 +117,8 @@ export interface Scene {
    * call are `intact`, it may draw only what has changed, and return where that is.
    */
   drawChanges?(pen: Pen, size: Size, intact: boolean): Retouch | undefined;
-  /** It is drawn no more than once in each span of this length. */
-  readonly everyMs?: number;
+  /** Without one, it may be drawn in every frame. */
+  readonly rate?: Rate;
   /** It paints a ground, so nothing behind it shows. */
   readonly opaque?: boolean;
   /** The last drawing left work for the next one. */

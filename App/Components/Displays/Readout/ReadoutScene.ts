@@ -2,7 +2,7 @@ import { palette } from '../../../Theme';
 
 import { grown } from '../../../Models/Box';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
-import { FIGURES_EVERY_MS, type Layer, type Pen, type Scene, type Size } from '../Canvas/Scene';
+import type { Layer, Pen, Rate, Scene, Size } from '../Canvas/Scene';
 import type { Look } from '../Look';
 import { barFaces } from './Bars';
 import { digitFaces, figureEms } from './Digits';
@@ -27,7 +27,7 @@ interface Shown {
 
 export class ReadoutScene implements Scene {
   readonly opaque = true;
-  readonly everyMs?: number;
+  readonly rate: Rate;
 
   private onScreen?: Shown;
   private still?: { key: string; frames: number; layer?: Layer };
@@ -37,7 +37,7 @@ export class ReadoutScene implements Scene {
     private readonly read: () => readonly Reading[],
     private readonly look: Look,
   ) {
-    if (kind === 'digits') this.everyMs = FIGURES_EVERY_MS;
+    this.rate = kind === 'digits' ? 'figures' : 'yielding';
   }
 
   stamp(): string {

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { palette } from '../../../Theme';
 
 import type { NumberText } from '../../../Signal/NumberText';
-import { FIGURES_EVERY_MS, type DisplayPorts, type Scene } from '../Canvas/Scene';
+import type { DisplayPorts, Scene } from '../Canvas/Scene';
 import { stampOf, windowOf, type TableColumn, type TableMetrics } from './TableModel';
 import { drawRows } from './TablePicture';
 
@@ -30,7 +30,7 @@ export function LiveRows({ columns, metrics, numbers, left, width, top, ...canva
   const scene = useMemo(
     (): Scene => ({
       opaque: true,
-      everyMs: FIGURES_EVERY_MS,
+      rate: 'figures',
       stamp: () => stampOf(columns),
       draw(pen, size) {
         const view = { left: start, top: top(), width: size.width };
