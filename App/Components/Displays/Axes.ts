@@ -54,6 +54,10 @@ export function gutterFor(ticks: readonly Tick[], textSize: number): number {
   return Math.round(space.xs + textSize * 1.7 + Math.max(widestLabel(ticks, textSize), textSize * 1.7) + space.xs);
 }
 
+export function tickLook(size: number): TextLook {
+  return { size, color: palette.muted, numeric: true };
+}
+
 export function titleLook(textSize: number, room: number): TextLook {
   return { size: textSize, color: palette.ink, bold: true, maxWidth: Math.floor(room) };
 }
@@ -71,7 +75,7 @@ export function drawRule(pen: Pen, box: Box, color = GRID_COLOUR): void {
 export function drawUprightAxis(pen: Pen, axis: UprightAxis, lane: Box, outer: number, textSize: number): void {
   const left = axis.side === 'left';
   const edge = left ? lane.x : lane.x + lane.width;
-  const look = { size: textSize, color: palette.muted };
+  const look = tickLook(textSize);
   for (const { value, label } of axis.ticks) {
     const y = toPixel(axis.scale, value);
     if (left) drawRule(pen, { ...lane, y, height: 0 }, value === 0 ? palette.pale : GRID_COLOUR);

@@ -2,7 +2,7 @@ import { palette } from '../../../Theme';
 
 import { clamp } from '../../../Models/Clamp';
 import type { Retouch } from '../../../Platform/Drawing/DrawingPort';
-import { drawRule, drawUprightAxis, fittedTitle, titleLook } from '../Axes';
+import { drawRule, drawUprightAxis, fittedTitle, tickLook, titleLook } from '../Axes';
 import type { Pen, Scene, Size } from '../Canvas/Scene';
 import { changesBetween, impressionOf, type Changes, type Impression } from './Changes';
 import { layOut, type GraphLayout, type GraphParts } from './GraphLayout';
@@ -81,7 +81,7 @@ export class GraphScene implements Scene {
 
   private drawLevelLabels(pen: Pen, size: Size, { frame, xTicks }: GraphLayout): void {
     const { plot, x, textSize } = frame;
-    const look = { size: textSize, color: palette.muted };
+    const look = tickLook(textSize);
     for (const { value, label } of xTicks) {
       const half = pen.measure(label, look).width / 2;
       pen.text(

@@ -6,7 +6,7 @@ import { around, grown } from '../../../Models/Box';
 import { clamp } from '../../../Models/Clamp';
 import type { NumberText } from '../../../Signal/NumberText';
 import { ticksOf } from '../../../Signal/Ticks';
-import { labelledTicks } from '../Axes';
+import { labelledTicks, tickLook } from '../Axes';
 import type { Box, Pen, Point, Ruler, Size } from '../Canvas/Scene';
 import { toPixel, type Scale } from '../Graph/Scale';
 import { textSizeIn, type Look } from '../Look';
@@ -48,7 +48,7 @@ function drawDial(pen: Pen, dial: Dial, numbers: NumberText): void {
   pen.arc(hub, radius, SWEEP.from, SWEEP.to - SWEEP.from, { color: palette.hairline, width: rim });
 
   const ticks = labelledTicks(scale, clamp(radius / 16, 4, 10), numbers);
-  const labelLook = { size: Math.round(Math.max(11, radius * 0.095)), color: palette.muted };
+  const labelLook = tickLook(Math.round(Math.max(11, radius * 0.095)));
   for (const value of ticksOf(scale, (5 * (scale.max - scale.min)) / (ticks[1].value - ticks[0].value)).values) {
     spoke(value, 0.88, palette.pale, radius / 160);
   }
