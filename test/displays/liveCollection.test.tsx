@@ -77,6 +77,19 @@ test('digits show the live reading before the first run, and the last of the run
   expect(within(screen.getByLabelText('Live readings')).getAllByText('2.000 m/s²')).toHaveLength(2);
 });
 
+test("the banner for the accelerometer's missing samples waits for Stop, so that the graph keeps its size", async () => {
+  const banner = /^Run 1 is missing \d+ samples/;
+  const { ports } = await withAccelerometer('Graph');
+  await tap('Start');
+  for (const suspended of [false, true, false, false]) {
+    ports.motion.suspended = suspended;
+    await pass(600);
+  }
+  expect(screen.queryByText(banner)).toBeNull();
+  await tap('Stop');
+  expect(await screen.findByText(banner)).toBeOnTheScreen();
+});
+
 test('a run is marked, renamed, hidden and deleted', async () => {
   await withAccelerometer('Graph');
   await tap('Start');

@@ -20,7 +20,7 @@ import type { Column } from '../../Models/Run';
 import { convert, shownUnit } from '../../Signal/Units';
 import { selectRecording } from '../../Stores/Recording/Selectors';
 import { recordingActions } from '../../Stores/Recording/Slice';
-import { selectUnboundInputs } from '../../Stores/Sensors/Selectors';
+import { selectUnboundInputs, selectUsesOwnMotion } from '../../Stores/Sensors/Selectors';
 import { selectUnits } from '../../Stores/Settings/Selectors';
 import { selectVisibleRuns } from '../../Stores/Workspace/Selectors';
 import { missingIn } from './Record/RunFacts';
@@ -102,6 +102,8 @@ function useDataBanners(): Banner[] {
   const { short } = useLayout();
   const newest = runs.at(-1);
   const count = useTicker(() => missingIn(columns.filter(column => column.runId === newest?.id)), COUNT_EVERY_MS);
+  // A banner resizes the displays, and a slow browser would drop more motion readings meanwhile.
+  const waitsForStop = useAppSelector(selectUsesOwnMotion) && newest?.state === 'recording';
 
   const banners: Banner[] = [];
   if (failure)
@@ -112,7 +114,7 @@ function useDataBanners(): Banner[] {
       action: { label: t('common.retry'), onPress: retry },
     });
   // The list of runs has the count too, and a low window needs the room for the graph.
-  if (newest && count > 0 && !short)
+  if (newest && count > 0 && !short && !waitsForStop)
     banners.push({ id: 'missing', text: t('live.runMisses', { run: names.run(newest), count }) });
   return banners;
 }

@@ -51,6 +51,12 @@ export const selectBoundInputs = createSelector(
     ),
 );
 
+export function selectUsesOwnMotion(state: RootState): boolean {
+  return selectBoundInputs(state).some(
+    ({ device, measurement }) => device.transport === 'builtin' && measurement.quantity === 'acceleration',
+  );
+}
+
 /** The inputs that no connected sensor fills. */
 export const selectUnboundInputs = createSelector([selectInputs, selectBoundInputs], (inputs, bound) =>
   inputs.filter(input => !bound.some(binding => binding.input === input)),
