@@ -106,6 +106,25 @@ describe('a table under another', () => {
     expect(lines[1]).toBe('a: 0=1 1=2 2=3 3=4 4=5');
   });
 
+  describe('that is much wider', () => {
+    const wide = '\nTime (s),F (N),x (m),v (m/s)\n0,1,2,3\n1,2,3,4\n2,3,4,5\n3,3,4,5\n';
+
+    test.each([
+      ['Name,Score\nAda,11\nBo,12\n', 1],
+      ['Class 7B\n\nName,Score\nAda,absent\nBo,12\nCy,9\n', 3],
+      ['Name,Height (cm)\nAda,151\n', 1],
+    ])('does not hide the upper one without a word: %j', async (upper, row) => {
+      expect(await notesOn(upper + wide)).toEqual([
+        `The table that starts in row ${row} is left out. To import it, save it as a file of its own.`,
+      ]);
+    });
+
+    test.each(['Cooling\n', 'Rate,100\nGain,2\n', 'Settings\nRate,100\nGain,2\n', 'Teacher,Lee\nGroup,4\n'])(
+      'finds none in a title or in details: %j',
+      async upper => expect(await notesOn(upper + wide)).toEqual([]),
+    );
+  });
+
   test('is refused between long logs', async () => {
     const log = '1,2\n'.repeat(40_000);
     const text = `x,F (N)\n${log}y,Load (bags)\n${log}`;

@@ -6,6 +6,7 @@ import { findHeader, type Header } from './Header';
 import { readRows, type RowSink } from './Rows';
 import { tablesApart } from './RunLabels';
 import { SheetBuilder, type Allowance, type SheetColumn } from './SheetBuilder';
+import { skippedTableIn } from './SkippedTable';
 import type { MarkedRow } from './SummaryRows';
 import { timeClaimOf } from './TimeWords';
 
@@ -14,6 +15,8 @@ export interface Sheet {
   path: string;
   /** The number that a spreadsheet gives to row 0. */
   firstRow: number;
+  /** Likewise, the first row of what may be another table above the header, or else 0. */
+  upperTableRow: number;
   columns: SheetColumn[];
   /** Whether commas separate the cells, which leaves the point as the usual decimal mark. */
   commaSeparated: boolean;
@@ -54,11 +57,14 @@ export async function readSheet(
   let header: Header | null | undefined;
   let builder: SheetBuilder | undefined;
   let head: string[][] = [];
+  let upperTableRow = 0;
   function takeHead(rows: string[][], whole: boolean): void {
     head = head.concat(rows);
     header = findHeader(head, whole);
     if (!header) return;
-    builder = new SheetBuilder(header, head.splice(0, header.bodyStart), allowance);
+    const above = head.splice(0, header.bodyStart);
+    upperTableRow = skippedTableIn(above) + 1;
+    builder = new SheetBuilder(header, above, allowance);
     builder.addRows(head.splice(0));
   }
   const sink: RowSink = {
@@ -80,6 +86,7 @@ export async function readSheet(
   return {
     path,
     firstRow: header.bodyStart + 1,
+    upperTableRow,
     columns,
     commaSeparated: delimiter === ',',
     runsApart,

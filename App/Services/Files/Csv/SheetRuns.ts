@@ -91,6 +91,7 @@ function columnsBetween(track: Track, from: number, to: number, sorted: boolean)
 
 /** Works out a table's runs. */
 export function* runsOf(sheet: Sheet, findings: Findings): Work<{ runs: TableRun[]; fields: Field[] }> {
+  if (sheet.upperTableRow) findings.note('importNotes.upperTable', { row: sheet.upperTableRow });
   const fields = fieldsOf(sheet, findings);
   const tables = sheet.runsApart ? [...groupBy(fields, field => field.run).values()] : [fields];
   const paired = tables.flatMap(table => pairWithTimes(table, findings.choices.timeKey));
