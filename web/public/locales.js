@@ -1,4 +1,0 @@
-(0).toLocaleString();
-new Date().toLocaleString();
-new Intl.PluralRules().select(0);
-close();
